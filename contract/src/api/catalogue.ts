@@ -1,0 +1,102 @@
+import type { Language, Rupiah } from './common';
+import type { DepositMethod } from './deposits';
+
+/**
+ * How a destination is typed and normalised. A serial is a run of digits that
+ * is used once and can be ordered in a batch.
+ */
+export const DESTINATION_KINDS = ['phone', 'digits', 'serial', 'text'] as const;
+export type DestinationKind = (typeof DESTINATION_KINDS)[number];
+
+export interface CategoryText {
+  name: string;
+  destinationLabel: string;
+  /** What a valid destination looks like. */
+  destinationHint: string;
+  /** What the customer must do after buying, or empty. */
+  notice: string;
+}
+
+/** The inherited text is English. */
+export interface Category extends CategoryText {
+  code: string;
+  translations: Partial<Record<Language, CategoryText>>;
+  needsInquiry: boolean;
+  destinationKind: DestinationKind;
+  destinationPattern: string;
+  /** The destination's prefix chooses among the products' operators. */
+  detectsOperator: boolean;
+  /** POST /lookups gives the destination's owner. */
+  hasNameLookup: boolean;
+}
+
+export interface CallPackage {
+  sameNetworkMinutes: number;
+  allNetworkMinutes: number;
+  smsCount: number;
+  validityDays: number;
+}
+
+/** "HH:MM" in Jakarta. The span may cross midnight. */
+export interface ClosedHours {
+  from: string;
+  until: string;
+}
+
+export interface Product {
+  code: string;
+  categoryCode: string;
+  /** The mobile operator, wallet, card, game or kind of biller. */
+  operator: string | null;
+  /** A heading within the operator's list. */
+  group: string | null;
+  name: string;
+  description: string;
+  /** What the user pays. For a biller, the seller's fee, which an inquiry adds to the admin fee. */
+  basePrice: Rupiah;
+  active: boolean;
+  inStock: boolean;
+  /** Null where the category's rule holds. */
+  destinationKind: DestinationKind | null;
+  destinationPattern: string | null;
+  /** Set when the product needs a zone ID. */
+  zonePattern: string | null;
+  closedHours: ClosedHours | null;
+  callPackage: CallPackage | null;
+}
+
+/** GET /catalogue. Both catalogue routes send an ETag and honour If-None-Match. */
+export interface Catalogue {
+  categories: Category[];
+  depositMethods: DepositMethod[];
+  sellerName: string;
+  supportContact: string;
+}
+
+/** GET /catalogue?category=. Active products, by operator and then price. */
+export interface ProductList {
+  products: Product[];
+}
+
+/** POST /lookups. Refuses with customer_unknown, or service_busy when it is down. */
+export interface LookupRequest {
+  categoryCode: string;
+  destination: string;
+}
+
+export interface Lookup {
+  customerName: string;
+  tariff: string | null;
+  power: string | null;
+}
+
+/** PUT /selling-prices/{productCode} takes {sellPrice}; GET /selling-prices gives {items}. */
+export interface SavedPrice {
+  productCode: string;
+  productName: string;
+  categoryCode: string;
+  /** For a biller, the shop's fee on top of each bill's total. */
+  sellPrice: Rupiah;
+  isFee: boolean;
+  basePrice: Rupiah;
+}

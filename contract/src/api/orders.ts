@@ -1,0 +1,139 @@
+import type { Bill } from './bills';
+import type { CallPackage } from './catalogue';
+import type { Instant, PageQuery, Rupiah } from './common';
+
+/** POST /orders, with an Idempotency-Key. Answers a Transaction. */
+export interface OrderRequest {
+  productCode: string;
+  destination: string;
+  pin: string;
+  zoneId?: string;
+  inquiryId?: string;
+  expectedPrice?: Rupiah;
+  /** The transactionId of a duplicate_order refusal. */
+  repeatOf?: string;
+}
+
+/** POST /orders/batch/check. Answers {problems}. */
+export interface BatchCheckRequest {
+  productCode: string;
+  destinations: string[];
+}
+
+/** POST /orders/batch, with an Idempotency-Key. Answers a TransactionList. */
+export interface BatchRequest extends BatchCheckRequest {
+  pin: string;
+  /** Of each serial. */
+  expectedPrice?: Rupiah;
+}
+
+export const SERIAL_FAULTS = [
+  'malformed',
+  'repeated',
+  'activated',
+  'pending',
+] as const;
+
+export interface SerialProblem {
+  destination: string;
+  fault: (typeof SERIAL_FAULTS)[number];
+}
+
+/**
+ * In the order they were placed. Also the answer of POST /orders/resolve (empty:
+ * the key is now dead), GET /batches/{id} and PATCH /batches/{id} {sellPrice}.
+ */
+export interface TransactionList {
+  transactions: Transaction[];
+}
+
+/** A failure is refunded in the same commit, so "failed" is only ever a filter. */
+export const TRANSACTION_STATUSES = ['pending', 'success', 'refunded'] as const;
+export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
+
+export const FAIL_REASONS = [
+  'wrong_destination',
+  'out_of_stock',
+  'product_closed',
+  'out_of_area',
+  'bill_already_paid',
+  'unavailable',
+  'rejected',
+] as const;
+export type FailReason = (typeof FAIL_REASONS)[number];
+
+export interface Meter {
+  name: string | null;
+  tariff: string | null;
+  power: string | null;
+  kwh: number | null;
+}
+
+export interface Transaction {
+  id: string;
+  userId: string;
+  /** Short and numeric: what a receipt prints and support asks for. */
+  reference: string;
+  productCode: string;
+  productName: string;
+  productDescription: string;
+  categoryCode: string;
+  operator: string | null;
+  callPackage: CallPackage | null;
+  destination: string;
+  zoneId: string | null;
+  price: Rupiah;
+  /** Starts at the saved selling price, or else the price. */
+  sellPrice: Rupiah;
+  status: TransactionStatus;
+  /** A success can arrive without one; a later report fills it in. */
+  sn: string | null;
+  /** The SN is a code that anyone could redeem, so it stays out of plain storage. */
+  snIsRedeemable: boolean;
+  /** Electricity only: exactly 20 digits. */
+  token: string | null;
+  meter: Meter | null;
+  supplierRef: string | null;
+  failReason: FailReason | null;
+  inquiryId: string | null;
+  bill: Bill | null;
+  batchId: string | null;
+  /** Set once the order has been pending for 30 minutes. */
+  flaggedAt: Instant | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** `to` is exclusive. */
+export interface DateRange {
+  from?: Instant;
+  to?: Instant;
+}
+
+/** GET /transactions */
+export interface TransactionQuery extends PageQuery, DateRange {
+  status?: TransactionStatus | 'failed';
+  category?: string;
+  /** Part of a destination or SN, in any spelling. */
+  q?: string;
+  /** Comma-separated, at most PAGE_SIZE_MAX: one request polls many orders. */
+  ids?: string;
+}
+
+/** GET /reports/sales?from=&to=, over successful transactions. */
+export interface SalesReport {
+  count: number;
+  cost: Rupiah;
+  sales: Rupiah;
+  profit: Rupiah;
+}
+
+/** GET /recent-destinations?category= gives {items}. */
+export interface RecentDestination {
+  destination: string;
+  zoneId: string | null;
+  /** What was last bought for it. */
+  productCode: string;
+  operator: string | null;
+  customerName: string | null;
+}

@@ -1,0 +1,27 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const PIN_LENGTH = 6;
+export const PIN_TRIES = 3;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_RESEND_SECONDS = 60;
+
+export const NAME_MAX_LENGTH = 60;
+export const RECEIPT_FOOTER_MAX_LENGTH = 160;
+export const SEARCH_MAX_LENGTH = 80;
+
+export const DEPOSIT_MIN = 10_000;
+export const DEPOSIT_MAX = 10_000_000;
+export const WAITING_DEPOSITS_MAX = 3;
+export const SELL_PRICE_MAX = 100_000_000;
+
+export const BATCH_MAX = 200;
+export const PAGE_SIZE = 30;
+export const PAGE_SIZE_MAX = 100;
+
+export const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
+export const INQUIRY_LIFETIME_MS = 10 * MINUTE_MS;
+export const FLAG_AFTER_MS = 30 * MINUTE_MS;
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;

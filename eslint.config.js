@@ -1,0 +1,86 @@
+import { fixupConfigRules } from '@eslint/compat';
+import js from '@eslint/js';
+import reactNative from '@react-native/eslint-config/flat';
+import prettier from 'eslint-config-prettier';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/testing/**'];
+
+/** Holds the direction of imports that docs/architecture.md describes. */
+function forbidImports(files, regex, message, ignores = []) {
+  return {
+    files,
+    ignores: [...TESTS, ...ignores],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ regex, message, allowTypeImports: true }] },
+      ],
+    },
+  };
+}
+
+const NATIVE_SERVICES =
+  '^(axios|react-native-(keychain|share|uuid)|@react-native-(async-storage|clipboard|firebase)/|@react-native-community/netinfo)';
+
+export default defineConfig([
+  {
+    ignores: [
+      '**/dist/',
+      '.data/',
+      'test-results/',
+      'app/android/',
+      'app/ios/',
+    ],
+  },
+  {
+    ignores: ['app/**', 'browser/src/**'],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['app/**', 'browser/src/**'].map((folder) => [
+      folder,
+      '**/*.{js,ts,tsx}',
+    ]),
+    extends: fixupConfigRules(reactNative),
+    rules: { 'react/react-in-jsx-scope': 'off', 'no-void': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  {
+    files: ['{server,sandbox,cli}/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  forbidImports(
+    ['contract/**/*.ts'],
+    '^[^.]',
+    'The contract ships in the app, so it imports nothing.'
+  ),
+  forbidImports(
+    ['server/**/*.ts'],
+    '/(sandbox|cli|app|browser)/',
+    'The server does not know what wraps it.'
+  ),
+  forbidImports(
+    ['app/src/**/*.{ts,tsx}'],
+    NATIVE_SERVICES,
+    'Only services touch axios or a native module.',
+    ['app/src/services/**']
+  ),
+  forbidImports(
+    ['app/src/components/**/*.tsx'],
+    `${NATIVE_SERVICES}|/services(/|$)`,
+    'Screens use hooks; hooks use stores and services.'
+  ),
+  prettier,
+]);
