@@ -49,6 +49,13 @@ export default defineConfig([
     rules: { 'react/react-in-jsx-scope': 'off', 'no-void': 'off' },
   },
   {
+    files: ['app/**/*.js'],
+    languageOptions: {
+      globals: globals.node,
+      parserOptions: { requireConfigFile: false },
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

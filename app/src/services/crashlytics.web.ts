@@ -1,0 +1,4 @@
+/** Crashlytics has no browser SDK. */
+export function openCrashlytics(): null {
+  return null;
+}
