@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import type { PinHasher } from './accounts/pinHasher';
+import type { Database } from './db/database';
+import type { Settings } from './settings';
+import type { Supplier } from './supplier/client';
+
+/** The only source of time, in SQL too, so that a sandbox can move it. */
+export type Clock = () => Date;
+
+/** What a use case is handed. */
+export interface Context {
+  db: Database;
+  now: Clock;
+  settings: Settings;
+  log: Logger;
+  pins: PinHasher;
+  supplier: Supplier;
+}

@@ -1,0 +1,57 @@
+import type { Mode } from '@topup/contract';
+import { Migrator, sql } from 'kysely';
+import type { Migration } from 'kysely';
+import { STANDARD_CATEGORIES } from '../catalogue/standardCategories';
+import { SetupError } from '../errors';
+import type { Database } from './database';
+import { accounts } from './migrations/001-accounts';
+import { catalogue } from './migrations/002-catalogue';
+import { orders } from './migrations/003-orders';
+import { deposits } from './migrations/004-deposits';
+import { office } from './migrations/005-office';
+
+function script(text: string): Migration {
+  return { up: async (db) => void (await sql.raw(text).execute(db)) };
+}
+
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': script(accounts),
+  '002-catalogue': script(catalogue),
+  '003-orders': script(orders),
+  '004-deposits': script(deposits),
+  '005-office': script(office),
+};
+
+/** Marks a new database with its mode, and gives it the standard categories. */
+async function claimFor(db: Database, mode: Mode): Promise<Mode> {
+  return db.transaction().execute(async (trx) => {
+    const isNew = await trx
+      .insertInto('installation')
+      .values({ mode })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('mode')
+      .executeTakeFirst();
+    if (isNew) {
+      await trx.insertInto('categories').values(STANDARD_CATEGORIES).execute();
+    }
+    const marked = await trx
+      .selectFrom('installation')
+      .select('mode')
+      .executeTakeFirstOrThrow();
+    return marked.mode;
+  });
+}
+
+/** Safe to run from several processes at once. Without a mode, it accepts either. */
+export async function migrate(db: Database, mode?: Mode): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+  if (!mode) return;
+  const marked = await claimFor(db, mode);
+  if (marked !== mode) {
+    throw new SetupError(
+      `This database belongs to ${marked} mode, and cannot be used in ${mode} mode.`
+    );
+  }
+}

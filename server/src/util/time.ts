@@ -1,0 +1,7 @@
+export function later(from: Date, byMs: number): Date {
+  return new Date(from.getTime() + byMs);
+}
+
+export function instantOrNull(date: Date | null): string | null {
+  return date?.toISOString() ?? null;
+}
