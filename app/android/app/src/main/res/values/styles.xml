@@ -1,0 +1,14 @@
+<resources>
+
+    <!-- The app is dark whatever the system's setting, and so are its date pickers. -->
+    <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/accent</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
+
+</resources>
