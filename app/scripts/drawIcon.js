@@ -7,12 +7,13 @@ const { PNG } = require('pngjs');
 const PAGE = '#1a1a1a';
 const ACCENT = '#81b0ff';
 
-// On Android's 108-unit grid, inside its safe circle: a card, a wallet, a plus and a clasp.
+// On Android's 108-unit grid, inside its safe circle: a card, a wallet, an arrow and a clasp.
 const MARK = [
   'M35,39l27.5,-8.3a5,5 0 0 1 6.3,3.6l1.2,4.7z',
-  'M37,42h34a7,7 0 0 1 7,7v19a7,7 0 0 1 -7,7h-34a7,7 0 0 1 -7,-7v-19a7,7 0 0 1 7,-7z',
-  'M44.5,51a2.5,2.5 0 0 1 5,0v5h5a2.5,2.5 0 0 1 0,5h-5v5a2.5,2.5 0 0 1 -5,0v-5h-5a2.5,2.5 0 0 1 0,-5h5z',
-  'M66,58.5a3.25,3.25 0 0 1 6.5,0a3.25,3.25 0 0 1 -6.5,0z',
+  'M37,42h34a7,7 0 0 1 7,7v2h-9.5a7.5,7.5 0 0 0 0,15h9.5v2a7,7 0 0 1 -7,7h-34a7,7 0 0 1 -7,-7v-19a7,7 0 0 1 7,-7z',
+  'M44.09,49.59l-6.5,6.5a2,2 0 0 0 2.82,2.82l3.09,-3.08v10.17a2,2 0 0 0 4,0v-10.17l3.09,3.08a2,2 0 0 0 2.82,-2.82l-6.5,-6.5a2,2 0 0 0 -2.82,0z',
+  'M68.5,53.5h9.5a2,2 0 0 1 2,2v6a2,2 0 0 1 -2,2h-9.5a5,5 0 0 1 0,-10z',
+  'M66.75,58.5a2,2 0 0 1 4,0a2,2 0 0 1 -4,0z',
 ].join(' ');
 
 const SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="16 16 76 76">
