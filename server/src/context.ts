@@ -3,6 +3,7 @@ import type { PinHasher } from './accounts/pinHasher';
 import type { Database } from './db/database';
 import type { Settings } from './settings';
 import type { Supplier } from './supplier/client';
+import type { Turns } from './util/turns';
 
 /** The only source of time, in SQL too, so that a sandbox can move it. */
 export type Clock = () => Date;
@@ -14,5 +15,7 @@ export interface Context {
   settings: Settings;
   log: Logger;
   pins: PinHasher;
+  /** Puts one user's PIN requests in line, so no guess overtakes an earlier one. */
+  turns: Turns;
   supplier: Supplier;
 }

@@ -105,6 +105,14 @@ export interface Tables {
   };
   catalogueState: { tag: string };
   savedPrices: { userId: string; productCode: string; sellPrice: Rupiah };
+  supplierQuestions: {
+    reference: Generated<number>;
+    userId: string;
+    productCode: string;
+    destination: string;
+    answer: string | null;
+    askedAt: Date;
+  };
   inquiries: {
     id: Generated<string>;
     userId: string;

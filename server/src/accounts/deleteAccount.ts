@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { Deletion, DeletionRequest, Rupiah } from '@topup/contract';
+import type { Context } from '../context';
+import type { Trx } from '../db/database';
+import { cancelWaitingDeposits } from '../deposits/cancelDeposit';
+import { Refusal } from '../errors';
+import { countPending } from '../history/overview';
+import { postToLedger } from '../ledger/post';
+import { newReference } from '../util/secrets';
+import { commitWithPin } from './pinGate';
+import { endSessions } from './sessions';
+import type { Session } from './sessions';
+
+async function payOut(trx: Trx, userId: string, amount: Rupiah, now: Date) {
+  const id = randomUUID();
+  const reference = newReference('P');
+  await trx
+    .insertInto('payouts')
+    .values({ id, userId, reference, amount, createdAt: now })
+    .execute();
+  await postToLedger(
+    trx,
+    [{ userId, type: 'payout', amount: -amount, refId: id }],
+    now
+  );
+  return { reference, amount };
+}
+
+export function deleteAccount(
+  context: Context,
+  session: Session,
+  { pin, acknowledgedBalance = 0 }: DeletionRequest
+): Promise<Deletion> {
+  return commitWithPin(context, session, pin, async (trx, { id, balance }) => {
+    if ((await countPending(trx, id)) > 0) {
+      return new Refusal('transactions_pending');
+    }
+    if (balance > 0 && balance !== acknowledgedBalance) {
+      return new Refusal('balance_remaining', { balance });
+    }
+    const now = context.now();
+    await cancelWaitingDeposits(trx, id, now);
+    await endSessions(trx, id);
+    await trx
+      .updateTable('users')
+      .set({
+        deletionRequestedAt: now,
+        pinResetRequestedAt: null,
+        pinResetApprovedAt: null,
+      })
+      .where('id', '=', id)
+      .execute();
+    return { payout: balance > 0 ? await payOut(trx, id, balance, now) : null };
+  });
+}

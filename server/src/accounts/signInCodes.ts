@@ -1,0 +1,96 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_RESEND_SECONDS,
+} from '@topup/contract';
+import type { Context } from '../context';
+import { commit, orBusy } from '../db/commit';
+import type { Trx } from '../db/database';
+import { Refusal } from '../errors';
+import type { Settings } from '../settings';
+import { sendSms } from '../sms/sendSms';
+import { keyedHash, randomDigits, secretsMatch } from '../util/secrets';
+import { later } from '../util/time';
+import { spendTry } from './rateLimit';
+import type { RateLimit } from './rateLimit';
+
+const CODE_LIFETIME_MS = 5 * MINUTE_MS;
+const GUESSES = 5;
+
+function hashPhone({ secret }: Settings, phone: string): string {
+  return keyedHash(secret, 'phone', phone);
+}
+
+function hashCode({ secret }: Settings, phone: string, code: string): string {
+  return keyedHash(secret, 'code', phone, code);
+}
+
+function sendLimits(settings: Settings, phone: string, address: string) {
+  const number = hashPhone(settings, phone);
+  const caller = keyedHash(settings.secret, 'address', address);
+  const limits: [string, number | null, number][] = [
+    [`code-resend:${number}`, 1, SIGN_IN_RESEND_SECONDS * SECOND_MS],
+    [`code-hour:${number}`, 5, HOUR_MS],
+    [`code-day:${number}`, 10, DAY_MS],
+    [`code-address:${caller}`, settings.sms.hourlyPerAddress, HOUR_MS],
+    ['code-budget', settings.sms.dailyBudget, DAY_MS],
+  ];
+  return limits.flatMap(([key, allowed, windowMs]): RateLimit[] =>
+    allowed === null ? [] : [{ key, allowed, windowMs }]
+  );
+}
+
+/** Never looks at the users, so a known and an unknown number get the same answer. */
+export async function sendCode(
+  { db, now, settings }: Context,
+  phone: string,
+  address: string
+): Promise<void> {
+  const code = randomDigits(SIGN_IN_CODE_LENGTH);
+  await commit(db, async (trx) => {
+    for (const limit of sendLimits(settings, phone, address)) {
+      await spendTry(trx, limit, now());
+    }
+    const fresh = {
+      codeHash: hashCode(settings, phone, code),
+      guessesLeft: GUESSES,
+      expiresAt: later(now(), CODE_LIFETIME_MS),
+    };
+    await trx
+      .insertInto('signInCodes')
+      .values({ phoneHash: hashPhone(settings, phone), ...fresh })
+      .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet(fresh))
+      .execute();
+  });
+  const text = `${code} adalah kode masuk ${settings.sellerName}. Jangan berikan kepada siapa pun. Never share this code.`;
+  await orBusy(sendSms(settings.sms, phone, text));
+}
+
+/** Returns a refusal rather than throwing it, so that the guess is committed. */
+export async function redeemCode(
+  { now, settings }: Context,
+  trx: Trx,
+  phone: string,
+  code: string
+): Promise<Refusal | undefined> {
+  const phoneHash = hashPhone(settings, phone);
+  const sent = await trx
+    .updateTable('signInCodes')
+    .set((eb) => ({ guessesLeft: eb('guessesLeft', '-', 1) }))
+    .where('phoneHash', '=', phoneHash)
+    .where('guessesLeft', '>', 0)
+    .where('expiresAt', '>', now())
+    .returning(['codeHash', 'guessesLeft'])
+    .executeTakeFirst();
+  if (!sent || !secretsMatch(hashCode(settings, phone, code), sent.codeHash)) {
+    return new Refusal('code_wrong', { triesLeft: sent?.guessesLeft ?? 0 });
+  }
+  await trx
+    .deleteFrom('signInCodes')
+    .where('phoneHash', '=', phoneHash)
+    .execute();
+  return undefined;
+}

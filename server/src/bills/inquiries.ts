@@ -1,0 +1,109 @@
+import { INQUIRY_LIFETIME_MS, nextJakartaMidnightMs } from '@topup/contract';
+import type { BillInquiry, InquiryRequest } from '@topup/contract';
+import {
+  findOffer,
+  requireDestination,
+  requireOnSale,
+} from '../catalogue/offers';
+import type { Context } from '../context';
+import type { Database, Trx } from '../db/database';
+import { lockName } from '../db/lockName';
+import type { Row } from '../db/tables';
+import { invalidField, notFound, Refusal } from '../errors';
+import { askSupplier } from '../supplier/askSupplier';
+import { refuseIfPaid } from './earlierPayment';
+import { readBill } from './readBill';
+
+export function toInquiry(row: Row<'inquiries'>): BillInquiry {
+  return {
+    id: row.id,
+    userId: row.userId,
+    billerCode: row.billerCode,
+    customerId: row.customerId,
+    ...row.bill,
+    expiresAt: row.expiresAt.toISOString(),
+  };
+}
+
+export function findInquiry(db: Database, userId: string, id: string) {
+  return db
+    .selectFrom('inquiries')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function createInquiry(
+  context: Context,
+  userId: string,
+  request: InquiryRequest
+): Promise<Row<'inquiries'>> {
+  const { db, now } = context;
+  const offer = await findOffer(db, request.billerCode);
+  const { code, basePrice: sellerFee, inquiryCode } = offer.product;
+  if (!offer.category.needsInquiry) {
+    throw invalidField('billerCode', 'this product is not a biller');
+  }
+  const createdAt = now();
+  requireOnSale(offer, createdAt);
+  const customerId = requireDestination(offer, request.customerId);
+  if (!inquiryCode) throw new Refusal('out_of_stock');
+
+  const quoted = readBill(
+    await askSupplier(context, {
+      userId,
+      productCode: inquiryCode,
+      destination: customerId,
+    })
+  );
+  if (!quoted) {
+    context.log.warn({ billerCode: code }, 'unreadable bill');
+    throw new Refusal('service_busy');
+  }
+  const bill = {
+    ...quoted,
+    adminFee: quoted.adminFee + sellerFee,
+    total: quoted.total + sellerFee,
+  };
+  const quote = { userId, billerCode: code, customerId, bill };
+  await refuseIfPaid(db, quote, createdAt);
+  // The supplier takes a payment only on the date of its inquiry.
+  const expiresAt = new Date(
+    Math.min(
+      createdAt.getTime() + INQUIRY_LIFETIME_MS,
+      nextJakartaMidnightMs(createdAt.getTime())
+    )
+  );
+  return db
+    .insertInto('inquiries')
+    .values({ ...quote, supplierTotal: quoted.total, createdAt, expiresAt })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** The inquiry that an order may pay. Until the commit, nobody else can pay that bill. */
+export async function claimInquiry(
+  trx: Trx,
+  order: { userId: string; productCode: string; inquiryId?: string },
+  customerId: string,
+  now: Date
+): Promise<Row<'inquiries'>> {
+  if (!order.inquiryId) throw new Refusal('inquiry_required');
+  const inquiry = await findInquiry(trx, order.userId, order.inquiryId);
+  if (
+    inquiry.billerCode !== order.productCode ||
+    inquiry.customerId !== customerId
+  ) {
+    throw new Refusal('inquiry_required');
+  }
+  await lockName(trx, `bill:${inquiry.billerCode}:${customerId}`);
+  await refuseIfPaid(trx, inquiry, now);
+  const spent = await trx
+    .selectFrom('transactions')
+    .select('id')
+    .where('inquiryId', '=', inquiry.id)
+    .executeTakeFirst();
+  if (spent || inquiry.expiresAt <= now) throw new Refusal('inquiry_expired');
+  return inquiry;
+}

@@ -1,0 +1,73 @@
+import { destinationRule, isClosedAt, parseDestination } from '@topup/contract';
+import type { DestinationRule } from '@topup/contract';
+import type { Database } from '../db/database';
+import { prepared } from '../db/prepared';
+import type { Row } from '../db/tables';
+import { notFound, Refusal } from '../errors';
+
+type CategoryRules = Pick<
+  Row<'categories'>,
+  'needsInquiry' | 'snKind' | 'destinationKind' | 'destinationPattern'
+>;
+
+/** A product with all that selling it depends on. */
+export interface Offer {
+  product: Row<'products'>;
+  category: CategoryRules;
+  rule: DestinationRule;
+  isSupplierDown: boolean;
+}
+
+const selectOffers = prepared<
+  [string[]],
+  Row<'products'> & Pick<Offer, 'category' | 'isSupplierDown'>
+>(`
+  select p.*, (select is_down from supplier_state) as is_supplier_down,
+    json_build_object(
+      'needsInquiry', c.needs_inquiry, 'snKind', c.sn_kind,
+      'destinationKind', c.destination_kind, 'destinationPattern', c.destination_pattern
+    ) as category
+  from products p join categories c on c.code = p.category_code
+  where p.code = any($1)
+`);
+
+export async function findOffers(
+  db: Database,
+  codes: string[]
+): Promise<Map<string, Offer>> {
+  const rows = await selectOffers(db, [...new Set(codes)]);
+  return new Map(
+    rows.map(({ category, isSupplierDown, ...product }) => [
+      product.code,
+      {
+        product,
+        category,
+        isSupplierDown,
+        rule: destinationRule(category, product),
+      },
+    ])
+  );
+}
+
+export async function findOffer(db: Database, code: string): Promise<Offer> {
+  const offer = (await findOffers(db, [code])).get(code);
+  if (!offer) throw notFound();
+  return offer;
+}
+
+export function requireOnSale({ product, isSupplierDown }: Offer, now: Date) {
+  if (!product.active || !product.inStock) throw new Refusal('out_of_stock');
+  if (isClosedAt(product.closedHours, now.getTime())) {
+    throw new Refusal('product_closed');
+  }
+  if (isSupplierDown) throw new Refusal('service_busy');
+}
+
+export function requireDestination(
+  { rule }: Pick<Offer, 'rule'>,
+  typed: string
+): string {
+  const destination = parseDestination(typed, rule);
+  if (!destination) throw new Refusal('destination_invalid');
+  return destination;
+}

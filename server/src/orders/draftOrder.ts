@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { SELL_PRICE_MAX } from '@topup/contract';
+import type { Rupiah } from '@topup/contract';
+import { claimInquiry } from '../bills/inquiries';
+import { requireDestination, requireOnSale } from '../catalogue/offers';
+import type { Offer } from '../catalogue/offers';
+import type { Trx } from '../db/database';
+import type { Row } from '../db/tables';
+import { Refusal } from '../errors';
+import { searchText } from '../history/search';
+import { requireFreshSerials } from './checkSerials';
+import type { Order } from './order';
+import { zoneOf } from './readFacts';
+import type { Facts } from './readFacts';
+
+export type Draft = Omit<Row<'transactions'>, 'reference'>;
+
+export interface Situation extends Facts {
+  offer: Offer;
+  balance: Rupiah;
+  now: Date;
+}
+
+function refuseDuplicate(order: Order, { duplicateId }: Facts): void {
+  // Only the newest counts, so one "buy again" allows one repeat.
+  if (duplicateId !== null && duplicateId !== order.repeatOf) {
+    throw new Refusal('duplicate_order', { transactionId: duplicateId });
+  }
+}
+
+async function checkDestinations(trx: Trx, order: Order, at: Situation) {
+  const { offer } = at;
+  const checkSerials = () =>
+    requireFreshSerials(trx, order.userId, offer, order.destinations);
+  if (order.isBatch) return { destinations: await checkSerials() };
+
+  const destination = requireDestination(offer, order.destinations[0] ?? '');
+  const destinations = [destination];
+  if (offer.category.needsInquiry) {
+    const inquiry = await claimInquiry(trx, order, destination, at.now);
+    return { destinations, inquiry };
+  }
+  refuseDuplicate(order, at);
+  if (offer.rule.kind === 'serial') await checkSerials();
+  return { destinations };
+}
+
+/** The rows that an order would add, or a refusal. Writes nothing. */
+export async function draftOrder(
+  trx: Trx,
+  order: Order,
+  situation: Situation
+): Promise<Draft[]> {
+  const { offer, balance, savedPrice, now } = situation;
+  const { product, category } = offer;
+  requireOnSale(offer, now);
+  const zoneId = zoneOf(order, offer);
+  if (product.zonePattern && !zoneId) throw new Refusal('zone_invalid');
+  const { destinations, inquiry } = await checkDestinations(
+    trx,
+    order,
+    situation
+  );
+
+  const price = inquiry?.bill.total ?? product.basePrice;
+  if ((order.expectedPrice ?? price) !== price) {
+    throw new Refusal('price_changed', { price });
+  }
+  const shortfall = price * destinations.length - balance;
+  if (shortfall > 0)
+    throw new Refusal('balance_too_low', { balance, shortfall });
+
+  const sellPrice = inquiry ? price + (savedPrice ?? 0) : (savedPrice ?? price);
+  const batchId = order.isBatch ? randomUUID() : null;
+  return destinations.map((destination, position) => ({
+    id: randomUUID(),
+    userId: order.userId,
+    orderKey: order.key,
+    position,
+    batchId,
+    productCode: product.code,
+    productName: product.name,
+    productDescription: product.description,
+    categoryCode: product.categoryCode,
+    operator: product.operator,
+    callPackage: product.callPackage,
+    snKind: category.snKind,
+    destination,
+    zoneId,
+    inquiryId: inquiry?.id ?? null,
+    bill: inquiry?.bill ?? null,
+    price,
+    cost: inquiry?.supplierTotal ?? product.cost,
+    sellPrice: Math.min(sellPrice, Math.max(SELL_PRICE_MAX, price)),
+    status: 'pending',
+    sn: null,
+    supplierRef: null,
+    failReason: null,
+    searchText: searchText(destination, null),
+    lane: destinations.length > 1 ? 'batch' : 'single',
+    dueAt: now,
+    attempts: 0,
+    firstSentAt: null,
+    createdAt: now,
+    updatedAt: now,
+    settledAt: null,
+  }));
+}

@@ -1,0 +1,19 @@
+import type { Rupiah } from '@topup/contract';
+import type { PinVerdict } from '../accounts/pinHasher';
+
+/** One press of Buy: a single destination, or a batch of serials. */
+export interface Order {
+  userId: string;
+  key: string;
+  productCode: string;
+  /** As typed. */
+  destinations: string[];
+  isBatch: boolean;
+  zoneId?: string;
+  inquiryId?: string;
+  expectedPrice?: Rupiah;
+  repeatOf?: string;
+  verdict: PinVerdict | undefined;
+  /** On performance.now(). Past it the app is about to stop waiting. */
+  deadlineMs: number;
+}
