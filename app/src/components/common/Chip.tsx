@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { Icon } from './Icon';
+import type { IconName } from './iconPaths';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Given, the chip is one choice among several; otherwise it is a button. */
+  selected?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+export function Chip({ label, onPress, selected, icon, disabled }: ChipProps) {
+  const ink = selected ? 'onFill' : 'secondary';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} color={ink} size={16} />}
+        <Text size="small" font="semibold" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+});

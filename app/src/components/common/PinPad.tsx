@@ -1,0 +1,135 @@
+import { PIN_LENGTH } from '@topup/contract';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStrings } from '../../hooks/useStrings';
+import { commonStrings } from '../../strings/common';
+import { colors, radii, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DIGIT_ROWS = ['123', '456', '789'];
+
+interface PinPadProps {
+  label: string;
+  /** Called on the last digit. The pad then empties itself. */
+  onComplete: (pin: string) => void;
+  /** Shown in place of the label until typing starts again. */
+  error?: string;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function PinPad({
+  label,
+  onComplete,
+  error,
+  busy = false,
+  disabled = false,
+}: PinPadProps) {
+  const strings = useStrings(commonStrings);
+  // A ref, so that taps quicker than a render are all counted.
+  const pin = useRef('');
+  const [count, setCount] = useState(0);
+  const isInert = disabled || busy;
+  const shownError = count === 0 && !busy ? error : undefined;
+
+  function change(typed: string) {
+    const isComplete = typed.length === PIN_LENGTH;
+    pin.current = isComplete ? '' : typed;
+    setCount(pin.current.length);
+    if (isComplete) onComplete(typed);
+  }
+
+  const digitKey = (digit: string) => (
+    <Touchable
+      key={digit}
+      disabled={isInert}
+      onPress={() => change(pin.current + digit)}
+      style={[styles.key, styles.digit]}
+    >
+      <Text size="title" font="semibold" maxFontSizeMultiplier={1.3}>
+        {digit}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View style={styles.pad}>
+      <Text
+        size="small"
+        font="semibold"
+        align="center"
+        color={shownError ? 'failure' : 'secondary'}
+        role={shownError ? 'alert' : undefined}
+        aria-live="polite"
+      >
+        {shownError ?? label}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={
+          busy ? strings.loading : strings.digitsEntered(count, PIN_LENGTH)
+        }
+        style={styles.dots}
+      >
+        {busy ? (
+          <ActivityIndicator color={colors.accent} aria-hidden />
+        ) : (
+          Array.from({ length: PIN_LENGTH }, (_, place) => (
+            <View
+              key={place}
+              style={[styles.dot, place < count && styles.filled]}
+            />
+          ))
+        )}
+      </View>
+      {DIGIT_ROWS.map((digits) => (
+        <View key={digits} style={styles.row}>
+          {[...digits].map(digitKey)}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <View style={styles.key} />
+        {digitKey('0')}
+        <Touchable
+          aria-label={strings.deleteDigit}
+          disabled={isInert}
+          onPress={() => change(pin.current.slice(0, -1))}
+          style={styles.key}
+        >
+          <Icon name="backspace" color="secondary" size={26} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { alignSelf: 'stretch', gap: spacing.sm },
+  dots: {
+    height: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    marginBottom: spacing.xs,
+  },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+  },
+  filled: { backgroundColor: colors.accent, borderColor: colors.accent },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+  },
+  digit: { backgroundColor: colors.raised },
+});

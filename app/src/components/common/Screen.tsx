@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../theme';
+import { ConnectionStrips } from './ConnectionStrips';
+import { ScreenHeader } from './ScreenHeader';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ScreenProps {
+  title: string;
+  /** Icon buttons at the header's right. */
+  headerActions?: ReactNode;
+  /** The main action. It stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerActions,
+  footer,
+  scroll = true,
+  onRefresh,
+  children,
+}: ScreenProps) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so that inset is not needed twice.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.bar, { paddingTop: top }]}>
+        <ScreenHeader title={title} actions={headerActions} />
+      </View>
+      <ConnectionStrips />
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={{ height: bottom }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  bar: { backgroundColor: colors.card },
+  body: { flex: 1 },
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.card,
+  },
+});

@@ -1,0 +1,18 @@
+import type { Catalogue, Category, Product } from '@topup/contract';
+import { catalogueResource, productsResource } from '../stores/catalogue';
+import { useResource } from './useResource';
+import type { ResourceView } from './useResource';
+
+export function useCatalogue(): ResourceView<Catalogue> {
+  const view = useResource(catalogueResource);
+  return { ...view, data: view.data?.data };
+}
+
+export function useCategory(code: string | undefined): Category | undefined {
+  return useCatalogue().data?.categories.find((one) => one.code === code);
+}
+
+export function useProducts(categoryCode: string): ResourceView<Product[]> {
+  const view = useResource(productsResource(categoryCode));
+  return { ...view, data: view.data?.data.products };
+}

@@ -1,0 +1,52 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Rupiah } from '@topup/contract';
+
+export interface PurchaseParams {
+  categoryCode: string;
+  productCode: string;
+  /** Normalised. More than one makes a batch. */
+  destinations: string[];
+  zoneId?: string;
+  inquiryId?: string;
+}
+
+export type Routes = {
+  SignIn: undefined;
+  /** In its 08… form. */
+  Code: { phone: string };
+  NewProfile: undefined;
+  Home: undefined;
+  Products: { categoryCode: string };
+  BillInquiry: {
+    categoryCode: string;
+    billerCode?: string;
+    customerId?: string;
+  };
+  Confirm: PurchaseParams;
+  Status: { transactionId: string };
+  TopUp: { suggestedAmount?: Rupiah } | undefined;
+  Deposit: { depositId: string };
+  Deposits: undefined;
+  Statement: undefined;
+  History: undefined;
+  Receipt: { transactionId: string };
+  SavedPrices: undefined;
+  Shop: undefined;
+  VoucherActivation: { categoryCode: string };
+  Batch: { batchId: string };
+  Profile: undefined;
+  ChangePin: undefined;
+  ForgotPin: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

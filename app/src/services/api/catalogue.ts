@@ -1,0 +1,24 @@
+import type {
+  Catalogue,
+  Lookup,
+  LookupRequest,
+  ProductList,
+  RecentDestination,
+} from '@topup/contract';
+import { callApi, revalidate } from './client';
+import type { Tagged } from './client';
+
+export const fetchCatalogue = (known?: Tagged<Catalogue>) =>
+  revalidate({ path: '/catalogue' }, known);
+
+export const fetchProducts = (category: string, known?: Tagged<ProductList>) =>
+  revalidate({ path: '/catalogue', query: { category } }, known);
+
+export const fetchRecentDestinations = (category: string) =>
+  callApi<{ items: RecentDestination[] }>({
+    path: '/recent-destinations',
+    query: { category },
+  });
+
+export const lookUpOwner = (body: LookupRequest) =>
+  callApi<Lookup>({ method: 'POST', path: '/lookups', body });

@@ -1,0 +1,16 @@
+import type {
+  Page,
+  Transaction,
+  TransactionList,
+  TransactionQuery,
+} from '@topup/contract';
+import { callApi } from './client';
+
+export const fetchTransaction = (id: string) =>
+  callApi<Transaction>({ path: `/transactions/${id}` });
+
+export const fetchTransactions = (query: TransactionQuery) =>
+  callApi<Page<Transaction>>({ path: '/transactions', query });
+
+export const fetchBatch = (id: string) =>
+  callApi<TransactionList>({ path: `/batches/${id}` });

@@ -1,0 +1,58 @@
+import type { Rupiah, User } from '@topup/contract';
+import { fetchUser } from '../services/api/account';
+import { setCrashUser } from '../services/crashReports';
+import { userStorage } from '../services/storage';
+import { createUserStore } from './userStore';
+
+interface Account {
+  /** Null until the server has been heard from. */
+  user: User | null;
+  /** Counts the changes of balance that `user` may not show yet. */
+  unseenChanges: number;
+}
+
+const STORAGE_KEY = 'account';
+
+export const useAccount = createUserStore<Account>({
+  user: null,
+  unseenChanges: 0,
+});
+
+export const useUser = () => useAccount((state) => state.user);
+
+export const useBalance = (): Rupiah | undefined =>
+  useAccount((state) => state.user?.balance);
+
+/** Replies can overtake each other, so the newer balance is kept. */
+export function rememberUser(incoming: User): void {
+  const known = useAccount.getState().user;
+  const user =
+    known && known.balanceVersion > incoming.balanceVersion
+      ? {
+          ...incoming,
+          balance: known.balance,
+          balanceVersion: known.balanceVersion,
+        }
+      : incoming;
+  if (!known) setCrashUser(user.id);
+  useAccount.setState({ user });
+  userStorage.keep(STORAGE_KEY, user);
+}
+
+export async function refreshUser(): Promise<void> {
+  const { unseenChanges } = useAccount.getState();
+  rememberUser(await fetchUser());
+  if (useAccount.getState().unseenChanges === unseenChanges) {
+    useAccount.setState({ unseenChanges: 0 });
+  }
+}
+
+/** The balance is then fetched again until the server answers. */
+export function noteBalanceChanged(): void {
+  useAccount.setState((state) => ({ unseenChanges: state.unseenChanges + 1 }));
+}
+
+export async function restoreAccount(): Promise<void> {
+  const user = await userStorage.read<User>(STORAGE_KEY);
+  if (user) rememberUser(user);
+}

@@ -1,0 +1,34 @@
+import type { Language } from '@topup/contract';
+import { create } from 'zustand';
+import { phoneLanguage } from '../services/phoneLanguage';
+import { deviceStorage } from '../services/storage';
+
+/** Choices that belong to the phone and outlast a sign-out. */
+interface Preferences {
+  /** Null follows the phone. */
+  chosenLanguage: Language | null;
+  isSnLarge: boolean;
+}
+
+const STORAGE_KEY = 'preferences';
+const PHONE_LANGUAGE = phoneLanguage();
+
+export const usePreferences = create<Preferences>(() => ({
+  chosenLanguage: null,
+  isSnLarge: false,
+}));
+
+export function useLanguage(): Language {
+  return usePreferences((state) => state.chosenLanguage ?? PHONE_LANGUAGE);
+}
+
+export function changePreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+  deviceStorage.keep(STORAGE_KEY, usePreferences.getState());
+}
+
+export async function restorePreferences(): Promise<void> {
+  usePreferences.setState(
+    (await deviceStorage.read<Preferences>(STORAGE_KEY)) ?? {}
+  );
+}

@@ -1,0 +1,93 @@
+import type { ApiError } from '../services/api/ApiError';
+import { toApiError } from '../services/api/toApiError';
+import { userStorage } from '../services/storage';
+import { createUserStore, sameSessionCheck } from './userStore';
+
+/** Something read from the server and shared by every screen that names its key. */
+export interface Resource<Data> {
+  key: string;
+  load: (known: Data | undefined) => Promise<Data>;
+  /** Keeps it on the phone for reading offline; a function picks what is kept. */
+  persist?: boolean | ((data: Data) => Data);
+  /** A screen that opens within this time does not ask again. */
+  freshForMs?: number;
+}
+
+export interface ResourceState<Data> {
+  data?: Data;
+  error?: ApiError;
+  /** The latest load. Its identity tells it from those it has overtaken. */
+  request?: { startedAtMs: number };
+}
+
+const storageKey = (key: string) => `resource:${key}`;
+
+export const useResources = createUserStore<
+  Record<string, ResourceState<unknown> | undefined>
+>({});
+
+export function peekResource<Data>({
+  key,
+}: Resource<Data>): ResourceState<Data> {
+  return (useResources.getState()[key] ?? {}) as ResourceState<Data>;
+}
+
+function patch<Data>(resource: Resource<Data>, changes: ResourceState<Data>) {
+  useResources.setState({
+    [resource.key]: { ...peekResource(resource), ...changes },
+  });
+}
+
+/** Takes data that came with a change of ours, and drops any load begun before it. */
+export function setResource<Data>(resource: Resource<Data>, data: Data): void {
+  const { persist, key } = resource;
+  const known = peekResource(resource);
+  patch(resource, {
+    data,
+    error: undefined,
+    request: known.request && { ...known.request },
+  });
+  if (persist && data !== known.data) {
+    userStorage.keep(storageKey(key), persist === true ? data : persist(data));
+  }
+}
+
+export async function restoreResource<Data>(
+  resource: Resource<Data>
+): Promise<void> {
+  const isMissing = () => peekResource(resource).data === undefined;
+  if (!resource.persist || !isMissing()) return;
+  const isSameSession = sameSessionCheck();
+  const data = await userStorage.read<Data>(storageKey(resource.key));
+  if (data !== undefined && isSameSession() && isMissing()) {
+    patch(resource, { data });
+  }
+}
+
+/** Never rejects: a failure is kept beside whatever was known before. */
+export async function loadResource<Data>(
+  resource: Resource<Data>
+): Promise<void> {
+  const request = { startedAtMs: Date.now() };
+  const isLatest = () => peekResource(resource).request === request;
+  patch(resource, { request });
+  await restoreResource(resource);
+  try {
+    const data = await resource.load(peekResource(resource).data);
+    if (isLatest()) setResource(resource, data);
+  } catch (caught) {
+    const error = toApiError(caught);
+    if (isLatest()) patch(resource, { error });
+  }
+}
+
+export async function loadResourceIfStale<Data>(
+  resource: Resource<Data>
+): Promise<void> {
+  const { request, error } = peekResource(resource);
+  const isFresh =
+    request &&
+    !error &&
+    Math.abs(Date.now() - request.startedAtMs) < (resource.freshForMs ?? 0);
+  if (!isFresh) await loadResource(resource);
+}

@@ -1,0 +1,140 @@
+import {
+  DEPOSIT_MAX,
+  DEPOSIT_MIN,
+  WAITING_DEPOSITS_MAX,
+  formatRupiah,
+} from '@topup/contract';
+import type { ErrorDetails } from '@topup/contract';
+import type { FailureCode } from '../services/api/ApiError';
+import { defineStrings, plural } from './defineStrings';
+
+type Messages = Record<
+  FailureCode,
+  string | ((details: ErrorDetails) => string)
+>;
+
+const LONGEST_WAIT_IN_SECONDS = 90;
+
+/** None promises anything about the balance: only a resolved order can. */
+export const errorStrings = defineStrings<Messages>({
+  en: {
+    unreachable: 'No answer from the server. Check your signal and try again.',
+    unexpected: 'Something went wrong. Please try again.',
+    invalid_request: 'Something you entered is not valid. Please check it.',
+    session_invalid: 'Your session has ended. Please sign in again.',
+    signature_invalid: 'The request could not be verified.',
+    pin_wrong: ({ triesLeft = 1 }) =>
+      `Wrong PIN. ${plural(triesLeft, 'try', 'tries')} left.`,
+    profile_required: 'Set your name and PIN first.',
+    not_found: 'We could not find that.',
+    duplicate_order: 'You have just bought this for the same destination.',
+    request_too_large: 'That is too much to send at once.',
+    code_wrong: ({ triesLeft }) =>
+      triesLeft
+        ? `Wrong code. ${plural(triesLeft, 'try', 'tries')} left.`
+        : 'Wrong code. Ask for a new one.',
+    code_expired: 'This code is no longer valid. Ask for a new one.',
+    profile_exists: 'This account already has a PIN.',
+    pin_reset_not_approved: 'Support has not approved your PIN reset yet.',
+    transactions_pending:
+      'You have a pending transaction. Wait until it succeeds or is refunded, then try again.',
+    balance_remaining: ({ balance = 0 }) =>
+      `You still have ${formatRupiah(balance, 'en')} in your balance.`,
+    destination_invalid: 'That number is not valid for this product.',
+    zone_invalid: 'That zone ID is not valid for this game.',
+    serial_used: 'A serial is already activated or still pending.',
+    batch_not_allowed: 'This product is sold one at a time.',
+    balance_too_low: ({ shortfall = 0 }) =>
+      `Your balance is ${formatRupiah(shortfall, 'en')} short.`,
+    out_of_stock: 'This product is out of stock. Please choose another.',
+    product_closed: 'This product is closed right now. Please try later.',
+    price_changed: ({ price = 0 }) =>
+      `The price has changed to ${formatRupiah(price, 'en')}.`,
+    inquiry_required: 'Check the bill before paying it.',
+    inquiry_expired:
+      'This bill inquiry has expired. Make a new inquiry before paying.',
+    customer_unknown: 'No customer has this number. Check it and try again.',
+    no_bill: 'There is no bill to pay for this customer right now.',
+    bill_already_paid: 'This bill has already been paid.',
+    key_reused: 'This request was already used. Please start again.',
+    key_abandoned: 'This request was cancelled. Please start again.',
+    not_editable: 'Only a successful transaction has a selling price.',
+    amount_out_of_range: `Enter an amount from ${formatRupiah(DEPOSIT_MIN, 'en')} to ${formatRupiah(DEPOSIT_MAX, 'en')}.`,
+    method_unavailable: 'This payment method is unavailable. Choose another.',
+    too_many_deposits: `You already have ${WAITING_DEPOSITS_MAX} waiting deposits. Pay or cancel one first.`,
+    no_unique_code:
+      'This amount is busy at this bank. Choose another bank or amount.',
+    not_cancellable: 'This deposit can no longer be cancelled.',
+    pin_locked: ({ minutesLeft = 1 }) =>
+      `Too many wrong PINs. Try again in ${plural(minutesLeft, 'minute')}.`,
+    rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>
+      `Too many attempts. Try again in ${
+        seconds > LONGEST_WAIT_IN_SECONDS
+          ? plural(Math.ceil(seconds / 60), 'minute')
+          : plural(seconds, 'second')
+      }.`,
+    outcome_unknown:
+      'We could not confirm whether that went through. Check before trying again.',
+    service_busy: 'The service is busy. Please try again in a moment.',
+  },
+  id: {
+    unreachable: 'Server tidak menjawab. Periksa sinyal lalu coba lagi.',
+    unexpected: 'Terjadi kesalahan. Silakan coba lagi.',
+    invalid_request: 'Ada isian yang tidak valid. Silakan periksa.',
+    session_invalid: 'Sesi Anda berakhir. Silakan masuk lagi.',
+    signature_invalid: 'Permintaan tidak dapat diverifikasi.',
+    pin_wrong: ({ triesLeft = 1 }) => `PIN salah. Sisa ${triesLeft} percobaan.`,
+    profile_required: 'Atur nama dan PIN Anda dulu.',
+    not_found: 'Data tidak ditemukan.',
+    duplicate_order: 'Anda baru saja membeli ini untuk tujuan yang sama.',
+    request_too_large: 'Terlalu banyak untuk dikirim sekaligus.',
+    code_wrong: ({ triesLeft }) =>
+      triesLeft
+        ? `Kode salah. Sisa ${triesLeft} percobaan.`
+        : 'Kode salah. Minta kode baru.',
+    code_expired: 'Kode ini sudah tidak berlaku. Minta kode baru.',
+    profile_exists: 'Akun ini sudah punya PIN.',
+    pin_reset_not_approved: 'Permintaan atur ulang PIN Anda belum disetujui.',
+    transactions_pending:
+      'Ada transaksi yang masih diproses. Tunggu sampai berhasil atau dikembalikan, lalu coba lagi.',
+    balance_remaining: ({ balance = 0 }) =>
+      `Saldo Anda masih ${formatRupiah(balance, 'id')}.`,
+    destination_invalid: 'Nomor itu tidak valid untuk produk ini.',
+    zone_invalid: 'ID zona itu tidak valid untuk game ini.',
+    serial_used: 'Ada nomor seri yang sudah aktif atau masih diproses.',
+    batch_not_allowed: 'Produk ini dijual satu per satu.',
+    balance_too_low: ({ shortfall = 0 }) =>
+      `Saldo Anda kurang ${formatRupiah(shortfall, 'id')}.`,
+    out_of_stock: 'Stok produk ini habis. Silakan pilih yang lain.',
+    product_closed: 'Produk ini sedang tutup. Silakan coba nanti.',
+    price_changed: ({ price = 0 }) =>
+      `Harga berubah menjadi ${formatRupiah(price, 'id')}.`,
+    inquiry_required: 'Cek tagihan sebelum membayar.',
+    inquiry_expired:
+      'Hasil cek tagihan sudah kedaluwarsa. Cek ulang sebelum membayar.',
+    customer_unknown: 'Nomor pelanggan tidak dikenal. Periksa lalu coba lagi.',
+    no_bill: 'Belum ada tagihan untuk pelanggan ini.',
+    bill_already_paid: 'Tagihan ini sudah dibayar.',
+    key_reused: 'Permintaan ini sudah dipakai. Silakan ulangi dari awal.',
+    key_abandoned: 'Permintaan ini dibatalkan. Silakan ulangi dari awal.',
+    not_editable: 'Harga jual hanya ada pada transaksi yang berhasil.',
+    amount_out_of_range: `Masukkan jumlah dari ${formatRupiah(DEPOSIT_MIN, 'id')} sampai ${formatRupiah(DEPOSIT_MAX, 'id')}.`,
+    method_unavailable:
+      'Metode pembayaran ini tidak tersedia. Pilih yang lain.',
+    too_many_deposits: `Sudah ada ${WAITING_DEPOSITS_MAX} deposit yang menunggu. Bayar atau batalkan salah satunya dulu.`,
+    no_unique_code:
+      'Jumlah ini sedang penuh di bank ini. Pilih bank atau jumlah lain.',
+    not_cancellable: 'Deposit ini sudah tidak bisa dibatalkan.',
+    pin_locked: ({ minutesLeft = 1 }) =>
+      `Terlalu banyak PIN salah. Coba lagi dalam ${minutesLeft} menit.`,
+    rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>
+      `Terlalu banyak percobaan. Coba lagi dalam ${
+        seconds > LONGEST_WAIT_IN_SECONDS
+          ? `${Math.ceil(seconds / 60)} menit`
+          : `${seconds} detik`
+      }.`,
+    outcome_unknown:
+      'Kami belum bisa memastikan hasilnya. Periksa dulu sebelum mencoba lagi.',
+    service_busy: 'Layanan sedang sibuk. Silakan coba sebentar lagi.',
+  },
+});
