@@ -18,8 +18,12 @@ export const usePreferences = create<Preferences>(() => ({
   isSnLarge: false,
 }));
 
+export function currentLanguage(): Language {
+  return usePreferences.getState().chosenLanguage ?? PHONE_LANGUAGE;
+}
+
 export function useLanguage(): Language {
-  return usePreferences((state) => state.chosenLanguage ?? PHONE_LANGUAGE);
+  return usePreferences(currentLanguage);
 }
 
 export function changePreferences(changes: Partial<Preferences>): void {

@@ -1,0 +1,59 @@
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useStrings } from '../hooks/useStrings';
+import type { ScreenProps } from '../navigation/routes';
+import { useAccount } from '../stores/account';
+import { useIsOffline } from '../stores/connection';
+import { homeStrings } from '../strings/home';
+import { IconButton, NotLoaded, Notice, Screen } from './common';
+import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const strings = useStrings(homeStrings);
+  const name = useAccount((state) => state.user?.name);
+  const isOffline = useIsOffline();
+  const overview = useOverview();
+  const catalogue = useCatalogue();
+  const refresh = () => Promise.all([overview.refresh(), catalogue.refresh()]);
+
+  return (
+    <Screen
+      title={name ? strings.greeting(name) : strings.home}
+      onRefresh={refresh}
+      headerActions={
+        <>
+          <IconButton
+            icon="history"
+            label={strings.history}
+            onPress={() => navigation.navigate('History')}
+          />
+          <IconButton
+            icon="user"
+            label={strings.profile}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </>
+      }
+    >
+      {overview.data && overview.error && !isOffline && (
+        <Notice tone="pending" message={strings.notRefreshed} />
+      )}
+      <BalanceCard hasFailed={overview.error !== undefined} />
+      {catalogue.data && (
+        <CategoryGrid categories={catalogue.data.categories} />
+      )}
+      {overview.data && (
+        <RecentSales
+          sales={overview.data.recent}
+          pendingCount={overview.data.pendingCount}
+        />
+      )}
+      {!(catalogue.data && overview.data) && (
+        <NotLoaded
+          rows={3}
+          error={catalogue.data ? overview.error : catalogue.error}
+          onRetry={refresh}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Category } from '@topup/contract';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useIsOffline } from '../../../stores/connection';
+import { useLanguage } from '../../../stores/preferences';
+import { sizes, spacing } from '../../../theme';
+import { categoryText } from '../../../utils/categories';
+import { IconTile, Text, Touchable, categoryIcon } from '../../common';
+import { useOpenCategory } from '../hooks/useOpenCategory';
+
+interface CategoryGridProps {
+  categories: Category[];
+}
+
+/** Fits the longest word of a category's name at the ordinary text size. */
+const TILE_MIN_WIDTH = 72;
+const COLUMNS_MAX = 4;
+
+export function CategoryGrid({ categories }: CategoryGridProps) {
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+  const openCategory = useOpenCategory();
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, sizes.widestPhone) - 2 * spacing.lg;
+  const columns = Math.min(
+    COLUMNS_MAX,
+    Math.max(2, Math.floor(room / (TILE_MIN_WIDTH * fontScale)))
+  );
+  return (
+    <View style={styles.grid}>
+      {categories.map((category) => (
+        <Touchable
+          key={category.code}
+          disabled={isOffline}
+          onPress={() => openCategory(category)}
+          style={[
+            styles.tile,
+            { width: `${Math.floor(1000 / columns) / 10}%` },
+          ]}
+        >
+          <IconTile name={categoryIcon(category.code)} size={52} />
+          <Text size="caption" font="semibold" color="secondary" align="center">
+            {categoryText(category, language).name}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  tile: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+  },
+});

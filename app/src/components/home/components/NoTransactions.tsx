@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useStrings } from '../../../hooks/useStrings';
+import { useBalance } from '../../../stores/account';
+import { useIsOffline } from '../../../stores/connection';
+import { commonStrings } from '../../../strings/common';
+import { homeStrings } from '../../../strings/home';
+import { Button, EmptyState } from '../../common';
+import { useOpenCategory } from '../hooks/useOpenCategory';
+
+/** Its Buy button opens the first category, or Top Up Balance at a zero balance. */
+export function NoTransactions() {
+  const navigation = useNavigation();
+  const strings = useStrings(homeStrings);
+  const common = useStrings(commonStrings);
+  const firstCategory = useCatalogue().data?.categories[0];
+  const openCategory = useOpenCategory();
+  const balance = useBalance();
+  const isOffline = useIsOffline();
+
+  function buy() {
+    if (balance === 0 || !firstCategory) navigation.navigate('TopUp');
+    else openCategory(firstCategory);
+  }
+
+  return (
+    <EmptyState
+      icon="receipt"
+      title={common.noTransactions}
+      message={strings.firstPurchase}
+    >
+      <Button compact label={common.buy} disabled={isOffline} onPress={buy} />
+    </EmptyState>
+  );
+}

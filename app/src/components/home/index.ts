@@ -1,0 +1,5 @@
+export { BalanceCard } from './components/BalanceCard';
+export { CategoryGrid } from './components/CategoryGrid';
+export { NoTransactions } from './components/NoTransactions';
+export { RecentSales } from './components/RecentSales';
+export { useOverview } from './hooks/useOverview';

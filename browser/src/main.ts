@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../../app/src/App';
+import {
+  currentLanguage,
+  usePreferences,
+} from '../../app/src/stores/preferences';
+
+function markLanguage() {
+  document.documentElement.lang = currentLanguage();
+}
+markLanguage();
+usePreferences.subscribe(markLanguage);
+
+AppRegistry.registerComponent('TopUp', () => App);
+AppRegistry.runApplication('TopUp', {
+  rootTag: document.getElementById('phone'),
+});

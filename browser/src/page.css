@@ -1,0 +1,111 @@
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url('../../app/assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../app/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../app/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  src: url('../../app/assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: JetBrainsMono-Bold;
+  src: url('../../app/assets/fonts/JetBrainsMono-Bold.ttf');
+}
+
+html {
+  color-scheme: dark;
+  background: #0e0e0e;
+}
+
+body {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  height: 100dvh;
+  margin: 0;
+  overflow: hidden;
+}
+
+#phone {
+  display: flex;
+  width: 100%;
+  height: 100%;
+  overflow: hidden;
+  background: #1a1a1a;
+}
+
+#phone * {
+  scrollbar-width: none;
+}
+
+/* A field's own border shows its focus. */
+input,
+textarea {
+  outline: none;
+}
+
+@media (min-width: 600px) and (min-height: 600px) {
+  #phone {
+    width: 400px;
+    height: min(860px, 100% - 32px);
+    border: 8px solid #000;
+    border-radius: 32px;
+    box-shadow: 0 0 0 1px #444;
+  }
+}
+
+.share-sheet {
+  box-sizing: border-box;
+  width: min(380px, 100% - 32px);
+  padding: 20px;
+  border: 0;
+  border-radius: 20px;
+  background: #2a2a2a;
+  color: #fff;
+  font: 16px PlusJakartaSans-Bold;
+  text-align: center;
+}
+
+.share-sheet::backdrop {
+  background: rgb(0 0 0 / 80%);
+}
+
+.share-sheet pre {
+  max-height: 55dvh;
+  overflow: auto;
+  padding: 12px;
+  border-radius: 8px;
+  background: #1a1a1a;
+  font: 12px/1.5 JetBrainsMono-Regular;
+  text-align: left;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.share-sheet button {
+  width: 100%;
+  min-height: 48px;
+  margin-top: 8px;
+  border: 0;
+  border-radius: 12px;
+  background: #333;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+.share-sheet button:first-of-type {
+  background: #81b0ff;
+  color: #1a1a1a;
+}
