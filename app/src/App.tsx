@@ -4,6 +4,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CodeScreen } from './components/CodeScreen';
+import { ErrorBoundary } from './components/common';
 import { HomeScreen } from './components/HomeScreen';
 import { NewProfileScreen } from './components/NewProfileScreen';
 import { SignInScreen } from './components/SignInScreen';
@@ -63,7 +64,9 @@ export function App() {
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <BackgroundSync />
-        <Screens />
+        <ErrorBoundary>
+          <Screens />
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

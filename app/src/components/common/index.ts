@@ -12,6 +12,7 @@ export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorNotice } from './ErrorNotice';
 export { FormField } from './FormField';
 export { Icon } from './Icon';
