@@ -1,12 +1,13 @@
 import {
   dayStartMs,
-  formatTimeLeft,
-  formatZonedDateTime,
+  formatDateTime,
+  formatDay,
+  formatDaySpan,
+  formatShortDateTime,
   toDateRange,
   zoneName,
 } from './dates';
 
-const HOUR = 3_600_000;
 const lateEvening = new Date(2027, 7, 5, 23, 30);
 
 test.each([
@@ -19,38 +20,34 @@ test.each([
   expect(zoneName(offset)).toBe(name);
 });
 
-test('a date is written in the chosen language, with its zone', () => {
-  expect(formatZonedDateTime(lateEvening.toISOString(), 'en')).toMatch(
+test('dates are written in the chosen language', () => {
+  expect(formatDay(lateEvening, 'en')).toBe('Thursday, 5 Aug 2027');
+  expect(formatDay(lateEvening, 'id')).toBe('Kamis, 5 Agt 2027');
+  expect(formatShortDateTime(lateEvening, 'id')).toBe('5 Agt, 23.30');
+  expect(formatDateTime(lateEvening.toISOString(), 'en')).toMatch(
     /^5 Aug 2027, 23:30 (WIB|WITA|WIT|UTC[+-]\d\d:\d\d)$/
-  );
-  expect(formatZonedDateTime(lateEvening.toISOString(), 'id')).toContain(
-    '5 Agt 2027'
   );
 });
 
-test.each([
-  [24 * HOUR, '24h'],
-  [24 * HOUR - 59_999, '24h'],
-  [24 * HOUR - 60_000, '23h 59m'],
-  [HOUR - 1000, '59:59'],
-  [HOUR / 2 - 1, '30:00'],
-  [1, '0:01'],
-  [0, '0:00'],
-  [-5000, '0:00'],
-])('%i ms left rounds up to %s', (leftMs, text) => {
-  expect(formatTimeLeft(leftMs, 'en')).toBe(text);
+test('a span of one day is written once', () => {
+  const first = new Date(2027, 7, 5, 1);
+  expect(formatDaySpan({ first, last: lateEvening }, 'en')).toBe('5 Aug 2027');
+  expect(formatDaySpan({ first, last: new Date(2027, 7, 6) }, 'en')).toBe(
+    '5 Aug 2027 – 6 Aug 2027'
+  );
 });
 
 test('a range runs from local midnight to the midnight after its last day', () => {
   const first = new Date(2027, 6, 31, 14);
-  expect(toDateRange({ first, last: lateEvening })).toEqual({
+  const range = {
     from: new Date(2027, 6, 31).toISOString(),
     to: new Date(2027, 7, 6).toISOString(),
-  });
+  };
+  expect(toDateRange({ first, last: lateEvening })).toEqual(range);
+  expect(toDateRange({ first: lateEvening, last: first })).toEqual(range);
 });
 
-test('a day starts at local midnight', () => {
-  expect(dayStartMs(lateEvening.toISOString())).toBe(
-    new Date(2027, 7, 5).getTime()
-  );
+test('a day ends at local midnight', () => {
+  expect(dayStartMs(lateEvening)).toBe(new Date(2027, 7, 5).getTime());
+  expect(dayStartMs(new Date(2027, 7, 6))).not.toBe(dayStartMs(lateEvening));
 });

@@ -1,32 +1,29 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@topup/contract';
 import type { DateRange, Instant, Language } from '@topup/contract';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { startOfDay } from 'date-fns/startOfDay';
-import { commonStrings } from '../strings/common';
 
-/** Whole days on the phone's own calendar, both ends included. */
+/** Everything here is on the phone's own calendar: Indonesia has three zones. */
+type Moment = Instant | Date | number;
+
+/** Whole days, both ends included. */
 export interface DaySpan {
   first: Date;
   last: Date;
 }
 
 const LOCALES = { en: enUS, id };
+const TIME_PATTERNS = { en: 'HH:mm', id: 'HH.mm' };
 const ZONE_NAMES: Record<string, string> = {
   '+07:00': 'WIB',
   '+08:00': 'WITA',
   '+09:00': 'WIT',
 };
 
-/** In the phone's own zone, with a date-fns pattern. */
-export function formatDate(
-  at: Instant | Date,
-  pattern: string,
-  language: Language
-): string {
-  return format(new Date(at), pattern, { locale: LOCALES[language] });
+function write(moment: Moment, pattern: string, language: Language): string {
+  return format(moment, pattern, { locale: LOCALES[language] });
 }
 
 /** "WITA" for "+08:00". A phone set to a foreign zone gets its offset. */
@@ -34,33 +31,53 @@ export function zoneName(utcOffset: string): string {
   return ZONE_NAMES[utcOffset] ?? `UTC${utcOffset}`;
 }
 
+/** "23:30" */
+export function formatTime(moment: Moment, language: Language): string {
+  return write(moment, TIME_PATTERNS[language], language);
+}
+
+/** "5 Jan 2027" */
+export function formatDate(moment: Moment, language: Language): string {
+  return write(moment, 'd MMM yyyy', language);
+}
+
+/** "Tuesday, 5 Jan 2027" */
+export function formatDay(moment: Moment, language: Language): string {
+  return write(moment, 'EEEE, d MMM yyyy', language);
+}
+
+/** "5 Jan, 23:30", for a row with little room. */
+export function formatShortDateTime(
+  moment: Moment,
+  language: Language
+): string {
+  return write(moment, `d MMM, ${TIME_PATTERNS[language]}`, language);
+}
+
 /** "5 Jan 2027, 23:30 WIB" */
-export function formatZonedDateTime(at: Instant, language: Language): string {
-  const zone = zoneName(formatDate(at, 'xxx', language));
-  return `${formatDate(at, 'd MMM yyyy, HH:mm', language)} ${zone}`;
+export function formatDateTime(moment: Moment, language: Language): string {
+  const zone = zoneName(format(moment, 'xxx'));
+  return `${formatDate(moment, language)}, ${formatTime(moment, language)} ${zone}`;
 }
 
-/** Rounds up, so a new deposit reads 24h: "24h", "23h 59m", then "59:59". */
-export function formatTimeLeft(leftMs: number, language: Language): string {
-  if (leftMs > HOUR_MS) {
-    const strings = commonStrings[language];
-    const minutes = Math.ceil(leftMs / MINUTE_MS);
-    const hours = strings.hours(Math.floor(minutes / 60));
-    return minutes % 60 ? `${hours} ${strings.minutes(minutes % 60)}` : hours;
-  }
-  const seconds = Math.max(0, Math.ceil(leftMs / SECOND_MS));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+/** "5 Jan 2027" for one day, "30 Dec 2026 – 5 Jan 2027" for more. */
+export function formatDaySpan(span: DaySpan, language: Language): string {
+  const [first, last] = [span.first, span.last].map((day) =>
+    formatDate(day, language)
+  );
+  return first === last ? `${first}` : `${first} – ${last}`;
 }
 
-/** Equal for two moments of one local day. */
-export function dayStartMs(at: Instant | number): number {
-  return startOfDay(at).getTime();
+/** Equal for two moments of one day. */
+export function dayStartMs(moment: Moment): number {
+  return startOfDay(moment).getTime();
 }
 
-/** The instants that the API takes for these days. */
+/** The instants that the API takes for these days, whichever way round they were picked. */
 export function toDateRange({ first, last }: DaySpan): Required<DateRange> {
+  const [earlier, later] = first <= last ? [first, last] : [last, first];
   return {
-    from: startOfDay(first).toISOString(),
-    to: startOfDay(addDays(last, 1)).toISOString(),
+    from: startOfDay(earlier).toISOString(),
+    to: startOfDay(addDays(later, 1)).toISOString(),
   };
 }
