@@ -3,14 +3,28 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountDeletedScreen } from './components/AccountDeletedScreen';
+import { ChangePinScreen } from './components/ChangePinScreen';
 import { CodeScreen } from './components/CodeScreen';
 import { ErrorBoundary } from './components/common';
+import { DeleteAccountScreen } from './components/DeleteAccountScreen';
+import { DepositScreen } from './components/DepositScreen';
+import { DepositsScreen } from './components/DepositsScreen';
+import { ForgotPinScreen } from './components/ForgotPinScreen';
+import { HistoryScreen } from './components/HistoryScreen';
 import { HomeScreen } from './components/HomeScreen';
 import { NewProfileScreen } from './components/NewProfileScreen';
+import { ProfileScreen } from './components/ProfileScreen';
+import { ReceiptScreen } from './components/ReceiptScreen';
+import { SavedPricesScreen } from './components/SavedPricesScreen';
+import { ShopScreen } from './components/ShopScreen';
 import { SignInScreen } from './components/SignInScreen';
+import { StatementScreen } from './components/StatementScreen';
+import { TopUpScreen } from './components/TopUpScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useStartUp } from './hooks/useStartUp';
 import type { Routes } from './navigation/routes';
+import { useFarewell } from './stores/farewell';
 import { useSession } from './stores/session';
 import { colors } from './theme';
 
@@ -28,10 +42,17 @@ const SCREEN_OPTIONS = {
 
 function Screens() {
   const stage = useSession((state) => state.stage);
+  const hasFarewell = useFarewell() !== null;
   if (stage === 'starting') return null;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {stage === 'signedOut' && hasFarewell && (
+          <Stack.Screen
+            name="AccountDeleted"
+            component={AccountDeletedScreen}
+          />
+        )}
         {stage === 'signedOut' && (
           <Stack.Group>
             <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -44,6 +65,21 @@ function Screens() {
         {stage === 'signedIn' && (
           <Stack.Group>
             <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="TopUp" component={TopUpScreen} />
+            <Stack.Screen name="Deposit" component={DepositScreen} />
+            <Stack.Screen name="Deposits" component={DepositsScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="SavedPrices" component={SavedPricesScreen} />
+            <Stack.Screen name="Shop" component={ShopScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+            <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+            />
           </Stack.Group>
         )}
       </Stack.Navigator>

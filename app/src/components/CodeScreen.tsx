@@ -1,9 +1,4 @@
-import {
-  SIGN_IN_CODE_LENGTH,
-  parseDigitCode,
-  toE164,
-  withoutSeparators,
-} from '@topup/contract';
+import { toE164, withoutSeparators } from '@topup/contract';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
@@ -11,12 +6,15 @@ import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { authStrings } from '../strings/auth';
 import { commonStrings } from '../strings/common';
-import { spacing, typeScale } from '../theme';
-import { ResendCode, SandboxCode, useVerifyCode } from './auth';
-import { Button, FormField, Screen, Text } from './common';
-
-const isCode = (typed: string) =>
-  parseDigitCode(typed, SIGN_IN_CODE_LENGTH) !== null;
+import { spacing } from '../theme';
+import {
+  CodeField,
+  ResendCode,
+  SandboxCode,
+  isCode,
+  useVerifyCode,
+} from './auth';
+import { Button, Screen, Text } from './common';
 
 export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const { phone } = route.params;
@@ -50,18 +48,10 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
           {toE164(phone)}
         </Text>
       </View>
-      <FormField
-        mono
-        autoFocus
+      <CodeField
         control={control}
         name="code"
-        label={strings.code}
-        hint={strings.keepCodeSecret}
         error={verify.error && format.error(verify.error)}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        style={styles.code}
-        validate={(typed) => isCode(typed) || strings.codeInvalid}
         onChangeText={(typed) => {
           verify.clearError();
           if (isCode(typed)) void submit();
@@ -86,9 +76,4 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
 
 const styles = StyleSheet.create({
   sentTo: { gap: spacing.xs, paddingVertical: spacing.sm },
-  code: {
-    textAlign: 'center',
-    fontSize: typeScale.title.fontSize,
-    letterSpacing: spacing.sm,
-  },
 });

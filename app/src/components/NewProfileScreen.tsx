@@ -5,13 +5,12 @@ import { enterStage, signOut } from '../stores/session';
 import { authStrings } from '../strings/auth';
 import { commonStrings } from '../strings/common';
 import { NewPinFields, useCreateProfile } from './auth';
-import type { ProfileForm } from './auth';
 import { Button, Dialog, ErrorNotice, FormField, Screen } from './common';
 
 export function NewProfileScreen() {
   const strings = useStrings(authStrings);
   const common = useStrings(commonStrings);
-  const { control, handleSubmit, setFocus } = useForm<ProfileForm>({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: '', pin: '', pinAgain: '' },
   });
   const create = useCreateProfile();

@@ -33,11 +33,13 @@ export type Routes = {
   SavedPrices: undefined;
   Shop: undefined;
   VoucherActivation: { categoryCode: string };
+  VoucherSerials: { categoryCode: string; productCode: string };
   Batch: { batchId: string };
   Profile: undefined;
   ChangePin: undefined;
   ForgotPin: undefined;
   DeleteAccount: undefined;
+  AccountDeleted: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -17,4 +17,9 @@ export class ApiError extends Error {
     this.code = code;
     this.details = details;
   }
+
+  /** The server may have done what was asked, though no answer says so. */
+  get isOutcomeUnknown(): boolean {
+    return this.code === 'unreachable' || this.code === 'outcome_unknown';
+  }
 }

@@ -1,45 +1,37 @@
-import { PIN_LENGTH, parseDigitCode } from '@topup/contract';
-import type { Control } from 'react-hook-form';
+import type { Control, FieldPathByValue } from 'react-hook-form';
 import { useStrings } from '../../../hooks/useStrings';
 import { authStrings } from '../../../strings/auth';
-import { FormField } from '../../common';
+import { PinField, parsePin } from './PinField';
 
-export interface ProfileForm {
-  name: string;
+interface NewPinForm {
   pin: string;
   pinAgain: string;
 }
 
-interface NewPinFieldsProps {
-  control: Control<ProfileForm>;
+interface NewPinFieldsProps<Values extends NewPinForm> {
+  control: Control<Values>;
+  label?: string;
   onSubmit: () => void;
 }
 
-export const parsePin = (typed: string) => parseDigitCode(typed, PIN_LENGTH);
-
-const SECRET_DIGITS = {
-  mono: true,
-  secureTextEntry: true,
-  inputMode: 'numeric',
-  autoComplete: 'off',
-} as const;
-
-export function NewPinFields({ control, onSubmit }: NewPinFieldsProps) {
+export function NewPinFields<Values extends NewPinForm>({
+  control,
+  label,
+  onSubmit,
+}: NewPinFieldsProps<Values>) {
+  type Name = FieldPathByValue<Values, string>;
   const strings = useStrings(authStrings);
   return (
     <>
-      <FormField
-        {...SECRET_DIGITS}
+      <PinField
         control={control}
-        name="pin"
-        label={strings.pin}
+        name={'pin' as Name}
+        label={label ?? strings.pin}
         hint={strings.profileIntro}
-        validate={(typed) => parsePin(typed) !== null || strings.pinInvalid}
       />
-      <FormField
-        {...SECRET_DIGITS}
+      <PinField
         control={control}
-        name="pinAgain"
+        name={'pinAgain' as Name}
         label={strings.pinAgain}
         onSubmitEditing={onSubmit}
         validate={(typed, { pin }) =>

@@ -1,0 +1,69 @@
+import { useStrings } from '../hooks/useStrings';
+import { setFarewell, useFarewell } from '../stores/farewell';
+import { commonStrings } from '../strings/common';
+import { deletionStrings } from '../strings/deletion';
+import { profileStrings } from '../strings/profile';
+import {
+  BigAmount,
+  Button,
+  Card,
+  CopyButton,
+  EmptyState,
+  Screen,
+  Text,
+} from './common';
+import { SupportContact } from './profile';
+
+export function AccountDeletedScreen() {
+  const strings = useStrings(deletionStrings);
+  const common = useStrings(commonStrings);
+  const title = useStrings(profileStrings).deleteAccount;
+  const farewell = useFarewell();
+  if (!farewell) return null;
+
+  const { isConfirmed, balance, payoutReference, supportContact } = farewell;
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={common.done} onPress={() => setFarewell(null)} />}
+    >
+      {isConfirmed ? (
+        <EmptyState
+          icon="checkCircle"
+          tone="success"
+          title={strings.deleted}
+          message={strings.deletedHelp}
+        />
+      ) : (
+        <EmptyState
+          icon="help"
+          tone="pending"
+          title={strings.probablyDeleted}
+          message={strings.probablyDeletedHelp}
+        />
+      )}
+      {balance > 0 && (
+        <Card>
+          <Text size="small" color="muted" align="center">
+            {strings.claim}
+          </Text>
+          <BigAmount amount={balance} />
+          {payoutReference && (
+            <>
+              <Text size="title" font="monoBold" align="center">
+                {payoutReference}
+              </Text>
+              <CopyButton text={payoutReference} what={strings.reference} />
+            </>
+          )}
+          <Text size="small" color="secondary" align="center">
+            {payoutReference
+              ? strings.claimHelp
+              : strings.claimWithoutReference}
+          </Text>
+        </Card>
+      )}
+      <SupportContact contact={supportContact} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { withoutSeparators } from '@topup/contract';
+import { useForm } from 'react-hook-form';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { useIsOffline } from '../../../stores/connection';
+import { pinStrings } from '../../../strings/pin';
+import { CodeField, NewPinFields, ResendCode, SandboxCode } from '../../auth';
+import { Button, Notice, Screen } from '../../common';
+import { useCompletePinReset } from '../hooks/usePinActions';
+
+interface PinResetFormProps {
+  title: string;
+  phone: string;
+  onDone: () => void;
+}
+
+export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
+  const strings = useStrings(pinStrings);
+  const format = useFormat();
+  const isOffline = useIsOffline();
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues: { code: '', pin: '', pinAgain: '' },
+  });
+  const { run, isRunning, error, clearError } = useCompletePinReset();
+  const submit = handleSubmit(async ({ code, pin }) => {
+    const request = {
+      code: withoutSeparators(code),
+      newPin: withoutSeparators(pin),
+    };
+    if (await run(request)) onDone();
+  });
+
+  function describeFailure() {
+    if (!error) return undefined;
+    if (error.isOutcomeUnknown) return strings.resetUnknown;
+    return error.code === 'pin_reset_not_approved'
+      ? strings.resetClosed
+      : format.error(error);
+  }
+  const failure = describeFailure();
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {failure ? <Notice tone="failure" message={failure} /> : null}
+          <Button
+            label={strings.saveNewPin}
+            busy={isRunning}
+            disabled={isOffline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <CodeField control={control} name="code" onChangeText={clearError} />
+      <SandboxCode
+        onUse={(code) => setValue('code', code, { shouldValidate: true })}
+      />
+      <NewPinFields
+        control={control}
+        label={strings.newPin}
+        onSubmit={() => submit()}
+      />
+      <ResendCode phone={phone} onSent={clearError} />
+    </Screen>
+  );
+}

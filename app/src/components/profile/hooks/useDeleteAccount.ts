@@ -1,0 +1,42 @@
+import type { Rupiah } from '@topup/contract';
+import { useAction } from '../../../hooks/useAction';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { deleteAccount } from '../../../services/api/security';
+import { toApiError } from '../../../services/api/toApiError';
+import { noteBalanceChanged } from '../../../stores/account';
+import { setFarewell } from '../../../stores/farewell';
+import { endSession } from '../../../stores/session';
+
+export function useDeleteAccount() {
+  const supportContact = useCatalogue().data?.supportContact ?? '';
+  return useAction(async (pin: string, balance: Rupiah) => {
+    // Saved first: deletion ends the session, so a lost reply cannot be asked for again.
+    setFarewell({
+      isConfirmed: false,
+      balance,
+      payoutReference: null,
+      supportContact,
+    });
+    try {
+      const { payout } = await deleteAccount({
+        pin,
+        acknowledgedBalance: balance,
+      });
+      setFarewell({
+        isConfirmed: true,
+        balance: payout?.amount ?? 0,
+        payoutReference: payout?.reference ?? null,
+        supportContact,
+      });
+      await endSession();
+    } catch (caught) {
+      const error = toApiError(caught);
+      // Android may send the request twice, and the second finds the session gone.
+      if (error.code === 'session_invalid') throw error;
+      if (!error.isOutcomeUnknown) setFarewell(null);
+      // Reading the account again shows a changed balance, or that it is gone.
+      noteBalanceChanged();
+      throw error;
+    }
+  });
+}

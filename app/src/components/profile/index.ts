@@ -1,0 +1,11 @@
+export { DeletionEffects } from './components/DeletionEffects';
+export { DeletionRefusal } from './components/DeletionRefusal';
+export { Identity } from './components/Identity';
+export { LanguagePicker } from './components/LanguagePicker';
+export { PinChanged } from './components/PinChanged';
+export { PinResetForm } from './components/PinResetForm';
+export { SignOut } from './components/SignOut';
+export { SupportContact } from './components/SupportContact';
+export { useDeleteAccount } from './hooks/useDeleteAccount';
+export { useFreshUser } from './hooks/useFreshUser';
+export { useChangePin, useRequestPinReset } from './hooks/usePinActions';
