@@ -12,6 +12,7 @@ export default defineConfig({
   resolve: {
     extensions: [...EXTENSIONS.map((end) => `.web${end}`), ...EXTENSIONS],
     alias: {
+      '@react-native-community/datetimepicker': adapter('dateTimePicker.tsx'),
       'react-native': 'react-native-web',
       'react-native-gesture-handler': adapter('gestureHandler.ts'),
       'react-native-keychain': adapter('keychain.ts'),

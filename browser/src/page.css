@@ -65,6 +65,21 @@ textarea {
   }
 }
 
+.date-field {
+  box-sizing: border-box;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1px solid #444;
+  border-radius: 8px;
+  background: #333;
+  color: #fff;
+  font: 16px PlusJakartaSans-Regular;
+}
+
+.date-field:focus-within {
+  border-color: #81b0ff;
+}
+
 .share-sheet {
   box-sizing: border-box;
   width: min(380px, 100% - 32px);

@@ -5,6 +5,7 @@ import { useAccount } from '../stores/account';
 import { useIsOffline } from '../stores/connection';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
+import { WaitingDeposit } from './deposit';
 import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -38,6 +39,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <Notice tone="pending" message={strings.notRefreshed} />
       )}
       <BalanceCard hasFailed={overview.error !== undefined} />
+      {overview.data?.waitingDeposits.map((deposit) => (
+        <WaitingDeposit key={deposit.id} deposit={deposit} />
+      ))}
       {catalogue.data && (
         <CategoryGrid categories={catalogue.data.categories} />
       )}

@@ -31,7 +31,7 @@ function supersedes(incoming: Transaction, known: Transaction | undefined) {
   );
 }
 
-function newestFirst(a: Transaction, b: Transaction): number {
+export function newestFirst(a: Transaction, b: Transaction): number {
   return Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
 }
 

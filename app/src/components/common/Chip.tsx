@@ -10,16 +10,26 @@ interface ChipProps {
   onPress: () => void;
   /** Given, the chip is one choice among several; otherwise it is a button. */
   selected?: boolean;
+  /** A button that opens choices, filled while one of them is `selected`. */
+  opensMenu?: boolean;
   icon?: IconName;
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon, disabled }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  opensMenu,
+  icon,
+  disabled,
+}: ChipProps) {
   const ink = selected ? 'onFill' : 'secondary';
+  const isChoice = selected !== undefined && !opensMenu;
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-checked={selected}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isChoice ? selected : undefined}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}
@@ -29,6 +39,7 @@ export function Chip({ label, onPress, selected, icon, disabled }: ChipProps) {
         <Text size="small" font="semibold" color={ink} style={styles.label}>
           {label}
         </Text>
+        {opensMenu && <Icon name="chevronDown" color={ink} size={14} />}
       </View>
     </Touchable>
   );

@@ -1,0 +1,72 @@
+import { useHasPassed } from '../hooks/useServerTime';
+import { useStrings } from '../hooks/useStrings';
+import type { ScreenProps } from '../navigation/routes';
+import { useIsOffline, useIsSandbox } from '../stores/connection';
+import { commonStrings } from '../strings/common';
+import { depositStrings } from '../strings/deposit';
+import { Button, NotLoaded, Screen } from './common';
+import {
+  CancelDeposit,
+  Deadline,
+  DepositFacts,
+  DepositOutcome,
+  PaymentInstructions,
+  SandboxPayment,
+  useDeposit,
+} from './deposit';
+
+export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
+  const common = useStrings(commonStrings);
+  const strings = useStrings(depositStrings);
+  const isSandbox = useIsSandbox();
+  const isOffline = useIsOffline();
+  const { data: deposit, error, refresh } = useDeposit(route.params.depositId);
+  const isTimeUp = useHasPassed(deposit?.expiresAt);
+
+  if (!deposit) {
+    return (
+      <Screen title={strings.detailTitle}>
+        <NotLoaded error={error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  if (deposit.status === 'waiting' && !isTimeUp) {
+    return (
+      <Screen
+        key="waiting"
+        title={strings.detailTitle}
+        onRefresh={refresh}
+        footer={isSandbox && <SandboxPayment deposit={deposit} />}
+      >
+        <Deadline expiresAt={deposit.expiresAt} />
+        <PaymentInstructions deposit={deposit} />
+        <DepositFacts deposit={deposit} />
+        <CancelDeposit deposit={deposit} />
+      </Screen>
+    );
+  }
+
+  // Another key, so that the outcome opens at its top however far the steps were scrolled.
+  return (
+    <Screen
+      key="closed"
+      title={strings.detailTitle}
+      onRefresh={refresh}
+      footer={
+        deposit.status === 'paid' ? (
+          <Button label={common.done} onPress={navigation.goBack} />
+        ) : (
+          <Button
+            label={strings.newDeposit}
+            disabled={isOffline}
+            onPress={() => navigation.replace('TopUp')}
+          />
+        )
+      }
+    >
+      <DepositOutcome deposit={deposit} />
+      <DepositFacts deposit={deposit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Transaction } from '@topup/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ListRenderItem } from 'react-native';
+import { useStrings } from '../hooks/useStrings';
+import { useIsOffline } from '../stores/connection';
+import { historyStrings } from '../strings/history';
+import { spacing } from '../theme';
+import { dayStartMs, toDateRange } from '../utils/dates';
+import { Notice, PagedList, Screen } from './common';
+import {
+  FilterBar,
+  HistoryRow,
+  NO_FILTER,
+  NoHistory,
+  SearchField,
+  Totals,
+  daysOf,
+  useHistory,
+  useSalesReport,
+  useToday,
+} from './history';
+
+export function HistoryScreen() {
+  const strings = useStrings(historyStrings);
+  const isOffline = useIsOffline();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [search, setSearch] = useState('');
+  const [timesCleared, setTimesCleared] = useState(0);
+
+  const days = daysOf(filter.period, useToday());
+  const range = days ? toDateRange(days) : {};
+  const { status, category } = filter;
+  const query = { ...range, status, category, q: search || undefined };
+  const { list, isFiltered } = useHistory(query);
+  const report = useSalesReport(range);
+  const hasTotals = !search && !status && Boolean(list.items?.length);
+
+  const renderRow: ListRenderItem<Transaction> = ({ item, index }) => {
+    const newer = list.items?.[index - 1];
+    const startsDay =
+      !newer || dayStartMs(newer.createdAt) !== dayStartMs(item.createdAt);
+    return <HistoryRow transaction={item} startsDay={startsDay} />;
+  };
+
+  async function refresh() {
+    await Promise.all([list.refresh(), report.refresh()]);
+  }
+
+  function clearFilters() {
+    setFilter(NO_FILTER);
+    setSearch('');
+    setTimesCleared(timesCleared + 1);
+  }
+
+  return (
+    <Screen title={strings.title} scroll={false}>
+      <View style={styles.controls}>
+        <SearchField key={timesCleared} onSearch={setSearch} />
+        <FilterBar filter={filter} onChange={setFilter} />
+      </View>
+      <PagedList
+        // Other filters are another list, which opens at its top.
+        key={JSON.stringify(query)}
+        list={{ ...list, refresh }}
+        renderItem={renderRow}
+        header={
+          <View style={styles.header}>
+            {list.items && list.error && !isOffline && (
+              <Notice tone="pending" message={strings.notRefreshed} />
+            )}
+            {hasTotals && <Totals report={report} filter={filter} />}
+          </View>
+        }
+        empty={
+          <NoHistory isFiltered={isFiltered} onClearFilters={clearFilters} />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  controls: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});

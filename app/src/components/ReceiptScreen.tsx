@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@topup/contract';
+import { usePolling } from '../hooks/usePolling';
+import { useStrings } from '../hooks/useStrings';
+import { useTransaction } from '../hooks/useTransaction';
+import type { ScreenProps } from '../navigation/routes';
+import { receiptStrings } from '../strings/receipt';
+import { shopStrings } from '../strings/shop';
+import { EmptyState, IconButton, NotLoaded, Screen } from './common';
+import { SaleReceipt, ShareButtons } from './receipt';
+
+const SN_POLL_GAP_MS = 5 * SECOND_MS;
+
+export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
+  const strings = useStrings(receiptStrings);
+  const { shopDetails } = useStrings(shopStrings);
+  const { data, error, refresh } = useTransaction(route.params.transactionId);
+  const sale = data?.status === 'success' ? data : undefined;
+  usePolling(refresh, sale?.sn === null ? SN_POLL_GAP_MS : null);
+
+  return (
+    <Screen
+      title={strings.title}
+      headerActions={
+        <IconButton
+          icon="store"
+          label={shopDetails}
+          onPress={() => navigation.navigate('Shop')}
+        />
+      }
+      footer={sale && <ShareButtons sale={sale} />}
+    >
+      {!data && <NotLoaded error={error} onRetry={refresh} />}
+      {data && !sale && (
+        <EmptyState
+          icon="receipt"
+          title={strings.noReceipt}
+          message={strings.noReceiptHelp}
+        />
+      )}
+      {sale && <SaleReceipt sale={sale} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Deposit } from '@topup/contract';
+import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { depositStrings } from '../../../strings/deposit';
+import { Card, DetailRow, Notice } from '../../common';
+import { methodName } from '../utils/methods';
+
+interface DepositFactsProps {
+  deposit: Deposit;
+}
+
+/** What support asks for, and when to turn to them. */
+export function DepositFacts({ deposit }: DepositFactsProps) {
+  const strings = useStrings(depositStrings);
+  const format = useFormat();
+  const contact = useCatalogue().data?.supportContact;
+  const { reference, paidAt } = deposit;
+  return (
+    <>
+      <Card>
+        <DetailRow
+          label={strings.method}
+          value={methodName(deposit.method, strings)}
+        />
+        <DetailRow
+          label={strings.amountDue}
+          value={format.rupiah(deposit.payAmount)}
+        />
+        <DetailRow mono label={strings.reference} value={reference} />
+        <DetailRow
+          label={strings.created}
+          value={format.dateTime(deposit.createdAt)}
+        />
+        <DetailRow
+          label={strings.paidAt}
+          value={paidAt && format.dateTime(paidAt)}
+        />
+      </Card>
+      {deposit.status !== 'paid' && (
+        <Notice
+          icon="help"
+          title={strings.wrongPayment}
+          message={strings.wrongPaymentHelp(reference, contact)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Deposit } from '@topup/contract';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { useAccount } from '../../../stores/account';
+import { depositStrings } from '../../../strings/deposit';
+import { spacing } from '../../../theme';
+import { BigAmount, Card, DetailRow, IconTile, Text } from '../../common';
+import { DEPOSIT_LOOKS } from '../utils/statusLooks';
+
+interface DepositOutcomeProps {
+  /** Closed, or waiting past its time until the server says how it ended. */
+  deposit: Deposit;
+}
+
+/** Never shows a balance from before the credit. */
+function BalanceNow() {
+  const strings = useStrings(depositStrings);
+  const format = useFormat();
+  const balance = useAccount(({ user, unseenChanges }) =>
+    unseenChanges === 0 ? user?.balance : undefined
+  );
+  return (
+    <Card testID="balance-now">
+      <DetailRow
+        strong
+        label={strings.balanceNow}
+        value={
+          balance === undefined ? strings.updating : format.rupiah(balance)
+        }
+      />
+    </Card>
+  );
+}
+
+export function DepositOutcome({ deposit }: DepositOutcomeProps) {
+  const { title, message } =
+    useStrings(depositStrings).outcomes[deposit.status];
+  const { icon, tone } = DEPOSIT_LOOKS[deposit.status];
+  const isPaid = deposit.status === 'paid';
+  return (
+    <>
+      <View role="status" aria-live="polite" style={styles.outcome}>
+        <IconTile name={icon} tone={tone} size={64} />
+        <Text size="title" font="bold" align="center">
+          {title}
+        </Text>
+        {isPaid && (
+          <BigAmount
+            amount={deposit.creditedAmount ?? deposit.payAmount}
+            color="success"
+          />
+        )}
+        <Text size="small" color="secondary" align="center">
+          {message}
+        </Text>
+      </View>
+      {isPaid && <BalanceNow />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+});

@@ -1,0 +1,35 @@
+import type { Deposit } from '@topup/contract';
+import { memo } from 'react';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { useKnownDeposit } from '../../../stores/deposits';
+import { depositStrings } from '../../../strings/deposit';
+import { Badge } from '../../common';
+import { useOpenDeposit } from '../hooks/useOpenDeposit';
+import { methodIcon, methodName } from '../utils/methods';
+import { DEPOSIT_LOOKS } from '../utils/statusLooks';
+import { MoneyRow } from './MoneyRow';
+
+interface DepositRowProps {
+  deposit: Deposit;
+}
+
+export const DepositRow = memo(function ListedDeposit({
+  deposit: listed,
+}: DepositRowProps) {
+  const deposit = useKnownDeposit(listed);
+  const strings = useStrings(depositStrings);
+  const format = useFormat();
+  const { method, status } = deposit;
+  return (
+    <MoneyRow
+      icon={methodIcon(method)}
+      title={methodName(method, strings)}
+      amount={format.rupiah(deposit.creditedAmount ?? deposit.payAmount)}
+      isMoneyIn={status === 'paid'}
+      date={format.shortDateTime(deposit.createdAt)}
+      note={<Badge {...DEPOSIT_LOOKS[status]} label={strings.status[status]} />}
+      onPress={useOpenDeposit(deposit)}
+    />
+  );
+});

@@ -1,0 +1,36 @@
+import { withoutSeparators } from '@topup/contract';
+import { Card, CopyButton, SerialNumber, Text } from '../../common';
+
+interface PayeeNumberProps {
+  label: string;
+  number: string;
+  /** Completes the copy button's accessible name. */
+  what: string;
+  note: string | null;
+  large?: boolean;
+}
+
+/** The account number or payment code that the money goes to. */
+export function PayeeNumber({
+  label,
+  number,
+  what,
+  note,
+  large,
+}: PayeeNumberProps) {
+  const bare = withoutSeparators(number);
+  return (
+    <Card>
+      <Text size="small" color="muted" align="center">
+        {label}
+      </Text>
+      <SerialNumber value={bare} large={large} />
+      {note ? (
+        <Text size="small" color="secondary" align="center">
+          {note}
+        </Text>
+      ) : null}
+      <CopyButton text={bare} what={what} />
+    </Card>
+  );
+}

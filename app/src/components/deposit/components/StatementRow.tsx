@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LedgerEntry } from '@topup/contract';
+import { memo } from 'react';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { depositStrings } from '../../../strings/deposit';
+import { Text } from '../../common';
+import { methodName } from '../utils/methods';
+import { MoneyRow } from './MoneyRow';
+
+interface StatementRowProps {
+  entry: LedgerEntry;
+}
+
+const ICONS = {
+  deposit: 'arrowDown',
+  purchase: 'arrowUp',
+  refund: 'refund',
+  adjustment: 'edit',
+  payout: 'arrowUp',
+} as const;
+
+export const StatementRow = memo(function ListedEntry({
+  entry,
+}: StatementRowProps) {
+  const strings = useStrings(depositStrings);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { type, refId, depositMethod } = entry;
+  const isMoneyIn = entry.amount > 0;
+  const subject = depositMethod
+    ? methodName(depositMethod, strings)
+    : entry.productName;
+  const kind = type === 'purchase' && subject ? null : strings.entryTypes[type];
+
+  function open() {
+    if (entry.refKind === 'deposit') {
+      navigation.navigate('Deposit', { depositId: refId });
+    } else {
+      navigation.navigate('Status', { transactionId: refId });
+    }
+  }
+
+  return (
+    <MoneyRow
+      icon={ICONS[type]}
+      tone={isMoneyIn ? 'success' : 'secondary'}
+      title={[kind, subject].filter(Boolean).join(': ')}
+      amount={`${isMoneyIn ? '+' : ''}${format.rupiah(entry.amount)}`}
+      isMoneyIn={isMoneyIn}
+      date={format.shortDateTime(entry.createdAt)}
+      note={
+        <Text size="caption" color="secondary">
+          {strings.balanceAfter(format.rupiah(entry.balanceAfter))}
+        </Text>
+      }
+      onPress={entry.refKind ? open : undefined}
+    />
+  );
+});

@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { SECOND_MS } from '@topup/contract';
+import { useResource } from '../../../hooks/useResource';
+import { usePolling } from '../../../hooks/usePolling';
+import { depositResource } from '../../../stores/deposits';
+
+/** A closed deposit is still watched: the notice of a timely payment can come late. */
+const POLL_GAPS_MS = {
+  waiting: 3 * SECOND_MS,
+  expired: 15 * SECOND_MS,
+  cancelled: 15 * SECOND_MS,
+  paid: null,
+};
+
+/** Stays live while its screen is in front. */
+export function useDeposit(id: string) {
+  const view = useResource(depositResource(id));
+  const isFocused = useIsFocused();
+  const gapMs = POLL_GAPS_MS[view.data?.status ?? 'waiting'];
+  usePolling(view.refresh, isFocused ? gapMs : null);
+  return view;
+}

@@ -1,0 +1,16 @@
+export { CancelDeposit } from './components/CancelDeposit';
+export { Deadline } from './components/Deadline';
+export { DepositFacts } from './components/DepositFacts';
+export { DepositOutcome } from './components/DepositOutcome';
+export { DepositRefusal } from './components/DepositRefusal';
+export { DepositRow } from './components/DepositRow';
+export { MethodPicker } from './components/MethodPicker';
+export { NoMoneyYet } from './components/NoMoneyYet';
+export { PaymentInstructions } from './components/PaymentInstructions';
+export { SandboxPayment } from './components/SandboxPayment';
+export { StatementRow } from './components/StatementRow';
+export { WaitingDeposit } from './components/WaitingDeposit';
+export { useCreateDeposit } from './hooks/useCreateDeposit';
+export { useDeposit } from './hooks/useDeposit';
+export { useDeposits, useStatement } from './hooks/useDepositLists';
+export { QUICK_AMOUNTS, depositCovering } from './utils/amounts';

@@ -1,0 +1,49 @@
+import { SEARCH_MAX_LENGTH, cleanPasted } from '@topup/contract';
+import { useEffect, useState } from 'react';
+import { useStrings } from '../../../hooks/useStrings';
+import { historyStrings } from '../../../strings/history';
+import { IconButton, TextField } from '../../common';
+
+interface SearchFieldProps {
+  /** Called once typing pauses. Keep its identity stable. */
+  onSearch: (text: string) => void;
+}
+
+const TYPING_PAUSE_MS = 300;
+
+/** Holds what is typed itself, so a keystroke re-renders no row. */
+export function SearchField({ onSearch }: SearchFieldProps) {
+  const strings = useStrings(historyStrings);
+  const [typed, setTyped] = useState('');
+  const text = cleanPasted(typed);
+  const isTooLong = text.length > SEARCH_MAX_LENGTH;
+
+  useEffect(() => {
+    if (isTooLong) return;
+    const timer = setTimeout(() => onSearch(text), text ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [text, isTooLong, onSearch]);
+
+  return (
+    <TextField
+      hideLabel
+      icon="search"
+      label={strings.search}
+      value={typed}
+      error={isTooLong ? strings.searchTooLong(SEARCH_MAX_LENGTH) : undefined}
+      autoCapitalize="none"
+      returnKeyType="search"
+      onChangeText={setTyped}
+      trailing={
+        typed ? (
+          <IconButton
+            icon="close"
+            color="muted"
+            label={strings.clearSearch}
+            onPress={() => setTyped('')}
+          />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { Transaction } from '@topup/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../hooks/useStrings';
+import { useIsOffline } from '../../../stores/connection';
+import { changePreferences, usePreferences } from '../../../stores/preferences';
+import { receiptStrings } from '../../../strings/receipt';
+import { spacing } from '../../../theme';
+import { Button, Checkbox, Notice } from '../../common';
+import { useReceipt } from '../hooks/useReceipt';
+import { ReceiptPaper } from './ReceiptPaper';
+import { SellingPriceDialog } from './SellingPriceDialog';
+
+interface SaleReceiptProps {
+  sale: Transaction;
+}
+
+/** The screen is turned towards customers, so the cost shows only inside the price dialog. */
+export function SaleReceipt({ sale }: SaleReceiptProps) {
+  const strings = useStrings(receiptStrings);
+  const receipt = useReceipt(sale);
+  const isOffline = useIsOffline();
+  const isSnLarge = usePreferences((state) => state.isSnLarge);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <View style={styles.tools}>
+        <View style={styles.toggle}>
+          {receipt.serial && (
+            <Checkbox
+              label={strings.snLarge}
+              checked={isSnLarge}
+              onChange={(checked) => changePreferences({ isSnLarge: checked })}
+            />
+          )}
+        </View>
+        <Button
+          compact
+          variant="text"
+          icon="edit"
+          label={strings.editPrice}
+          disabled={isOffline}
+          onPress={() => setIsEditing(true)}
+          style={styles.edit}
+        />
+      </View>
+      {sale.sn === null && (
+        <Notice
+          tone="pending"
+          message={
+            sale.snIsRedeemable && isOffline
+              ? strings.codeNotKept
+              : strings.snNotYet
+          }
+        />
+      )}
+      <ReceiptPaper receipt={receipt} isSnLarge={isSnLarge} />
+      {isEditing && (
+        <SellingPriceDialog
+          transaction={sale}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.sm,
+  },
+  toggle: { flex: 1 },
+  edit: { maxWidth: '55%', paddingRight: 0 },
+});

@@ -1,0 +1,27 @@
+import type { Transaction } from '@topup/contract';
+import { useCategory } from '../../../hooks/useCatalogue';
+import { useStrings } from '../../../hooks/useStrings';
+import { useUser } from '../../../stores/account';
+import { useLanguage } from '../../../stores/preferences';
+import { receiptStrings } from '../../../strings/receipt';
+import { categoryText } from '../../../utils/categories';
+import { packageSummary } from '../../packages';
+import { buildReceipt } from '../utils/receiptModel';
+import type { Receipt } from '../utils/receiptModel';
+
+export function useReceipt(sale: Transaction): Receipt {
+  const words = useStrings(receiptStrings);
+  const language = useLanguage();
+  const category = useCategory(sale.categoryCode);
+  const text = category && categoryText(category, language);
+  return buildReceipt(sale, {
+    shop: useUser() ?? { shopName: '', receiptFooter: '' },
+    destinationLabel: text?.destinationLabel,
+    notice: text?.notice,
+    packageSummary: sale.callPackage
+      ? packageSummary(sale.callPackage, language)
+      : undefined,
+    language,
+    words,
+  });
+}

@@ -1,0 +1,41 @@
+import type { Deposit } from '@topup/contract';
+import { fetchDeposit } from '../services/api/deposits';
+import { noteBalanceChanged } from './account';
+import { peekResource, setResource, useResources } from './resources';
+import type { Resource } from './resources';
+
+export function depositResource(id: string): Resource<Deposit> {
+  return {
+    key: `deposit:${id}`,
+    async load(known) {
+      const deposit = await fetchDeposit(id);
+      if (deposit.status === 'paid') noteBalanceChanged();
+      // A poll that brings nothing new then re-renders nothing.
+      return known && JSON.stringify(known) === JSON.stringify(deposit)
+        ? known
+        : deposit;
+    },
+  };
+}
+
+/** Staff can credit an expired or cancelled deposit, so only "paid" is final. */
+const PROGRESS = { waiting: 0, expired: 1, cancelled: 1, paid: 2 };
+
+/** A listed deposit, or what its detail has learnt since. Asks the server nothing. */
+export function useKnownDeposit(listed: Deposit): Deposit {
+  const known = useResources(
+    () => peekResource(depositResource(listed.id)).data
+  );
+  return known && PROGRESS[known.status] > PROGRESS[listed.status]
+    ? known
+    : listed;
+}
+
+/** Lets the detail open at once. A list's older copy never reopens a closed deposit. */
+export function rememberDeposit(deposit: Deposit): void {
+  const resource = depositResource(deposit.id);
+  const known = peekResource(resource).data;
+  if (known && PROGRESS[known.status] >= PROGRESS[deposit.status]) return;
+  if (deposit.status === 'paid') noteBalanceChanged();
+  setResource(resource, deposit);
+}
