@@ -229,6 +229,7 @@ export interface Tables {
     action: string;
     userId: string | null;
     subject: string | null;
+    formId: string | null;
     reason: string;
     detail: Generated<Record<string, string | number | boolean | null>>;
     createdAt: Date;

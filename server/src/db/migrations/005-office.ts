@@ -22,9 +22,14 @@ create table audit_log (
   subject text,
   reason text not null,
   detail jsonb not null default '{}',
+  -- Each form that the office draws takes effect once.
+  form_id uuid unique,
   created_at timestamptz not null
 );
 create index on audit_log (user_id);
+
+-- For the day's sales. It costs an order next to nothing.
+create index on transactions using brin (created_at) with (autosummarize = on);
 
 create table alerts (
   id bigint generated always as identity primary key,
