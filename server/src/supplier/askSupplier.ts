@@ -38,44 +38,50 @@ async function findOrRecord({ db, now }: Context, question: Question) {
   return { ...recorded, isNew: true };
 }
 
+const UNREACHABLE: Report = {
+  outcome: 'failed',
+  reason: 'unavailable',
+  text: '',
+};
+
+/** Waits for a final report, by reply, callback or one check, for as long as the user will. */
 async function awaitReport(
   { db, supplier }: Context,
   question: Question,
   { reference, isNew }: { reference: number; isNew: boolean }
-): Promise<Report | 'unreachable' | undefined> {
+): Promise<Report | undefined> {
   const startMs = performance.now();
   const elapsedMs = () => performance.now() - startMs;
-  const ask = async (isCheck: boolean) => {
+
+  async function ask(source: 'send' | 'check'): Promise<Report | undefined> {
     const exchange = await supplier.call(
-      { ...question, reference, isCheck },
+      { ...question, reference, isCheck: source === 'check' },
       Math.max(Math.ceil(PATIENCE_MS - elapsedMs()), 1)
     );
-    return exchange.kind === 'answered'
-      ? readReply(exchange.body, isCheck ? 'check' : 'send', reference)
-      : 'unreachable';
-  };
+    if (exchange.kind !== 'answered') return UNREACHABLE;
+    const report = readReply(exchange.body, source, reference);
+    return report.outcome === 'pending' ? undefined : report;
+  }
 
-  let report = isNew ? await ask(false) : undefined;
-  let hasChecked = false;
-  while (
-    report !== 'unreachable' &&
-    (!report || report.outcome === 'pending')
-  ) {
-    if (elapsedMs() > PATIENCE_MS) return undefined;
-    await sleep(POLL_MS);
+  async function calledBack(): Promise<Report | undefined> {
     const row = await db
       .selectFrom('supplierQuestions')
       .select('answer')
       .where('reference', '=', reference)
       .executeTakeFirst();
-    if (row?.answer) report = readReply(row.answer, 'callback', reference);
-    if (
-      report?.outcome !== 'success' &&
-      !hasChecked &&
-      elapsedMs() > CHECK_AFTER_MS
-    ) {
+    return row?.answer
+      ? readReply(row.answer, 'callback', reference)
+      : undefined;
+  }
+
+  let report = isNew ? await ask('send') : await calledBack();
+  let hasChecked = false;
+  while (!report && elapsedMs() < PATIENCE_MS) {
+    await sleep(POLL_MS);
+    report = await calledBack();
+    if (!report && !hasChecked && elapsedMs() > CHECK_AFTER_MS) {
       hasChecked = true;
-      report = await ask(true);
+      report = await ask('check');
     }
   }
   return report;
@@ -100,18 +106,15 @@ export async function askSupplier(
     .deleteFrom('supplierQuestions')
     .where('reference', '=', asked.reference)
     .execute();
-  if (report === 'unreachable') throw new Refusal('service_busy');
   if (report.outcome === 'success' && report.sn) return report.sn;
   throw refusalFor(report);
 }
 
+const NO_BILL =
+  /\b(belum|blm|tidak|tdk) ada tagihan|\btagihan\b.{0,20}\b(belum|blm|tidak|tdk) (ada|tersedia|terbit)/i;
+
 function refusalFor({ reason, text }: Report): Refusal {
-  if (
-    /\b(belum|blm|tidak|tdk) (ada tagihan|tersedia|terbit)/i.test(text) &&
-    /tagihan/i.test(text)
-  ) {
-    return new Refusal('no_bill');
-  }
+  if (NO_BILL.test(text)) return new Refusal('no_bill');
   if (reason === 'wrong_destination') return new Refusal('customer_unknown');
   const isUsersToKnow =
     reason === 'bill_already_paid' || reason === 'product_closed';

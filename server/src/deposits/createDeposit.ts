@@ -1,0 +1,79 @@
+import {
+  DEPOSIT_MAX,
+  DEPOSIT_MIN,
+  WAITING_DEPOSITS_MAX,
+  DAY_MS,
+} from '@topup/contract';
+import type { DepositRequest } from '@topup/contract';
+import { lockUser } from '../accounts/lockUser';
+import { spendTry } from '../accounts/rateLimit';
+import type { Context } from '../context';
+import { commit } from '../db/commit';
+import type { Row } from '../db/tables';
+import { Refusal } from '../errors';
+import { later } from '../util/time';
+import { methodRules } from './methods';
+import { depositsOf, waitingDeposits } from './readDeposits';
+import { chooseFreeAmount, reserveAmount } from './reservedAmounts';
+
+/** A cancelled deposit keeps its amount for days, so one user could use them all up. */
+const DEPOSITS_PER_DAY = 100;
+
+export async function createDeposit(
+  context: Context,
+  userId: string,
+  requestKey: string,
+  { amount, method }: DepositRequest
+): Promise<Row<'deposits'>> {
+  if (amount < DEPOSIT_MIN || amount > DEPOSIT_MAX) {
+    throw new Refusal('amount_out_of_range');
+  }
+  return commit(context.db, async (trx) => {
+    await lockUser(trx, userId);
+    const now = context.now();
+    const earlier = await depositsOf(trx, userId)
+      .where('requestKey', '=', requestKey)
+      .executeTakeFirst();
+    if (earlier) {
+      const isSame =
+        earlier.method === method && earlier.requestedAmount === amount;
+      return isSame ? earlier : new Refusal('key_reused');
+    }
+
+    const rules = methodRules(context.settings.deposits, method);
+    if (!rules) throw new Refusal('method_unavailable');
+    const waiting = await waitingDeposits(trx, userId, now);
+    if (waiting.length >= WAITING_DEPOSITS_MAX) {
+      throw new Refusal('too_many_deposits');
+    }
+    await spendTry(
+      trx,
+      { key: `deposit:${userId}`, allowed: DEPOSITS_PER_DAY, windowMs: DAY_MS },
+      now
+    );
+
+    const { uniqueAmountMax: max } = rules;
+    const payAmount = max
+      ? await chooseFreeAmount(trx, method, { requested: amount, max }, now)
+      : amount;
+    const reference = rules.newReference();
+    const deposit = await trx
+      .insertInto('deposits')
+      .values({
+        userId,
+        requestKey,
+        method,
+        reference,
+        requestedAmount: amount,
+        uniqueCode: payAmount - amount,
+        payAmount,
+        instructions: rules.instructions(payAmount, reference),
+        createdAt: now,
+        expiresAt: later(now, rules.lifetimeMs),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (max) await reserveAmount(trx, deposit, deposit.expiresAt);
+    return deposit;
+  });
+}

@@ -1,0 +1,22 @@
+import type { SalesReport } from '@topup/contract';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { transactionsIn } from './listTransactions';
+import type { Days } from './listTransactions';
+
+export async function salesReport(
+  { db }: Context,
+  userId: string,
+  days: Days
+): Promise<SalesReport> {
+  const totals = await transactionsIn(db, userId, days)
+    .where('status', '=', 'success')
+    .select([
+      sql<number>`count(*)`.as('count'),
+      // The shop's cost is the price that it paid.
+      sql<number>`coalesce(sum(price), 0)`.as('cost'),
+      sql<number>`coalesce(sum(sell_price), 0)`.as('sales'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...totals, profit: totals.sales - totals.cost };
+}

@@ -1,0 +1,146 @@
+import {
+  BATCH_MAX,
+  IDEMPOTENCY_HEADER,
+  PIN_LENGTH,
+  SECOND_MS,
+} from '@topup/contract';
+import type { Transaction } from '@topup/contract';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { findOffer } from '../catalogue/offers';
+import type { Context } from '../context';
+import { orBusy } from '../db/commit';
+import type { Api } from '../http/api';
+import {
+  code,
+  destination,
+  digits,
+  id,
+  keyHeaders,
+  optional,
+  rupiah,
+} from '../http/fields';
+import {
+  answers,
+  serialProblem,
+  transaction,
+  transactionList,
+} from '../http/models';
+import type { Workers } from '../workers/startWorkers';
+import { checkSerials } from './checkSerials';
+import { orderDesk } from './orderDesk';
+import type { Purchase } from './orderDesk';
+import { resolveKey } from './orderKeys';
+import { toTransaction } from './toTransaction';
+
+/** An order not decided by then is refused, well inside the app's 10 s. */
+const PATIENCE_MS = 5 * SECOND_MS;
+
+const payment = z.object({
+  productCode: code,
+  pin: digits(PIN_LENGTH),
+  expectedPrice: optional(rupiah),
+});
+
+const orderBody = payment.extend({
+  destination,
+  zoneId: optional(destination),
+  inquiryId: optional(id),
+  repeatOf: optional(id),
+});
+
+const destinations = z.array(destination).min(1).max(BATCH_MAX);
+
+export function orderRoutes(
+  api: Api,
+  context: Context,
+  workers: Workers
+): void {
+  const takePurchase = orderDesk(context);
+
+  async function buy(
+    reply: FastifyReply,
+    purchase: Omit<Purchase, 'deadlineMs'>
+  ): Promise<Transaction[]> {
+    const deadlineMs = performance.now() - reply.elapsedTime + PATIENCE_MS;
+    const rows = await takePurchase(reply.request.session, {
+      ...purchase,
+      deadlineMs,
+    });
+    if (rows[0]) workers.wake(rows[0].lane);
+    const now = context.now();
+    return rows.map((row) => toTransaction(row, now));
+  }
+
+  api.post(
+    '/orders',
+    {
+      schema: {
+        headers: keyHeaders,
+        body: orderBody,
+        response: answers(transaction),
+      },
+    },
+    async ({ headers, body }, reply) => {
+      const [placed] = await buy(reply, {
+        ...body,
+        key: headers[IDEMPOTENCY_HEADER],
+        destinations: [body.destination],
+        isBatch: false,
+      });
+      return placed as Transaction;
+    }
+  );
+
+  const response = answers(transactionList);
+  api.post(
+    '/orders/batch',
+    {
+      schema: {
+        headers: keyHeaders,
+        body: payment.extend({ destinations }),
+        response,
+      },
+    },
+    async ({ headers, body }, reply) => ({
+      transactions: await buy(reply, {
+        ...body,
+        key: headers[IDEMPOTENCY_HEADER],
+        isBatch: true,
+      }),
+    })
+  );
+
+  api.post(
+    '/orders/batch/check',
+    {
+      schema: {
+        body: z.object({ productCode: code, destinations }),
+        response: answers(z.object({ problems: z.array(serialProblem) })),
+      },
+    },
+    async ({ session, body }) => {
+      const { db } = context;
+      const offer = await orBusy(findOffer(db, body.productCode));
+      const { problems } = await orBusy(
+        checkSerials(db, session.userId, offer, body.destinations)
+      );
+      return { problems };
+    }
+  );
+
+  api.post(
+    '/orders/resolve',
+    { schema: { headers: keyHeaders, response } },
+    async ({ session, headers }) => {
+      const rows = await resolveKey(
+        context,
+        session.userId,
+        headers[IDEMPOTENCY_HEADER]
+      );
+      return {
+        transactions: rows.map((row) => toTransaction(row, context.now())),
+      };
+    }
+  );
+}

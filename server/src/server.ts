@@ -1,0 +1,85 @@
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import { PinHasher } from './accounts/pinHasher';
+import type { Clock, Context } from './context';
+import type { OpenDatabase } from './db/database';
+import { checkMethods } from './deposits/methods';
+import { SetupError } from './errors';
+import type { Api } from './http/api';
+import { buildApp } from './http/buildApp';
+import { addRoutes } from './http/routes';
+import type { Settings } from './settings';
+import { Supplier } from './supplier/client';
+import { Turns } from './util/turns';
+import { NO_WORKERS, startWorkers } from './workers/startWorkers';
+import type { Workers } from './workers/startWorkers';
+
+export interface ServerParts {
+  settings: Settings;
+  /** Migrated, and closed by the caller. */
+  database: OpenDatabase;
+  log: Logger;
+  now?: Clock;
+  /** Adds hooks and routes of the mode that wraps the server. */
+  extend?(app: Api, context: Context, workers: Workers): void | Promise<void>;
+}
+
+export interface Server {
+  url: string;
+  context: Context;
+  workers: Workers;
+  /** Finishes the requests and supplier calls that are under way. */
+  stop(): Promise<void>;
+}
+
+async function listen(
+  app: Api,
+  { host, port, tls }: Settings
+): Promise<string> {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new SetupError(`Port ${port} is in use. Set PORT to another.`);
+  }
+  const bound = app.server.address() as AddressInfo;
+  const name = host.includes(':') ? `[${host}]` : host;
+  return `${tls ? 'https' : 'http'}://${name}:${bound.port}`;
+}
+
+export async function startServer({
+  settings,
+  database,
+  log,
+  now = () => new Date(),
+  extend,
+}: ServerParts): Promise<Server> {
+  checkMethods(settings.deposits);
+  const context: Context = {
+    db: database.db,
+    now,
+    settings,
+    log,
+    pins: new PinHasher(settings.secret),
+    turns: new Turns(),
+    supplier: new Supplier(settings.supplier),
+  };
+  const app = await buildApp(context);
+  const workers = settings.runsWorkers
+    ? startWorkers(context, !database.isEmbedded)
+    : NO_WORKERS;
+
+  async function stop(): Promise<void> {
+    await Promise.all([app.close(), workers.stop()]);
+    await context.supplier.close();
+  }
+
+  try {
+    await extend?.(app, context, workers);
+    addRoutes(app, context, workers);
+    return { url: await listen(app, settings), context, workers, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
