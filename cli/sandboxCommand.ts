@@ -1,0 +1,31 @@
+import { Command } from 'commander';
+import { startSandbox } from '../sandbox/src/sandbox';
+import { createLog } from '../server/src/log';
+import {
+  browserDir,
+  databaseLocation,
+  portSetting,
+  setting,
+} from './environment';
+import { stopOnSignal } from './stopOnSignal';
+
+export const sandboxCommand = new Command('sandbox')
+  .description('run the whole product on this computer, with play money')
+  .option('--memory', 'keep nothing after it stops')
+  .action(async ({ memory }: { memory?: true }) => {
+    const port = portSetting(3000);
+    const sandbox = await startSandbox({
+      location: memory ? {} : databaseLocation(),
+      log: createLog(setting('LOG_LEVEL') ?? 'warn'),
+      adjust: (settings) => ({
+        ...settings,
+        port,
+        runsWorkers: setting('WORKERS') !== 'off',
+        browserDir: browserDir(),
+      }),
+    });
+    stopOnSignal(sandbox.stop);
+    console.log(
+      `Top Up Marketplace is running with play money. Open ${sandbox.url}`
+    );
+  });

@@ -1,0 +1,77 @@
+import type { Logger } from 'pino';
+import { openDatabase } from '../../server/src/db/open';
+import type { DatabaseLocation } from '../../server/src/db/open';
+import { startServer } from '../../server/src/server';
+import type { Server } from '../../server/src/server';
+import type { Settings } from '../../server/src/settings';
+import { Pump } from '../../server/src/workers/pump';
+import { addControls } from './controls';
+import { CONTROLS_PAGE } from './controlsPage';
+import { demoSettings } from './demoSettings';
+import { startOutsideWorld } from './outsideWorld';
+import type { OutsideWorld } from './outsideWorld';
+
+export interface SandboxOptions {
+  location: DatabaseLocation;
+  log: Logger;
+  /** Changes the demo settings before the server starts. */
+  adjust?(settings: Settings): Settings;
+}
+
+export interface Sandbox extends Server {
+  world: OutsideWorld;
+}
+
+const TICK_MS = 200;
+
+/** The real server, with stand-ins for the outside world and controls over them. */
+export async function startSandbox({
+  location,
+  log,
+  adjust = (settings) => settings,
+}: SandboxOptions): Promise<Sandbox> {
+  const database = await openDatabase(location, { mode: 'sandbox' });
+  let url = '';
+  const world = await startOutsideWorld(database.db, () => url);
+  const stopWorld = () => world.stop().then(database.close);
+
+  const server = await startServer({
+    settings: adjust(
+      demoSettings({ supplierUrl: world.supplier.url, smsUrl: world.sms.url })
+    ),
+    database,
+    log,
+    now: world.clock.now,
+    extend(app, context, workers) {
+      app.get('/sandbox', (_, reply) =>
+        reply.type('text/html').send(CONTROLS_PAGE)
+      );
+      addControls(app, context, workers, world);
+    },
+  }).catch(async (error: unknown) => {
+    await stopWorld();
+    throw error;
+  });
+  url = server.url;
+
+  const ticker = new Pump<never>(
+    {
+      capacity: 1,
+      pollMs: TICK_MS,
+      claim: () => world.tick().then(() => []),
+      run: async () => {},
+    },
+    log
+  );
+  ticker.wake();
+
+  return {
+    ...server,
+    world,
+    async stop() {
+      await ticker.stop();
+      await server.stop();
+      await stopWorld();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { hash } from 'node:crypto';
+import { DAY_MS, groupInFours, HOUR_MS } from '@topup/contract';
+import { randomDigits } from '../../../server/src/util/secrets';
+import { DEMO_PRODUCTS } from '../catalogue/demoCatalogue';
+import { scriptFor } from './scripts';
+
+const CUSTOMERS = ['SITI CONTOH', 'BUDI CONTOH', 'DEWI CONTOH', 'AGUS CONTOH'];
+const ADMIN_FEE = 3000;
+const RUPIAH_PER_KWH = 1400;
+
+const PRODUCTS = new Map(
+  DEMO_PRODUCTS.map((product) => [product.code, product])
+);
+
+/** The same destination always has the same owner and bill. */
+function numberFrom(destination: string): number {
+  return parseInt(hash('sha1', destination).slice(0, 6), 16);
+}
+
+function customerName(destination: string): string {
+  return CUSTOMERS[numberFrom(destination) % CUSTOMERS.length] as string;
+}
+
+export function describeMeter(destination: string): string {
+  return `${customerName(destination)}/R1M/900VA`;
+}
+
+function monthsBefore(now: Date, count: number): string[] {
+  const jakarta = new Date(now.getTime() + 7 * HOUR_MS);
+  const firstOfMonth = Date.UTC(
+    jakarta.getUTCFullYear(),
+    jakarta.getUTCMonth()
+  );
+  return Array.from({ length: count }, (_, index) =>
+    new Date(firstOfMonth - ((count - index) * 30 - 15) * DAY_MS)
+      .toISOString()
+      .slice(0, 7)
+      .replace('-', '')
+  );
+}
+
+export function describeBill(
+  billerCode: string,
+  customerId: string,
+  now: Date
+): string {
+  const months = scriptFor(customerId) === 'arrears' ? 3 : 1;
+  const penalty = (months - 1) * 3000;
+  const billed = months * (60_000 + (numberFrom(customerId) % 400) * 100);
+  const fields = {
+    TAG: billed,
+    ...(penalty > 0 && { DENDA: penalty }),
+    ADMIN: months * ADMIN_FEE,
+    TTAG: billed + penalty + months * ADMIN_FEE,
+    JMLBLN: months,
+    PERIODE: monthsBefore(now, months).join(','),
+    ...(billerCode.startsWith('PLN') && {
+      TARIF: 'R1',
+      DAYA: 900,
+      MET: `10100-${10_100 + 80 * months}`,
+    }),
+    ...(billerCode.startsWith('BPJS') && { PST: 2 }),
+  };
+  const labelled = Object.entries(fields).map((field) => field.join(':'));
+  return [customerName(customerId), ...labelled].join('/');
+}
+
+/** An SN of the shape that real suppliers send for this kind of product. */
+export function inventSn(
+  productCode: string,
+  destination: string,
+  now: Date
+): string {
+  const product = PRODUCTS.get(productCode);
+  switch (product?.categoryCode) {
+    case 'electricity_token': {
+      const token = groupInFours(randomDigits(20)).join('-');
+      const kwh = (product.cost / RUPIAH_PER_KWH).toFixed(1).replace('.', ',');
+      return `${token}/${describeMeter(destination)}/${kwh}KWH`;
+    }
+    case 'bills':
+      return describeBill(productCode, destination, now);
+    case 'e_wallet':
+      return `${customerName(destination)}/${randomDigits(16)}`;
+    case 'internet_voucher':
+    case 'game_voucher':
+      return randomDigits(16);
+    default:
+      return `04${randomDigits(18)}`;
+  }
+}

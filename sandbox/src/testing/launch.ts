@@ -1,0 +1,77 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { sandboxClient } from './client';
+
+type Environment = Record<string, string | undefined>;
+
+/** Found through npm, since Jest, Playwright and vitest each load this file differently. */
+let root: string | undefined;
+export function projectRoot(): string {
+  root ??= execFileSync('npm prefix', { shell: true, encoding: 'utf8' }).trim();
+  return root;
+}
+
+/** Runs `topup` from source. Settings of the machine itself never reach it. */
+export function spawnTopup(args: string[], env: Environment = {}) {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', 'cli/main.ts', ...args],
+    {
+      cwd: projectRoot(),
+      env: {
+        ...process.env,
+        DATABASE_URL: '',
+        DATA_DIR: '',
+        WORKERS: '',
+        PORT: '0',
+        ...env,
+      },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    }
+  );
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (chunk) => (output += chunk));
+  }
+  const exited = once(child, 'close').then(([code]) => code as number | null);
+  return { child, exited, output: () => output };
+}
+
+/** Starts a `topup` server as a child process, and waits for its address. */
+export async function launchServer(args: string[], env?: Environment) {
+  const { child, exited, output } = spawnTopup(args, env);
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', function findAddress() {
+      const address = /https?:\/\/[\d.]+:\d+(?=\D)/.exec(output())?.[0];
+      if (!address) return;
+      child.stdout.off('data', findAddress);
+      resolve(address);
+    });
+    void exited.then(() =>
+      reject(new Error(`topup ended early:\n${output()}`))
+    );
+  });
+  return {
+    url,
+    pid: child.pid as number,
+    output,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
+
+export type LaunchedSandbox = Awaited<ReturnType<typeof launchSandbox>>;
+
+/** A sandbox in its own process: in memory unless DATA_DIR or DATABASE_URL is given. */
+export async function launchSandbox({ env = {} }: { env?: Environment } = {}) {
+  const isStored = env.DATA_DIR ?? env.DATABASE_URL;
+  const server = await launchServer(
+    isStored ? ['sandbox'] : ['sandbox', '--memory'],
+    env
+  );
+  const client = sandboxClient(server.url);
+  await client.avoidMidnight();
+  return { ...client, ...server };
+}
