@@ -30,12 +30,19 @@ export function browserDir(): string {
   );
 }
 
+export function hasDatabase(): boolean {
+  const { folder } = databaseLocation();
+  return !folder || existsSync(folder);
+}
+
 /** Runs a command on the database that the settings name, in whichever mode it is. */
 export async function withDatabase<Result>(
-  work: (db: Database) => Promise<Result>
+  work: (db: Database) => Promise<Result>,
+  { mayCreate = false } = {}
 ): Promise<Result> {
   const location = databaseLocation();
-  if (location.folder && !existsSync(location.folder)) {
+  // A forgotten DATABASE_URL must not send a seller's prices to a new sandbox.
+  if (!hasDatabase() && !(mayCreate && setting('DATA_DIR'))) {
     throw new SetupError(
       `There is no database in ${location.folder}. Set DATABASE_URL or DATA_DIR, or run the sandbox first.`
     );

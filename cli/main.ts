@@ -2,12 +2,18 @@
 import { Command } from 'commander';
 import { SetupError } from '../server/src/errors';
 import { auditCommand } from './auditCommand';
+import { catalogueCommand } from './catalogueCommand';
 import { sandboxCommand } from './sandboxCommand';
+import { serveCommand } from './serveCommand';
+import { staffCommand } from './staffCommand';
 
 try {
   await new Command('topup')
     .description('A prepaid wallet for top-ups and bills')
     .addCommand(sandboxCommand)
+    .addCommand(serveCommand)
+    .addCommand(catalogueCommand)
+    .addCommand(staffCommand)
     .addCommand(auditCommand)
     .parseAsync();
 } catch (error) {

@@ -1,4 +1,5 @@
 import { DEPOSIT_METHODS } from '@topup/contract';
+import { DEMO_STAFF } from './demoSettings';
 import { SUPPLIER_MODES } from './store';
 import { SCRIPTS } from './supplier/scripts';
 
@@ -106,7 +107,8 @@ export const CONTROLS_PAGE = `<!doctype html>
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <title>Sandbox controls</title><style>${STYLE}</style>
 <main><h1>Sandbox controls</h1>
-<p>Everything here is play money. Open <a href="/">the app</a>.</p>
+<p>Everything here is play money. Open <a href="/">the app</a>, or <a href="/office">the back office</a>
+as <code>${DEMO_STAFF.username}</code> with the password <code>${DEMO_STAFF.password}</code>.</p>
 ${CONTROLS.join('\n')}
 <section><h2>Destinations with a script</h2><table>${DESTINATIONS}</table></section>
 </main><script>${SCRIPT}</script></html>`;

@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Database } from '../../server/src/db/database';
 import { lockName } from '../../server/src/db/lockName';
+import { hashPassword } from '../../server/src/office/staff/accounts';
 import { loadDemoCatalogue } from './catalogue/demoCatalogue';
+import { DEMO_STAFF } from './demoSettings';
 
 export const SUPPLIER_MODES = ['auto', 'hold', 'down'] as const;
 export type SupplierMode = (typeof SUPPLIER_MODES)[number];
@@ -53,7 +55,7 @@ create index sandbox_purchases_kept on sandbox_purchases (bought_at)
   where destination <> '';
 `;
 
-/** On first use, also fills the catalogue. */
+/** On first use, also fills the catalogue and adds a member of staff. */
 export async function openStore(db: Database): Promise<Store> {
   await db.transaction().execute(async (trx) => {
     await lockName(trx, 'sandbox');
@@ -65,6 +67,13 @@ export async function openStore(db: Database): Promise<Store> {
       .raw(`${TABLES} insert into sandbox_state default values`)
       .execute(trx);
     await loadDemoCatalogue(trx);
+    const { username, password } = DEMO_STAFF;
+    const passwordHash = await hashPassword(password);
+    await trx
+      .insertInto('staff')
+      .values({ username, passwordHash, createdAt: new Date() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   });
   return db as unknown as Store;
 }

@@ -8,6 +8,7 @@ import { SetupError } from './errors';
 import type { Api } from './http/api';
 import { buildApp } from './http/buildApp';
 import { addRoutes } from './http/routes';
+import { addOffice } from './office/routes';
 import type { Settings } from './settings';
 import { Supplier } from './supplier/client';
 import { Turns } from './util/turns';
@@ -77,6 +78,7 @@ export async function startServer({
   try {
     await extend?.(app, context, workers);
     addRoutes(app, context, workers);
+    await addOffice(app, context);
     return { url: await listen(app, settings), context, workers, stop };
   } catch (error) {
     await stop();

@@ -22,24 +22,28 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-office': script(office),
 };
 
-/** Marks a new database with its mode, and gives it the standard categories. */
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {
-  return db.transaction().execute(async (trx) => {
-    const isNew = await trx
-      .insertInto('installation')
-      .values({ mode })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('mode')
-      .executeTakeFirst();
-    if (isNew) {
-      await trx.insertInto('categories').values(STANDARD_CATEGORIES).execute();
-    }
-    const marked = await trx
-      .selectFrom('installation')
-      .select('mode')
-      .executeTakeFirstOrThrow();
-    return marked.mode;
-  });
+  await db
+    .insertInto('installation')
+    .values({ mode })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const marked = await db
+    .selectFrom('installation')
+    .select('mode')
+    .executeTakeFirstOrThrow();
+  return marked.mode;
+}
+
+/** Whatever opens a new database first, a price list can be loaded into it. */
+async function addStandardCategories(db: Database): Promise<void> {
+  if (await db.selectFrom('categories').select('code').executeTakeFirst())
+    return;
+  await db
+    .insertInto('categories')
+    .values(STANDARD_CATEGORIES)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Safe to run from several processes at once. Without a mode, it accepts either. */
@@ -47,6 +51,7 @@ export async function migrate(db: Database, mode?: Mode): Promise<void> {
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
+  await addStandardCategories(db);
   if (!mode) return;
   const marked = await claimFor(db, mode);
   if (marked !== mode) {

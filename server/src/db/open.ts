@@ -1,4 +1,5 @@
 import type { Mode } from '@topup/contract';
+import { SetupError } from '../errors';
 import { connectPostgres } from './database';
 import type { OpenDatabase } from './database';
 import { migrate } from './migrate';
@@ -7,6 +8,16 @@ export interface DatabaseLocation {
   url?: string;
   /** The embedded database's folder. With neither field it is in memory. */
   folder?: string;
+}
+
+/** Network errors, and PostgreSQL's for a wrong password, database or privilege. */
+const UNREACHABLE = /^(E[A-Z_]+|28...|3D000|42501)$/;
+
+function explainUnreachable(error: unknown): unknown {
+  const { code = '', message } = error as NodeJS.ErrnoException;
+  return UNREACHABLE.test(code)
+    ? new SetupError(`DATABASE_URL cannot be used: ${message || code}`)
+    : error;
 }
 
 /** Opens and migrates. A patient connection has no time limits. */
@@ -22,7 +33,7 @@ export async function openDatabase(
     await migrate(opened.db, mode);
   } catch (error) {
     await opened.close();
-    throw error;
+    throw url ? explainUnreachable(error) : error;
   }
   if (!url || patient) return opened;
   await opened.close();

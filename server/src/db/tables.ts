@@ -45,7 +45,7 @@ export type PayInstructions = Partial<
 >;
 
 export interface Tables {
-  installation: { mode: Mode };
+  installation: { mode: Mode; secretCheck: string | null };
   users: {
     id: Generated<string>;
     phone: string;

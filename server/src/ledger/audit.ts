@@ -46,6 +46,11 @@ const RULES: Record<string, string> = {
     'payout',
     'select id, user_id, -amount from payouts'
   ),
+  'Each adjustment has its row in the audit log': unpaired(
+    'adjustment',
+    `select subject::uuid, user_id, (detail->>'amount')::bigint
+    from audit_log where action = 'balance adjusted'`
+  ),
   'Each paid deposit has its payment': `
     select d.id from deposits d left join payments p on p.credit_ref = d.id
     where d.credited_amount is distinct from p.amount`,

@@ -1,7 +1,8 @@
 export const accounts = `
 create table installation (
   only_row boolean primary key default true check (only_row),
-  mode text not null check (mode in ('sandbox', 'live'))
+  mode text not null check (mode in ('sandbox', 'live')),
+  secret_check text
 );
 
 -- Spare room in each page keeps a balance update from touching the indexes.

@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+import { readLiveSettings } from '../server/src/live/liveSettings';
+import { startLive } from '../server/src/live/startLive';
+import { createLog } from '../server/src/log';
+import { browserDir } from './environment';
+import { stopOnSignal } from './stopOnSignal';
+
+export const serveCommand = new Command('serve')
+  .description('run live, with real money')
+  .action(async () => {
+    const live = readLiveSettings(process.env);
+    const log = createLog(live.logLevel);
+    const settings = { ...live.settings, browserDir: browserDir() };
+    const server = await startLive({ ...live, settings }, log);
+    stopOnSignal(server.stop);
+    console.log(`Top Up Marketplace is live at ${server.url}`);
+  });

@@ -1,0 +1,46 @@
+import { cleanPasted, parseRupiah } from '@topup/contract';
+import type { Rupiah } from '@topup/contract';
+import { PriceListError, quote } from './problems';
+
+export interface Markup {
+  basisPoints: number;
+  amount: Rupiah;
+  roundUpTo: Rupiah;
+}
+
+const PERCENT = /^(\d{1,3}(?:[.,]\d{1,2})?) ?%$/;
+
+/** Reads "500", "2,5%" or "2% + Rp300". Null when no rule is given. */
+export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
+  if (!rule.trim()) {
+    if (!roundUpTo.trim()) return null;
+    throw new PriceListError('Rounding needs a mark-up.');
+  }
+  const step = roundUpTo.trim() ? parseRupiah(roundUpTo) : 1;
+  if (!step) {
+    throw new PriceListError(
+      `The rounding ${quote(roundUpTo)} is not an amount such as 50 or 100.`
+    );
+  }
+  const markup = { basisPoints: 0, amount: 0, roundUpTo: step };
+  for (const term of cleanPasted(rule).replace(/^\+/, '').split('+')) {
+    const percent = PERCENT.exec(term.trim())?.[1];
+    const amount = parseRupiah(term);
+    if (percent) {
+      markup.basisPoints += Math.round(Number(percent.replace(',', '.')) * 100);
+    } else if (amount !== null) {
+      markup.amount += amount;
+    } else {
+      throw new PriceListError(
+        `The mark-up ${quote(rule)} is not a rule such as 500, 2.5% or 2%+300.`
+      );
+    }
+  }
+  return markup;
+}
+
+export function markUp(cost: Rupiah, markup: Markup): Rupiah {
+  const price =
+    cost + Math.ceil((cost * markup.basisPoints) / 10_000) + markup.amount;
+  return Math.ceil(price / markup.roundUpTo) * markup.roundUpTo;
+}

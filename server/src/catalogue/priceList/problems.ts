@@ -1,0 +1,45 @@
+import { SetupError } from '../../errors';
+import { FILE_MAX_MEGABYTES, PROBLEMS_SHOWN } from './limits';
+
+/** One row's or cell's fault. Whoever knows the line adds it. */
+export class Fault extends Error {}
+
+/** The whole list is refused, and nothing has changed. */
+export class PriceListError extends SetupError {
+  readonly problems: string[];
+
+  constructor(problems: string | string[]) {
+    const all = [problems].flat();
+    const shown = all.slice(0, PROBLEMS_SHOWN);
+    if (all.length > shown.length) {
+      shown.push(`And ${all.length - shown.length} more problems.`);
+    }
+    super(shown.join('\n'));
+    this.problems = shown;
+  }
+}
+
+export function fileTooLarge(): PriceListError {
+  return new PriceListError(
+    `The file is larger than ${FILE_MAX_MEGABYTES} MB. Split it into several lists.`
+  );
+}
+
+/** Runs `read`, and turns a fault into a problem at `place`. */
+export function collectFault<Value>(
+  problems: string[],
+  place: string,
+  read: () => Value
+): Value | undefined {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof Fault)) throw error;
+    problems.push(`${place}: ${error.message}`);
+    return undefined;
+  }
+}
+
+export function quote(text: string): string {
+  return JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
+}

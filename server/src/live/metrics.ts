@@ -1,0 +1,73 @@
+import { SECOND_MS } from '@topup/contract';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { Context } from '../context';
+import { notFound } from '../errors';
+import type { Api } from '../http/api';
+import { countWorkload } from '../office/workload';
+import { secretsMatch } from '../util/secrets';
+
+/** Gauges of the shared database, which every process reports alike. Returns their refresher. */
+function databaseGauges(registry: Registry, context: Context) {
+  const gauge = (name: string, help: string, labelNames: string[] = []) =>
+    new Gauge({ name, help, labelNames, registers: [registry] });
+  const databaseUp = gauge('topup_database_up', '1 if the database answers');
+  const supplierUp = gauge('topup_supplier_up', '1 if the supplier answers');
+  const balance = gauge('topup_supplier_balance_rupiah', 'NaN while unknown');
+  const pending = gauge('topup_pending_orders', 'Orders with no result yet');
+  const waiting = gauge('topup_waiting_for_staff', 'Work for staff', ['queue']);
+
+  async function read() {
+    const state = await context.db
+      .selectFrom('supplierState')
+      .selectAll()
+      .select((eb) =>
+        eb
+          .selectFrom('transactions')
+          .select(eb.fn.countAll<number>().as('count'))
+          .where('dueAt', 'is not', null)
+          .where('status', '=', 'pending')
+          .as('pending')
+      )
+      .executeTakeFirstOrThrow();
+    supplierUp.set(state.isDown ? 0 : 1);
+    balance.set(state.balance ?? NaN);
+    pending.set(state.pending ?? 0);
+    for (const [queue, count] of Object.entries(await countWorkload(context))) {
+      waiting.set({ queue }, count);
+    }
+  }
+
+  return () =>
+    read().then(
+      () => databaseUp.set(1),
+      () => databaseUp.set(0)
+    );
+}
+
+/** Prometheus metrics at /metrics, which exists only for a holder of the token. */
+export function addMetrics(app: Api, context: Context, token: string): void {
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  const refresh = databaseGauges(registry, context);
+  const durations = new Histogram({
+    name: 'topup_http_request_duration_seconds',
+    help: 'Time to answer, by the route’s pattern',
+    labelNames: ['method', 'route', 'status'],
+    registers: [registry],
+  });
+
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    const route = routeOptions.url ?? 'none';
+    const labels = { method, route, status: reply.statusCode };
+    durations.observe(labels, reply.elapsedTime / SECOND_MS);
+    done();
+  });
+
+  app.get('/metrics', async ({ headers }, reply) => {
+    if (!secretsMatch(headers.authorization ?? '', `Bearer ${token}`)) {
+      throw notFound();
+    }
+    await refresh();
+    return reply.type(registry.contentType).send(await registry.metrics());
+  });
+}

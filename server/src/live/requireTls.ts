@@ -1,0 +1,20 @@
+import { Refusal } from '../errors';
+import type { Api } from '../http/api';
+
+/** A load balancer and a scraper call these directly. They carry nothing of a user's. */
+const DIRECT_ROUTES = ['/health', '/metrics'];
+
+/** Behind a proxy, refuses whatever the proxy does not vouch for as https. */
+export function requireTls(app: Api): void {
+  app.addHook('onRequest', ({ protocol, routeOptions }, _reply, done) => {
+    if (
+      protocol === 'https' ||
+      DIRECT_ROUTES.includes(routeOptions.url ?? '')
+    ) {
+      return done();
+    }
+    const message =
+      'Use https. A proxy must be in TRUSTED_PROXIES and send X-Forwarded-Proto.';
+    done(new Refusal('invalid_request', {}, { message }));
+  });
+}

@@ -1,0 +1,31 @@
+import type { Logger } from 'pino';
+import { openDatabase } from '../db/open';
+import { startServer } from '../server';
+import type { Server } from '../server';
+import { checkSecret } from './checkSecret';
+import type { LiveSettings } from './liveSettings';
+import { addMetrics } from './metrics';
+import { requireTls } from './requireTls';
+
+export async function startLive(
+  { settings, databaseUrl, metricsToken }: LiveSettings,
+  log: Logger
+): Promise<Server> {
+  const database = await openDatabase({ url: databaseUrl }, { mode: 'live' });
+  try {
+    await checkSecret(database.db, settings.secret);
+    const server = await startServer({
+      settings,
+      database,
+      log,
+      extend(app, context) {
+        if (!settings.tls) requireTls(app);
+        if (metricsToken) addMetrics(app, context, metricsToken);
+      },
+    });
+    return { ...server, stop: () => server.stop().then(database.close) };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

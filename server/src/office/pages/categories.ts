@@ -1,0 +1,33 @@
+import { html } from '@remix-run/html-template';
+import type { Page } from '../page';
+import { link, table } from '../view/parts';
+
+export const categoriesPage: Page = {
+  path: '/categories',
+  async render({ db }) {
+    const categories = await db
+      .selectFrom('categories')
+      .leftJoin('products', 'categoryCode', 'categories.code')
+      .selectAll('categories')
+      .select((eb) => eb.fn.count<number>('products.code').as('products'))
+      .groupBy('categories.code')
+      .orderBy('position')
+      .orderBy('categories.code')
+      .execute();
+    return {
+      title: 'Categories',
+      body: html`<p>${link('/categories/+', 'Add a category')}</p>
+        ${table(categories, 'There are no categories.', [
+          ['Code', (row) => link(`/categories/${row.code}`, row.code)],
+          ['Name', (row) => row.name],
+          ['In Indonesian', (row) => row.translations.id?.name],
+          ['Destination', (row) => row.destinationLabel],
+          [
+            'Products',
+            (row) => link(`/products?category=${row.code}`, row.products),
+            'figure',
+          ],
+        ])}`,
+    };
+  },
+};

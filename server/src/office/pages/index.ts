@@ -1,0 +1,36 @@
+import type { Page } from '../page';
+import { alertsPage } from './alerts';
+import { auditPage } from './audit';
+import { categoriesPage } from './categories';
+import { categoryPage, newCategoryPage } from './category';
+import { orderPage } from './order';
+import { ordersPage } from './orders';
+import { paymentPage } from './payment';
+import { paymentsPage } from './payments';
+import { payoutsPage } from './payouts';
+import { priceListPage } from './priceList';
+import { newProductPage, productPage } from './product';
+import { productsPage } from './products';
+import { todayPage } from './today';
+import { userPage } from './user';
+import { usersPage } from './users';
+
+export const PAGES: Page[] = [
+  todayPage,
+  ordersPage,
+  orderPage,
+  paymentsPage,
+  paymentPage,
+  alertsPage,
+  usersPage,
+  userPage,
+  payoutsPage,
+  productsPage,
+  newProductPage,
+  productPage,
+  categoriesPage,
+  newCategoryPage,
+  categoryPage,
+  priceListPage,
+  auditPage,
+];

@@ -1,0 +1,72 @@
+import { html } from '@remix-run/html-template';
+import { FormProblem } from '../page';
+import type { Page } from '../page';
+import { perform } from '../perform';
+import { jakartaTime, rupiah } from '../view/format';
+import { actionForm } from '../view/forms';
+import {
+  facts,
+  hint,
+  identifier,
+  paged,
+  section,
+  userLink,
+} from '../view/parts';
+import { queues } from '../workload';
+
+const PAID = 'payout marked as paid';
+
+export const payoutsPage: Page = {
+  path: '/payouts',
+  async render(visit) {
+    const { items, pager } = await paged(
+      visit,
+      queues(visit)
+        .unpaidPayouts.innerJoin('users', 'users.id', 'userId')
+        .selectAll('payouts')
+        .select(['name', 'phone'])
+        .orderBy('payouts.createdAt')
+    );
+    const payouts = items.map((payout) =>
+      section(
+        `${payout.reference}: ${rupiah(payout.amount)}`,
+        facts({
+          'User': userLink(payout),
+          'Phone': identifier(payout.phone),
+          'Owed since': jakartaTime(payout.createdAt),
+        }),
+        actionForm(visit, {
+          action: PAID,
+          button: 'Mark as paid',
+          target: payout.reference,
+          reasonHelp: 'The transfer’s reference. Leave out names and numbers.',
+        })
+      )
+    );
+    return {
+      title: 'Payouts',
+      body: html`${[
+        hint(
+          'What was left in deleted accounts. The user quotes the reference; transfer the money from your bank, then mark it here.'
+        ),
+        payouts.length > 0 ? payouts : hint('No payout is waiting.'),
+        pager,
+      ]}`,
+    };
+  },
+  actions: {
+    [PAID]: (visit) =>
+      perform(visit, async (trx) => {
+        const { userId, reference, amount } = await trx
+          .updateTable('payouts')
+          .set({ paidAt: visit.now() })
+          .where('reference', '=', visit.form.target ?? '')
+          .where('paidAt', 'is', null)
+          .returningAll()
+          .executeTakeFirstOrThrow(
+            () => new FormProblem('That payout is already marked as paid.')
+          );
+        return { userId, subject: reference, detail: { amount } };
+      }),
+  },
+};

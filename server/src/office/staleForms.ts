@@ -1,0 +1,16 @@
+import { hashToken } from '../util/secrets';
+import { FormProblem } from './page';
+import type { Visit } from './page';
+
+/** Goes into a form as `seen`. */
+export function fingerprint(shown: unknown): string {
+  return hashToken(JSON.stringify(shown ?? null));
+}
+
+/** Saving a stale form would quietly undo what somebody else has changed. */
+export function requireUnchanged({ form }: Visit, now: unknown, what: string) {
+  if (form.seen === fingerprint(now)) return;
+  throw new FormProblem(
+    `The ${what} changed after you opened this page, so nothing was saved. Look at it again before you send this.`
+  );
+}

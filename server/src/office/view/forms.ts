@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { html } from '@remix-run/html-template';
+import type { SafeHtml } from '@remix-run/html-template';
+import type { Texts, Visit } from '../page';
+import type { Content } from './parts';
+
+export interface Input {
+  name: string;
+  label: string;
+  value?: string;
+  help?: string;
+  /** Each choice's label, by its value. Makes a list to choose from. */
+  choices?: Record<string, string>;
+  type?: 'text' | 'password' | 'date' | 'datetime-local' | 'file' | 'search';
+  autocomplete?: string;
+  isOptional?: boolean;
+}
+
+export const YES_OR_NO = { yes: 'Yes', no: 'No' };
+
+export function choicesOf(values: readonly string[]): Record<string, string> {
+  return Object.fromEntries(values.map((value) => [value, value]));
+}
+
+export function field(input: Input, typed: Texts = {}): SafeHtml {
+  const { name, label, help, choices, type = 'text' } = input;
+  const value = typed[name] ?? input.value ?? '';
+  const id = randomUUID();
+  const attributes = html`id="${id}" name="${name}"
+  ${input.isOptional ? null : 'required'}
+  ${help ? html`aria-describedby="${id}-help"` : null}`;
+  const option = ([choice, text]: [string, string]) =>
+    html`<option value="${choice}" ${choice === value ? 'selected' : null}>
+      ${text}
+    </option>`;
+  const control = choices
+    ? html`<select ${attributes}>
+        ${Object.entries(choices).map(option)}
+      </select>`
+    : html`<input
+        ${attributes}
+        type="${type}"
+        value="${value}"
+        autocomplete="${input.autocomplete ?? 'off'}"
+      />`;
+  return html`<div class="field">
+    <label for="${id}">${label}</label>
+    ${control} ${help ? html`<small id="${id}-help">${help}</small>` : null}
+  </div>`;
+}
+
+export function hiddenFields(values: Texts): SafeHtml[] {
+  return Object.entries(values).map(
+    ([name, value]) =>
+      html`<input type="hidden" name="${name}" value="${value}" />`
+  );
+}
+
+interface ActionForm {
+  action: string;
+  button: string;
+  inputs?: Input[];
+  /** Tells apart a page's several forms for one action. */
+  target?: string;
+  /** What the page showed, so that the action can tell that it has gone stale. */
+  hidden?: Texts;
+  above?: Content;
+  reasonHelp?: string;
+}
+
+export function actionForm(visit: Visit, form: ActionForm): SafeHtml {
+  const { action, target = '', inputs = [] } = form;
+  const wasRefused =
+    visit.form.action === action && (visit.form.target ?? '') === target;
+  const typed = wasRefused ? visit.form : {};
+  const reason = { name: 'reason', label: 'Reason', help: form.reasonHelp };
+  // Keeping the id makes a retry after an unanswered commit harmless.
+  const formId = typed.formId ?? randomUUID();
+  const csrf = visit.staff.csrfToken;
+  return html`<form method="post" aria-label="${form.button} ${target}">
+    ${hiddenFields({ ...form.hidden, action, target, formId, csrf })}
+    ${form.above}
+    <div class="fields">
+      ${[...inputs, reason].map((input) => field(input, typed))}
+    </div>
+    <button>${form.button}</button>
+  </form>`;
+}
+
+export function filterForm(visit: Visit, button: string, inputs: Input[]) {
+  return html`<form class="filter">
+    ${inputs.map((input) => field({ ...input, isOptional: true }, visit.query))}
+    <button class="quiet">${button}</button>
+  </form>`;
+}

@@ -1,0 +1,115 @@
+import { html } from '@remix-run/html-template';
+import type { SafeHtml } from '@remix-run/html-template';
+import type { Visit } from '../page';
+import { parseSerial } from '../readForm';
+
+export type Content = SafeHtml | string | number | null | undefined | Content[];
+
+export function link(path: string, text: Content): SafeHtml {
+  return html`<a href="/office${path}">${text}</a>`;
+}
+
+export function userLink(user: { userId: string; name: string }): SafeHtml {
+  return link(`/users/${user.userId}`, user.name || '(no name)');
+}
+
+export function orderLink(reference: number): SafeHtml {
+  return link(`/orders/${reference}`, reference);
+}
+
+export function identifier(text: string | null): Content {
+  return text ? html`<code>${text}</code>` : null;
+}
+
+export function badge(text: string, tone: 'good' | 'waiting' | 'bad') {
+  return html`<span class="badge ${tone}">${text}</span>`;
+}
+
+export function message(tone: 'good' | 'waiting' | 'bad', text: Content) {
+  const role = tone === 'bad' ? 'alert' : 'status';
+  return html`<div class="message ${tone}" role="${role}">${text}</div>`;
+}
+
+export function hint(text: Content): SafeHtml {
+  return html`<p class="hint">${text}</p>`;
+}
+
+export function bullets(lines: string[]): SafeHtml {
+  return html`<ul>
+    ${lines.map((line) => html`<li>${line}</li>`)}
+  </ul>`;
+}
+
+export function section(heading: string, ...content: Content[]): SafeHtml {
+  return html`<section>
+    <h2>${heading}</h2>
+    ${content}
+  </section>`;
+}
+
+/** Leaves out the facts that have no value. */
+export function facts(entries: Record<string, Content>): SafeHtml {
+  const known = Object.entries(entries).filter(([, it]) => it || it === 0);
+  return html`<dl>
+    ${known.map(
+      ([name, value]) =>
+        html`<dt>${name}</dt>
+          <dd>${value}</dd>`
+    )}
+  </dl>`;
+}
+
+type Column<Item> = [heading: string, cell: (item: Item) => Content, 'figure'?];
+
+export function table<Item>(
+  items: readonly Item[],
+  whenEmpty: string,
+  columns: Column<Item>[]
+): SafeHtml {
+  if (items.length === 0) return html`<p class="empty">${whenEmpty}</p>`;
+  const headings = columns.map(
+    ([heading, , kind]) => html`<th class="${kind}">${heading}</th>`
+  );
+  const cells = (item: Item) =>
+    columns.map(
+      ([, cell, kind]) => html`<td class="${kind}">${cell(item)}</td>`
+    );
+  // prettier-ignore
+  return html`<div class="scrolls" tabindex="0"><table>
+    <thead><tr>${headings}</tr></thead>
+    <tbody>${items.map((item) => html`<tr>${cells(item)}</tr>`)}</tbody>
+  </table></div>`;
+}
+
+export const ROWS_PER_PAGE = 50;
+
+interface Pageable<Item> {
+  limit(rows: number): { offset(rows: number): { execute(): Promise<Item[]> } };
+}
+
+/** One page of a query's rows, and links to its neighbours. */
+export async function paged<Item>(
+  { query }: Visit,
+  rows: Pageable<Item>,
+  parameter = 'page'
+): Promise<{ items: Item[]; pager: SafeHtml }> {
+  const page = parseSerial(query[parameter]) || 1;
+  const found = await rows
+    .limit(ROWS_PER_PAGE + 1)
+    .offset((page - 1) * ROWS_PER_PAGE)
+    .execute();
+  const to = (number: number, text: string) => {
+    const search = new URLSearchParams(query as Record<string, string>);
+    search.set(parameter, String(number));
+    search.delete('done');
+    search.delete('again');
+    return html`<a href="?${search.toString()}">${text}</a>`;
+  };
+  return {
+    items: found.slice(0, ROWS_PER_PAGE),
+    pager: html`<p class="pager">
+      ${page > 1 ? to(page - 1, 'Previous') : null}
+      ${found.length > ROWS_PER_PAGE ? to(page + 1, 'Next') : null}
+    </p>`,
+  };
+}
