@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { createSecureContext } from 'node:tls';
 import { BANK_METHODS, SECOND_MS } from '@topup/contract';
 import { checkMethods, offeredMethods } from '../deposits/methods';
@@ -37,12 +38,15 @@ function callbackSecret(value: string): string {
 }
 
 function hookSecret(value: string): string {
-  const key = /^whsec_((?:[A-Za-z0-9+/]{4})*[A-Za-z0-9+/=]{4})$/.exec(
-    value
-  )?.[1];
-  return key
-    ? `whsec_${secret(key)}`
-    : refuse('must be whsec_ and base64: whsec_$(openssl rand -base64 32)');
+  const key = Buffer.from(value.slice('whsec_'.length), 'base64');
+  // Random bytes are not text, as a made-up secret such as the sandbox's is.
+  return key.length >= 24 &&
+    value === `whsec_${key.toString('base64')}` &&
+    !isAscii(key)
+    ? value
+    : refuse(
+        'must be whsec_ and 24 or more random bytes: whsec_$(openssl rand -base64 32)'
+      );
 }
 
 function readSupplier(env: Environment): SupplierSettings {

@@ -11,6 +11,6 @@ export function fingerprint(shown: unknown): string {
 export function requireUnchanged({ form }: Visit, now: unknown, what: string) {
   if (form.seen === fingerprint(now)) return;
   throw new FormProblem(
-    `The ${what} changed after you opened this page, so nothing was saved. Look at it again before you send this.`
+    `The ${what} changed after you opened this page, so nothing was saved. Open it again to see what it holds now.`
   );
 }

@@ -81,7 +81,7 @@ export const categoryPage: Page = {
       body: actionForm(visit, {
         action: SAVED,
         button: 'Save the category',
-        hidden: { seen: fingerprint(category) },
+        hidden: { seen: visit.form.seen ?? fingerprint(category) },
         inputs: categoryInputs(category),
       }),
     };

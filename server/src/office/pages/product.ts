@@ -57,7 +57,7 @@ async function productForm(visit: Visit, product?: ListedProduct) {
   return actionForm(visit, {
     action: product ? SAVED : ADDED,
     button: product ? 'Save the product' : 'Add the product',
-    hidden: { seen: product && fingerprint(product) },
+    hidden: { seen: visit.form.seen ?? (product && fingerprint(product)) },
     inputs: FIELDS.filter((name) => !product || name !== 'code').map(
       (name) => ({
         ...INPUTS[name],

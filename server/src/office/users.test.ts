@@ -1,0 +1,116 @@
+import { beforeEach, expect, it } from 'vitest';
+import { PIN } from '../../../sandbox/src/testing/client';
+import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
+import { signInToOffice } from './testing/staffClient';
+
+const sandbox = useSandbox();
+let office;
+let user;
+let path;
+beforeEach(async () => {
+  office = await signInToOffice(sandbox.url);
+  user = await sandbox.signUp({ balance: 100_000 });
+  path = `/users/${(await user.me()).id}`;
+});
+
+const adjustment = (direction, amount) =>
+  office.fill(path, 'balance adjusted', { direction, amount });
+
+it('finds a user by phone in any spelling, name or reference', async () => {
+  await user.call('PATCH', '/me', { name: 'Budi 100% Asli' });
+  const searches = [
+    user.phone,
+    `+62 ${user.phone.slice(1, 4)}-${user.phone.slice(4)}`,
+    'budi 100%',
+    (await user.buy()).reference,
+    (await user.deposit(10_000)).reference.toLowerCase(),
+  ];
+  for (const q of searches) {
+    const { markup } = await office.open(`/users?q=${encodeURIComponent(q)}`);
+    expect([q, markup.includes(path)]).toEqual([q, true]);
+  }
+  expect((await office.open('/users?q=B_di')).text).toContain(
+    'No user matches'
+  );
+});
+
+it('adjusts a balance once for a form that is sent three times', async () => {
+  const form = await adjustment('subtract', 'Rp 25.000');
+  await Promise.all([1, 2, 3].map(() => office.post(path, form)));
+  expect(await user.balance()).toBe(75_000);
+  expect((await user.call('GET', '/ledger')).items[0]).toMatchObject({
+    type: 'adjustment',
+    amount: -25_000,
+  });
+  expect((await office.post(path, form)).text).toContain(
+    'Nothing more was done'
+  );
+});
+
+it('holds back a second tab’s adjustment until it is sent again', async () => {
+  const [first, second] = [
+    await adjustment('add', '1000'),
+    await adjustment('add', '1000'),
+  ];
+  await office.post(path, first);
+  const refused = await office.post(path, second);
+  expect(refused.text).toContain('adjusted after you opened the page');
+  expect(await user.balance()).toBe(101_000);
+
+  await office.post(path, refused.form('balance adjusted'));
+  expect(await user.balance()).toBe(102_000);
+});
+
+it.each([
+  ['subtract', '100.001', 'The balance is only Rp100,000'],
+  ['add', '-5000', 'Give a whole amount'],
+  ['add', '0', 'Give a whole amount'],
+  ['', '5000', 'Choose a direction'],
+])('refuses to adjust by "%s" %s', async (direction, amount, problem) => {
+  const { text } = await office.post(path, await adjustment(direction, amount));
+  expect(text).toContain(problem);
+  expect(await user.balance()).toBe(100_000);
+});
+
+it('lets a user choose a new PIN only once staff approve', async () => {
+  await user.call('POST', '/me/pin-reset');
+  expect((await office.open('/users')).markup).toContain(path);
+  const approval = await office.fill(path, 'PIN reset approved');
+  await office.act(path, 'PIN reset declined');
+  expect((await office.post(path, approval)).text).toContain('is not waiting');
+  expect((await user.me()).pinReset).toBe('none');
+
+  await user.call('POST', '/me/pin-reset');
+  await office.act(path, 'PIN reset approved');
+  await sandbox.advance(61);
+  await sandbox.call('POST', '/auth/otp', { phone: user.phone });
+  const code = await sandbox.codeFor(user.phone);
+  await user.call('POST', '/me/pin-reset/complete', { code, newPin: '905172' });
+  expect((await user.order({ pin: '905172' })).code).toBe('ok');
+});
+
+it('pays a deleted account out once, and erases staff’s notes with it', async () => {
+  const late = await adjustment('add', '1000');
+  const { payout } = await user.call('DELETE', '/me', {
+    pin: PIN,
+    acknowledgedBalance: 100_000,
+  });
+  expect((await office.post(path, late)).text).toContain('has been deleted');
+  expect((await office.open('/payouts')).text).toContain(
+    `${payout.reference}: Rp100,000`
+  );
+
+  const again = await office.fill('/payouts', 'payout marked as paid');
+  await office.act('/payouts', 'payout marked as paid', {
+    reason: 'Sent to Siti’s BCA',
+  });
+  expect((await office.post('/payouts', again)).text).toContain(
+    'already marked as paid'
+  );
+  expect((await office.open('/audit')).text).toContain('Siti’s BCA');
+
+  await sandbox.advance(28 * 86_400);
+  office = await signInToOffice(sandbox.url);
+  expect((await office.open('/audit')).text).not.toContain('Siti’s BCA');
+  expect((await office.open(path)).text).toContain('Account Erased');
+});
