@@ -1,13 +1,13 @@
 import type { Store } from './store';
 
 /** The real time plus an offset that only grows, and that every process shares. */
-export function sandboxClock(store: Store) {
+export function sandboxClock(store: Store, realNowMs: () => number) {
   let offsetMs = 0;
   const follow = (state: { clockOffsetMs: number }) => {
     offsetMs = Math.max(offsetMs, state.clockOffsetMs);
   };
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date(realNowMs() + offsetMs),
     follow,
     async advance(byMs: number): Promise<void> {
       follow(

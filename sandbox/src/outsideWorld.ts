@@ -12,9 +12,13 @@ import { startSupplierStandIn } from './supplier/supplierStandIn';
 export type OutsideWorld = Awaited<ReturnType<typeof startOutsideWorld>>;
 
 /** The clock, the supplier and the SMS gateway that a sandbox's server lives among. */
-export async function startOutsideWorld(db: Database, serverUrl: () => string) {
+export async function startOutsideWorld(
+  db: Database,
+  serverUrl: () => string,
+  realNowMs: () => number
+) {
   const store = await openStore(db);
-  const clock = sandboxClock(store);
+  const clock = sandboxClock(store, realNowMs);
   const sms = await startSmsStandIn(SMS_PASSWORD);
   const supplier = await startSupplierStandIn({
     store,

@@ -16,6 +16,8 @@ export interface SandboxOptions {
   log: Logger;
   /** Changes the demo settings before the server starts. */
   adjust?(settings: Settings): Settings;
+  /** A simulation holds it still, so that only the controls move the clock. */
+  realNowMs?(): number;
 }
 
 export interface Sandbox extends Server {
@@ -29,10 +31,11 @@ export async function startSandbox({
   location,
   log,
   adjust = (settings) => settings,
+  realNowMs = Date.now,
 }: SandboxOptions): Promise<Sandbox> {
   const database = await openDatabase(location, { mode: 'sandbox' });
   let url = '';
-  const world = await startOutsideWorld(database.db, () => url);
+  const world = await startOutsideWorld(database.db, () => url, realNowMs);
   const stopWorld = () => world.stop().then(database.close);
 
   const server = await startServer({

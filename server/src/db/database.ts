@@ -31,7 +31,7 @@ export function databaseOn(config: pg.PoolConfig): Database {
 
 const REQUEST_LIMITS: pg.PoolConfig = {
   // Together these make a stuck request fail inside the app's 10 s.
-  connectionTimeoutMillis: 2500,
+  connectionTimeoutMillis: 4000,
   lock_timeout: 2500,
   statement_timeout: 4000,
   query_timeout: 5000,

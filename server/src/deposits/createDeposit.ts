@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   DEPOSIT_MAX,
   DEPOSIT_MIN,
@@ -14,7 +15,7 @@ import { Refusal } from '../errors';
 import { later } from '../util/time';
 import { methodRules } from './methods';
 import { depositsOf, waitingDeposits } from './readDeposits';
-import { chooseFreeAmount, reserveAmount } from './reservedAmounts';
+import { reserveAmount } from './reservedAmounts';
 
 /** A cancelled deposit keeps its amount for days, so one user could use them all up. */
 const DEPOSITS_PER_DAY = 100;
@@ -52,28 +53,28 @@ export async function createDeposit(
       now
     );
 
-    const { uniqueAmountMax: max } = rules;
-    const payAmount = max
-      ? await chooseFreeAmount(trx, method, { requested: amount, max }, now)
+    const deposit = {
+      id: randomUUID(),
+      userId,
+      requestKey,
+      method,
+      reference: rules.newReference(),
+      requestedAmount: amount,
+      createdAt: now,
+      expiresAt: later(now, rules.lifetimeMs),
+    };
+    const payAmount = rules.uniqueAmountMax
+      ? await reserveAmount(trx, deposit, rules.uniqueAmountMax)
       : amount;
-    const reference = rules.newReference();
-    const deposit = await trx
+    return trx
       .insertInto('deposits')
       .values({
-        userId,
-        requestKey,
-        method,
-        reference,
-        requestedAmount: amount,
+        ...deposit,
         uniqueCode: payAmount - amount,
         payAmount,
-        instructions: rules.instructions(payAmount, reference),
-        createdAt: now,
-        expiresAt: later(now, rules.lifetimeMs),
+        instructions: rules.instructions(payAmount, deposit.reference),
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    if (max) await reserveAmount(trx, deposit, deposit.expiresAt);
-    return deposit;
   });
 }

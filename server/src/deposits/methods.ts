@@ -10,6 +10,7 @@ import type { PayInstructions } from '../db/tables';
 import type { DepositSettings } from '../settings';
 import { newReference, randomDigits } from '../util/secrets';
 import { dynamicQris, qrisMerchantName } from './qris';
+import { UNIQUE_CODE_MAX } from './reservedAmounts';
 
 export interface MethodRules {
   lifetimeMs: number;
@@ -36,7 +37,7 @@ export function methodRules(
     return (
       account && {
         ...USUAL,
-        uniqueAmountMax: DEPOSIT_MAX + 999,
+        uniqueAmountMax: DEPOSIT_MAX + UNIQUE_CODE_MAX,
         instructions: () => account,
       }
     );

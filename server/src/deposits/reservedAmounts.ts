@@ -1,61 +1,67 @@
-import { randomInt } from 'node:crypto';
 import { HOUR_MS } from '@topup/contract';
 import type { DepositMethod, Rupiah } from '@topup/contract';
 import type { Trx } from '../db/database';
-import { lockName } from '../db/lockName';
+import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
 import { Refusal } from '../errors';
 import { later } from '../util/time';
 
-const CODE_MAX = 999;
+export const UNIQUE_CODE_MAX = 999;
 
 /** So that a late transfer never credits a stranger. */
 const KEPT_AFTER_CLOSING_MS = 72 * HOUR_MS;
 
-type Deposit = Pick<Row<'deposits'>, 'id' | 'method' | 'payAmount'>;
+type Deposit = Row<'deposits'>;
+
+// A round total is skipped: it is what somebody who ignored their code would send.
+const tryToReserve = prepared<
+  [DepositMethod, Rupiah, Rupiah, Date, string, Date],
+  { total: Rupiah; isReserved: boolean }
+>(`
+  with free as (
+    select total from generate_series($2::bigint, $3::bigint) total
+    where total % 1000 <> 0 and total not in (
+      select pay_amount from reserved_amounts
+      where method = $1 and pay_amount between $2 and $3 and reserved_until > $4
+    )
+    order by random() limit 1
+  ), reserved as (
+    insert into reserved_amounts (method, pay_amount, deposit_id, reserved_until)
+    select $1, total, $5, $6 from free
+    on conflict (method, pay_amount) do update set deposit_id = $5, reserved_until = $6
+      where reserved_amounts.reserved_until <= $4
+    returning 1
+  )
+  select total, exists (select from reserved) as is_reserved from free
+`);
 
 /**
- * A total that nobody holds at this bank. 50,000 + 500 equals 50,100 + 400, so it
- * is the total that is unique, not the code. Others wait until the commit.
+ * Reserves a total that nobody holds at this bank. 50,000 + 500 equals
+ * 50,100 + 400, so it is the total that is unique, not the code.
  */
-export async function chooseFreeAmount(
-  trx: Trx,
-  method: DepositMethod,
-  { requested, max }: { requested: Rupiah; max: Rupiah },
-  now: Date
-): Promise<Rupiah> {
-  await lockName(trx, `amounts:${method}`);
-  const held = await trx
-    .selectFrom('reservedAmounts')
-    .select('payAmount')
-    .where('method', '=', method)
-    .where((eb) => eb.between('payAmount', requested + 1, requested + CODE_MAX))
-    .where('reservedUntil', '>', now)
-    .execute();
-  const taken = new Set(held.map(({ payAmount }) => payAmount));
-  const free = Array.from({ length: CODE_MAX }, (_, n) => requested + n + 1)
-    // A round total is what somebody who ignored their code would send.
-    .filter((total) => total % 1000 !== 0 && total <= max && !taken.has(total));
-  if (free.length === 0) throw new Refusal('no_unique_code');
-  return free[randomInt(free.length)] as Rupiah;
-}
-
 export async function reserveAmount(
   trx: Trx,
-  { id, method, payAmount }: Deposit,
-  closesAt: Date
-): Promise<void> {
-  const holder = {
-    depositId: id,
-    reservedUntil: later(closesAt, KEPT_AFTER_CLOSING_MS),
-  };
-  await trx
-    .insertInto('reservedAmounts')
-    .values({ method, payAmount, ...holder })
-    .onConflict((conflict) =>
-      conflict.columns(['method', 'payAmount']).doUpdateSet(holder)
-    )
-    .execute();
+  deposit: Pick<
+    Deposit,
+    'id' | 'method' | 'requestedAmount' | 'createdAt' | 'expiresAt'
+  >,
+  max: Rupiah
+): Promise<Rupiah> {
+  // A try is lost only to another deposit taking that total, so the tries run out.
+  for (let tries = 0; tries < UNIQUE_CODE_MAX; tries += 1) {
+    const [found] = await tryToReserve(
+      trx,
+      deposit.method,
+      deposit.requestedAmount + 1,
+      Math.min(deposit.requestedAmount + UNIQUE_CODE_MAX, max),
+      deposit.createdAt,
+      deposit.id,
+      later(deposit.expiresAt, KEPT_AFTER_CLOSING_MS)
+    );
+    if (!found) break;
+    if (found.isReserved) return found.total;
+  }
+  throw new Refusal('no_unique_code');
 }
 
 /** Restarts the hold from the deposit's real closing, unless the amount has moved on. */
