@@ -1,0 +1,85 @@
+import { strict as assert } from 'node:assert';
+import { auditMoney } from '../../server/src/ledger/audit';
+import type { World } from './world';
+
+const STATUS_AFTER = { success: 'success', failed: 'refunded' };
+
+/** Holds the database against the model and against the supplier's own record. */
+export async function compareEverything({
+  model,
+  actors,
+  servers: [server],
+}: World) {
+  const { db } = server.context;
+  for (const { account, clients } of actors) {
+    assert.equal(await clients[0].balance(), account.balance);
+  }
+
+  const rows = await db
+    .selectFrom('transactions')
+    .select(['id', 'reference', 'status', 'price'])
+    .execute();
+  const alerts = await db
+    .selectFrom('alerts')
+    .select('transactionId')
+    .where('kind', '=', 'contradiction')
+    .execute();
+  const raised = new Set(alerts.map(({ transactionId }) => transactionId));
+  const purchases = await server.purchases();
+  const bought = new Map(
+    purchases.map((purchase) => [purchase.transactionId, purchase])
+  );
+  assert.equal(rows.length, model.orders.size, 'the number of orders');
+  assert.equal(bought.size, purchases.length, 'an order was bought twice');
+
+  let reversed = 0;
+  for (const { id, reference, status, price } of rows) {
+    const order = model.orders.get(String(reference));
+    assert.deepEqual(
+      { reference, status, price, isRaised: raised.has(id) },
+      {
+        reference,
+        status: order?.verdict ? STATUS_AFTER[order.verdict] : 'pending',
+        price: order?.price,
+        isRaised: order?.isContradicted ?? false,
+      }
+    );
+    const purchase = bought.get(id);
+    assert.equal(purchase?.sends ?? 1, 1, `${reference} was sent twice`);
+    // The two can differ only where the supplier went back on its word.
+    if (order?.isReversed) reversed += 1;
+    else if (status !== 'pending') {
+      assert.equal(
+        status === 'success',
+        purchase?.status === 'success',
+        `${reference} differs from what was delivered`
+      );
+    }
+  }
+
+  const payments = await db
+    .selectFrom('payments')
+    .select(['listenerId', 'status'])
+    .execute();
+  assert.deepEqual(
+    new Map(payments.map(({ listenerId, status }) => [listenerId, status])),
+    model.payments
+  );
+  assert.deepEqual(
+    (await auditMoney(db)).filter(({ breaches }) => breaches > 0),
+    []
+  );
+
+  const counted = (status: string) =>
+    [...rows, ...payments].filter((row) => row.status === status).length;
+  return {
+    succeeded: counted('success'),
+    refunded: counted('refunded'),
+    pending: counted('pending'),
+    reversed,
+    contradictionsRaised: raised.size,
+    paymentsCredited: counted('credited'),
+    paymentsUnmatched: counted('unmatched'),
+    totalBalance: actors.reduce((sum, { account }) => sum + account.balance, 0),
+  };
+}

@@ -1,0 +1,87 @@
+import { execFile } from 'node:child_process';
+import {
+  cpSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { usePostgres } from '../testing/usePostgres';
+import { simulate } from './simulate';
+
+const postgres = usePostgres();
+const SEED = 'short';
+const OPERATIONS = 1500;
+
+test(
+  'a short run agrees with the model, meets every outcome, and replays',
+  { timeout: 600_000 },
+  async () => {
+    const run = async () =>
+      simulate(await postgres.createDatabase(), SEED, OPERATIONS);
+    const outcomes = await run();
+    expect(Object.entries(outcomes).filter(([, count]) => count === 0)).toEqual(
+      []
+    );
+    expect(await run()).toEqual(outcomes);
+  }
+);
+
+function copyOfSource() {
+  const copy = mkdtempSync(join(tmpdir(), 'topup-mutant-'));
+  onTestFinished(() => rmSync(copy, { recursive: true }));
+  for (const path of ['package.json', 'server', 'sandbox', 'system']) {
+    cpSync(path, join(copy, path), { recursive: true });
+  }
+  symlinkSync(resolve('node_modules'), join(copy, 'node_modules'));
+  return copy;
+}
+
+test.each([
+  [
+    "the user's row lock",
+    'accounts/lockUser.ts',
+    '(wait ? lockWaiting : lockOrFail)',
+    "prepared(LOCK.replace('for no key update', ''))",
+  ],
+  [
+    'the refund',
+    'orders/settleOrder.ts',
+    "next.status === 'refunded'",
+    'false',
+  ],
+  [
+    'payment de-duplication',
+    'deposits/paymentHook.ts',
+    'receivePayment(trx, body,',
+    'receivePayment(trx, { ...body, id: crypto.randomUUID() },',
+  ],
+])(
+  'the run fails without %s',
+  { timeout: 600_000 },
+  async (_, file, original, damaged) => {
+    const cwd = copyOfSource();
+    const path = join(cwd, 'server/src', file);
+    const source = readFileSync(path, 'utf8');
+    expect(source).toContain(original);
+    writeFileSync(path, source.replace(original, damaged));
+
+    const args = [
+      '--import',
+      'tsx',
+      'system/simulation/main.ts',
+      '--seed',
+      SEED,
+      '--operations',
+      String(OPERATIONS),
+    ];
+    await expect(
+      promisify(execFile)(process.execPath, args, { cwd })
+    ).rejects.toThrow(/left the model at step \d+.*AssertionError/s);
+  }
+);
