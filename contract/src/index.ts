@@ -11,5 +11,6 @@ export * from './jakartaTime';
 export * from './limits';
 export * from './phone';
 export * from './rupiah';
+export * from './search';
 export * from './serials';
 export * from './text';

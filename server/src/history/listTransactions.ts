@@ -1,3 +1,4 @@
+import { searchTerms } from '@topup/contract';
 import type { Page, Transaction, TransactionQuery } from '@topup/contract';
 import { sql } from 'kysely';
 import type { SqlBool } from 'kysely';
@@ -7,7 +8,7 @@ import type { Row } from '../db/tables';
 import { toTransaction } from '../orders/toTransaction';
 import { toPage } from '../util/paging';
 import type { PageRequest } from '../util/paging';
-import { gramQuery, searchTerms } from './search';
+import { gramQuery } from './search';
 
 export interface Days {
   from?: Date;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SELL_PRICE_MAX } from '@topup/contract';
+import { SELL_PRICE_MAX, searchText } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import { claimInquiry } from '../bills/inquiries';
 import { requireDestination, requireOnSale } from '../catalogue/offers';
@@ -7,7 +7,6 @@ import type { Offer } from '../catalogue/offers';
 import type { Trx } from '../db/database';
 import type { Row } from '../db/tables';
 import { Refusal } from '../errors';
-import { searchText } from '../history/search';
 import { requireFreshSerials } from './checkSerials';
 import type { Order } from './order';
 import { zoneOf } from './readFacts';

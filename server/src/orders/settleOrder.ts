@@ -1,9 +1,9 @@
+import { searchText } from '@topup/contract';
 import { raiseAlert } from '../alerts/raiseAlert';
 import { readBill } from '../bills/readBill';
 import type { Trx } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { AlertKind, MessageSource, Row } from '../db/tables';
-import { searchText } from '../history/search';
 import { postToLedger } from '../ledger/post';
 import type { Report } from '../supplier/readReply';
 import { NEVER } from './checkSchedule';
