@@ -4,9 +4,10 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountDeletedScreen } from './components/AccountDeletedScreen';
+import { BillInquiryScreen } from './components/BillInquiryScreen';
 import { ChangePinScreen } from './components/ChangePinScreen';
 import { CodeScreen } from './components/CodeScreen';
-import { ErrorBoundary } from './components/common';
+import { ConfirmScreen } from './components/ConfirmScreen';
 import { DeleteAccountScreen } from './components/DeleteAccountScreen';
 import { DepositScreen } from './components/DepositScreen';
 import { DepositsScreen } from './components/DepositsScreen';
@@ -14,13 +15,16 @@ import { ForgotPinScreen } from './components/ForgotPinScreen';
 import { HistoryScreen } from './components/HistoryScreen';
 import { HomeScreen } from './components/HomeScreen';
 import { NewProfileScreen } from './components/NewProfileScreen';
+import { ProductsScreen } from './components/ProductsScreen';
 import { ProfileScreen } from './components/ProfileScreen';
 import { ReceiptScreen } from './components/ReceiptScreen';
 import { SavedPricesScreen } from './components/SavedPricesScreen';
 import { ShopScreen } from './components/ShopScreen';
 import { SignInScreen } from './components/SignInScreen';
 import { StatementScreen } from './components/StatementScreen';
+import { StatusScreen } from './components/StatusScreen';
 import { TopUpScreen } from './components/TopUpScreen';
+import { ErrorBoundary } from './components/common';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useStartUp } from './hooks/useStartUp';
 import type { Routes } from './navigation/routes';
@@ -65,6 +69,10 @@ function Screens() {
         {stage === 'signedIn' && (
           <Stack.Group>
             <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Products" component={ProductsScreen} />
+            <Stack.Screen name="BillInquiry" component={BillInquiryScreen} />
+            <Stack.Screen name="Confirm" component={ConfirmScreen} />
+            <Stack.Screen name="Status" component={StatusScreen} />
             <Stack.Screen name="TopUp" component={TopUpScreen} />
             <Stack.Screen name="Deposit" component={DepositScreen} />
             <Stack.Screen name="Deposits" component={DepositsScreen} />

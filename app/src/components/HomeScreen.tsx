@@ -6,7 +6,13 @@ import { useIsOffline } from '../stores/connection';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
 import { WaitingDeposit } from './deposit';
-import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
+import {
+  AttemptNotices,
+  BalanceCard,
+  CategoryGrid,
+  RecentSales,
+  useOverview,
+} from './home';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const strings = useStrings(homeStrings);
@@ -38,6 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       {overview.data && overview.error && !isOffline && (
         <Notice tone="pending" message={strings.notRefreshed} />
       )}
+      <AttemptNotices />
       <BalanceCard hasFailed={overview.error !== undefined} />
       {overview.data?.waitingDeposits.map((deposit) => (
         <WaitingDeposit key={deposit.id} deposit={deposit} />

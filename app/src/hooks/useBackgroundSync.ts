@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@topup/contract';
 import { refreshUser, useAccount } from '../stores/account';
+import { resolveUnknownAttempts, useAttempts } from '../stores/attempts';
 import { refreshMode, useConnection } from '../stores/connection';
 import {
   refreshPendingTransactions,
@@ -14,6 +15,11 @@ const FLAGGED_POLL_GAP_MS = 15 * SECOND_MS;
 export function useBackgroundSync(): void {
   const isModeCurrent = useConnection((state) => state.isModeCurrent);
   usePolling(refreshMode, isModeCurrent ? null : POLL_GAP_MS);
+
+  const hasUnknownOrder = useAttempts(({ attempts }) =>
+    attempts.some(({ state }) => state === 'checking')
+  );
+  usePolling(resolveUnknownAttempts, hasUnknownOrder ? POLL_GAP_MS : null);
 
   const pendingGapMs = useTransactions(({ pending }) => {
     if (pending.length === 0) return null;

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@topup/contract';
 import type { Rupiah, User } from '@topup/contract';
 import { fetchUser } from '../services/api/account';
 import { setCrashUser } from '../services/crashReports';
+import { serverNowMs } from '../services/serverClock';
 import { userStorage } from '../services/storage';
 import { createUserStore } from './userStore';
 
@@ -50,6 +52,12 @@ export async function refreshUser(): Promise<void> {
 /** The balance is then fetched again until the server answers. */
 export function noteBalanceChanged(): void {
   useAccount.setState((state) => ({ unseenChanges: state.unseenChanges + 1 }));
+}
+
+export function notePinLocked(minutesLeft: number): void {
+  const { user } = useAccount.getState();
+  const until = new Date(serverNowMs() + minutesLeft * MINUTE_MS);
+  if (user) rememberUser({ ...user, pinLockedUntil: until.toISOString() });
 }
 
 export async function restoreAccount(): Promise<void> {

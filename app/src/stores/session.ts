@@ -7,6 +7,7 @@ import { reportError, setCrashUser } from '../services/crashReports';
 import { forgetToken, loadToken, saveToken } from '../services/keychain';
 import { userStorage } from '../services/storage';
 import { restoreAccount } from './account';
+import { restoreAttempts } from './attempts';
 import { catalogueResource } from './catalogue';
 import { overviewResource } from './overview';
 import { restoreResource } from './resources';
@@ -73,6 +74,7 @@ export async function restoreSession(): Promise<void> {
   if (!token || !stage) return endSession();
   await Promise.all([
     restoreAccount(),
+    restoreAttempts(),
     restoreTransactions(),
     restoreResource(catalogueResource),
     restoreResource(overviewResource),

@@ -7,3 +7,11 @@ export function destinationWithZone(order: {
     ? `${order.destination} (${order.zoneId})`
     : order.destination;
 }
+
+/** "R1M / 900VA", or as much of it as is known. */
+export function tariffAndPower(meter: {
+  tariff: string | null;
+  power: string | null;
+}): string {
+  return [meter.tariff, meter.power].filter(Boolean).join(' / ');
+}

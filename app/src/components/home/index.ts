@@ -1,3 +1,4 @@
+export { AttemptNotices } from './components/AttemptNotices';
 export { BalanceCard } from './components/BalanceCard';
 export { CategoryGrid } from './components/CategoryGrid';
 export { NoTransactions } from './components/NoTransactions';

@@ -1,0 +1,68 @@
+import { useCategory } from '../hooks/useCatalogue';
+import { useStrings } from '../hooks/useStrings';
+import { useTransaction } from '../hooks/useTransaction';
+import type { ScreenProps } from '../navigation/routes';
+import { useLanguage } from '../stores/preferences';
+import { orderStrings } from '../strings/orders';
+import { categoryText } from '../utils/categories';
+import { Button, NotLoaded, Notice, Screen } from './common';
+import { SellingPriceControl } from './receipt';
+import {
+  FlaggedNotice,
+  SerialCard,
+  StatusActions,
+  StatusHero,
+  TransactionDetails,
+} from './status';
+
+export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
+  const strings = useStrings(orderStrings);
+  const language = useLanguage();
+  const {
+    data: transaction,
+    error,
+    refresh,
+  } = useTransaction(route.params.transactionId);
+  const category = useCategory(transaction?.categoryCode);
+
+  if (!transaction) {
+    return (
+      <Screen title={strings.statusTitle}>
+        <NotLoaded error={error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+
+  const { status, flaggedAt, reference, batchId } = transaction;
+  const notice = category && categoryText(category, language).notice;
+  return (
+    <Screen
+      title={strings.statusTitle}
+      onRefresh={refresh}
+      footer={<StatusActions transaction={transaction} category={category} />}
+    >
+      <StatusHero transaction={transaction} />
+      {status === 'pending' && flaggedAt && (
+        <FlaggedNotice reference={reference} />
+      )}
+      {status === 'success' && (
+        <>
+          {notice ? <Notice message={notice} /> : null}
+          <SerialCard transaction={transaction} refresh={refresh} />
+        </>
+      )}
+      <SellingPriceControl transaction={transaction} />
+      <TransactionDetails transaction={transaction} />
+      {batchId && (
+        <Button
+          variant="text"
+          icon="layers"
+          label={strings.seeBatch}
+          onPress={() =>
+            navigation.navigate('Batch', { batchId }, { pop: true })
+          }
+        />
+      )}
+    </Screen>
+  );
+}

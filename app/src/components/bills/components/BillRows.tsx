@@ -1,0 +1,35 @@
+import type { Bill } from '@topup/contract';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { billStrings } from '../../../strings/bills';
+import { tariffAndPower } from '../../../utils/destinations';
+import { DetailRow } from '../../common';
+
+interface BillRowsProps {
+  bill: Bill;
+}
+
+/** The amount, penalty and admin fee add up to the bill's total. */
+export function BillRows({ bill }: BillRowsProps) {
+  const strings = useStrings(billStrings);
+  const { rupiah } = useFormat();
+  return (
+    <>
+      <DetailRow
+        label={strings.period}
+        value={bill.period.replace(/,\s*/g, ', ')}
+      />
+      <DetailRow label={strings.tariff} value={tariffAndPower(bill)} />
+      <DetailRow label={strings.meterReading} value={bill.meterReading} />
+      <DetailRow label={strings.members} value={bill.members} />
+      <DetailRow
+        label={strings.amount}
+        value={rupiah(bill.amount - bill.penalty)}
+      />
+      {bill.penalty > 0 && (
+        <DetailRow label={strings.penalty} value={rupiah(bill.penalty)} />
+      )}
+      <DetailRow label={strings.adminFee} value={rupiah(bill.adminFee)} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Category, Product } from '@topup/contract';
+import { useCallback, useMemo, useState } from 'react';
+import { useStrings } from '../../../hooks/useStrings';
+import { billStrings } from '../../../strings/bills';
+import { productStrings } from '../../../strings/products';
+import { TextField } from '../../common';
+import {
+  NoProducts,
+  ProductList,
+  RecentDestinations,
+  SEARCH_FROM_COUNT,
+  groupProducts,
+  searchProducts,
+  toListEntries,
+  useRecentDestinations,
+} from '../../products';
+
+interface BillerPickerProps {
+  category: Category;
+  products: Product[];
+}
+
+export function BillerPicker({ category, products }: BillerPickerProps) {
+  const navigation = useNavigation();
+  const strings = useStrings(billStrings);
+  const { otherProducts } = useStrings(productStrings);
+  const recents = useRecentDestinations(category.code);
+  const [search, setSearch] = useState('');
+
+  const open = useCallback(
+    (billerCode: string, customerId?: string) =>
+      navigation.dispatch(
+        StackActions.push('BillInquiry', {
+          categoryCode: category.code,
+          billerCode,
+          customerId,
+        })
+      ),
+    [navigation, category.code]
+  );
+  const choose = useCallback((biller: Product) => open(biller.code), [open]);
+
+  const entries = useMemo(() => {
+    const kinds = groupProducts(
+      searchProducts(products, search),
+      ({ operator }) => operator
+    );
+    // The kinds with a biller for every town go last, so they bury no other.
+    kinds.sort((a, b) => a.products.length - b.products.length);
+    return toListEntries(kinds, otherProducts);
+  }, [products, search, otherProducts]);
+
+  return (
+    <ProductList
+      hidePrices
+      entries={entries}
+      onChoose={choose}
+      header={
+        <>
+          {products.length >= SEARCH_FROM_COUNT && (
+            <TextField
+              hideLabel
+              icon="search"
+              label={strings.search}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+          <RecentDestinations
+            recents={recents}
+            onChoose={(recent) => open(recent.productCode, recent.destination)}
+          />
+        </>
+      }
+      empty={<NoProducts isFiltered={products.length > 0} />}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export { BillCheck } from './components/BillCheck';
+export { BillRows } from './components/BillRows';
+export { BillerPicker } from './components/BillerPicker';
+export { InquiryFailure } from './components/InquiryFailure';
+export { useInquiry, useMakeInquiry } from './hooks/useInquiry';

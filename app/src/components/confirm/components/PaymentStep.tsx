@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Rupiah } from '@topup/contract';
+import { useState } from 'react';
+import { useFormat } from '../../../hooks/useFormat';
+import { useHasPassed } from '../../../hooks/useServerTime';
+import { useStrings } from '../../../hooks/useStrings';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useIsOffline } from '../../../stores/connection';
+import { commonStrings } from '../../../strings/common';
+import { orderStrings } from '../../../strings/orders';
+import { Button, Notice, PinPad } from '../../common';
+import { OwnerNotice, useUnavailability } from '../../products';
+import type { Owner } from '../../products';
+import { usePinLockMinutes } from '../hooks/usePinLockMinutes';
+import type { Ordering } from '../hooks/usePlaceOrder';
+import { priceEach, totalOf } from '../utils/purchase';
+import type { Purchase } from '../utils/purchase';
+import { RenewInquiry } from './RenewInquiry';
+
+interface PaymentStepProps {
+  purchase: Purchase;
+  ordering: Ordering;
+  owner: Owner;
+  shortfall: Rupiah;
+}
+
+/** These get a step of their own, so the PIN pad need not repeat them afterwards. */
+const EXPLAINED_ELSEWHERE = [
+  'duplicate_order',
+  'pin_locked',
+  'price_changed',
+  'out_of_stock',
+  'balance_too_low',
+];
+
+/** The PIN pad, or whatever stands in its way and the way past that. */
+export function PaymentStep({
+  purchase,
+  ordering,
+  owner,
+  shortfall,
+}: PaymentStepProps) {
+  const { product, inquiry } = purchase;
+  const { state, refusal } = ordering;
+  const navigation = useNavigation<ScreenProps<'Confirm'>['navigation']>();
+  const strings = useStrings(orderStrings);
+  const common = useStrings(commonStrings);
+  const format = useFormat();
+  const isOffline = useIsOffline();
+  const minutesLeft = usePinLockMinutes();
+  const unavailability = useUnavailability(product);
+  const hasExpired = useHasPassed(inquiry?.expiresAt);
+  const price = priceEach(purchase);
+  const [agreedPrice, setAgreedPrice] = useState(price);
+  const goBack = (
+    <Button
+      variant="secondary"
+      label={common.back}
+      onPress={navigation.goBack}
+    />
+  );
+
+  if (state === 'sending' || state === 'placed') {
+    return <PinPad busy label={strings.sending} onComplete={ordering.place} />;
+  }
+  if (state === 'checking') {
+    return (
+      <>
+        <Notice
+          tone="pending"
+          icon="clock"
+          title={strings.checking}
+          message={strings.checkingHelp}
+        />
+        <Button
+          variant="secondary"
+          label={strings.backToHome}
+          onPress={navigation.popToTop}
+        />
+      </>
+    );
+  }
+  if (minutesLeft > 0) {
+    return (
+      <>
+        <Notice
+          tone="failure"
+          icon="lock"
+          message={format.error({
+            code: 'pin_locked',
+            details: { minutesLeft },
+          })}
+        />
+        <Button
+          variant="secondary"
+          label={strings.forgotPin}
+          onPress={() => navigation.navigate('ForgotPin')}
+        />
+      </>
+    );
+  }
+  if (unavailability) {
+    return (
+      <>
+        <Notice tone="failure" message={unavailability} />
+        {goBack}
+      </>
+    );
+  }
+  if (owner.state === 'unknown') {
+    return (
+      <>
+        <OwnerNotice owner={owner} />
+        {goBack}
+      </>
+    );
+  }
+  if (inquiry && (hasExpired || refusal?.code === 'inquiry_expired')) {
+    return <RenewInquiry expired={inquiry} />;
+  }
+  if (price !== agreedPrice) {
+    return (
+      <>
+        <Notice
+          tone="pending"
+          icon="tag"
+          message={strings.priceChanged(
+            format.rupiah(agreedPrice),
+            format.rupiah(price)
+          )}
+        />
+        <Button
+          label={strings.acceptPrice}
+          onPress={() => setAgreedPrice(price)}
+        />
+      </>
+    );
+  }
+  if (shortfall > 0) {
+    return (
+      <>
+        <Notice
+          tone="pending"
+          icon="wallet"
+          message={format.error({
+            code: 'balance_too_low',
+            details: { shortfall },
+          })}
+        />
+        <Button
+          variant="success"
+          icon="plus"
+          label={common.topUpBalance}
+          disabled={isOffline}
+          onPress={() =>
+            navigation.navigate('TopUp', { suggestedAmount: shortfall })
+          }
+        />
+      </>
+    );
+  }
+
+  const refusalMessage =
+    refusal && !EXPLAINED_ELSEWHERE.includes(refusal.code)
+      ? format.error(refusal)
+      : undefined;
+  return (
+    <PinPad
+      label={
+        isOffline
+          ? strings.needsConnection
+          : strings.enterPin(format.rupiah(totalOf(purchase)))
+      }
+      error={state === 'notCharged' ? strings.notCharged : refusalMessage}
+      disabled={isOffline || owner.state === 'checking'}
+      onComplete={ordering.place}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import type { Rupiah } from '@topup/contract';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { billStrings } from '../../../strings/bills';
+import { orderStrings } from '../../../strings/orders';
+import { spacing } from '../../../theme';
+import { destinationWithZone } from '../../../utils/destinations';
+import {
+  Card,
+  DetailRow,
+  Divider,
+  IconTile,
+  Text,
+  categoryIcon,
+} from '../../common';
+import { packageSummary } from '../../packages';
+import type { Owner } from '../../products';
+import { priceEach, soleDestination, totalOf } from '../utils/purchase';
+import type { Purchase } from '../utils/purchase';
+
+interface PurchaseSummaryProps {
+  purchase: Purchase;
+  owner: Owner;
+  /** Negative for a shortfall; undefined when it cannot be told. */
+  balanceAfter: Rupiah | undefined;
+}
+
+export function PurchaseSummary({
+  purchase,
+  owner,
+  balanceAfter,
+}: PurchaseSummaryProps) {
+  const { category, product, destinations, zoneId, inquiry } = purchase;
+  const strings = useStrings(orderStrings);
+  const bill = useStrings(billStrings);
+  const { rupiah, language } = useFormat();
+  const destination = soleDestination(purchase);
+  const customerName =
+    owner.state === 'found' ? owner.customerName : inquiry?.customerName;
+  const contents = product.callPackage
+    ? packageSummary(product.callPackage, language)
+    : product.description;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <IconTile name={categoryIcon(category.code)} />
+        <View style={styles.words}>
+          <Text size="small" font="semibold" color="secondary">
+            {product.name}
+          </Text>
+          <Text size="heading" font="monoBold">
+            {destination
+              ? destinationWithZone({ destination, zoneId })
+              : `${destinations[0]} … ${destinations.at(-1)}`}
+          </Text>
+          {customerName && (
+            <Text font="bold" color="accent">
+              {customerName}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Divider />
+      {!destination && (
+        <>
+          <DetailRow label={strings.vouchers} value={destinations.length} />
+          <DetailRow
+            label={strings.priceEach}
+            value={rupiah(priceEach(purchase))}
+          />
+        </>
+      )}
+      <DetailRow
+        strong
+        label={destination && !inquiry ? strings.price : strings.total}
+        value={rupiah(totalOf(purchase))}
+      />
+      {balanceAfter !== undefined && (
+        <DetailRow
+          label={balanceAfter < 0 ? strings.shortBy : strings.balanceAfter}
+          value={rupiah(Math.abs(balanceAfter))}
+          color={balanceAfter < 0 ? 'failure' : 'text'}
+        />
+      )}
+      {inquiry ? (
+        <DetailRow label={bill.period} value={inquiry.period} />
+      ) : (
+        contents !== '' && (
+          <Text size="small" color="muted">
+            {contents}
+          </Text>
+        )
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  heading: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  words: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { useStrings } from '../../../hooks/useStrings';
+import { productStrings } from '../../../strings/products';
+import { Notice } from '../../common';
+
+interface OperatorWarningProps {
+  detected: string[];
+  chosen: string | null;
+}
+
+export function OperatorWarning({ detected, chosen }: OperatorWarningProps) {
+  const strings = useStrings(productStrings);
+  const [likeliest] = detected;
+  if (!likeliest || !chosen || detected.includes(chosen)) return null;
+  return (
+    <Notice tone="pending" message={strings.otherOperator(likeliest, chosen)} />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Product } from '@topup/contract';
+import { useCallback } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { ListRenderItem } from 'react-native';
+import { spacing } from '../../../theme';
+import { Text } from '../../common';
+import type { ProductListEntry } from '../utils/productSections';
+import { ProductRow } from './ProductRow';
+
+interface ProductListProps {
+  entries: ProductListEntry[];
+  onChoose: (product: Product) => void;
+  hidePrices?: boolean;
+  header: ReactElement;
+  empty: ReactElement;
+  ref?: Ref<FlatList<ProductListEntry>>;
+}
+
+export function ProductList({
+  entries,
+  onChoose,
+  hidePrices,
+  header,
+  empty,
+  ref,
+}: ProductListProps) {
+  const renderEntry: ListRenderItem<ProductListEntry> = useCallback(
+    ({ item }) =>
+      'heading' in item ? (
+        <Text
+          role="heading"
+          size="small"
+          font="bold"
+          color="secondary"
+          style={styles.heading}
+        >
+          {item.heading}
+        </Text>
+      ) : (
+        <ProductRow
+          product={item.product}
+          onPress={onChoose}
+          hidePrice={hidePrices}
+        />
+      ),
+    [onChoose, hidePrices]
+  );
+  return (
+    <FlatList
+      ref={ref}
+      data={entries}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={empty}
+      windowSize={5}
+      // Clipping would take the keyboard from a field that scrolls out of view.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, gap: spacing.sm },
+  header: { gap: spacing.sm },
+  heading: { marginTop: spacing.sm },
+});

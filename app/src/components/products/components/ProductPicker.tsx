@@ -1,0 +1,118 @@
+import type { Category, Product } from '@topup/contract';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
+import { useStrings } from '../../../hooks/useStrings';
+import { productStrings } from '../../../strings/products';
+import { EmptyState, TextField, categoryIcon } from '../../common';
+import {
+  ALL_PACKAGES,
+  NoMatchingPackage,
+  PackageControls,
+  arrangePackages,
+} from '../../packages';
+import { useDestinationForm } from '../hooks/useDestinationForm';
+import {
+  groupProducts,
+  searchProducts,
+  toListEntries,
+} from '../utils/productSections';
+import type { ProductListEntry } from '../utils/productSections';
+import { DestinationFields } from './DestinationFields';
+import { NoProducts } from './NoProducts';
+import { ProductList } from './ProductList';
+
+interface ProductPickerProps {
+  category: Category;
+  products: Product[];
+}
+
+export const SEARCH_FROM_COUNT = 12;
+
+export function ProductPicker({ category, products }: ProductPickerProps) {
+  const strings = useStrings(productStrings);
+  const list = useRef<FlatList<ProductListEntry>>(null);
+  const showFields = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0 }),
+    []
+  );
+  const form = useDestinationForm(category, products, showFields);
+  const { operator, lastBoughtCode } = form;
+  const [search, setSearch] = useState('');
+  const [packageFilter, setPackageFilter] = useState(ALL_PACKAGES);
+
+  const offered = useMemo(
+    () =>
+      products.filter(
+        (one) => one.operator === null || one.operator === operator
+      ),
+    [products, operator]
+  );
+  const hasPackages = offered.some(({ callPackage }) => callPackage);
+  const entries = useMemo(() => {
+    const matching = searchProducts(offered, search);
+    const found = hasPackages
+      ? arrangePackages(matching, packageFilter)
+      : matching;
+    const others = found.filter(({ code }) => code !== lastBoughtCode);
+    return toListEntries(
+      [
+        {
+          heading: strings.lastBought,
+          products: found.filter(({ code }) => code === lastBoughtCode),
+        },
+        ...groupProducts(others, ({ group }) => (hasPackages ? null : group)),
+      ],
+      strings.otherProducts
+    );
+  }, [offered, search, hasPackages, packageFilter, lastBoughtCode, strings]);
+
+  function emptyState() {
+    if (operator === null && form.operators.length > 0) {
+      const isMobile = category.detectsOperator;
+      return (
+        <EmptyState
+          icon={categoryIcon(category.code)}
+          title={isMobile ? strings.typeNumber : strings.chooseProvider}
+          message={
+            isMobile ? strings.typeNumberHelp : strings.chooseProviderHelp
+          }
+        />
+      );
+    }
+    if (hasPackages && search === '') {
+      return (
+        <NoMatchingPackage onClear={() => setPackageFilter(ALL_PACKAGES)} />
+      );
+    }
+    return <NoProducts isFiltered={offered.length > 0} />;
+  }
+
+  return (
+    <ProductList
+      ref={list}
+      entries={entries}
+      onChoose={form.buy}
+      header={
+        <>
+          <DestinationFields category={category} form={form} />
+          {hasPackages && (
+            <PackageControls
+              filter={packageFilter}
+              onChange={setPackageFilter}
+            />
+          )}
+          {(offered.length >= SEARCH_FROM_COUNT || search !== '') && (
+            <TextField
+              hideLabel
+              icon="search"
+              label={strings.search}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+        </>
+      }
+      empty={emptyState()}
+    />
+  );
+}

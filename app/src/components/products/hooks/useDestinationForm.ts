@@ -1,0 +1,157 @@
+import {
+  destinationRule,
+  detectOperators,
+  normaliseDestination,
+  parseDestination,
+  parseZone,
+} from '@topup/contract';
+import type { Category, Product, RecentDestination } from '@topup/contract';
+import { useCallback, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useStartPurchase } from '../../../hooks/useStartPurchase';
+import { useStrings } from '../../../hooks/useStrings';
+import { useLanguage } from '../../../stores/preferences';
+import { productStrings } from '../../../strings/products';
+import { categoryText } from '../../../utils/categories';
+import { operatorsOf } from '../utils/productSections';
+import { splitUserAndZone } from '../utils/destinationInput';
+import { useRecentDestinations } from './useRecentDestinations';
+
+export interface DestinationValues {
+  destination: string;
+  zoneId: string;
+}
+
+/**
+ * The destination and the operator that follows from it. It watches only what
+ * is derived from the text, so most keystrokes re-render the field alone.
+ */
+export function useDestinationForm(
+  category: Category,
+  products: Product[],
+  onInvalid: () => void
+) {
+  const strings = useStrings(productStrings);
+  const { destinationHint } = categoryText(category, useLanguage());
+  const startPurchase = useStartPurchase();
+  const recents = useRecentDestinations(category.code);
+  const { control, getValues, setValue, setError, clearErrors } =
+    useForm<DestinationValues>({
+      defaultValues: { destination: '', zoneId: '' },
+    });
+
+  const derived = useWatch({
+    control,
+    name: 'destination',
+    compute: (typed) => {
+      const destination = normaliseDestination(typed, category.destinationKind);
+      return {
+        detected: category.detectsOperator ? detectOperators(typed) : [],
+        recent: recents.find((one) => one.destination === destination) ?? null,
+      };
+    },
+  });
+  const { detected, recent } = derived;
+
+  const operators = useMemo(() => operatorsOf(products), [products]);
+  // An override holds only until the number's prefix points elsewhere.
+  const [override, setOverride] = useState<{
+    operator: string | null;
+    against?: string;
+  }>();
+  const overridden =
+    override?.against === detected[0] ? override?.operator : null;
+  const only =
+    operators.length === 1 && !category.detectsOperator ? operators[0] : null;
+  const operator =
+    overridden ?? recent?.operator ?? detected[0] ?? only ?? null;
+
+  const zonePattern = useMemo(
+    () =>
+      products.find((one) => one.operator === operator && one.zonePattern)
+        ?.zonePattern,
+    [products, operator]
+  );
+
+  function fill({
+    destination,
+    zoneId,
+  }: Pick<RecentDestination, 'destination' | 'zoneId'>) {
+    setValue('destination', destination);
+    setValue('zoneId', zoneId ?? '');
+    clearErrors();
+  }
+
+  const buy = useCallback(
+    (product: Product) => {
+      const refuse = (field: keyof DestinationValues, message: string) => {
+        setError(field, { message }, { shouldFocus: true });
+        onInvalid();
+      };
+      const typed = getValues();
+      const values =
+        (product.zonePattern && splitUserAndZone(typed.destination)) || typed;
+      if (values.destination.trim() === '') {
+        return refuse('destination', strings.destinationMissing);
+      }
+      const destination = parseDestination(
+        values.destination,
+        destinationRule(category, product)
+      );
+      if (destination === null) {
+        return refuse(
+          'destination',
+          strings.destinationInvalid(destinationHint)
+        );
+      }
+      const zoneId = product.zonePattern
+        ? parseZone(values.zoneId, product.zonePattern)
+        : undefined;
+      if (zoneId === null) return refuse('zoneId', strings.zoneInvalid);
+      startPurchase(
+        {
+          categoryCode: category.code,
+          productCode: product.code,
+          destinations: [destination],
+          zoneId,
+        },
+        product.basePrice
+      );
+    },
+    [
+      category,
+      destinationHint,
+      getValues,
+      onInvalid,
+      setError,
+      startPurchase,
+      strings,
+    ]
+  );
+
+  return {
+    control,
+    recents,
+    lastBoughtCode: recent?.productCode,
+    operators,
+    detected,
+    operator,
+    needsZone: Boolean(zonePattern),
+    buy,
+    clearErrors,
+    chooseOperator: (chosen: string) =>
+      setOverride({ operator: chosen, against: detected[0] }),
+    chooseRecent(chosen: RecentDestination) {
+      fill(chosen);
+      setOverride(undefined);
+    },
+    onDestinationTyped(typed: string) {
+      const pasted = zonePattern ? splitUserAndZone(typed) : null;
+      if (pasted) fill(pasted);
+      else clearErrors('destination');
+    },
+    clear: () => fill({ destination: '', zoneId: null }),
+  };
+}
+
+export type DestinationForm = ReturnType<typeof useDestinationForm>;

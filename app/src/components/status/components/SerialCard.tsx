@@ -1,0 +1,52 @@
+import { SECOND_MS } from '@topup/contract';
+import type { Transaction } from '@topup/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { usePolling } from '../../../hooks/usePolling';
+import { useStrings } from '../../../hooks/useStrings';
+import { useIsOffline } from '../../../stores/connection';
+import { orderStrings } from '../../../strings/orders';
+import { Card, CopyButton, Notice, SerialNumber, Text } from '../../common';
+
+interface SerialCardProps {
+  transaction: Transaction;
+  refresh: () => Promise<void>;
+}
+
+const LATE_SERIAL_POLL_GAP_MS = 4 * SECOND_MS;
+/** A longer SN at twice the size would push everything else off the screen. */
+const LARGE_UP_TO_LENGTH = 32;
+
+export function SerialCard({ transaction, refresh }: SerialCardProps) {
+  const { token, sn, snIsRedeemable } = transaction;
+  const strings = useStrings(orderStrings);
+  const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
+  const serial = token ?? sn;
+  usePolling(refresh, isFocused && !serial ? LATE_SERIAL_POLL_GAP_MS : null);
+
+  if (!serial) {
+    return (
+      <Notice
+        icon="clock"
+        message={
+          snIsRedeemable && isOffline
+            ? strings.serialNeedsConnection
+            : strings.serialAwaited
+        }
+      />
+    );
+  }
+  const name = token ? strings.token : strings.serial;
+  return (
+    <Card>
+      <Text size="small" color="muted" align="center">
+        {name}
+      </Text>
+      <SerialNumber
+        value={serial}
+        large={serial.length <= LARGE_UP_TO_LENGTH}
+      />
+      <CopyButton text={serial} what={name} />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Transaction } from '@topup/contract';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { commonStrings } from '../../../strings/common';
+import { orderStrings } from '../../../strings/orders';
+import { colors, radii, spacing, tints } from '../../../theme';
+import { destinationWithZone } from '../../../utils/destinations';
+import { Icon, STATUS_LOOKS, Text } from '../../common';
+
+interface StatusHeroProps {
+  transaction: Transaction;
+}
+
+export function StatusHero({ transaction }: StatusHeroProps) {
+  const { status, failReason, flaggedAt, price } = transaction;
+  const common = useStrings(commonStrings);
+  const strings = useStrings(orderStrings);
+  const format = useFormat();
+  const { tone, icon } = STATUS_LOOKS[status];
+  const isMoving = status === 'pending' && !flaggedAt;
+  return (
+    <View role="status" aria-live="polite" style={styles.hero}>
+      <View style={[styles.disc, { backgroundColor: tints[tone] }]}>
+        {isMoving ? (
+          <ActivityIndicator size="large" color={colors[tone]} aria-hidden />
+        ) : (
+          <Icon name={icon} color={tone} size={36} />
+        )}
+      </View>
+      <Text role="heading" size="title" font="bold" color={tone} align="center">
+        {common.status[status]}
+      </Text>
+      <View style={styles.lines}>
+        <Text font="semibold" align="center">
+          {transaction.productName}
+        </Text>
+        <Text font="mono" color="secondary" align="center">
+          {destinationWithZone(transaction)}
+        </Text>
+      </View>
+      {isMoving && (
+        <Text size="small" color="muted" align="center">
+          {strings.pendingHelp}
+        </Text>
+      )}
+      {status === 'refunded' && (
+        <Text size="small" color="secondary" align="center">
+          {strings.reasons[failReason ?? 'rejected']}{' '}
+          {strings.refunded(format.rupiah(price))}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.sm, paddingTop: spacing.xs },
+  disc: {
+    width: 64,
+    height: 64,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  lines: { gap: spacing.xxs },
+});

@@ -1,0 +1,5 @@
+export { FlaggedNotice } from './components/FlaggedNotice';
+export { SerialCard } from './components/SerialCard';
+export { StatusActions } from './components/StatusActions';
+export { StatusHero } from './components/StatusHero';
+export { TransactionDetails } from './components/TransactionDetails';
