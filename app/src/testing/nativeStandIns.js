@@ -1,3 +1,4 @@
+import { beforeEach, jest } from '@jest/globals';
 import { phone as mockPhone, wipePhone } from './phone';
 
 beforeEach(wipePhone);
@@ -49,3 +50,10 @@ jest.mock('react-native-gesture-handler', () => ({
 }));
 
 jest.mock('react-native-linear-gradient', () => require('react-native').View);
+
+// The server's port is known only once it is running.
+jest.mock('../services/apiAddress', () => ({
+  get apiAddress() {
+    return mockPhone.apiAddress;
+  },
+}));

@@ -1,0 +1,71 @@
+import { afterAll, beforeAll, beforeEach, expect } from '@jest/globals';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { PIN } from '../../../sandbox/src/testing/client';
+import { launchSandbox } from '../../../sandbox/src/testing/launch';
+import { App } from '../App';
+import { useSession } from '../stores/session';
+import { emptyUserStores } from '../stores/userStore';
+import { phone } from './phone';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Starts the real server, in memory, for the tests of one file. */
+export function withSandbox() {
+  const sandbox = {};
+  beforeAll(async () => {
+    Object.assign(sandbox, await launchSandbox());
+    phone.apiAddress = sandbox.url;
+  });
+  beforeEach(() => sandbox.setSupplier('auto'));
+  afterAll(() => sandbox.stop());
+  return sandbox;
+}
+
+/** Starts the app with nothing in memory: only the phone's storage remains. */
+export async function launchApp() {
+  emptyUserStores();
+  useSession.setState(useSession.getInitialState());
+  render(<App />);
+  await screen.findAllByRole('heading');
+}
+
+export async function restartApp() {
+  screen.unmount();
+  await launchApp();
+}
+
+/** Opens Home with this customer's session, as a phone that signed in earlier. */
+export async function openAs({ token }) {
+  phone.keychain.set('topup.session', { password: token });
+  phone.storage.set('user:stage', '"signedIn"');
+  await launchApp();
+  await screen.findByTestId('balance');
+}
+
+export async function tap(name, role = 'button') {
+  const [control] = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function enterPin(pin = PIN) {
+  for (const digit of pin) await tap(digit);
+}
+
+export const see = async (text) => (await screen.findAllByText(text))[0];
+
+export const seeBalance = (figure) =>
+  waitFor(() =>
+    expect(screen.getByTestId('balance')).toHaveTextContent(figure)
+  );
