@@ -50,7 +50,12 @@ export async function deposit(
   );
   const { code, body } = await dice
     .pick(clients)
-    .send('POST', '/deposits', { amount, method }, withKey());
+    .send(
+      'POST',
+      '/deposits',
+      { amount, method },
+      withKey(`${dice.below(1e9)}-${world.now()}`)
+    );
   assert.equal(code, account.deposits.length < 3 ? 'ok' : 'too_many_deposits');
   if (code !== 'ok') return;
 

@@ -14,8 +14,9 @@ const KEPT_AFTER_CLOSING_MS = 72 * HOUR_MS;
 type Deposit = Row<'deposits'>;
 
 // A round total is skipped: it is what somebody who ignored their code would send.
+// The request's key shuffles the rest, so parallel deposits seldom try the same one.
 const tryToReserve = prepared<
-  [DepositMethod, Rupiah, Rupiah, Date, string, Date],
+  [DepositMethod, Rupiah, Rupiah, Date, string, Date, string],
   { total: Rupiah; isReserved: boolean }
 >(`
   with free as (
@@ -24,7 +25,7 @@ const tryToReserve = prepared<
       select pay_amount from reserved_amounts
       where method = $1 and pay_amount between $2 and $3 and reserved_until > $4
     )
-    order by random() limit 1
+    order by hashtextextended($7, total) limit 1
   ), reserved as (
     insert into reserved_amounts (method, pay_amount, deposit_id, reserved_until)
     select $1, total, $5, $6 from free
@@ -43,7 +44,12 @@ export async function reserveAmount(
   trx: Trx,
   deposit: Pick<
     Deposit,
-    'id' | 'method' | 'requestedAmount' | 'createdAt' | 'expiresAt'
+    | 'id'
+    | 'requestKey'
+    | 'method'
+    | 'requestedAmount'
+    | 'createdAt'
+    | 'expiresAt'
   >,
   max: Rupiah
 ): Promise<Rupiah> {
@@ -56,7 +62,8 @@ export async function reserveAmount(
       Math.min(deposit.requestedAmount + UNIQUE_CODE_MAX, max),
       deposit.createdAt,
       deposit.id,
-      later(deposit.expiresAt, KEPT_AFTER_CLOSING_MS)
+      later(deposit.expiresAt, KEPT_AFTER_CLOSING_MS),
+      deposit.requestKey
     );
     if (!found) break;
     if (found.isReserved) return found.total;
