@@ -4,6 +4,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountDeletedScreen } from './components/AccountDeletedScreen';
+import { BatchScreen } from './components/BatchScreen';
 import { BillInquiryScreen } from './components/BillInquiryScreen';
 import { ChangePinScreen } from './components/ChangePinScreen';
 import { CodeScreen } from './components/CodeScreen';
@@ -25,6 +26,8 @@ import { StatementScreen } from './components/StatementScreen';
 import { StatusScreen } from './components/StatusScreen';
 import { TopUpScreen } from './components/TopUpScreen';
 import { ErrorBoundary } from './components/common';
+import { VoucherActivationScreen } from './components/VoucherActivationScreen';
+import { VoucherSerialsScreen } from './components/VoucherSerialsScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useStartUp } from './hooks/useStartUp';
 import type { Routes } from './navigation/routes';
@@ -88,6 +91,15 @@ function Screens() {
               name="DeleteAccount"
               component={DeleteAccountScreen}
             />
+            <Stack.Screen
+              name="VoucherActivation"
+              component={VoucherActivationScreen}
+            />
+            <Stack.Screen
+              name="VoucherSerials"
+              component={VoucherSerialsScreen}
+            />
+            <Stack.Screen name="Batch" component={BatchScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -6,6 +6,7 @@ import { toApiError } from '../services/api/toApiError';
 import { newIdempotencyKey } from '../services/idempotencyKey';
 import { userStorage } from '../services/storage';
 import { noteBalanceChanged } from './account';
+import { rememberBatch } from './batches';
 import { rememberTransactions } from './transactions';
 import { createUserStore, sameSessionCheck } from './userStore';
 
@@ -57,6 +58,7 @@ function concludeWith(key: string, transactions: Transaction[]): void {
   const [first] = transactions;
   if (!first) return conclude(key, { state: 'notCharged' });
   rememberTransactions(transactions);
+  rememberBatch(transactions);
   noteBalanceChanged();
   conclude(key, {
     state: 'placed',

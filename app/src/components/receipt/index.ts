@@ -7,3 +7,4 @@ export { SellingPriceDialog } from './components/SellingPriceDialog';
 export { ShareButtons } from './components/ShareButtons';
 export { useSaveShop } from './hooks/useSaveShop';
 export { useSavedPrices } from './hooks/useSavedPrices';
+export { useShareText } from './hooks/useShareText';

@@ -7,7 +7,12 @@ import type { DestinationRule } from '@topup/contract';
 
 /** Why a whole entry was refused, before its serials are judged one by one. */
 export type EntryFault =
-  'firstInvalid' | 'lastInvalid' | 'lengthsDiffer' | 'reversed' | 'tooMany';
+  | 'empty'
+  | 'firstInvalid'
+  | 'lastInvalid'
+  | 'lengthsDiffer'
+  | 'reversed'
+  | 'tooMany';
 
 export type SerialEntry = { serials: string[] } | { fault: EntryFault };
 

@@ -1,0 +1,35 @@
+import { useStrings } from '../hooks/useStrings';
+import type { ScreenProps } from '../navigation/routes';
+import { batchStrings } from '../strings/batch';
+import { commonStrings } from '../strings/common';
+import { Button, NotLoaded, Screen } from './common';
+import { BatchSerials, RetryFailed, useBatch } from './vouchers';
+
+export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
+  const strings = useStrings(batchStrings);
+  const common = useStrings(commonStrings);
+  const { data: batch, error, refresh } = useBatch(route.params.batchId);
+
+  if (!batch) {
+    return (
+      <Screen title={strings.title}>
+        <NotLoaded error={error} onRetry={refresh} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={strings.title}
+      scroll={false}
+      footer={
+        batch.refunded.length > 0 ? (
+          <RetryFailed batch={batch} />
+        ) : (
+          <Button label={common.done} onPress={() => navigation.popToTop()} />
+        )
+      }
+    >
+      <BatchSerials batch={batch} onRefresh={refresh} />
+    </Screen>
+  );
+}

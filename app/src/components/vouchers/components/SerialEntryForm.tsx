@@ -1,0 +1,111 @@
+import { sortSerials } from '@topup/contract';
+import type { DestinationRule, Product } from '@topup/contract';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStrings } from '../../../hooks/useStrings';
+import { useIsOffline } from '../../../stores/connection';
+import { commonStrings } from '../../../strings/common';
+import { voucherStrings } from '../../../strings/vouchers';
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  ErrorNotice,
+  ListRow,
+  Screen,
+  Segmented,
+} from '../../common';
+import { useSerialOrder } from '../hooks/useSerialOrder';
+import { ENTRY_MODES, readSerialForm } from '../utils/serialForm';
+import type { SerialForm } from '../utils/serialForm';
+import type { EntryFault } from '../utils/serialRange';
+import { SerialFields } from './SerialFields';
+import { SerialGuide } from './SerialGuide';
+import { SerialProblems } from './SerialProblems';
+import { SerialTotal } from './SerialTotal';
+
+interface SerialEntryFormProps {
+  product: Product;
+  rule: DestinationRule;
+}
+
+/** More typing cannot mend these, so they are shown without waiting for Continue. */
+const FINAL_FAULTS: EntryFault[] = ['reversed', 'tooMany'];
+
+export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
+  const strings = useStrings(voucherStrings);
+  const common = useStrings(commonStrings);
+  const { rupiah } = useFormat();
+  const isOffline = useIsOffline();
+  const serialOrder = useSerialOrder(product);
+  const [hasTried, setHasTried] = useState(false);
+  const { control, watch, setValue } = useForm<SerialForm>({
+    defaultValues: { mode: 'one', first: '', last: '', list: '' },
+  });
+
+  const form = watch();
+  const entry = readSerialForm(form, rule);
+  const fault = 'fault' in entry ? entry.fault : undefined;
+  const serials = sortSerials('serials' in entry ? entry.serials : [], rule);
+  const showsFault = fault && (hasTried || FINAL_FAULTS.includes(fault));
+
+  function submit() {
+    setHasTried(fault !== undefined);
+    if (!fault) void serialOrder.check.run(serials);
+  }
+
+  return (
+    <Screen
+      title={strings.serialsTitle}
+      footer={
+        <>
+          <ErrorNotice error={serialOrder.check.error} />
+          {serials.valid.length > 0 && (
+            <SerialTotal
+              count={serials.valid.length}
+              priceEach={product.basePrice}
+            />
+          )}
+          <Button
+            label={common.continue}
+            busy={serialOrder.check.isRunning}
+            disabled={isOffline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Card flush>
+        <ListRow
+          icon="ticket"
+          title={product.name}
+          subtitle={strings.each(rupiah(product.basePrice))}
+        />
+      </Card>
+      <Segmented
+        label={strings.mode}
+        options={ENTRY_MODES.map((value) => ({
+          value,
+          label: strings.modes[value],
+        }))}
+        value={form.mode}
+        onChange={(mode) => {
+          setValue('mode', mode);
+          setHasTried(false);
+        }}
+      />
+      <SerialFields
+        control={control}
+        mode={form.mode}
+        rule={rule}
+        fault={showsFault ? fault : undefined}
+      />
+      <SerialGuide />
+      <SerialProblems serialOrder={serialOrder} />
+      <DiscardGuard
+        hasChanges={serials.valid.length > 0 && !serialOrder.hasContinued}
+      />
+    </Screen>
+  );
+}

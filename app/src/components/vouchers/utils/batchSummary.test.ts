@@ -1,0 +1,37 @@
+import { batchSummary } from './batchSummary';
+import { tallyBatch } from './batchTally';
+
+const serial = (destination, status, sellPrice = 12_000) => ({
+  destination,
+  status,
+  sellPrice,
+  price: 9350,
+  productName: 'Voucher 3 GB',
+  createdAt: '2027-01-06T05:00:00Z',
+});
+
+test('the summary totals only what was activated, and hides the cost', () => {
+  const batch = tallyBatch([
+    serial('001', 'success'),
+    serial('002', 'refunded'),
+    serial('003', 'pending'),
+    serial('004', 'success', 13_000),
+  ]);
+  expect(batchSummary(batch, 'Toko Contoh', 'id').split('\n')).toEqual([
+    'Toko Contoh',
+    'Voucher 3 GB',
+    expect.stringContaining('Jan 2027'),
+    '2 dari 4 aktif',
+    'Total: Rp25.000',
+    '',
+    'Aktif (2):',
+    '001',
+    '004',
+    '',
+    'Diproses (1):',
+    '003',
+    '',
+    'Gagal (1):',
+    '002',
+  ]);
+});
