@@ -99,10 +99,10 @@ textarea {
 .share-sheet pre {
   max-height: 55dvh;
   overflow: auto;
-  padding: 12px;
+  padding: 12px 8px;
   border-radius: 8px;
   background: #1a1a1a;
-  font: 12px/1.5 JetBrainsMono-Regular;
+  font: min(12px, 3.4vw) / 1.5 JetBrainsMono-Regular;
   text-align: left;
   white-space: pre-wrap;
   overflow-wrap: anywhere;

@@ -32,7 +32,7 @@ export function HistoryScreen() {
   const range = days ? toDateRange(days) : {};
   const { status, category } = filter;
   const query = { ...range, status, category, q: search || undefined };
-  const { list, isFiltered } = useHistory(query);
+  const { list, isFiltered, isPartial } = useHistory(query);
   const report = useSalesReport(range);
   const hasTotals = !search && !status && Boolean(list.items?.length);
 
@@ -66,7 +66,10 @@ export function HistoryScreen() {
         renderItem={renderRow}
         header={
           <View style={styles.header}>
-            {list.items && list.error && !isOffline && (
+            {isPartial && (
+              <Notice tone="pending" message={strings.onlyKeptSales} />
+            )}
+            {!isPartial && list.items && list.error && !isOffline && (
               <Notice tone="pending" message={strings.notRefreshed} />
             )}
             {hasTotals && <Totals report={report} filter={filter} />}

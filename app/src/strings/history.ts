@@ -38,6 +38,7 @@ export const historyStrings = defineStrings({
     noMatch: 'Nothing matches',
     noMatchHelp: 'Try fewer digits, other dates, or no filters.',
     clearFilters: 'Clear filters',
+    onlyKeptSales: 'Only the recent sales on this phone were searched.',
     notRefreshed: 'Could not refresh. This list may be out of date.',
   },
   id: {
@@ -76,6 +77,7 @@ export const historyStrings = defineStrings({
     noMatch: 'Tidak ada yang cocok',
     noMatchHelp: 'Coba lebih sedikit angka, tanggal lain, atau tanpa filter.',
     clearFilters: 'Hapus filter',
+    onlyKeptSales: 'Hanya penjualan terbaru di ponsel ini yang dicari.',
     notRefreshed: 'Gagal memperbarui. Daftar ini mungkin bukan yang terbaru.',
   },
 });

@@ -41,6 +41,11 @@ export function formatDate(moment: Moment, language: Language): string {
   return write(moment, 'd MMM yyyy', language);
 }
 
+/** "Jan 2027" */
+export function formatMonth(moment: Moment, language: Language): string {
+  return write(moment, 'MMM yyyy', language);
+}
+
 /** "Tuesday, 5 Jan 2027" */
 export function formatDay(moment: Moment, language: Language): string {
   return write(moment, 'EEEE, d MMM yyyy', language);

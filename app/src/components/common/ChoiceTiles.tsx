@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -24,7 +24,7 @@ export function DepositFacts({ deposit }: DepositFactsProps) {
           value={methodName(deposit.method, strings)}
         />
         <DetailRow
-          label={strings.amountDue}
+          label={strings.amount}
           value={format.rupiah(deposit.payAmount)}
         />
         <DetailRow mono label={strings.reference} value={reference} />

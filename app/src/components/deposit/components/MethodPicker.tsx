@@ -1,9 +1,10 @@
-import { isBankMethod } from '@topup/contract';
+import { BANK_NAMES, isBankMethod } from '@topup/contract';
 import type { DepositMethod } from '@topup/contract';
-import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { depositStrings } from '../../../strings/deposit';
-import { Card, Divider, RadioRow } from '../../common';
+import { spacing } from '../../../theme';
+import { Card, ChoiceTiles, ListRow, RadioRow } from '../../common';
 import { methodIcon, methodName } from '../utils/methods';
 
 interface MethodPickerProps {
@@ -14,22 +15,42 @@ interface MethodPickerProps {
 
 export function MethodPicker({ methods, chosen, onChoose }: MethodPickerProps) {
   const strings = useStrings(depositStrings);
+  const banks = methods.filter(isBankMethod);
+  const others = methods.filter((method) => !isBankMethod(method));
   return (
-    <Card flush role="radiogroup" aria-label={strings.payWith}>
-      {methods.map((method, index) => (
-        <Fragment key={method}>
-          {index > 0 && <Divider />}
+    <View role="radiogroup" aria-label={strings.payWith} style={styles.cards}>
+      {banks.length > 0 && (
+        <Card flush>
+          <ListRow icon="bank" title={strings.bankTransfer} />
+          <View style={styles.banks}>
+            <ChoiceTiles<DepositMethod>
+              label={strings.bankTransfer}
+              options={banks.map((value) => ({
+                value,
+                label: BANK_NAMES[value],
+              }))}
+              value={chosen ?? null}
+              onChange={onChoose}
+            />
+          </View>
+        </Card>
+      )}
+      {others.map((method) => (
+        <Card flush key={method}>
           <RadioRow
             icon={methodIcon(method)}
             title={methodName(method, strings)}
-            subtitle={
-              isBankMethod(method) ? undefined : strings.methodHelp[method]
-            }
+            subtitle={strings.methodHelp[method]}
             isChosen={method === chosen}
             onPress={() => onChoose(method)}
           />
-        </Fragment>
+        </Card>
       ))}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm },
+  banks: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

@@ -7,24 +7,17 @@ interface PayeeNumberProps {
   /** Completes the copy button's accessible name. */
   what: string;
   note: string | null;
-  large?: boolean;
 }
 
 /** The account number or payment code that the money goes to. */
-export function PayeeNumber({
-  label,
-  number,
-  what,
-  note,
-  large,
-}: PayeeNumberProps) {
+export function PayeeNumber({ label, number, what, note }: PayeeNumberProps) {
   const bare = withoutSeparators(number);
   return (
     <Card>
       <Text size="small" color="muted" align="center">
         {label}
       </Text>
-      <SerialNumber value={bare} large={large} />
+      <SerialNumber value={bare} large />
       {note ? (
         <Text size="small" color="secondary" align="center">
           {note}

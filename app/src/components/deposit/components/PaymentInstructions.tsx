@@ -49,7 +49,6 @@ export function PaymentInstructions({ deposit }: PaymentInstructionsProps) {
     return (
       <>
         <PayeeNumber
-          large
           label={strings.paymentCode}
           number={deposit.payCode}
           what={strings.paymentCodeName}

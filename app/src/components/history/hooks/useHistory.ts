@@ -1,5 +1,4 @@
 import type { Transaction, TransactionQuery } from '@topup/contract';
-import { useMemo } from 'react';
 import { usePagedList } from '../../../hooks/usePagedList';
 import type { PagedListView } from '../../../hooks/usePagedList';
 import { fetchTransactions } from '../../../services/api/transactions';
@@ -8,10 +7,14 @@ import {
   rememberTransactions,
   useTransactions,
 } from '../../../stores/transactions';
+import { keptSalesMatching } from '../utils/keptSales';
 
-/** Until the server answers, the unfiltered list shows the sales kept on the phone. */
+/**
+ * The sales kept on the phone stand in when the server does not answer, and
+ * for the unfiltered list while it loads. They never claim that there are none.
+ */
 export function useHistory(query: TransactionQuery) {
-  const list = usePagedList({
+  const answered = usePagedList({
     key: `history:${JSON.stringify(query)}`,
     async loadPage(cursor) {
       const page = await fetchTransactions({ ...query, cursor });
@@ -21,17 +24,13 @@ export function useHistory(query: TransactionQuery) {
   });
 
   const isFiltered = Object.values(query).some(Boolean);
-  const needsKept = !isFiltered && (!list.items || list.error !== undefined);
-  const known = useTransactions(({ byId }) =>
-    needsKept && byId.size > 0 ? byId : null
-  );
-  const kept = useMemo(
-    () => known && [...known.values()].sort(newestFirst),
-    [known]
-  );
+  const needsKept = answered.error || (!isFiltered && !answered.items);
+  const known = useTransactions(({ byId }) => (needsKept ? byId : null));
+  const kept = known
+    ? keptSalesMatching(known.values(), query).sort(newestFirst)
+    : [];
 
-  const shown: PagedListView<Transaction> = kept
-    ? { ...list, items: kept, hasMore: false }
-    : list;
-  return { list: shown, isFiltered };
+  const list: PagedListView<Transaction> =
+    kept.length > 0 ? { ...answered, items: kept, hasMore: false } : answered;
+  return { list, isFiltered, isPartial: isFiltered && kept.length > 0 };
 }

@@ -38,29 +38,32 @@ function PaperLine({
 
 export function ReceiptPaper({ receipt, isSnLarge }: ReceiptPaperProps) {
   const { serial } = receipt;
+  const serialSection = serial && (
+    <>
+      <View style={styles.lines}>
+        <Text size="small" color="fadedInk" align="center">
+          {serial.label}
+        </Text>
+        <SerialNumber value={serial.value} large={isSnLarge} color="ink" />
+      </View>
+      <PaperRule />
+    </>
+  );
   return (
     <Paper
       shopName={receipt.shopName}
       title={receipt.title}
       footer={receipt.footer}
     >
+      {/* A large SN comes first, so that a small phone shows it whole. */}
+      {isSnLarge && serialSection}
       <View style={styles.lines}>
         {receipt.details.map((line, index) => (
           <PaperLine key={index} {...line} />
         ))}
       </View>
       <PaperRule />
-      {serial && (
-        <>
-          <View style={styles.lines}>
-            <Text size="small" color="fadedInk" align="center">
-              {serial.label}
-            </Text>
-            <SerialNumber value={serial.value} large={isSnLarge} color="ink" />
-          </View>
-          <PaperRule />
-        </>
-      )}
+      {!isSnLarge && serialSection}
       <View style={styles.lines}>
         {receipt.charges.map((line) => (
           <PaperLine key={line.label} {...line} />

@@ -1,6 +1,7 @@
 import { formatRupiah, groupInFours } from '@topup/contract';
 import type { Language, Transaction, User } from '@topup/contract';
 import type { ReceiptStrings } from '../../../strings/receipt';
+import { spacedPeriod } from '../../../utils/billPeriod';
 import { formatDateTime } from '../../../utils/dates';
 import { billCharges, billerReference } from './billLines';
 
@@ -65,7 +66,7 @@ function detailsOf(sale: Transaction, context: ReceiptContext): ReceiptLine[] {
     [labels.name, bill?.customerName ?? meter?.name],
     [labels.tariff, [supply?.tariff, supply?.power].filter(Boolean).join('/')],
     [labels.kwh, language === 'id' ? kwh?.replace('.', ',') : kwh],
-    [labels.period, bill?.period],
+    [labels.period, bill && spacedPeriod(bill)],
     [labels.months, bill && bill.months > 1 ? String(bill.months) : null],
     [labels.meterReading, bill?.meterReading],
     [labels.members, bill?.members?.toString()],
