@@ -1,20 +1,35 @@
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, include: string[], exclude: string[] = []) => ({
-  test: { name, include, exclude, testTimeout: 120_000, hookTimeout: 120_000 },
-});
+const patient = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
     projects: [
-      // Needs only Node. With TEST_DATABASE_URL it runs on that PostgreSQL instead.
-      project(
-        'node',
-        ['{contract,server,sandbox,cli}/**/*.test.ts'],
-        ['**/node_modules/**']
-      ),
-      // Needs PostgreSQL and other programs: races, kills, live mode, the package.
-      project('system', ['system/**/*.test.ts']),
+      {
+        // Needs only Node.
+        test: {
+          ...patient,
+          name: 'node',
+          include: ['{contract,server,sandbox,cli}/**/*.test.ts'],
+        },
+      },
+      {
+        test: {
+          ...patient,
+          name: 'postgres',
+          include: ['server/**/*.test.ts'],
+          globalSetup: 'system/testing/postgresForTests.ts',
+        },
+      },
+      {
+        // Races, kills, live mode and the package. Each file starts several processes.
+        test: {
+          ...patient,
+          name: 'system',
+          include: ['system/**/*.test.ts'],
+          fileParallelism: false,
+        },
+      },
     ],
   },
 });
