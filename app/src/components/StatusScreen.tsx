@@ -47,8 +47,8 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       )}
       {status === 'success' && (
         <>
-          {notice ? <Notice message={notice} /> : null}
           <SerialCard transaction={transaction} refresh={refresh} />
+          {notice ? <Notice message={notice} /> : null}
         </>
       )}
       <SellingPriceControl transaction={transaction} />

@@ -16,9 +16,12 @@ export interface Resource<Data> {
 export interface ResourceState<Data> {
   data?: Data;
   error?: ApiError;
-  /** The latest load. Its identity tells it from those it has overtaken. */
-  request?: { startedAtMs: number };
+  askedAtMs?: number;
+  /** Replies can overtake each other; one to an earlier turn than this is dropped. */
+  turn?: number;
 }
+
+let lastTurn = 0;
 
 const storageKey = (key: string) => `resource:${key}`;
 
@@ -39,14 +42,14 @@ function patch<Data>(resource: Resource<Data>, changes: ResourceState<Data>) {
 }
 
 /** Takes data that came with a change of ours, and drops any load begun before it. */
-export function setResource<Data>(resource: Resource<Data>, data: Data): void {
+export function setResource<Data>(
+  resource: Resource<Data>,
+  data: Data,
+  turn = ++lastTurn
+): void {
   const { persist, key } = resource;
   const known = peekResource(resource);
-  patch(resource, {
-    data,
-    error: undefined,
-    request: known.request && { ...known.request },
-  });
+  patch(resource, { data, error: undefined, turn });
   if (persist && data !== known.data) {
     userStorage.keep(storageKey(key), persist === true ? data : persist(data));
   }
@@ -68,26 +71,26 @@ export async function restoreResource<Data>(
 export async function loadResource<Data>(
   resource: Resource<Data>
 ): Promise<void> {
-  const request = { startedAtMs: Date.now() };
-  const isLatest = () => peekResource(resource).request === request;
-  patch(resource, { request });
+  const turn = ++lastTurn;
+  const isSameSession = sameSessionCheck();
+  const isNews = () =>
+    isSameSession() && turn > (peekResource(resource).turn ?? 0);
+  patch(resource, { askedAtMs: Date.now() });
   await restoreResource(resource);
   try {
     const data = await resource.load(peekResource(resource).data);
-    if (isLatest()) setResource(resource, data);
+    if (isNews()) setResource(resource, data, turn);
   } catch (caught) {
     const error = toApiError(caught);
-    if (isLatest()) patch(resource, { error });
+    if (isNews()) patch(resource, { error });
   }
 }
 
 export async function loadResourceIfStale<Data>(
   resource: Resource<Data>
 ): Promise<void> {
-  const { request, error } = peekResource(resource);
+  const { askedAtMs = 0, error } = peekResource(resource);
   const isFresh =
-    request &&
-    !error &&
-    Math.abs(Date.now() - request.startedAtMs) < (resource.freshForMs ?? 0);
+    !error && Math.abs(Date.now() - askedAtMs) < (resource.freshForMs ?? 0);
   if (!isFresh) await loadResource(resource);
 }

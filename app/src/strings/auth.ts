@@ -8,7 +8,7 @@ import { defineStrings } from './defineStrings';
 export const authStrings = defineStrings({
   en: {
     signIn: 'Sign in',
-    headline: 'Top-ups and bills, day and night',
+    headline: 'Top-ups and bills,\nday and night',
     pitch: 'Data, credit, electricity tokens and more, from one balance.',
     phone: 'Mobile number',
     phoneHint: 'We will text you a code. New here? This signs you up.',
@@ -51,7 +51,7 @@ export const authStrings = defineStrings({
     sendCode: 'Kirim kode',
     otherLanguage: 'English',
     codeTitle: 'Masukkan kode',
-    codeSentTo: `Kode ${SIGN_IN_CODE_LENGTH} angka telah dikirim lewat SMS ke`,
+    codeSentTo: `Kode ${SIGN_IN_CODE_LENGTH} angka dikirim lewat SMS ke`,
     code: 'Kode',
     codeInvalid: `Masukkan ${SIGN_IN_CODE_LENGTH} angka dari SMS.`,
     keepCodeSecret: 'Jangan bagikan. Staf kami tidak pernah memintanya.',

@@ -4,6 +4,13 @@ export const billStrings = defineStrings({
   en: {
     bills: 'Bills',
     search: 'Search billers',
+    kinds: {
+      PLN: 'Electricity',
+      BPJS: 'Health insurance',
+      PDAM: 'Water',
+      Telkom: 'Phone and internet',
+      Multifinance: 'Instalments',
+    } as Partial<Record<string, string>>,
     checkBill: 'Check bill',
     newInquiry: 'New inquiry',
     pay: (total: string) => `Pay ${total}`,
@@ -28,6 +35,13 @@ export const billStrings = defineStrings({
   id: {
     bills: 'Tagihan',
     search: 'Cari tagihan',
+    kinds: {
+      'PLN': 'Listrik',
+      'PDAM': 'Air',
+      'Telkom': 'Telepon dan internet',
+      'Postpaid mobile': 'HP pascabayar',
+      'Multifinance': 'Angsuran',
+    },
     checkBill: 'Cek tagihan',
     newInquiry: 'Cek ulang',
     pay: (total) => `Bayar ${total}`,

@@ -3,3 +3,4 @@ export { BillRows } from './components/BillRows';
 export { BillerPicker } from './components/BillerPicker';
 export { InquiryFailure } from './components/InquiryFailure';
 export { useInquiry, useMakeInquiry } from './hooks/useInquiry';
+export { readablePeriods } from './utils/periods';

@@ -1,6 +1,7 @@
 import { PIN_LENGTH } from '@topup/contract';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../strings/common';
 import { colors, radii, spacing } from '../../theme';
@@ -40,6 +41,14 @@ export function PinPad({
     setCount(pin.current.length);
     if (isComplete) onComplete(typed);
   }
+
+  const deleteDigit = () => change(pin.current.slice(0, -1));
+
+  useHardwareKeys((key) => {
+    if (isInert) return;
+    if (/^\d$/.test(key)) change(pin.current + key);
+    if (key === 'Backspace') deleteDigit();
+  });
 
   const digitKey = (digit: string) => (
     <Touchable
@@ -96,7 +105,7 @@ export function PinPad({
         <Touchable
           aria-label={strings.deleteDigit}
           disabled={isInert}
-          onPress={() => change(pin.current.slice(0, -1))}
+          onPress={deleteDigit}
           style={styles.key}
         >
           <Icon name="backspace" color="secondary" size={26} />

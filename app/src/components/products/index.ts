@@ -4,6 +4,7 @@ export { OwnerNotice } from './components/OwnerNotice';
 export { ProductList } from './components/ProductList';
 export { ProductPicker, SEARCH_FROM_COUNT } from './components/ProductPicker';
 export { ProductRow } from './components/ProductRow';
+export type { ProductRowProps } from './components/ProductRow';
 export { RecentDestinations } from './components/RecentDestinations';
 export { useCategoryProducts } from './hooks/useCategoryProducts';
 export { useOwner } from './hooks/useOwner';

@@ -4,6 +4,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { tariffAndPower } from '../../../utils/destinations';
 import { DetailRow } from '../../common';
+import { readablePeriods } from '../utils/periods';
 
 interface BillRowsProps {
   bill: Bill;
@@ -12,12 +13,12 @@ interface BillRowsProps {
 /** The amount, penalty and admin fee add up to the bill's total. */
 export function BillRows({ bill }: BillRowsProps) {
   const strings = useStrings(billStrings);
-  const { rupiah } = useFormat();
+  const { rupiah, language } = useFormat();
   return (
     <>
       <DetailRow
         label={strings.period}
-        value={bill.period.replace(/,\s*/g, ', ')}
+        value={readablePeriods(bill.period, language)}
       />
       <DetailRow label={strings.tariff} value={tariffAndPower(bill)} />
       <DetailRow label={strings.meterReading} value={bill.meterReading} />

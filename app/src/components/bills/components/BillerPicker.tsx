@@ -15,6 +15,7 @@ import {
   toListEntries,
   useRecentDestinations,
 } from '../../products';
+import { BillerRow } from './BillerRow';
 
 interface BillerPickerProps {
   category: Category;
@@ -44,16 +45,16 @@ export function BillerPicker({ category, products }: BillerPickerProps) {
   const entries = useMemo(() => {
     const kinds = groupProducts(
       searchProducts(products, search),
-      ({ operator }) => operator
+      ({ operator }) => operator && (strings.kinds[operator] ?? operator)
     );
     // The kinds with a biller for every town go last, so they bury no other.
     kinds.sort((a, b) => a.products.length - b.products.length);
     return toListEntries(kinds, otherProducts);
-  }, [products, search, otherProducts]);
+  }, [products, search, strings, otherProducts]);
 
   return (
     <ProductList
-      hidePrices
+      Row={BillerRow}
       entries={entries}
       onChoose={choose}
       header={

@@ -1,14 +1,12 @@
 import { destinationRule, detectOperators } from '@topup/contract';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { useBalance } from '../../../stores/account';
 import { orderStrings } from '../../../strings/orders';
-import { spacing } from '../../../theme';
 import { categoryText } from '../../../utils/categories';
 import { Notice, Screen } from '../../common';
 import { OperatorWarning, OwnerNotice, useOwner } from '../../products';
-import { useFreshUser } from '../hooks/useFreshUser';
+import { useFreshUser } from '../../profile';
 import { usePlaceOrder } from '../hooks/usePlaceOrder';
 import { soleDestination, totalOf } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
@@ -49,12 +47,18 @@ export function Checkout({ purchase }: CheckoutProps) {
       : balance - totalOf(purchase);
 
   return (
-    <Screen title={strings.confirm}>
-      <PurchaseSummary
-        purchase={purchase}
-        owner={owner}
-        balanceAfter={balanceAfter}
-      />
+    <Screen
+      title={strings.confirm}
+      footer={
+        <PaymentStep
+          purchase={purchase}
+          ordering={ordering}
+          owner={owner}
+          shortfall={-(balanceAfter ?? 0)}
+        />
+      }
+    >
+      {/* Warnings lead, so that a small phone cannot hide one behind the PIN pad. */}
       <OperatorWarning
         detected={detectedOperators(purchase)}
         chosen={product.operator}
@@ -63,21 +67,13 @@ export function Checkout({ purchase }: CheckoutProps) {
         <OwnerNotice owner={owner} />
       )}
       <BelowCostWarning product={product} />
+      <PurchaseSummary
+        purchase={purchase}
+        owner={owner}
+        balanceAfter={balanceAfter}
+      />
       {notice !== '' && <Notice message={notice} />}
-      {/* Not a fixed footer: on a small phone that would hide a warning behind the pad. */}
-      <View style={styles.payment}>
-        <PaymentStep
-          purchase={purchase}
-          ordering={ordering}
-          owner={owner}
-          shortfall={-(balanceAfter ?? 0)}
-        />
-      </View>
       <BuyAgainDialog ordering={ordering} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  payment: { marginTop: 'auto', gap: spacing.md },
-});

@@ -5,6 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useAccount } from '../../../stores/account';
 import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
@@ -30,7 +31,6 @@ const EXPLAINED_ELSEWHERE = [
   'pin_locked',
   'price_changed',
   'out_of_stock',
-  'balance_too_low',
 ];
 
 /** The PIN pad, or whatever stands in its way and the way past that. */
@@ -47,6 +47,7 @@ export function PaymentStep({
   const common = useStrings(commonStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
+  const isBalanceStale = useAccount((account) => account.unseenChanges > 0);
   const minutesLeft = usePinLockMinutes();
   const unavailability = useUnavailability(product);
   const hasExpired = useHasPassed(inquiry?.expiresAt);
@@ -160,8 +161,9 @@ export function PaymentStep({
     );
   }
 
+  const isOutdated = refusal?.code === 'balance_too_low' && !isBalanceStale;
   const refusalMessage =
-    refusal && !EXPLAINED_ELSEWHERE.includes(refusal.code)
+    refusal && !isOutdated && !EXPLAINED_ELSEWHERE.includes(refusal.code)
       ? format.error(refusal)
       : undefined;
   return (

@@ -6,6 +6,7 @@ import { billStrings } from '../../../strings/bills';
 import { orderStrings } from '../../../strings/orders';
 import { spacing } from '../../../theme';
 import { destinationWithZone } from '../../../utils/destinations';
+import { readablePeriods } from '../../bills';
 import {
   Card,
   DetailRow,
@@ -85,7 +86,10 @@ export function PurchaseSummary({
         />
       )}
       {inquiry ? (
-        <DetailRow label={bill.period} value={inquiry.period} />
+        <DetailRow
+          label={bill.period}
+          value={readablePeriods(inquiry.period, language)}
+        />
       ) : (
         contents !== '' && (
           <Text size="small" color="muted">

@@ -15,6 +15,8 @@ interface CategoryGridProps {
 const TILE_MIN_WIDTH = 72;
 const COLUMNS_MAX = 4;
 
+const breakableAtSlashes = (name: string) => name.replace(/\//g, '/\u200b');
+
 export function CategoryGrid({ categories }: CategoryGridProps) {
   const language = useLanguage();
   const isOffline = useIsOffline();
@@ -27,22 +29,31 @@ export function CategoryGrid({ categories }: CategoryGridProps) {
   );
   return (
     <View style={styles.grid}>
-      {categories.map((category) => (
-        <Touchable
-          key={category.code}
-          disabled={isOffline}
-          onPress={() => openCategory(category)}
-          style={[
-            styles.tile,
-            { width: `${Math.floor(1000 / columns) / 10}%` },
-          ]}
-        >
-          <IconTile name={categoryIcon(category.code)} size={52} />
-          <Text size="caption" font="semibold" color="secondary" align="center">
-            {categoryText(category, language).name}
-          </Text>
-        </Touchable>
-      ))}
+      {categories.map((category) => {
+        const { name } = categoryText(category, language);
+        return (
+          <Touchable
+            key={category.code}
+            aria-label={name}
+            disabled={isOffline}
+            onPress={() => openCategory(category)}
+            style={[
+              styles.tile,
+              { width: `${Math.floor(1000 / columns) / 10}%` },
+            ]}
+          >
+            <IconTile name={categoryIcon(category.code)} size={52} />
+            <Text
+              size="caption"
+              font="semibold"
+              color="secondary"
+              align="center"
+            >
+              {breakableAtSlashes(name)}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

@@ -20,7 +20,13 @@ interface RecentSalesProps {
 export function RecentSales({ sales, pendingCount }: RecentSalesProps) {
   const navigation = useNavigation();
   const strings = useStrings(homeStrings);
-  if (sales.length === 0) return <NoTransactions />;
+  if (sales.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <NoTransactions />
+      </View>
+    );
+  }
 
   const pendingInView = sales.reduce(
     (count, { batch, transaction }) =>
@@ -57,6 +63,7 @@ export function RecentSales({ sales, pendingCount }: RecentSalesProps) {
 }
 
 const styles = StyleSheet.create({
+  empty: { marginVertical: -spacing.xl },
   sales: { gap: spacing.sm },
   seeAll: { marginRight: -spacing.md, marginVertical: -spacing.sm },
   pending: { flexDirection: 'row' },

@@ -3,11 +3,14 @@ import { SECOND_MS } from '@topup/contract';
 import { useEffect } from 'react';
 import { usePolling } from '../../../hooks/usePolling';
 import { useResource } from '../../../hooks/useResource';
-import { useAccount } from '../../../stores/account';
 import { overviewResource } from '../../../stores/overview';
+import { loadResourceIfStale } from '../../../stores/resources';
 import { useTransactions } from '../../../stores/transactions';
 
 const WAITING_POLL_GAP_MS = 5 * SECOND_MS;
+
+const pollOverview = () =>
+  loadResourceIfStale({ ...overviewResource, freshForMs: WAITING_POLL_GAP_MS });
 
 /** Home's data, kept current while Home is in view and anything is unsettled. */
 export function useOverview() {
@@ -19,15 +22,14 @@ export function useOverview() {
   useEffect(() => {
     if (!isFocused) return;
     return useTransactions.subscribe((now, before) => {
-      const hasChanged = now.pending.length !== before.pending.length;
-      if (hasChanged && useAccount.getState().user) void refresh();
+      if (now.pending.length < before.pending.length) void refresh();
     });
   }, [isFocused, refresh]);
 
   const isWaiting =
     error !== undefined ||
     (data !== undefined && data.waitingDeposits.length + data.pendingCount > 0);
-  usePolling(refresh, isFocused && isWaiting ? WAITING_POLL_GAP_MS : null);
+  usePolling(pollOverview, isFocused && isWaiting ? WAITING_POLL_GAP_MS : null);
 
   return overview;
 }

@@ -1,17 +1,19 @@
 import type { Product } from '@topup/contract';
 import { useCallback } from 'react';
-import type { ReactElement, Ref } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import { spacing } from '../../../theme';
 import { Text } from '../../common';
 import type { ProductListEntry } from '../utils/productSections';
 import { ProductRow } from './ProductRow';
+import type { ProductRowProps } from './ProductRow';
 
 interface ProductListProps {
   entries: ProductListEntry[];
   onChoose: (product: Product) => void;
-  hidePrices?: boolean;
+  /** Memoised, so that a change in the header re-renders no row. */
+  Row?: ComponentType<ProductRowProps>;
   header: ReactElement;
   empty: ReactElement;
   ref?: Ref<FlatList<ProductListEntry>>;
@@ -20,7 +22,7 @@ interface ProductListProps {
 export function ProductList({
   entries,
   onChoose,
-  hidePrices,
+  Row = ProductRow,
   header,
   empty,
   ref,
@@ -38,13 +40,9 @@ export function ProductList({
           {item.heading}
         </Text>
       ) : (
-        <ProductRow
-          product={item.product}
-          onPress={onChoose}
-          hidePrice={hidePrices}
-        />
+        <Row product={item.product} onPress={onChoose} />
       ),
-    [onChoose, hidePrices]
+    [onChoose, Row]
   );
   return (
     <FlatList

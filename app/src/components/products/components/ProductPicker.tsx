@@ -26,7 +26,9 @@ interface ProductPickerProps {
   products: Product[];
 }
 
-export const SEARCH_FROM_COUNT = 12;
+export const SEARCH_FROM_COUNT = 9;
+/** Packages have filters, which serve better until the list is long. */
+const PACKAGE_SEARCH_FROM_COUNT = 30;
 
 export function ProductPicker({ category, products }: ProductPickerProps) {
   const strings = useStrings(productStrings);
@@ -48,6 +50,9 @@ export function ProductPicker({ category, products }: ProductPickerProps) {
     [products, operator]
   );
   const hasPackages = offered.some(({ callPackage }) => callPackage);
+  const searchFromCount = hasPackages
+    ? PACKAGE_SEARCH_FROM_COUNT
+    : SEARCH_FROM_COUNT;
   const entries = useMemo(() => {
     const matching = searchProducts(offered, search);
     const found = hasPackages
@@ -101,7 +106,7 @@ export function ProductPicker({ category, products }: ProductPickerProps) {
               onChange={setPackageFilter}
             />
           )}
-          {(offered.length >= SEARCH_FROM_COUNT || search !== '') && (
+          {(offered.length >= searchFromCount || search !== '') && (
             <TextField
               hideLabel
               icon="search"

@@ -1,28 +1,29 @@
 import type { Product } from '@topup/contract';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../stores/connection';
 import { colors, radii, spacing } from '../../../theme';
-import { Badge, Icon, Text, Touchable } from '../../common';
+import { Badge, Text, Touchable } from '../../common';
 import { PackageDetail } from '../../packages';
 import { useUnavailability } from '../hooks/useUnavailability';
 
-interface ProductRowProps {
+export interface ProductRowProps {
   product: Product;
   onPress: (product: Product) => void;
-  /** A biller has no price until its bill is checked. */
-  hidePrice?: boolean;
 }
+
+/** Here a name and its price share a line only in smaller type. */
+const NARROW_BELOW = 360;
 
 export const ProductRow = memo(function ProductChoice({
   product,
   onPress,
-  hidePrice,
 }: ProductRowProps) {
   const format = useFormat();
   const isOffline = useIsOffline();
   const unavailability = useUnavailability(product);
+  const size = useWindowDimensions().width < NARROW_BELOW ? 'small' : 'body';
   return (
     <Touchable
       disabled={unavailability !== null || isOffline}
@@ -31,19 +32,20 @@ export const ProductRow = memo(function ProductChoice({
     >
       <View style={styles.line}>
         <Text
+          size={size}
           font="semibold"
           color={unavailability ? 'muted' : 'text'}
           style={styles.name}
         >
           {product.name}
         </Text>
-        {hidePrice ? (
-          <Icon name="chevronRight" color="muted" size={18} />
-        ) : (
-          <Text font="bold" color={unavailability ? 'muted' : 'accent'}>
-            {format.rupiah(product.basePrice)}
-          </Text>
-        )}
+        <Text
+          size={size}
+          font="bold"
+          color={unavailability ? 'muted' : 'accent'}
+        >
+          {format.rupiah(product.basePrice)}
+        </Text>
       </View>
       <PackageDetail product={product} />
       {product.description && !product.callPackage ? (

@@ -3,6 +3,7 @@ import {
   detectOperators,
   normaliseDestination,
   parseDestination,
+  parseMobile,
   parseZone,
 } from '@topup/contract';
 import type { Category, Product, RecentDestination } from '@topup/contract';
@@ -34,7 +35,10 @@ export function useDestinationForm(
   const strings = useStrings(productStrings);
   const { destinationHint } = categoryText(category, useLanguage());
   const startPurchase = useStartPurchase();
-  const recents = useRecentDestinations(category.code);
+  // Starter SIMs share their category with vouchers, whose serials are no phone numbers.
+  const recents = useRecentDestinations(category.code).filter(
+    ({ destination }) => !category.detectsOperator || parseMobile(destination)
+  );
   const { control, getValues, setValue, setError, clearErrors } =
     useForm<DestinationValues>({
       defaultValues: { destination: '', zoneId: '' },

@@ -1,4 +1,4 @@
-import { cleanPasted } from '@topup/contract';
+import { MOBILE_OPERATORS, cleanPasted } from '@topup/contract';
 import type { Product } from '@topup/contract';
 
 export type ProductListEntry =
@@ -61,6 +61,9 @@ export function toListEntries(
   });
 }
 
+/** Mobile operators come in their customary order, ahead of any others. */
 export function operatorsOf(products: Product[]): string[] {
-  return [...new Set(products.flatMap(({ operator }) => operator ?? []))];
+  const present = new Set(products.flatMap(({ operator }) => operator ?? []));
+  const mobile = MOBILE_OPERATORS.filter((name) => present.has(name));
+  return [...new Set([...mobile, ...present])];
 }
