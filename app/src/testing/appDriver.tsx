@@ -10,6 +10,8 @@ import {
 import { PIN } from '../../../sandbox/src/testing/client';
 import { launchSandbox } from '../../../sandbox/src/testing/launch';
 import { App } from '../App';
+import { useConnection } from '../stores/connection';
+import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
 import { emptyUserStores } from '../stores/userStore';
 import { phone } from './phone';
@@ -31,7 +33,9 @@ export function withSandbox() {
 /** Starts the app with nothing in memory: only the phone's storage remains. */
 export async function launchApp() {
   emptyUserStores();
-  useSession.setState(useSession.getInitialState());
+  for (const store of [useSession, useConnection, usePreferences]) {
+    store.setState(store.getInitialState());
+  }
   render(<App />);
   await screen.findAllByRole('heading');
 }

@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import {
+  enterPin,
+  openAs,
+  see,
+  tap,
+  type,
+  withSandbox,
+} from '../testing/appDriver';
+import { intercept } from '../testing/network';
+
+const sandbox = withSandbox();
+
+async function checkBill(customerId, biller = 'PLN Pascabayar') {
+  const customer = await sandbox.signUp({ balance: 2_000_000 });
+  await openAs(customer);
+  await tap('Bills');
+  await type('Search billers', biller);
+  await tap(biller);
+  await type('Customer ID', customerId);
+  await tap('Check bill');
+  return customer;
+}
+
+test.each([
+  ['530000099905', /^No customer has this number/],
+  ['530000099906', /^There is no bill to pay/],
+  ['530000099907', /^This bill has already been paid/],
+  ['530000099909', /^The biller is not answering/],
+  ['53000009', /^This biller does not use a number like that/],
+])(
+  '%s has a message of its own, and nothing to pay',
+  async (customerId, message) => {
+    await checkBill(customerId);
+
+    await see(message);
+    expect(screen.queryByText(/^Pay Rp/)).toBeNull();
+  }
+);
+
+test.each([
+  ['BPJS Kesehatan', '0001 2345 6789 0'],
+  ['PDAM Kota Bandung', '1234567'],
+  ['Telkom dan IndiHome', '121234567890'],
+  ['Telkomsel Halo', '+62 811-2345-678'],
+  ['Adira Finance', '123456789012'],
+])('a %s bill is paid at its quoted total', async (biller, customerId) => {
+  const customer = await checkBill(customerId, biller);
+  const quoted = (await see(/^Pay Rp/)).props.children;
+  await tap(/^Pay Rp/);
+  await enterPin();
+
+  await see('Success');
+  const paid = 2_000_000 - (await customer.balance());
+  expect(quoted).toBe(`Pay Rp${paid.toLocaleString('en')}`);
+});
+
+test('a bill is no longer offered once the number is edited', async () => {
+  await checkBill('530000000011');
+  await see(/^Pay Rp/);
+  await type('Customer ID', '530000000012');
+
+  expect(screen.queryByText(/^Pay Rp/)).toBeNull();
+});
+
+test('an inquiry that expires during the PIN is renewed in place', async () => {
+  const customer = await checkBill('530000000021');
+  await tap(/^Pay Rp/);
+  const stop = intercept('POST /orders', (send) =>
+    sandbox.advance(601).then(send)
+  );
+  await enterPin();
+  await see(/inquiry has expired/);
+  expect(await customer.balance()).toBe(2_000_000);
+
+  stop();
+  await tap('New inquiry');
+  await enterPin();
+  expect(await see('Success')).toBeOnTheScreen();
+});

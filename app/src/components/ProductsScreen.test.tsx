@@ -1,0 +1,134 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  openAs,
+  restartApp,
+  see,
+  tap,
+  type,
+  withSandbox,
+} from '../testing/appDriver';
+import { intercept, rewrite, traffic } from '../testing/network';
+import * as availability from './products/hooks/useUnavailability';
+import * as sections from './products/utils/productSections';
+
+const sandbox = withSandbox();
+const DATA = 'GET /catalogue?category=data';
+
+async function open(category, balance = 100_000) {
+  await openAs(await sandbox.signUp({ balance }));
+  await tap(category);
+}
+
+const changeProducts = (change) =>
+  intercept(
+    DATA,
+    rewrite(({ products }) => ({ products: change(products) }))
+  );
+const chosenOperator = () => screen.getByRole('radio', { checked: true });
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the prefix picks the operator, and an override lasts until the prefix changes', async () => {
+  await open('Data');
+  await type('Phone number', '0817');
+  expect(chosenOperator()).toHaveTextContent('XL');
+
+  await tap('Tri', 'radio');
+  await type('Phone number', '08171234');
+  await see('Tri Happy 1 GB');
+  await see('This number looks like XL, but the product is for Tri.');
+
+  await type('Phone number', '+62 851');
+  expect(chosenOperator()).toHaveTextContent('Telkomsel');
+  await see(/may be Telkomsel or by.U/);
+});
+
+test('a number that is too short is refused beside its field, and stays typed', async () => {
+  await open('Data');
+  await type('Phone number', '0812345');
+  await tap(/Internet 4 GB/);
+
+  await see(/^That does not look right\. 10 to 13 digits/);
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0812345');
+});
+
+test('out-of-stock and closed products cannot be chosen, and say why', async () => {
+  await sandbox.advanceToMidnight(60);
+  const closedHours = { from: '23:00', until: '01:00' };
+  changeProducts((products) =>
+    products.map((one) =>
+      one.code === 'TSELDATA25' ? { ...one, closedHours } : one
+    )
+  );
+  await open('Data');
+  await type('Phone number', '0812');
+  await type('Search products', '55 gb');
+  expect(screen.getByRole('button', { name: /Out of stock/ })).toBeDisabled();
+
+  await type('Search products', '25.000');
+  expect(
+    screen.getByRole('button', { name: /Closed until 01:00 WIB/ })
+  ).toBeDisabled();
+});
+
+test('at a zero balance, choosing a product leads to Top Up Balance with its price', async () => {
+  await open('Data', 0);
+  await type('Phone number', '081234567890');
+  await tap(/Internet 4 GB/);
+
+  expect(
+    await see('You need Rp25,000 more for this purchase.')
+  ).toBeOnTheScreen();
+});
+
+test('an unchanged catalogue is not downloaded again after a restart', async () => {
+  await open('Data');
+  await see('Enter a number');
+  traffic.splice(0);
+  await restartApp();
+  await tap('Data');
+
+  await waitFor(() =>
+    expect(
+      traffic.filter((line) => line.includes('/catalogue')).sort()
+    ).toEqual(['GET /catalogue 304', `${DATA} 304`])
+  );
+});
+
+test('a product list opens from the cache while the network hangs', async () => {
+  await open('Data');
+  await see('Enter a number');
+  intercept(DATA, () => new Promise(() => {}));
+  await restartApp();
+  await tap('Data');
+  await type('Phone number', '0812');
+
+  expect(await see('Telkomsel Internet 4 GB')).toBeOnTheScreen();
+});
+
+test('typing a number over 2,000 products draws one screenful once, and nothing per keystroke', async () => {
+  changeProducts((products) => {
+    const model = products.find(({ code }) => code === 'TSELDATA25');
+    return Array.from({ length: 2000 }, (_, n) => ({
+      ...model,
+      code: `P${n}`,
+      name: `Package ${n}`,
+    }));
+  });
+  await open('Data');
+  await see('Enter a number');
+  await waitFor(() => expect(traffic.join()).toContain('/recent-destinations'));
+  // Each row calls the first once a render; each pass over the products calls the second.
+  const rowRenders = jest.spyOn(availability, 'useUnavailability');
+  const listPasses = jest.spyOn(sections, 'groupProducts');
+
+  const number = '081234567890';
+  for (let length = 1; length <= number.length; length += 1) {
+    await type('Phone number', number.slice(0, length));
+  }
+
+  const rowsDrawn = screen.getAllByText(/^Package \d+$/).length;
+  expect(rowsDrawn).toBeLessThanOrEqual(20);
+  expect(rowRenders).toHaveBeenCalledTimes(rowsDrawn);
+  expect(listPasses).toHaveBeenCalledTimes(1);
+});
