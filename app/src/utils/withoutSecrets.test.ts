@@ -5,7 +5,8 @@ const TOKEN = 'qXw_LkPzvNrTbYhGfDsAeUiOmJcV-qXwLkPzvNrTbYh';
 test.each([
   ['Wrong PIN 482913', 'Wrong PIN #'],
   ['No user +62 812-3456-7890', 'No user +# #-#-#'],
-  ['pin ["4","8","2"] or ４８２', 'pin ["#","#","#"] or #'],
+  ['pin 4,8,2 or ４８２', 'pin #,#,# or #'],
+  ['Cannot save {"name":\n"Siti"}', 'Cannot save [hidden]'],
   [`Bearer ${TOKEN} expired`, 'Bearer [hidden] expired'],
   [
     "Cannot read property 'price' of null",
