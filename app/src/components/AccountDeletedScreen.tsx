@@ -9,6 +9,7 @@ import {
   Card,
   CopyButton,
   EmptyState,
+  Notice,
   Screen,
   Text,
 } from './common';
@@ -22,26 +23,27 @@ export function AccountDeletedScreen() {
   if (!farewell) return null;
 
   const { isConfirmed, balance, payoutReference, supportContact } = farewell;
+  const outcome = isConfirmed
+    ? ({
+        icon: 'checkCircle',
+        tone: 'success',
+        title: strings.deleted,
+        message: strings.deletedHelp,
+      } as const)
+    : ({
+        icon: 'help',
+        tone: 'pending',
+        title: strings.probablyDeleted,
+        message: strings.probablyDeletedHelp,
+      } as const);
+  // The smaller one leaves the payout in view on a short screen.
+  const Outcome = balance > 0 ? Notice : EmptyState;
   return (
     <Screen
       title={title}
       footer={<Button label={common.done} onPress={() => setFarewell(null)} />}
     >
-      {isConfirmed ? (
-        <EmptyState
-          icon="checkCircle"
-          tone="success"
-          title={strings.deleted}
-          message={strings.deletedHelp}
-        />
-      ) : (
-        <EmptyState
-          icon="help"
-          tone="pending"
-          title={strings.probablyDeleted}
-          message={strings.probablyDeletedHelp}
-        />
-      )}
+      <Outcome {...outcome} />
       {balance > 0 && (
         <Card>
           <Text size="small" color="muted" align="center">

@@ -2,8 +2,8 @@ import { defineStrings, plural } from './defineStrings';
 
 export const packageStrings = defineStrings({
   en: {
-    sameNetwork: 'Same network',
-    allNetworks: 'All networks',
+    sameNetwork: 'Same net',
+    allNetworks: 'All nets',
     sms: 'SMS',
     valid: 'Valid',
     minutes: (count: string) => `${count} min`,
@@ -22,9 +22,9 @@ export const packageStrings = defineStrings({
   },
   id: {
     sameNetwork: 'Sesama',
-    allNetworks: 'Semua operator',
+    allNetworks: 'Semua op.',
     sms: 'SMS',
-    valid: 'Masa aktif',
+    valid: 'Aktif',
     minutes: (count) => `${count} mnt`,
     days: (count) => `${count} hari`,
     sameNetworkMinutes: (count) => `${count} mnt sesama`,

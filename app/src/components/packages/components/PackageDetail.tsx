@@ -63,7 +63,7 @@ export function PackageDetail({ product }: PackageDetailProps) {
 }
 
 const styles = StyleSheet.create({
-  detail: { gap: spacing.sm },
+  detail: { gap: spacing.sm, marginTop: spacing.xs },
   columns: {
     flexDirection: 'row',
     gap: spacing.xs,
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.page,
   },
-  wide: { flex: 4 },
-  narrow: { flex: 3 },
+  wide: { flex: 7 },
+  narrow: { flex: 5 },
 });

@@ -9,10 +9,9 @@ import { commonStrings } from '../../../strings/common';
 import { voucherStrings } from '../../../strings/vouchers';
 import {
   Button,
-  Card,
+  DetailRow,
   DiscardGuard,
   ErrorNotice,
-  ListRow,
   Screen,
   Segmented,
 } from '../../common';
@@ -76,13 +75,10 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
         </>
       }
     >
-      <Card flush>
-        <ListRow
-          icon="ticket"
-          title={product.name}
-          subtitle={strings.each(rupiah(product.basePrice))}
-        />
-      </Card>
+      <DetailRow
+        label={product.name}
+        value={strings.each(rupiah(product.basePrice))}
+      />
       <Segmented
         label={strings.mode}
         options={ENTRY_MODES.map((value) => ({

@@ -1,0 +1,70 @@
+import { expect, test } from './testing/fixtures';
+
+const NUMBER = '081234567890';
+
+async function openPackages(app) {
+  await app.tap('Call/SMS');
+  await app.field(/./).first().fill(NUMBER);
+}
+
+test('packages are filtered, sorted and bought, and the receipt says what they hold', async ({
+  app,
+  customer,
+}) => {
+  const rows = app.button(/^Telkomsel .*Rp/);
+  await openPackages(app);
+  await app.option('Calls').click();
+  await expect(rows).toContainText([
+    '110 Menit',
+    '330 Menit',
+    '200 Menit',
+    '1100 Menit',
+  ]);
+  await expect(rows).toHaveCount(4);
+  await app.expectAccessible();
+
+  await app.option('8+ days').click();
+  await expect(rows).toHaveText([/200 Menit/, /1100 Menit/]);
+  await app.option('Price per minute').click();
+  await expect(rows).toHaveText([/1100 Menit.*Rp55/, /200 Menit.*Rp225/]);
+
+  const contents = '1,000 min same network, 100 min all networks, 30 days';
+  await rows.first().click();
+  await expect(app.text(contents)).toBeVisible();
+  await app.enterPin();
+  await app.tap('Receipt');
+  await expect(app.heading('Receipt')).toBeVisible();
+  await expect(app.text(contents)).toBeVisible();
+  expect(await customer.balance()).toBe(40_000);
+});
+
+test('filters that match nothing can be cleared, and a package with only a description sells', async ({
+  app,
+  customer,
+}) => {
+  await openPackages(app);
+  await app.option('Calls + SMS').click();
+  await app.option('1 day').click();
+  await app.tap('Show all packages');
+  await app.tap(/Nelpon Malam/);
+  await expect(app.text(/^Bebas nelpon ke sesama/)).toBeVisible();
+  await app.enterPin();
+
+  await expect(app.heading('Success')).toBeVisible();
+  expect(await customer.balance()).toBe(93_000);
+});
+
+test('a number from another operator warns before the PIN', async ({
+  app,
+  customer,
+}) => {
+  await openPackages(app);
+  await app.option('XL').click();
+  await app.tap(/XL SMS 200/);
+
+  await expect(app.text(/^Enter your PIN/)).toBeVisible();
+  await expect(
+    app.text('This number looks like Telkomsel, but the product is for XL.')
+  ).toBeVisible();
+  expect(await customer.balance()).toBe(100_000);
+});
