@@ -37,7 +37,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
           message={strings.noReceiptHelp}
         />
       )}
-      {sale && <SaleReceipt sale={sale} />}
+      {sale && <SaleReceipt sale={sale} isKeptCopy={error !== undefined} />}
     </Screen>
   );
 }

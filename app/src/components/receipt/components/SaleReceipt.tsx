@@ -13,10 +13,12 @@ import { SellingPriceDialog } from './SellingPriceDialog';
 
 interface SaleReceiptProps {
   sale: Transaction;
+  /** The server did not answer, so this is the phone's copy. */
+  isKeptCopy: boolean;
 }
 
 /** The screen is turned towards customers, so the cost shows only inside the price dialog. */
-export function SaleReceipt({ sale }: SaleReceiptProps) {
+export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
   const strings = useStrings(receiptStrings);
   const receipt = useReceipt(sale);
   const isOffline = useIsOffline();
@@ -48,7 +50,7 @@ export function SaleReceipt({ sale }: SaleReceiptProps) {
         <Notice
           tone="pending"
           message={
-            sale.snIsRedeemable && isOffline
+            sale.snIsRedeemable && isKeptCopy
               ? strings.codeNotKept
               : strings.snNotYet
           }

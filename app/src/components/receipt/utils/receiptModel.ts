@@ -1,8 +1,8 @@
 import { formatRupiah, groupInFours } from '@topup/contract';
 import type { Language, Transaction, User } from '@topup/contract';
 import type { ReceiptStrings } from '../../../strings/receipt';
-import { spacedPeriod } from '../../../utils/billPeriod';
 import { formatDateTime } from '../../../utils/dates';
+import { readablePeriods } from '../../bills';
 import { billCharges, billerReference } from './billLines';
 
 export interface ReceiptLine {
@@ -66,7 +66,7 @@ function detailsOf(sale: Transaction, context: ReceiptContext): ReceiptLine[] {
     [labels.name, bill?.customerName ?? meter?.name],
     [labels.tariff, [supply?.tariff, supply?.power].filter(Boolean).join('/')],
     [labels.kwh, language === 'id' ? kwh?.replace('.', ',') : kwh],
-    [labels.period, bill && spacedPeriod(bill)],
+    [labels.period, bill && readablePeriods(bill.period, language)],
     [labels.months, bill && bill.months > 1 ? String(bill.months) : null],
     [labels.meterReading, bill?.meterReading],
     [labels.members, bill?.members?.toString()],

@@ -51,7 +51,7 @@ Produk            PLN Pascabayar
 IDPEL               530000000001
 Nama                 SITI CONTOH
 Tarif/daya                R1/900
-BL/TH                     202612
+BL/TH                   Des 2026
 Stand meter          10100-10180
 ${RULE}
                SN
