@@ -1,3 +1,4 @@
+export { CategoryPage } from './components/CategoryPage';
 export { NoProducts } from './components/NoProducts';
 export { OperatorWarning } from './components/OperatorWarning';
 export { OwnerNotice } from './components/OwnerNotice';

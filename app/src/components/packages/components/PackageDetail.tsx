@@ -13,6 +13,9 @@ interface PackageDetailProps {
   product: Product;
 }
 
+/** Fits "1,500 min" and "30 days" on one line at 320 dp. */
+const COLUMN_SHARES = [68, 64, 42, 56];
+
 /** The same four columns on every row, so that packages compare down the list. */
 export function PackageDetail({ product }: PackageDetailProps) {
   const strings = useStrings(packageStrings);
@@ -38,7 +41,7 @@ export function PackageDetail({ product }: PackageDetailProps) {
         style={styles.columns}
       >
         {columns.map(([label, value], index) => (
-          <View key={label} style={index < 2 ? styles.wide : styles.narrow}>
+          <View key={label} style={{ flex: COLUMN_SHARES[index] }}>
             <Text
               size="small"
               font="bold"
@@ -71,6 +74,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.page,
   },
-  wide: { flex: 7 },
-  narrow: { flex: 5 },
 });
