@@ -61,7 +61,7 @@ const selectSessions = prepared<[string[]], Session>(`
 
 export function sessionReader({ db, now }: Context) {
   const find = gather(
-    { groupSize: 256, groupsAtOnce: 2 },
+    { groupSize: 256, groupsAtOnce: 1 },
     async (tokenHashes: string[]) => {
       const rows = await selectSessions(db, tokenHashes);
       const byHash = new Map(rows.map((row) => [row.tokenHash, row]));

@@ -16,13 +16,20 @@ export interface Offer {
   category: CategoryRules;
   rule: DestinationRule;
   isSupplierDown: boolean;
+  /** The value of OFFERS_VERSION when it was read. */
+  version: string;
 }
+
+/** SQL whose value changes whenever any offer does. */
+export const OFFERS_VERSION =
+  '(select tag::text from catalogue_state) || (select is_down from supplier_state)';
 
 const selectOffers = prepared<
   [string[]],
-  Row<'products'> & Pick<Offer, 'category' | 'isSupplierDown'>
+  Row<'products'> & Pick<Offer, 'category' | 'isSupplierDown' | 'version'>
 >(`
   select p.*, (select is_down from supplier_state) as is_supplier_down,
+    ${OFFERS_VERSION} as version,
     json_build_object(
       'needsInquiry', c.needs_inquiry, 'snKind', c.sn_kind,
       'destinationKind', c.destination_kind, 'destinationPattern', c.destination_pattern
@@ -37,12 +44,13 @@ export async function findOffers(
 ): Promise<Map<string, Offer>> {
   const rows = await selectOffers(db, [...new Set(codes)]);
   return new Map(
-    rows.map(({ category, isSupplierDown, ...product }) => [
+    rows.map(({ category, isSupplierDown, version, ...product }) => [
       product.code,
       {
         product,
         category,
         isSupplierDown,
+        version,
         rule: destinationRule(category, product),
       },
     ])

@@ -24,7 +24,7 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       const query = async (text: string, values: unknown[]) => {
         try {
           const name = statementNames.get(text);
-          return await client.query({ name, text, values });
+          return await client.query(name ? { name, text } : text, values);
         } catch (error) {
           // Without an answer from the server, the connection's state is unknown.
           isSuspect ||= !(error instanceof Error && 'severity' in error);

@@ -1,10 +1,10 @@
 import { searchTerms } from '@topup/contract';
 import type { Page, Transaction, TransactionQuery } from '@topup/contract';
 import { sql } from 'kysely';
-import type { SqlBool } from 'kysely';
+import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import type { Row } from '../db/tables';
+import type { Row, Tables } from '../db/tables';
 import { toTransaction } from '../orders/toTransaction';
 import { toPage } from '../util/paging';
 import type { PageRequest } from '../util/paging';
@@ -21,24 +21,24 @@ type Filters = PageRequest &
   Pick<TransactionQuery, 'status' | 'category' | 'q'> & { ids?: string[] };
 
 /** Reading this many rows in order is cheaper than the index for a common term. */
-const RECENT_ROWS = 1500;
+const RECENT_ROWS = 2000;
 
-export function transactionsIn(
-  db: Database,
-  userId: string,
-  { from, to }: Days
-) {
-  let query = db.selectFrom('transactions').where('userId', '=', userId);
+type Query = SelectQueryBuilder<Tables, 'transactions', object>;
+
+function within(source: Query, userId: string, { from, to }: Days): Query {
+  let query = source.where('userId', '=', userId);
   if (from) query = query.where('createdAt', '>=', from);
   if (to) query = query.where('createdAt', '<', to);
   return query;
 }
 
-type Query = ReturnType<typeof transactionsIn>;
+export function transactionsIn(db: Database, userId: string, days: Days) {
+  return within(db.selectFrom('transactions'), userId, days);
+}
 
-function filtered(db: Database, userId: string, filters: Filters): Query {
+function filtered(source: Query, userId: string, filters: Filters): Query {
   const { status, category, ids, cursor } = filters;
-  let query = transactionsIn(db, userId, filters);
+  let query = within(source, userId, filters);
   if (status) {
     query = query.where(
       'status',
@@ -61,7 +61,8 @@ export function newestFirst(query: Query, limit: number) {
   return query
     .orderBy('createdAt', 'desc')
     .orderBy('reference', 'desc')
-    .limit(limit);
+    .limit(limit)
+    .selectAll();
 }
 
 /**
@@ -76,33 +77,36 @@ async function search(
 ): Promise<Row<'transactions'>[]> {
   if (terms.length === 0) return [];
   const wanted = filters.limit + 1;
-  const all = filtered(db, userId, filters);
   const holdsTerm = sql<SqlBool>`(${sql.join(
     terms.map((term) => sql`strpos(search_text, ${term}) > 0`),
     sql` or `
   )})`;
-  // The limit or offset on `rows` keeps the planner from choosing another index.
-  const pageOf = (rows: ReturnType<Query['selectAll']>) =>
-    newestFirst(
-      db
-        .selectFrom(rows.as('transactions'))
-        .where(holdsTerm) as unknown as Query,
-      wanted
-    )
-      .selectAll()
-      .execute();
+  // The offset keeps the planner from mixing other indexes into the chosen one.
+  const among = (rows: Expression<unknown>) =>
+    db
+      .selectFrom(
+        sql<Row<'transactions'>>`(select * from (${rows}) chosen offset 0)`.as(
+          'transactions'
+        )
+      )
+      .where(holdsTerm) as unknown as Query;
 
-  const recent = await pageOf(newestFirst(all, RECENT_ROWS).selectAll());
+  const newest = newestFirst(
+    filtered(db.selectFrom('transactions'), userId, filters),
+    RECENT_ROWS
+  );
+  const recent = await newestFirst(among(newest), wanted).execute();
   if (recent.length === wanted) return recent;
 
-  const grams = gramQuery(userId, terms);
-  const indexed = all
-    .where(sql<SqlBool>`status <> 'pending'`)
-    .where(
-      sql<SqlBool>`search_grams(user_id, search_text) @@ ${grams}::tsquery`
-    );
-  const pending = all.where('status', '=', 'pending');
-  return pageOf(indexed.selectAll().unionAll(pending.selectAll()).offset(0));
+  const candidates = sql`
+    select * from transactions where status <> 'pending'
+      and search_grams(user_id, search_text) @@ ${gramQuery(userId, terms)}::tsquery
+    union all
+    select * from transactions where status = 'pending' and user_id = ${userId}`;
+  return newestFirst(
+    filtered(among(candidates), userId, filters),
+    wanted
+  ).execute();
 }
 
 export async function listTransactions(
@@ -113,9 +117,10 @@ export async function listTransactions(
   const limit = filters.ids?.length ?? filters.limit;
   const rows = filters.q?.trim()
     ? await search(db, userId, { ...filters, limit }, searchTerms(filters.q))
-    : await newestFirst(filtered(db, userId, filters), limit + 1)
-        .selectAll()
-        .execute();
+    : await newestFirst(
+        filtered(db.selectFrom('transactions'), userId, filters),
+        limit + 1
+      ).execute();
   return toPage(
     rows,
     limit,

@@ -33,7 +33,6 @@ function countBatch(db: Database, batchId: string) {
 async function recentSales({ db, now }: Context, userId: string) {
   const rows = await newestFirst(transactionsIn(db, userId, {}), RECENT_SALES)
     .where('position', '=', 0)
-    .selectAll()
     .execute();
   return Promise.all(
     rows.map(async (row): Promise<RecentSale> => ({

@@ -13,7 +13,6 @@ export async function recentDestinations(
 ): Promise<RecentDestination[]> {
   const rows = await newestFirst(transactionsIn(db, userId, {}), ROWS_READ)
     .where('categoryCode', '=', category)
-    .selectAll()
     .execute();
   const recent = new Map<string, RecentDestination>();
   for (const row of rows) {

@@ -21,6 +21,7 @@ function createServer({ settings, log }: Context): Api {
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's own lines hold the URL, and so hook secrets and search terms.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: BODY_MAX_BYTES,

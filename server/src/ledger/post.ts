@@ -11,28 +11,40 @@ export interface Posting {
   refId: string;
 }
 
-const post = prepared<[string[], string[], number[], string[], Date]>(`
-  with posting as (
-    select * from unnest($1::uuid[], $2::text[], $3::bigint[], $4::uuid[])
-      with ordinality as p (user_id, type, amount, ref_id, turn)
-  ), moved as (
-    update users
-    set balance = balance + total, balance_version = balance_version + entries
-    from (
-      select user_id, sum(amount) as total, count(*) as entries
-      from posting group by user_id
-    ) change
-    where id = change.user_id and id = any($1)
-    returning id, balance - total as old_balance, balance_version - entries as old_version
-  )
-  insert into ledger_entries (user_id, position, type, amount, ref_id, balance_after, created_at)
-  select user_id, old_version + row_number() over own, type, amount, ref_id,
-    old_balance + sum(amount) over own, $5
-  from posting left join moved on moved.id = user_id
-  window own as (partition by user_id order by turn)
-`);
+/**
+ * The only writer of balances and ledger rows, as WITH clauses so that a cause and
+ * its entries can be one statement. `source` selects user_id, type, amount, ref_id
+ * and a turn that orders them. An overdraft fails the transaction.
+ */
+export function postingClauses(source: string, at: string): string {
+  return `
+    posting (user_id, type, amount, ref_id, turn) as (${source}),
+    moved as (
+      update users
+      set balance = balance + total, balance_version = balance_version + entries
+      from (
+        select user_id, sum(amount)::bigint as total, count(*) as entries
+        from posting group by user_id
+      ) change
+      where id = change.user_id and id = any(array(select user_id from posting))
+      returning id, balance - total as old_balance, balance_version - entries as old_version
+    ),
+    entered as (
+      insert into ledger_entries (user_id, position, type, amount, ref_id, balance_after, created_at)
+      select user_id, old_version + row_number() over own, type, amount, ref_id,
+        old_balance + sum(amount) over own, ${at}
+      from posting left join moved on moved.id = user_id
+      window own as (partition by user_id order by turn)
+    )`;
+}
 
-/** The only writer of balances and ledger rows. An overdraft fails the transaction. */
+const LISTED =
+  'select * from unnest($1::uuid[], $2::text[], $3::bigint[], $4::uuid[]) with ordinality';
+
+const post = prepared<[string[], string[], number[], string[], Date]>(
+  `with ${postingClauses(LISTED, '$5')} select`
+);
+
 export async function postToLedger(
   trx: Trx,
   postings: readonly Posting[],

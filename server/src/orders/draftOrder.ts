@@ -14,7 +14,8 @@ import type { Facts } from './readFacts';
 
 export type Draft = Omit<Row<'transactions'>, 'reference'>;
 
-export interface Situation extends Facts {
+export interface Situation {
+  facts: Facts;
   offer: Offer;
   balance: Rupiah;
   now: Date;
@@ -39,7 +40,7 @@ async function checkDestinations(trx: Trx, order: Order, at: Situation) {
     const inquiry = await claimInquiry(trx, order, destination, at.now);
     return { destinations, inquiry };
   }
-  refuseDuplicate(order, at);
+  refuseDuplicate(order, at.facts);
   if (offer.rule.kind === 'serial') await checkSerials();
   return { destinations };
 }
@@ -50,7 +51,8 @@ export async function draftOrder(
   order: Order,
   situation: Situation
 ): Promise<Draft[]> {
-  const { offer, balance, savedPrice, now } = situation;
+  const { offer, balance, now } = situation;
+  const { savedPrice } = situation.facts;
   const { product, category } = offer;
   requireOnSale(offer, now);
   const zoneId = zoneOf(order, offer);

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { withPinVerdict } from '../accounts/pinGate';
 import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
@@ -7,21 +8,27 @@ import { gather } from '../util/gather';
 import type { Order } from './order';
 import { placeOrders } from './placeOrders';
 import type { Placed } from './placeOrders';
+import type { KnownOffers } from './readFacts';
+
+const OFFERS_KEPT = 5000;
 
 export type Purchase = Omit<Order, 'userId' | 'verdict'> & { pin: string };
 
 /** Takes purchases. Those that arrive together share one commit and its round trips. */
 export function orderDesk(context: Context) {
+  const offers: KnownOffers = new LRUCache({ max: OFFERS_KEPT });
   const placeTogether = gather<Order, Placed | undefined>(
     { groupSize: 64, groupsAtOnce: 2 },
     (orders) =>
-      placeOrders(context, orders, { wait: false }).catch((error: unknown) => {
-        const wasRolledBack =
-          error instanceof Refusal && error.code === 'service_busy';
-        if (!wasRolledBack) throw error;
-        // Each then tries alone, so a busy account or a fault stops only its own order.
-        return orders.map(() => undefined);
-      })
+      placeOrders(context, offers, orders, { wait: false }).catch(
+        (error: unknown) => {
+          const wasRolledBack =
+            error instanceof Refusal && error.code === 'service_busy';
+          if (!wasRolledBack) throw error;
+          // Each then tries alone, so a busy account or a fault stops only its own order.
+          return orders.map(() => undefined);
+        }
+      )
   );
 
   async function place(order: Order): Promise<Row<'transactions'>[]> {
@@ -29,7 +36,9 @@ export function orderDesk(context: Context) {
     const canShare = !order.isBatch && order.inquiryId === undefined;
     const placed =
       (canShare ? await placeTogether(order) : undefined) ??
-      ((await placeOrders(context, [order], { wait: true }))[0] as Placed);
+      ((
+        await placeOrders(context, offers, [order], { wait: true })
+      )[0] as Placed);
     if (placed instanceof Refusal) throw placed;
     return placed;
   }

@@ -45,6 +45,15 @@ test.each([
   expect(await user.balance()).toBe(50_000);
 });
 
+test('a price that moved since the last order needs a new confirmation', async () => {
+  const user = await funded();
+  const { productCode, price } = await user.buy({ productCode: 'TSEL15' });
+  await changeProduct(productCode, { basePrice: price + 100 });
+  expect(
+    (await user.order({ productCode, expectedPrice: price })).body.error
+  ).toMatchObject({ code: 'price_changed', price: price + 100 });
+});
+
 test('a product is refused during its closed hours', async () => {
   const user = await funded();
   await changeProduct('TSEL5', {

@@ -1,7 +1,6 @@
 import { lockUsers } from '../accounts/lockUser';
 import type { LockedUser } from '../accounts/lockUser';
 import { judgePin } from '../accounts/pinGate';
-import { findOffers } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
 import type { Context } from '../context';
 import { commit } from '../db/commit';
@@ -13,7 +12,7 @@ import type { Draft } from './draftOrder';
 import type { Order } from './order';
 import { replayOrder } from './orderKeys';
 import { readFacts } from './readFacts';
-import type { Facts } from './readFacts';
+import type { Facts, KnownOffers } from './readFacts';
 import { writeOrders } from './writeOrders';
 
 export type Placed = Row<'transactions'>[] | Refusal;
@@ -40,7 +39,7 @@ async function decide(
     const pinRefusal = await judgePin(trx, user, order.verdict, now);
     if (pinRefusal) throw pinRefusal;
     if (!offer) throw notFound();
-    const situation = { ...facts, offer, balance: user.balance, now };
+    const situation = { facts, offer, balance: user.balance, now };
     return { drafts: await draftOrder(trx, order, situation) };
   } catch (error) {
     // One order's refusal is its answer, and leaves the others' commit alone.
@@ -52,26 +51,25 @@ async function decide(
 /** Places orders of different users in one commit, under their row locks. */
 export function placeOrders(
   context: Context,
+  known: KnownOffers,
   orders: Order[],
   locking: { wait: boolean }
 ): Promise<Placed[]> {
   const userIds = orders.map((order) => order.userId);
-  const productCodes = orders.map((order) => order.productCode);
   if (new Set(userIds).size < orders.length) {
     throw new Error("A user's orders must take turns");
   }
   return commit(context.db, async (trx) => {
-    const offers = await findOffers(trx, productCodes);
     const users = await lockUsers(trx, userIds, locking);
     const now = context.now();
-    const facts = await readFacts(trx, orders, offers, now);
+    const { offers, facts } = await readFacts(trx, orders, known, now);
 
     const decisions: Decision[] = [];
     for (const [index, order] of orders.entries()) {
       decisions.push(
         await decide(trx, order, {
           user: users.find(({ id }) => id === order.userId),
-          offer: offers.get(order.productCode),
+          offer: offers[index],
           facts: facts[index] as Facts,
           now,
         })

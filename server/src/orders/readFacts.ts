@@ -4,6 +4,8 @@ import {
   parseZone,
 } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
+import type { LRUCache } from 'lru-cache';
+import { findOffers, OFFERS_VERSION } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
 import type { Trx } from '../db/database';
 import { prepared } from '../db/prepared';
@@ -16,7 +18,11 @@ export interface Facts {
   savedPrice: Rupiah | null;
   /** The newest order that the duplicate guard still holds against this one. */
   duplicateId: string | null;
+  offersVersion: string;
 }
+
+/** Offers read earlier, by product code. Each use checks that they still hold. */
+export type KnownOffers = LRUCache<string, Offer>;
 
 /** Null for a product without zones, and for a zone that its pattern refuses. */
 export function zoneOf(order: Order, offer: Offer | undefined): string | null {
@@ -43,28 +49,43 @@ const selectFacts = prepared<
       where t.user_id = o.user_id and t.destination = o.destination
         and t.product_code = o.product_code and t.zone_id is not distinct from o.zone_id
         and case status when 'pending' then true when 'success' then created_at > $6 end
-    ) as duplicate_id
+    ) as duplicate_id,
+    ${OFFERS_VERSION} as offers_version
   from unnest($1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[])
     with ordinality as o (user_id, key, product_code, destination, zone_id, turn)
   order by turn
 `);
 
 /** Must follow the row locks in a statement of its own, to see what they waited for. */
-export function readFacts(
+export async function readFacts(
   trx: Trx,
   orders: Order[],
-  offers: Map<string, Offer>,
+  known: KnownOffers,
   now: Date
-): Promise<Facts[]> {
-  return selectFacts(
-    trx,
-    orders.map((order) => order.userId),
-    orders.map((order) => order.key),
-    orders.map((order) => order.productCode),
-    orders.map(({ productCode, destinations: [first = ''] }) =>
-      normaliseDestination(first, offers.get(productCode)?.rule.kind ?? 'text')
+): Promise<{ offers: (Offer | undefined)[]; facts: Facts[] }> {
+  const codes = orders.map((order) => order.productCode);
+  const read = async (offers: (Offer | undefined)[]) => ({
+    offers,
+    facts: await selectFacts(
+      trx,
+      orders.map((order) => order.userId),
+      orders.map((order) => order.key),
+      codes,
+      orders.map(({ destinations: [first = ''] }, index) =>
+        normaliseDestination(first, offers[index]?.rule.kind ?? 'text')
+      ),
+      orders.map((order, index) => zoneOf(order, offers[index])),
+      later(now, -DUPLICATE_WINDOW_MS)
     ),
-    orders.map((order) => zoneOf(order, offers.get(order.productCode))),
-    later(now, -DUPLICATE_WINDOW_MS)
-  );
+  });
+
+  const remembered = codes.map((code) => known.get(code));
+  if (remembered.every(Boolean)) {
+    const result = await read(remembered);
+    const version = result.facts[0]?.offersVersion;
+    if (remembered.every((offer) => offer?.version === version)) return result;
+  }
+  const fresh = await findOffers(trx, codes);
+  for (const code of codes) known.set(code, fresh.get(code));
+  return read(codes.map((code) => fresh.get(code)));
 }

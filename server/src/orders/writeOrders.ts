@@ -1,7 +1,7 @@
 import type { Trx } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
-import { postToLedger } from '../ledger/post';
+import { postingClauses } from '../ledger/post';
 import type { Draft } from './draftOrder';
 
 /** The columns that differ between new orders, in the order that the SQL reads them. */
@@ -31,25 +31,30 @@ function columnsOf(draft: Draft) {
   ];
 }
 
+const DEBITS = "select user_id, 'purchase', -price, id, reference from placed";
+
 const insertOrders = prepared<
   [string, Date],
   { id: string; reference: number }
 >(`
-  insert into transactions (
-    id, user_id, order_key, position, batch_id,
-    product_code, product_name, product_description, category_code, operator,
-    call_package, sn_kind, destination, zone_id, inquiry_id,
-    bill, price, cost, sell_price, search_text, lane,
-    status, attempts, due_at, created_at, updated_at
-  )
-  select
-    (o->>0)::uuid, (o->>1)::uuid, o->>2, (o->3)::integer, (o->>4)::uuid,
-    o->>5, o->>6, o->>7, o->>8, o->>9,
-    (o->>10)::jsonb, o->>11, o->>12, o->>13, (o->>14)::uuid,
-    (o->>15)::jsonb, (o->16)::bigint, (o->17)::bigint, (o->18)::bigint, o->>19, o->>20,
-    'pending', 0, $2, $2, $2
-  from jsonb_array_elements($1) o
-  returning id, reference
+  with placed as (
+    insert into transactions (
+      id, user_id, order_key, position, batch_id,
+      product_code, product_name, product_description, category_code, operator,
+      call_package, sn_kind, destination, zone_id, inquiry_id,
+      bill, price, cost, sell_price, search_text, lane,
+      status, attempts, due_at, created_at, updated_at
+    )
+    select
+      (o->>0)::uuid, (o->>1)::uuid, o->>2, (o->3)::integer, (o->>4)::uuid,
+      o->>5, o->>6, o->>7, o->>8, o->>9,
+      (o->>10)::jsonb, o->>11, o->>12, o->>13, (o->>14)::uuid,
+      (o->>15)::jsonb, (o->16)::bigint, (o->17)::bigint, (o->18)::bigint, o->>19, o->>20,
+      'pending', 0, $2, $2, $2
+    from jsonb_array_elements($1) o
+    returning id, reference, user_id, price
+  ), ${postingClauses(DEBITS, '$2')}
+  select id, reference from placed
 `);
 
 /** The orders, their debits and, through due_at, their dispatch. */
@@ -64,13 +69,6 @@ export async function writeOrders(
     for (const { id, reference } of await insertOrders(trx, json, now)) {
       references.set(id, reference);
     }
-    const debits = drafts.map(({ userId, price, id }) => ({
-      userId,
-      type: 'purchase' as const,
-      amount: -price,
-      refId: id,
-    }));
-    await postToLedger(trx, debits, now);
   }
   return (draft) => ({
     ...draft,
