@@ -30,6 +30,7 @@ import { VoucherActivationScreen } from './components/VoucherActivationScreen';
 import { VoucherSerialsScreen } from './components/VoucherSerialsScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useStartUp } from './hooks/useStartUp';
+import { navigationRef } from './navigation/navigationRef';
 import type { Routes } from './navigation/routes';
 import { useFarewell } from './stores/farewell';
 import { useSession } from './stores/session';
@@ -52,7 +53,11 @@ function Screens() {
   const hasFarewell = useFarewell() !== null;
   if (stage === 'starting') return null;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {stage === 'signedOut' && hasFarewell && (
           <Stack.Screen

@@ -25,7 +25,11 @@ export function withSandbox() {
     Object.assign(sandbox, await launchSandbox());
     phone.apiAddress = sandbox.url;
   });
-  beforeEach(() => sandbox.setSupplier('auto'));
+  beforeEach(async () => {
+    // Against a real server the app updates by itself, between any two steps of a test.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    await sandbox.setSupplier('auto');
+  });
   afterAll(() => sandbox.stop());
   return sandbox;
 }

@@ -1,0 +1,105 @@
+import { PIN, randomPhone } from '../sandbox/src/testing/client';
+import { expect, test } from './testing/fixtures';
+
+const NARROW = 320;
+
+/** Text that sticks out of the screen, other than in a row that scrolls sideways. */
+function cutOffText(page) {
+  return page.locator('[dir="auto"]:visible').evaluateAll(
+    (texts, width) =>
+      texts
+        .filter((text) => !text.closest('[role="group"]:not([data-testid])'))
+        .filter((text) => {
+          const { left, right } = text.getBoundingClientRect();
+          return left < 0 || right > width;
+        })
+        .map((text) => text.textContent),
+    NARROW
+  );
+}
+
+for (const locale of ['en-GB', 'id-ID']) {
+  const say = (english, indonesian) =>
+    locale === 'id-ID' ? indonesian : english;
+
+  test.describe(`at ${NARROW} dp in ${locale}`, () => {
+    test.use({
+      locale,
+      viewport: { width: NARROW, height: 568 },
+      startingBalance: 10_000_000,
+    });
+
+    async function inspect(app, landmark) {
+      await expect(landmark).toBeVisible();
+      expect(await cutOffText(app.page)).toEqual([]);
+      await app.expectAccessible();
+    }
+
+    test('signing up fits and is accessible', async ({ app, page }) => {
+      await page.goto('/');
+      await inspect(app, app.field(say('Mobile number', 'Nomor HP')));
+      await app.field(/./).fill(randomPhone());
+      await app.tap(say('Send code', 'Kirim kode'));
+
+      const useCode = app.button(say('Use this code', 'Pakai kode ini'));
+      await inspect(app, useCode);
+      await useCode.click();
+
+      const name = app.field(say('Your name', 'Nama Anda'));
+      await inspect(app, name);
+      await name.fill('Raden Ayu Siti Nurhaliza Kusumawardhani Contoh');
+      for (const pin of await app.field(/PIN/).all()) await pin.fill(PIN);
+      await app.tap(say('Continue', 'Lanjut'));
+      await inspect(
+        app,
+        app.text(say('No transactions yet', 'Belum ada transaksi'))
+      );
+    });
+
+    test('buying a token fits and is accessible, with the whole PIN pad in view', async ({
+      app,
+      context,
+      customer,
+    }) => {
+      await expect(app.balance).toHaveText(say('Rp10,000,000', 'Rp10.000.000'));
+      await app.tap(say('Electricity Token', 'Token Listrik'));
+      await app.field(/./).fill('14012345678');
+      await inspect(app, app.text(/CONTOH/));
+
+      await app.tap(/PLN 1\.000\.000/);
+      await inspect(app, app.heading(say('Confirm', 'Konfirmasi')));
+      await expect(app.button('0')).toBeInViewport({ ratio: 1 });
+      await expect(app.text('14012345678')).toBeInViewport({ ratio: 1 });
+      await app.enterPin();
+      await inspect(app, app.serial);
+
+      await customer.buy({ destination: '081234599901' });
+      await app.goHome();
+      await inspect(
+        app,
+        app.text(say('Failed, balance refunded', 'Gagal, saldo dikembalikan'))
+      );
+      await context.setOffline(true);
+      await inspect(app, app.text(/offline/));
+    });
+
+    test('a product list and a bill fit and are accessible', async ({
+      app,
+      customer,
+    }) => {
+      await customer.buy({ destination: '085112345678' });
+      await app.tap(say('Data', 'Paket Data'));
+      await inspect(app, app.button('085112345678'));
+      await app.tap('085112345678');
+      await inspect(app, app.heading(say('Last bought', 'Terakhir dibeli')));
+
+      await app.goHome();
+      await app.tap(say('Bills', 'Tagihan'));
+      await inspect(app, app.button('PLN Pascabayar'));
+      await app.tap('PLN Pascabayar');
+      await app.field(/ID/).fill('530000199908');
+      await app.tap(say('Check bill', 'Cek tagihan'));
+      await inspect(app, app.text(say('Penalty', 'Denda')));
+    });
+  });
+}
