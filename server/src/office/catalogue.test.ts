@@ -29,7 +29,9 @@ it('previews a list, and changes nothing until it is applied', async () => {
     'Kode;Kategori;Operator;Nama;Harga\nNEW5;Pulsa;TSEL;Lima;Rp 5.120',
     { markup: '500', round: '100' }
   );
-  expect(preview.text).toContain('NEW5 Added Lima, cost 5120, price 5700');
+  expect(preview.text).toContain(
+    'NEW5 Added Lima (credit, Telkomsel), cost 5120, price 5700'
+  );
   expect(await product('credit', 'NEW5')).toBeUndefined();
 
   expect((await apply(preview)).text).toContain('Price list applied.');

@@ -11,9 +11,10 @@ export function summarisePlan({ listed, unlistedCount }: Plan): string {
 }
 
 export function describeChange(change: PlannedProduct): string {
-  const { name, cost, basePrice } = change.product;
+  const { name, categoryCode, operator, cost, basePrice } = change.product;
   if (change.outcome === 'added') {
-    return `${name}, cost ${cost}, price ${basePrice}`;
+    const shelf = operator ? `${categoryCode}, ${operator}` : categoryCode;
+    return `${name} (${shelf}), cost ${cost}, price ${basePrice}`;
   }
   const shown = (text: string) => text || '(empty)';
   return change.differences

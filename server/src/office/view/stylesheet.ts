@@ -67,5 +67,6 @@ button:active { opacity: 0.7; }
   nav { display: flex; flex-wrap: wrap; }
   main { padding: 20px 16px; }
   section { padding: 16px; }
+  table { min-width: 720px; }
 }
 `;

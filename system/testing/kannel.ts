@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
+import { join } from 'node:path';
+import { eventually } from '../../sandbox/src/testing/client';
+import { goLiveBlock } from './goLivePage';
+import { freePort } from './postgres';
+import { startProgram } from './programs';
+
+const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
+
+function listening(port: number) {
+  return eventually(() => {
+    const socket = connect(port, '127.0.0.1');
+    return once(socket, 'connect').then(
+      () => socket.end(),
+      () => null
+    );
+  });
+}
+
+/** Debian's Kannel on loopback, set up as the go-live page says, delivering to fakesmsc. */
+export async function startKannel(cwd: string) {
+  if (!existsSync(FAKE_SMSC)) {
+    throw new Error('This needs the Debian packages kannel and kannel-extras');
+  }
+  const [admin, box, smsc, sendsms] = [
+    await freePort(),
+    await freePort(),
+    await freePort(),
+    await freePort(),
+  ];
+  const ports = { 13000: admin, 13001: box, 10000: smsc, 13013: sendsms };
+  writeFileSync(join(cwd, 'kannel.conf'), goLiveBlock('kannel.conf', ports));
+  const start = (name: string) =>
+    startProgram(`/usr/sbin/${name}`, ['-v', '2', 'kannel.conf'], { cwd });
+
+  const bearerbox = start('bearerbox');
+  await listening(box);
+  const smsbox = start('smsbox');
+  await listening(sendsms);
+  const phones = startProgram(
+    FAKE_SMSC,
+    ['-H', '127.0.0.1', '-r', String(smsc), '-m', '0', '1 2 text unused'],
+    { cwd }
+  );
+  return {
+    sendsmsPort: sendsms,
+    codeSentTo: (localNumber: string) =>
+      phones.printed(new RegExp(`\\+62${localNumber.slice(1)} text (\\d{6})`)),
+    logs: () =>
+      ['bearerbox.log', 'smsbox.log']
+        .map((name) => readFileSync(join(cwd, name), 'utf8'))
+        .concat(bearerbox.output(), smsbox.output())
+        .join('\n'),
+    stop: () =>
+      Promise.all([phones, smsbox, bearerbox].map((it) => it.stop('SIGKILL'))),
+  };
+}
