@@ -13,8 +13,8 @@ interface PackageDetailProps {
   product: Product;
 }
 
-/** Fits "1,500 min" and "30 days" on one line at 320 dp. */
-const COLUMN_SHARES = [68, 64, 42, 56];
+/** Fits "300 min" and "30 days" on one line at 320 dp. */
+const COLUMN_SHARES = [66, 62, 47, 56];
 
 /** The same four columns on every row, so that packages compare down the list. */
 export function PackageDetail({ product }: PackageDetailProps) {
