@@ -3,6 +3,7 @@ import type { RecentSale, Transaction } from '@topup/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useStrings } from '../../hooks/useStrings';
 import { useLiveTransaction } from '../../hooks/useTransaction';
 import { commonStrings } from '../../strings/common';
@@ -43,6 +44,7 @@ export const TransactionRow = memo(function LiveTransactionRow({
   const navigation = useNavigation();
   const strings = useStrings(commonStrings);
   const format = useFormat();
+  const isTextLarge = useIsTextLarge();
   const { id, batchId, status } = transaction;
   const count = batch ? batch.pending + batch.success + batch.refunded : 1;
   const isRefunded = batch ? batch.refunded === count : status === 'refunded';
@@ -57,7 +59,7 @@ export const TransactionRow = memo(function LiveTransactionRow({
     <Touchable onPress={open} style={styles.row}>
       <IconTile name={categoryIcon(transaction.categoryCode)} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isTextLarge && styles.line}>
           <Text
             size="small"
             font="semibold"
@@ -104,6 +106,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xxs },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -48,9 +48,6 @@ export function PurchaseSummary({
       <View style={styles.heading}>
         <IconTile name={categoryIcon(category.code)} />
         <View style={styles.words}>
-          <Text size="small" font="semibold" color="secondary">
-            {product.name}
-          </Text>
           <Text size="heading" font="monoBold">
             {destination
               ? destinationWithZone({ destination, zoneId })
@@ -61,6 +58,9 @@ export function PurchaseSummary({
               {customerName}
             </Text>
           )}
+          <Text size="small" font="semibold" color="secondary">
+            {product.name}
+          </Text>
         </View>
       </View>
       <Divider />

@@ -2,6 +2,7 @@ import type { Product } from '@topup/contract';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { useIsOffline } from '../../../stores/connection';
 import { colors, radii, spacing } from '../../../theme';
 import { Badge, Text, Touchable } from '../../common';
@@ -22,6 +23,7 @@ export const ProductRow = memo(function ProductChoice({
 }: ProductRowProps) {
   const format = useFormat();
   const isOffline = useIsOffline();
+  const isTextLarge = useIsTextLarge();
   const unavailability = useUnavailability(product);
   const size = useWindowDimensions().width < NARROW_BELOW ? 'small' : 'body';
   return (
@@ -30,7 +32,7 @@ export const ProductRow = memo(function ProductChoice({
       onPress={() => onPress(product)}
       style={[styles.row, unavailability !== null && styles.unavailable]}
     >
-      <View style={styles.line}>
+      <View style={!isTextLarge && styles.line}>
         <Text
           size={size}
           font="semibold"
@@ -83,7 +85,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     borderColor: colors.raised,
   },
-  line: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  name: { flexShrink: 1 },
   reason: { flexDirection: 'row', marginTop: spacing.xs },
 });
