@@ -66,5 +66,5 @@ export function SavedPricesScreen({ navigation }: ScreenProps<'SavedPrices'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.sm },
+  content: { padding: spacing.lg },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import type { PagedListView } from '../../hooks/usePagedList';
 import { spacing } from '../../theme';
@@ -16,6 +16,11 @@ interface PagedListProps<Item extends { id: string }> {
 
 const idOf = ({ id }: { id: string }) => id;
 
+/** Not a `gap`: the list would leave that out when it works out where its rows are. */
+function Space() {
+  return <View style={styles.space} />;
+}
+
 /** An infinite list, for a Screen with `scroll={false}`. */
 export function PagedList<Item extends { id: string }>({
   list,
@@ -28,7 +33,9 @@ export function PagedList<Item extends { id: string }>({
       data={list.items}
       keyExtractor={idOf}
       renderItem={renderItem}
+      ItemSeparatorComponent={Space}
       ListHeaderComponent={header}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={
         list.items ? (
           empty
@@ -51,6 +58,7 @@ export function PagedList<Item extends { id: string }>({
       refreshControl={usePullToRefresh(list.refresh)}
       tabIndex={0}
       windowSize={7}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -58,5 +66,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.sm },
+  content: { padding: spacing.lg },
+  space: { height: spacing.sm },
+  footer: { paddingTop: spacing.sm },
 });

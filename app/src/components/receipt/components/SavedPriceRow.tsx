@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    marginTop: spacing.sm,
     padding: spacing.md,
     paddingRight: 0,
     borderRadius: radii.button,
