@@ -49,7 +49,8 @@ function isBuilt() {
 if (!isInstalled()) {
   run(
     'Installing dependencies…',
-    'npm ci --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error'
+    // A global install from git passes its --global on to this command.
+    'npm ci --global=false --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error'
   );
 }
 if (process.argv.includes('--build') && !isBuilt()) {
