@@ -52,10 +52,10 @@ export function appDriver(page: Page) {
     /** Opens Home with this customer's session, as a phone that signed in earlier. */
     async openAs({ token }: Pick<Customer, 'token'>) {
       await page.goto('/health');
-      await page.evaluate((session) => {
-        localStorage.setItem('topup.session', session);
+      await page.evaluate(`
+        localStorage.setItem('topup.session', ${JSON.stringify(token)});
         localStorage.setItem('user:stage', '"signedIn"');
-      }, token);
+      `);
       await page.goto('/');
       await expect(testId('balance')).toBeVisible();
     },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import type { PagedListView } from '../../hooks/usePagedList';
 import { spacing } from '../../theme';
 import { NotLoaded } from './NotLoaded';
+import { RowSpace } from './RowSpace';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedListProps<Item extends { id: string }> {
@@ -15,11 +16,6 @@ interface PagedListProps<Item extends { id: string }> {
 }
 
 const idOf = ({ id }: { id: string }) => id;
-
-/** Not a `gap`: the list would leave that out when it works out where its rows are. */
-function Space() {
-  return <View style={styles.space} />;
-}
 
 /** An infinite list, for a Screen with `scroll={false}`. */
 export function PagedList<Item extends { id: string }>({
@@ -33,7 +29,7 @@ export function PagedList<Item extends { id: string }>({
       data={list.items}
       keyExtractor={idOf}
       renderItem={renderItem}
-      ItemSeparatorComponent={Space}
+      ItemSeparatorComponent={RowSpace}
       ListHeaderComponent={header}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={
@@ -67,6 +63,5 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  space: { height: spacing.sm },
   footer: { paddingTop: spacing.sm },
 });

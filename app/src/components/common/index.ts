@@ -27,6 +27,7 @@ export { Notice } from './Notice';
 export { PagedList } from './PagedList';
 export { PinPad } from './PinPad';
 export { RadioRow } from './RadioRow';
+export { RowSpace } from './RowSpace';
 export { Screen } from './Screen';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';

@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import { spacing } from '../../../theme';
-import { Text } from '../../common';
+import { RowSpace, Text } from '../../common';
 import type { ProductListEntry } from '../utils/productSections';
 import { ProductRow } from './ProductRow';
 import type { ProductRowProps } from './ProductRow';
@@ -49,6 +49,7 @@ export function ProductList({
       ref={ref}
       data={entries}
       renderItem={renderEntry}
+      ItemSeparatorComponent={RowSpace}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
@@ -62,7 +63,7 @@ export function ProductList({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.sm },
-  header: { gap: spacing.sm },
+  content: { padding: spacing.lg },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
   heading: { marginTop: spacing.sm },
 });

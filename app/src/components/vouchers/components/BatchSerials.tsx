@@ -5,7 +5,13 @@ import type { ListRenderItem } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { batchStrings } from '../../../strings/batch';
 import { spacing } from '../../../theme';
-import { Chip, ChipRow, Notice, usePullToRefresh } from '../../common';
+import {
+  Chip,
+  ChipRow,
+  Notice,
+  RowSpace,
+  usePullToRefresh,
+} from '../../common';
 import { SellingPriceControl } from '../../receipt';
 import { BATCH_STATES } from '../utils/batchTally';
 import type { Batch } from '../utils/batchTally';
@@ -61,6 +67,7 @@ export function BatchSerials({ batch, onRefresh }: BatchSerialsProps) {
     <FlatList
       data={batch[shown]}
       renderItem={renderSerial}
+      ItemSeparatorComponent={RowSpace}
       ListHeaderComponent={header}
       refreshControl={usePullToRefresh(onRefresh)}
       tabIndex={0}
@@ -72,6 +79,6 @@ export function BatchSerials({ batch, onRefresh }: BatchSerialsProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.sm },
-  header: { gap: spacing.md },
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
 });
