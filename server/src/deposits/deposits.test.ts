@@ -3,6 +3,7 @@ import { HOOK_SECRET } from '../../../sandbox/src/demoSettings';
 import { postPayment } from '../../../sandbox/src/paymentListener';
 import { withKey } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
+import { creditPayment } from './creditPayment';
 
 const HOUR = 3600;
 const sandbox = useSandbox();
@@ -142,6 +143,20 @@ describe('payments', () => {
       ]);
     }
   );
+
+  test('money that staff credited without naming its deposit is not credited again', async () => {
+    const deposit = await user.deposit(50_000, 'qris');
+    await sandbox.pay(deposit, { id: 'twin-by-hand', reference: null });
+    const [byHand] = await recorded('twin');
+    const { db, now } = sandbox.context;
+    await db
+      .transaction()
+      .execute((trx) =>
+        creditPayment(trx, byHand.id, { userId: deposit.userId }, now())
+      );
+    expect(await sandbox.pay(deposit)).toEqual({ status: 'unmatched' });
+    expect(await user.balance()).toBe(50_000);
+  });
 
   test('other money under a known id is kept too', async () => {
     await sandbox.pay({ method: 'qris', payAmount: 11_000 }, { id: 'reused' });

@@ -47,14 +47,33 @@ async function findLikelyDeposit(trx: Trx, payment: Payment) {
   );
 }
 
-function mismatch(
+/** Staff may have credited this same money, recorded by hand, without naming its deposit. */
+async function wasCreditedByStaff(
+  trx: Trx,
+  { userId, method, payAmount, createdAt }: Row<'deposits'>
+) {
+  const twin = await trx
+    .selectFrom('payments')
+    .select('id')
+    .where((eb) =>
+      eb.and({ userId, method, amount: payAmount, status: 'credited' })
+    )
+    .where('unmatchedReason', 'is not', null)
+    .where('paidAt', '>=', later(createdAt, -EARLY_TOLERANCE_MS))
+    .executeTakeFirst();
+  return twin !== undefined;
+}
+
+async function mismatch(
+  trx: Trx,
   { amount, paidAt }: Payment,
   deposit: Row<'deposits'>
-): UnmatchedReason | undefined {
+): Promise<UnmatchedReason | undefined> {
   if (deposit.paidAt) return 'already_paid';
   if (amount !== deposit.payAmount) return 'wrong_amount';
   if (deposit.cancelledAt && paidAt >= deposit.cancelledAt) return 'cancelled';
-  return paidAt > deposit.expiresAt ? 'late' : undefined;
+  if (paidAt > deposit.expiresAt) return 'late';
+  return (await wasCreditedByStaff(trx, deposit)) ? 'already_paid' : undefined;
 }
 
 async function match(trx: Trx, payment: Payment, now: Date): Promise<void> {
@@ -63,7 +82,7 @@ async function match(trx: Trx, payment: Payment, now: Date): Promise<void> {
   const beneficiary = { userId: likely.userId, depositId: likely.id };
   const [user] = await lockUsers(trx, [likely.userId]);
   const unmatchedReason = user
-    ? mismatch(payment, await findDeposit(trx, user.id, likely.id))
+    ? await mismatch(trx, payment, await findDeposit(trx, user.id, likely.id))
     : 'account_closed';
   await trx
     .updateTable('payments')
