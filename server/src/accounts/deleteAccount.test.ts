@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { PIN } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
+import { recordAudit } from '../office/auditLog';
 
 const sandbox = useSandbox();
 const remove = (user, more) =>
@@ -122,6 +123,16 @@ test('by day 28 no table holds anything personal, and the ledger stays', async (
       .where('userId', '=', id)
       .execute()
   ).toHaveLength(5);
+
+  const note = {
+    actor: 'owner',
+    action: 'payout paid',
+    userId: id,
+    reason: 'Paid to Rahasia Sekali',
+  };
+  await recordAudit(db, note, sandbox.context.now());
+  await sandbox.advance(3600);
+  expect(await found()).toEqual([]);
 
   await sandbox.sendResult(orders[0].id, 'success', { sn: 'SNRAHASIA/2' });
   const kept = await db

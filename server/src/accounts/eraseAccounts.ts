@@ -62,11 +62,6 @@ async function eraseAccount(db: Database, userId: string, now: Date) {
     .where('userId', '=', userId)
     .execute();
   await db
-    .updateTable('auditLog')
-    .set({ reason: '' })
-    .where('userId', '=', userId)
-    .execute();
-  await db
     .updateTable('users')
     .set({
       phone: '',
@@ -80,6 +75,18 @@ async function eraseAccount(db: Database, userId: string, now: Date) {
     .execute();
 }
 
+/** On every run, since staff can write about an account later, as on a late payout. */
+async function eraseStaffNotes(db: Database): Promise<void> {
+  await db
+    .updateTable('auditLog')
+    .set({ reason: '' })
+    .where('reason', '<>', '')
+    .where('userId', 'in', (eb) =>
+      eb.selectFrom('users').select('id').where('erasedAt', 'is not', null)
+    )
+    .execute();
+}
+
 export async function eraseAccounts({ db, now }: Context): Promise<void> {
   const due = await db
     .selectFrom('users')
@@ -89,4 +96,5 @@ export async function eraseAccounts({ db, now }: Context): Promise<void> {
     .limit(ACCOUNTS_PER_RUN)
     .execute();
   for (const { id } of due) await eraseAccount(db, id, now());
+  await eraseStaffNotes(db);
 }
