@@ -11,7 +11,6 @@ const MESSAGES: Record<ErrorCode, string> = {
   duplicate_order: 'The same product was just ordered for this destination',
   request_too_large: 'The request is too large',
   code_wrong: 'Wrong or expired code',
-  code_expired: 'The code has expired; ask for a new one',
   profile_exists: 'The PIN is already set',
   pin_reset_not_approved: 'Support has not approved a PIN reset',
   transactions_pending: 'A transaction is still pending',

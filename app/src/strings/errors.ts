@@ -32,8 +32,7 @@ export const errorStrings = defineStrings<Messages>({
     code_wrong: ({ triesLeft }) =>
       triesLeft
         ? `Wrong code. ${plural(triesLeft, 'try', 'tries')} left.`
-        : 'Wrong code. Ask for a new one.',
-    code_expired: 'This code is no longer valid. Ask for a new one.',
+        : 'That code is wrong or has expired. Ask for a new one.',
     profile_exists: 'This account already has a PIN.',
     pin_reset_not_approved: 'Support has not approved your PIN reset yet.',
     transactions_pending:
@@ -91,8 +90,7 @@ export const errorStrings = defineStrings<Messages>({
     code_wrong: ({ triesLeft }) =>
       triesLeft
         ? `Kode salah. Sisa ${triesLeft} percobaan.`
-        : 'Kode salah. Minta kode baru.',
-    code_expired: 'Kode ini sudah tidak berlaku. Minta kode baru.',
+        : 'Kode salah atau sudah kedaluwarsa. Minta kode baru.',
     profile_exists: 'Akun ini sudah punya PIN.',
     pin_reset_not_approved: 'Permintaan atur ulang PIN Anda belum disetujui.',
     transactions_pending:

@@ -11,7 +11,6 @@ export const ERROR_STATUS = {
   duplicate_order: 409,
   request_too_large: 413,
   code_wrong: 422,
-  code_expired: 422,
   profile_exists: 422,
   pin_reset_not_approved: 422,
   transactions_pending: 422,
