@@ -22,7 +22,7 @@ export const packageStrings = defineStrings({
   },
   id: {
     sameNetwork: 'Sesama',
-    allNetworks: 'Semua op.',
+    allNetworks: 'Semua',
     sms: 'SMS',
     valid: 'Aktif',
     minutes: (count) => `${count} mnt`,

@@ -82,7 +82,10 @@ async function eraseStaffNotes(db: Database): Promise<void> {
     .set({ reason: '' })
     .where('reason', '<>', '')
     .where('userId', 'in', (eb) =>
-      eb.selectFrom('users').select('id').where('erasedAt', 'is not', null)
+      eb
+        .selectFrom('users')
+        .select('users.id')
+        .where('erasedAt', 'is not', null)
     )
     .execute();
 }

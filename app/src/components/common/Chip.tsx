@@ -46,7 +46,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ interface DetailRowProps {
   mono?: boolean;
   strong?: boolean;
   color?: ColorName;
+  labelColor?: ColorName;
 }
 
 /** The value drops under its label when both do not fit on a line. */
@@ -20,12 +21,13 @@ export function DetailRow({
   mono,
   strong,
   color,
+  labelColor = strong ? 'text' : 'muted',
 }: DetailRowProps) {
   if (value === null || value === undefined || value === '') return null;
   const textFont = strong ? 'bold' : 'semibold';
   return (
     <View style={styles.row}>
-      <Text size="small" color={strong ? 'text' : 'muted'}>
+      <Text size="small" color={labelColor} style={styles.label}>
         {label}
       </Text>
       <Text
@@ -46,7 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
   },
+  label: { maxWidth: '100%' },
   value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -22,6 +22,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
+export { MoneyRow } from './MoneyRow';
 export { NotLoaded } from './NotLoaded';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';

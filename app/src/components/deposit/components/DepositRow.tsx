@@ -4,11 +4,10 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { useKnownDeposit } from '../../../stores/deposits';
 import { depositStrings } from '../../../strings/deposit';
-import { Badge } from '../../common';
+import { Badge, MoneyRow } from '../../common';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodIcon, methodName } from '../utils/methods';
 import { DEPOSIT_LOOKS } from '../utils/statusLooks';
-import { MoneyRow } from './MoneyRow';
 
 interface DepositRowProps {
   deposit: Deposit;

@@ -4,9 +4,8 @@ import { memo } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { depositStrings } from '../../../strings/deposit';
-import { Text } from '../../common';
+import { MoneyRow, Text } from '../../common';
 import { methodName } from '../utils/methods';
-import { MoneyRow } from './MoneyRow';
 
 interface StatementRowProps {
   entry: LedgerEntry;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { SerialNumber, Text } from '../../common';
+import { DetailRow, SerialNumber, Text } from '../../common';
 import type { Receipt, ReceiptLine } from '../utils/receiptModel';
 import { Paper, PaperRule } from './Paper';
 
@@ -9,31 +9,8 @@ interface ReceiptPaperProps {
   isSnLarge: boolean;
 }
 
-function PaperLine({
-  label,
-  value,
-  isTotal,
-}: ReceiptLine & { isTotal?: boolean }) {
-  return (
-    <View style={styles.line}>
-      <Text
-        size={isTotal ? 'body' : 'small'}
-        font={isTotal ? 'bold' : 'regular'}
-        color={isTotal ? 'ink' : 'fadedInk'}
-      >
-        {label}
-      </Text>
-      <Text
-        size={isTotal ? 'title' : 'small'}
-        font={isTotal ? 'bold' : 'semibold'}
-        color="ink"
-        align="right"
-        style={styles.value}
-      >
-        {value}
-      </Text>
-    </View>
-  );
+function PaperLine(line: ReceiptLine) {
+  return <DetailRow {...line} color="ink" labelColor="fadedInk" />;
 }
 
 export function ReceiptPaper({ receipt, isSnLarge }: ReceiptPaperProps) {
@@ -68,7 +45,7 @@ export function ReceiptPaper({ receipt, isSnLarge }: ReceiptPaperProps) {
         {receipt.charges.map((line) => (
           <PaperLine key={line.label} {...line} />
         ))}
-        <PaperLine isTotal {...receipt.total} />
+        <DetailRow strong {...receipt.total} color="ink" labelColor="ink" />
       </View>
       {receipt.notice ? (
         <Text size="small" color="ink" align="center">
@@ -81,11 +58,4 @@ export function ReceiptPaper({ receipt, isSnLarge }: ReceiptPaperProps) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.xs + spacing.xxs },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-  },
-  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,30 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../../theme';
-import type { Tone } from '../../../theme';
-import { IconTile, Text, Touchable } from '../../common';
-import type { IconName } from '../../common';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { colors, radii, spacing } from '../../theme';
+import type { Tone } from '../../theme';
+import type { IconName } from './iconPaths';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface MoneyRowProps {
   icon: IconName;
   tone?: Tone;
   title: string;
   amount: string;
-  isMoneyIn: boolean;
+  isMoneyIn?: boolean;
+  isRefunded?: boolean;
+  /** A line between the title and the date. */
+  detail?: ReactNode;
   date: string;
-  /** Under the amount. */
+  /** Beside the date. */
   note: ReactNode;
   onPress?: () => void;
 }
 
-/** A row of Deposits or of the statement. */
+/** A sale, a deposit or a line of the statement. */
 export function MoneyRow(row: MoneyRowProps) {
   const Frame = row.onPress ? Touchable : View;
+  const isTextLarge = useIsTextLarge();
+  const amountColor = row.isMoneyIn ? 'success' : 'text';
   return (
     <Frame onPress={row.onPress} style={styles.row}>
       <IconTile name={row.icon} tone={row.tone} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isTextLarge && styles.line}>
           <Text
             size="small"
             font="semibold"
@@ -36,11 +44,13 @@ export function MoneyRow(row: MoneyRowProps) {
           <Text
             size="small"
             font="bold"
-            color={row.isMoneyIn ? 'success' : 'text'}
+            color={row.isRefunded ? 'muted' : amountColor}
+            style={row.isRefunded && styles.struck}
           >
             {row.amount}
           </Text>
         </View>
+        {row.detail}
         <View style={[styles.line, styles.wrapping]}>
           <Text size="caption" color="muted">
             {row.date}
@@ -66,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  wrapping: { flexWrap: 'wrap', alignItems: 'center' },
-  title: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xxs },
+  title: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
 });
