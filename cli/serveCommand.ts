@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { readLiveSettings } from '../server/src/live/liveSettings';
 import { startLive } from '../server/src/live/startLive';
-import { createLog } from '../server/src/log';
+import { bufferedStdout, createLog } from '../server/src/log';
 import { browserDir } from './environment';
 import { stopOnSignal } from './stopOnSignal';
 
@@ -9,7 +9,7 @@ export const serveCommand = new Command('serve')
   .description('run live, with real money')
   .action(async () => {
     const live = readLiveSettings(process.env);
-    const log = createLog(live.logLevel);
+    const log = createLog(live.logLevel, bufferedStdout());
     const settings = { ...live.settings, browserDir: browserDir() };
     const server = await startLive({ ...live, settings }, log);
     stopOnSignal(server.stop);

@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 import type { DestinationStream, Logger } from 'pino';
 
 /**
@@ -16,6 +16,17 @@ function describeError(error: unknown): object {
     stack: error.stack?.split('\n').filter((line) => /^\s+at /.test(line)),
     cause: error.cause === undefined ? undefined : describeError(error.cause),
   };
+}
+
+/** A write for every request would cost a tenth of the order rate. */
+export function bufferedStdout(): DestinationStream {
+  const stream = destination({
+    sync: true,
+    minLength: 4096,
+    periodicFlush: 200,
+  });
+  process.once('exit', () => stream.flushSync());
+  return stream;
 }
 
 export function createLog(level: string, stream?: DestinationStream): Logger {

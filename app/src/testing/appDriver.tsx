@@ -10,6 +10,7 @@ import {
 import { PIN } from '../../../sandbox/src/testing/client';
 import { launchSandbox } from '../../../sandbox/src/testing/launch';
 import { App } from '../App';
+import { setApiSession } from '../services/api/client';
 import { useConnection } from '../stores/connection';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
@@ -36,6 +37,8 @@ export function withSandbox() {
 
 /** Starts the app with nothing in memory: only the phone's storage remains. */
 export async function launchApp() {
+  // A real restart ends the requests under way, so their replies must not arrive.
+  setApiSession(null);
   emptyUserStores();
   for (const store of [useSession, useConnection, usePreferences]) {
     store.setState(store.getInitialState());

@@ -1,5 +1,5 @@
 import type { Trx } from '../db/database';
-import { prepared } from '../db/prepared';
+import { list, prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
 import { Refusal } from '../errors';
 
@@ -15,7 +15,7 @@ export type LockedUser = Pick<
 
 const LOCK = `
   select id, balance, pin_hash, pin_fail_count, pin_lock_count, pin_locked_until
-  from users where id = any($1) and deletion_requested_at is null
+  from users where id = any(${list(1, 'uuid')}) and deletion_requested_at is null
   order by id for no key update
 `;
 const lockWaiting = prepared<[string[]], LockedUser>(LOCK);

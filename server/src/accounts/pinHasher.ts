@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS } from '@topup/contract';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../errors';
-import { keyedHash } from '../util/secrets';
+import { hashToken, newToken } from '../util/secrets';
 
 /** The library's default algorithm is argon2id. */
 export const ARGON2_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -26,7 +25,7 @@ export interface PinVerdict {
 /** Argon2 for the first use of a PIN, then a keyed digest in memory for some minutes. */
 export class PinHasher {
   readonly #secret: Buffer;
-  readonly #digestKey = randomBytes(32);
+  readonly #digestKey = newToken();
   readonly #digests = new LRUCache<string, string>({
     max: REMEMBERED_MAX,
     ttl: REMEMBER_MS,
@@ -44,7 +43,7 @@ export class PinHasher {
   }
 
   async verify(pinHash: string, pin: string): Promise<PinVerdict> {
-    const digest = keyedHash(this.#digestKey, pinHash, pin);
+    const digest = hashToken(this.#digestKey + pinHash + pin);
     const remembered = this.#digests.get(pinHash);
     // A wrong guess must be as quick as the right one, or it would be overtaken.
     const isRight = remembered

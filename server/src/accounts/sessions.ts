@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@topup/contract';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { list, prepared } from '../db/prepared';
 import { Refusal } from '../errors';
 import { gather } from '../util/gather';
 import { hashToken, newToken } from '../util/secrets';
@@ -56,7 +56,7 @@ export async function endSessions(
 const selectSessions = prepared<[string[]], Session>(`
   select token_hash, user_id, last_used_at, pin_hash, pin_locked_until
   from sessions join users on users.id = user_id
-  where token_hash = any($1)
+  where token_hash = any(${list(1, 'text')})
 `);
 
 export function sessionReader({ db, now }: Context) {

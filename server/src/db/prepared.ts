@@ -14,6 +14,14 @@ export function prepared<Parameters extends unknown[], Result = never>(
     (await db.executeQuery<Result>(CompiledQuery.raw(text, values))).rows;
 }
 
+/**
+ * An array parameter whose length the planner cannot see. Seeing a short one, it
+ * would plan the statement afresh on every call.
+ */
+export function list(position: number, type: 'uuid' | 'text'): string {
+  return `(select $${position}::${type}[])::${type}[]`;
+}
+
 /** Kysely cannot name a statement, so the pool it is given does. */
 export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   return {

@@ -12,7 +12,7 @@ import type { KnownOffers } from './readFacts';
 
 const OFFERS_KEPT = 5000;
 
-export type Purchase = Omit<Order, 'userId' | 'verdict'> & { pin: string };
+export type Purchase = Omit<Order, 'verdict'>;
 
 /** Takes purchases. Those that arrive together share one commit and its round trips. */
 export function orderDesk(context: Context) {
@@ -43,8 +43,8 @@ export function orderDesk(context: Context) {
     return placed;
   }
 
-  return (session: Session, { pin, ...purchase }: Purchase) =>
+  return (session: Session, pin: string, purchase: Purchase) =>
     withPinVerdict(context, session, pin, (verdict) =>
-      place({ ...purchase, userId: session.userId, verdict })
+      place(Object.assign(purchase, { verdict }))
     );
 }

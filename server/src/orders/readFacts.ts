@@ -8,7 +8,7 @@ import type { LRUCache } from 'lru-cache';
 import { findOffers, OFFERS_VERSION } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
 import type { Trx } from '../db/database';
-import { prepared } from '../db/prepared';
+import { list, prepared } from '../db/prepared';
 import { later } from '../util/time';
 import type { Order } from './order';
 
@@ -51,7 +51,7 @@ const selectFacts = prepared<
         and case status when 'pending' then true when 'success' then created_at > $6 end
     ) as duplicate_id,
     ${OFFERS_VERSION} as offers_version
-  from unnest($1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[])
+  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[])
     with ordinality as o (user_id, key, product_code, destination, zone_id, turn)
   order by turn
 `);

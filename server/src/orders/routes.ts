@@ -4,7 +4,7 @@ import {
   PIN_LENGTH,
   SECOND_MS,
 } from '@topup/contract';
-import type { Transaction } from '@topup/contract';
+import type { OrderRequest, Transaction } from '@topup/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { findOffer } from '../catalogue/offers';
@@ -29,7 +29,6 @@ import {
 import type { Workers } from '../workers/startWorkers';
 import { checkSerials } from './checkSerials';
 import { orderDesk } from './orderDesk';
-import type { Purchase } from './orderDesk';
 import { resolveKey } from './orderKeys';
 import { toTransaction } from './toTransaction';
 
@@ -60,12 +59,23 @@ export function orderRoutes(
 
   async function buy(
     reply: FastifyReply,
-    purchase: Omit<Purchase, 'deadlineMs'>
+    key: string,
+    body: Omit<OrderRequest, 'destination'>,
+    typed: string | string[]
   ): Promise<Transaction[]> {
-    const deadlineMs = performance.now() - reply.elapsedTime + PATIENCE_MS;
-    const rows = await takePurchase(reply.request.session, {
-      ...purchase,
-      deadlineMs,
+    const { session } = reply.request;
+    const isBatch = Array.isArray(typed);
+    const rows = await takePurchase(session, body.pin, {
+      userId: session.userId,
+      key,
+      productCode: body.productCode,
+      destinations: isBatch ? typed : [typed],
+      isBatch,
+      zoneId: body.zoneId,
+      inquiryId: body.inquiryId,
+      expectedPrice: body.expectedPrice,
+      repeatOf: body.repeatOf,
+      deadlineMs: performance.now() - reply.elapsedTime + PATIENCE_MS,
     });
     if (rows[0]) workers.wake(rows[0].lane);
     const now = context.now();
@@ -82,12 +92,12 @@ export function orderRoutes(
       },
     },
     async ({ headers, body }, reply) => {
-      const [placed] = await buy(reply, {
-        ...body,
-        key: headers[IDEMPOTENCY_HEADER],
-        destinations: [body.destination],
-        isBatch: false,
-      });
+      const [placed] = await buy(
+        reply,
+        headers[IDEMPOTENCY_HEADER],
+        body,
+        body.destination
+      );
       return placed as Transaction;
     }
   );
@@ -103,11 +113,12 @@ export function orderRoutes(
       },
     },
     async ({ headers, body }, reply) => ({
-      transactions: await buy(reply, {
-        ...body,
-        key: headers[IDEMPOTENCY_HEADER],
-        isBatch: true,
-      }),
+      transactions: await buy(
+        reply,
+        headers[IDEMPOTENCY_HEADER],
+        body,
+        body.destinations
+      ),
     })
   );
 

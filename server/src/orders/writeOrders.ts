@@ -70,8 +70,6 @@ export async function writeOrders(
       references.set(id, reference);
     }
   }
-  return (draft) => ({
-    ...draft,
-    reference: references.get(draft.id) as number,
-  });
+  return (draft) =>
+    Object.assign(draft, { reference: references.get(draft.id) as number });
 }

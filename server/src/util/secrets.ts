@@ -6,7 +6,7 @@ import {
   timingSafeEqual,
 } from 'node:crypto';
 
-export function keyedHash(secret: string | Buffer, ...parts: string[]): string {
+export function keyedHash(secret: string, ...parts: string[]): string {
   return createHmac('sha256', secret)
     .update(parts.join('\n'))
     .digest('base64url');
