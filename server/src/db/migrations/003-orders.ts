@@ -78,8 +78,9 @@ create index transactions_by_bill on transactions (product_code, destination) wh
 
 -- Each run of four characters, prefixed by its owner so that one shop's search
 -- never reads another's rows. Pending orders are left out to keep ordering quick.
+-- It is marked unsafe because starting parallel workers takes longer than a search.
 create function search_grams(owner uuid, haystack text) returns tsvector
-language sql immutable parallel safe cost 1000 as $$
+language sql immutable parallel unsafe cost 1000 as $$
   select array_to_tsvector(array(
     select left(owner::text, 8) || substr(haystack, start, 4)
     from generate_series(1, length(haystack)) start
