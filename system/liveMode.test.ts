@@ -127,7 +127,11 @@ it('finishes a request that is under way before it stops', async () => {
     )
   );
   await blocker.end();
-  expect((await answer).code).toBe('session_invalid');
+  const { code, headers } = await answer;
+  expect([code, headers.get('connection')]).toEqual([
+    'session_invalid',
+    'close',
+  ]);
   await stopped;
 });
 

@@ -59,6 +59,8 @@ function addHeadersAndLog(app: Api, { now, settings }: Context): void {
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, now().toISOString());
+    // Kept alive, a connection that was busy would hold up a stop for over a minute.
+    if (!app.server.listening) reply.header('connection', 'close');
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {
