@@ -1,7 +1,5 @@
 import { hash } from 'node:crypto';
 
-export type Dice = ReturnType<typeof dice>;
-
 /** The same seed always gives the same rolls. */
 export function dice(seed: string) {
   let rolls = 0;

@@ -3,8 +3,6 @@ import type { SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { eventually } from '../../sandbox/src/testing/client';
 
-export type Program = ReturnType<typeof startProgram>;
-
 export function startProgram(
   command: string,
   args: string[],

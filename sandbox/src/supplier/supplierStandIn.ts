@@ -37,8 +37,6 @@ const DETAILS_KEPT_MS = 7 * DAY_MS;
 const STATUS_CODES = { pending: '2', success: '20', failed: '40' };
 const REFUSED = { text: 'R#0 GAGAL. Pin Salah' };
 
-export type SupplierStandIn = Awaited<ReturnType<typeof startSupplierStandIn>>;
-
 /** An H2H supplier on loopback. Call `tick` a few times a second to move orders on. */
 export async function startSupplierStandIn(parts: StandInParts) {
   const { store, now, credentials } = parts;
