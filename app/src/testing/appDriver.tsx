@@ -1,6 +1,13 @@
-import { afterAll, beforeAll, beforeEach, expect } from '@jest/globals';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+} from '@jest/globals';
 import {
   act,
+  cleanup,
   configure,
   fireEvent,
   render,
@@ -19,6 +26,15 @@ import { phone } from './phone';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+/** A closed app hears no more replies, so none can write to the next test's phone. */
+function clearMemory() {
+  setApiSession(null);
+  emptyUserStores();
+  for (const store of [useSession, useConnection, usePreferences]) {
+    store.setState(store.getInitialState());
+  }
+}
+
 /** Starts the real server, in memory, for the tests of one file. */
 export function withSandbox() {
   const sandbox = {};
@@ -31,18 +47,17 @@ export function withSandbox() {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await sandbox.setSupplier('auto');
   });
+  afterEach(() => {
+    cleanup();
+    clearMemory();
+  });
   afterAll(() => sandbox.stop());
   return sandbox;
 }
 
 /** Starts the app with nothing in memory: only the phone's storage remains. */
 export async function launchApp() {
-  // A real restart ends the requests under way, so their replies must not arrive.
-  setApiSession(null);
-  emptyUserStores();
-  for (const store of [useSession, useConnection, usePreferences]) {
-    store.setState(store.getInitialState());
-  }
+  clearMemory();
   render(<App />);
   await screen.findAllByRole('heading');
 }
