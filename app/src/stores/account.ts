@@ -28,15 +28,16 @@ export const useBalance = (): Rupiah | undefined =>
 /** Replies can overtake each other, so the newer balance is kept. */
 export function rememberUser(incoming: User): void {
   const known = useAccount.getState().user;
+  const isSameUser = known?.id === incoming.id;
   const user =
-    known && known.balanceVersion > incoming.balanceVersion
+    isSameUser && known.balanceVersion > incoming.balanceVersion
       ? {
           ...incoming,
           balance: known.balance,
           balanceVersion: known.balanceVersion,
         }
       : incoming;
-  if (!known) setCrashUser(user.id);
+  if (!isSameUser) setCrashUser(user.id);
   useAccount.setState({ user });
   userStorage.keep(STORAGE_KEY, user);
 }
