@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PIN, randomPhone } from '../../../sandbox/src/testing/client';
 import {
   launchApp,
@@ -91,7 +91,7 @@ test('live mode shows neither play money nor the code', async () => {
   await askForCode(randomPhone());
   await see(/^New code in/);
 
-  expect(useConnection.getState().mode).toBe('live');
+  await waitFor(() => expect(useConnection.getState().mode).toBe('live'));
   expect(screen.queryByText(/play money|sandbox/i)).toBeNull();
   expect(traffic.join()).not.toContain('/sandbox');
 });
