@@ -2,6 +2,7 @@ import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
   customerClient,
+  eventually,
   PIN,
   randomPhone,
   withKey,
@@ -48,6 +49,14 @@ async function warmedUp(balance) {
   const user = await signUp(balance);
   await race([user], (client) => client.order({ productCode: 'NOPE' }), 2);
   return user;
+}
+
+async function openTransaction() {
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  return client;
 }
 
 test('one key gives one debit', async () => {
@@ -132,6 +141,26 @@ test('an order racing its own resolve is either returned by it or refused', asyn
   }
 });
 
+test('an order already decided is not written once its key is resolved', async () => {
+  const user = await warmedUp(100_000);
+  const holder = await openTransaction();
+  await holder.query('lock table ledger_entries in share mode');
+  const order = user.order({}, 'key');
+  await eventually(async () => {
+    const { rowCount } = await holder.query(
+      "select from pg_locks where relation = 'ledger_entries'::regclass and not granted"
+    );
+    return rowCount;
+  });
+
+  expect(
+    await user.call('POST', '/orders/resolve', undefined, withKey('key'))
+  ).toEqual({ transactions: [] });
+  await holder.query('rollback');
+  expect((await order).code).toBe('key_abandoned');
+  expect(await user.balance()).toBe(100_000);
+});
+
 test('overlapping batches activate no serial twice', async () => {
   const user = await warmedUp(1_000_000);
   const answers = await race([user], (client, turn) => {
@@ -191,10 +220,7 @@ test('parallel deposits never share a pay amount, and running out is a clear ref
 
 test('a stuck account is told that nothing was charged, and holds up nobody else', async () => {
   const [stuck, other] = [await warmedUp(100_000), await warmedUp(100_000)];
-  const holder = new pg.Client(env.DATABASE_URL);
-  await holder.connect();
-  onTestFinished(() => holder.end());
-  await holder.query('begin');
+  const holder = await openTransaction();
   await holder.query('select 1 from users where id = $1 for update', [
     (await stuck.me()).id,
   ]);

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { PinHasher } from './accounts/pinHasher';
+import type { SessionReader } from './accounts/sessionReader';
 import type { Database } from './db/database';
 import type { Settings } from './settings';
 import type { Supplier } from './supplier/client';
@@ -15,6 +16,7 @@ export interface Context {
   settings: Settings;
   log: Logger;
   pins: PinHasher;
+  sessions: SessionReader;
   /** Puts one user's PIN requests in line, so no guess overtakes an earlier one. */
   turns: Turns;
   supplier: Supplier;

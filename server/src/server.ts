@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { PinHasher } from './accounts/pinHasher';
+import { sessionReader } from './accounts/sessionReader';
 import type { Clock, Context } from './context';
 import type { OpenDatabase } from './db/database';
 import { checkMethods } from './deposits/methods';
@@ -62,6 +63,7 @@ export async function startServer({
     settings,
     log,
     pins: new PinHasher(settings.secret),
+    sessions: sessionReader(database.db, now),
     turns: new Turns(),
     supplier: new Supplier(settings.supplier),
   };

@@ -46,8 +46,8 @@ test.each([
   [
     "the user's row lock",
     'accounts/lockUser.ts',
-    '(wait ? lockWaiting : lockOrFail)',
-    "prepared(LOCK.replace('for no key update', ''))",
+    'await lock(trx, id)',
+    'await prepared(`select ${STANDING_COLUMNS} from users where id = $1`)(trx, id)',
   ],
   [
     'the refund',

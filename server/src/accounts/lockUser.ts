@@ -1,9 +1,10 @@
 import type { Trx } from '../db/database';
-import { list, prepared } from '../db/prepared';
+import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
 import { Refusal } from '../errors';
 
-export type LockedUser = Pick<
+/** What decisions about a user's money and PIN rest on. */
+export type Standing = Pick<
   Row<'users'>,
   | 'id'
   | 'balance'
@@ -13,26 +14,29 @@ export type LockedUser = Pick<
   | 'pinLockedUntil'
 >;
 
-const LOCK = `
-  select id, balance, pin_hash, pin_fail_count, pin_lock_count, pin_locked_until
-  from users where id = any(${list(1, 'uuid')}) and deletion_requested_at is null
-  order by id for no key update
-`;
-const lockWaiting = prepared<[string[]], LockedUser>(LOCK);
-const lockOrFail = prepared<[string[]], LockedUser>(`${LOCK} nowait`);
+export const STANDING_COLUMNS =
+  'id, balance, pin_hash, pin_fail_count, pin_lock_count, pin_locked_until';
 
-/** Leaves out deleted accounts. Without `wait`, a row that is already locked is an error. */
-export function lockUsers(
+/** SQL that changes with every write to a user's row, and so with every lock on it. */
+export const USER_VERSION = 'users.xmin::text';
+
+// An update, so that an order decided before this lock can no longer be written.
+const lock = prepared<[string], Standing>(`
+  update users set balance = balance
+  where id = $1 and deletion_requested_at is null
+  returning ${STANDING_COLUMNS}
+`);
+
+/** Gives nothing for a deleted account. */
+export async function lockUserIfOpen(
   trx: Trx,
-  ids: string[],
-  { wait = true } = {}
-): Promise<LockedUser[]> {
-  return (wait ? lockWaiting : lockOrFail)(trx, ids);
+  id: string
+): Promise<Standing | undefined> {
+  return (await lock(trx, id))[0];
 }
 
-/** Everything that decides about a user's money or PIN starts here. */
-export async function lockUser(trx: Trx, id: string): Promise<LockedUser> {
-  const [user] = await lockUsers(trx, [id]);
+export async function lockUser(trx: Trx, id: string): Promise<Standing> {
+  const user = await lockUserIfOpen(trx, id);
   if (!user) throw new Refusal('session_invalid');
   return user;
 }

@@ -5,7 +5,7 @@ import type { Trx } from '../db/database';
 import { Refusal } from '../errors';
 import { later } from '../util/time';
 import { lockUser } from './lockUser';
-import type { LockedUser } from './lockUser';
+import type { Standing } from './lockUser';
 import type { PinVerdict } from './pinHasher';
 import type { Session } from './sessions';
 
@@ -24,7 +24,7 @@ function lockRefusal(until: Date | null, now: Date): Refusal | undefined {
   return new Refusal('pin_locked', { minutesLeft });
 }
 
-function afterWrongGuess(user: LockedUser, now: Date) {
+function afterWrongGuess(user: Standing, now: Date) {
   const pinFailCount = user.pinFailCount + 1;
   if (pinFailCount < PIN_TRIES) return { pinFailCount, pinLockedUntil: null };
   const lockMs = Math.min(
@@ -39,26 +39,38 @@ function afterWrongGuess(user: LockedUser, now: Date) {
 }
 
 /**
- * Hashes the PIN in the user's turn and outside any row lock. There is no
- * verdict when the PIN already looks locked.
+ * Call it outside any row lock, and in the same turn as the guess is counted in.
+ * There is no verdict when the PIN already looks locked.
  */
-export function withPinVerdict<Result>(
-  { now, pins, turns }: Context,
-  { userId, pinHash, pinLockedUntil }: Session,
-  pin: string,
-  work: (verdict: PinVerdict | undefined) => Promise<Result>
-): Promise<Result> {
-  return turns.take(userId, async () => {
-    if (pinHash === null) throw new Refusal('profile_required');
-    const looksLocked = lockRefusal(pinLockedUntil, now());
-    return work(looksLocked ? undefined : await pins.verify(pinHash, pin));
-  });
+export async function verifyPin(
+  { now, pins }: Context,
+  { pinHash, pinLockedUntil }: Session,
+  pin: string
+): Promise<PinVerdict | undefined> {
+  if (pinHash === null) throw new Refusal('profile_required');
+  if (lockRefusal(pinLockedUntil, now())) return undefined;
+  return pins.verify(pinHash, pin);
+}
+
+function hasWrongGuesses(user: Standing): boolean {
+  return user.pinFailCount > 0 || user.pinLockCount > 0;
+}
+
+/** Takes the right PIN when it leaves nothing to count. Any other is for `judgePin`. */
+export function acceptUncounted(
+  user: Standing,
+  verdict: PinVerdict | undefined
+): boolean {
+  const isRight = verdict?.isRight && verdict.pinHash === user.pinHash;
+  if (!isRight || hasWrongGuesses(user)) return false;
+  verdict.remember();
+  return true;
 }
 
 /** Counts the guess. The caller commits even when it returns a refusal. */
 export async function judgePin(
   trx: Trx,
-  user: LockedUser,
+  user: Standing,
   verdict: PinVerdict | undefined,
   now: Date
 ): Promise<Refusal | undefined> {
@@ -69,9 +81,7 @@ export async function judgePin(
 
   const update = () => trx.updateTable('users').where('id', '=', user.id);
   if (verdict.isRight) {
-    if (user.pinFailCount > 0 || user.pinLockCount > 0) {
-      await update().set(NO_WRONG_GUESSES).execute();
-    }
+    if (hasWrongGuesses(user)) await update().set(NO_WRONG_GUESSES).execute();
     verdict.remember();
     return undefined;
   }
@@ -88,13 +98,14 @@ export function commitWithPin<Result>(
   context: Context,
   session: Session,
   pin: string,
-  work: (trx: Trx, user: LockedUser) => Promise<Result | Refusal>
+  work: (trx: Trx, user: Standing) => Promise<Result | Refusal>
 ): Promise<Result> {
-  return withPinVerdict(context, session, pin, (verdict) =>
-    commit<Result>(context.db, async (trx) => {
+  return context.turns.take(session.userId, async () => {
+    const verdict = await verifyPin(context, session, pin);
+    return commit<Result>(context.db, async (trx) => {
       const user = await lockUser(trx, session.userId);
       const refusal = await judgePin(trx, user, verdict, context.now());
       return refusal ?? work(trx, user);
-    })
-  );
+    });
+  });
 }

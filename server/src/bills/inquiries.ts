@@ -1,12 +1,13 @@
 import { INQUIRY_LIFETIME_MS, nextJakartaMidnightMs } from '@topup/contract';
 import type { BillInquiry, InquiryRequest } from '@topup/contract';
+import { Transaction } from 'kysely';
 import {
   findOffer,
   requireDestination,
   requireOnSale,
 } from '../catalogue/offers';
 import type { Context } from '../context';
-import type { Database, Trx } from '../db/database';
+import type { Database } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
 import { invalidField, notFound, Refusal } from '../errors';
@@ -84,22 +85,24 @@ export async function createInquiry(
 
 /** The inquiry that an order may pay. Until the commit, nobody else can pay that bill. */
 export async function claimInquiry(
-  trx: Trx,
+  db: Database,
   order: { userId: string; productCode: string; inquiryId?: string },
   customerId: string,
   now: Date
 ): Promise<Row<'inquiries'>> {
   if (!order.inquiryId) throw new Refusal('inquiry_required');
-  const inquiry = await findInquiry(trx, order.userId, order.inquiryId);
+  if (!(db instanceof Transaction))
+    throw new Error('A claim needs a transaction');
+  const inquiry = await findInquiry(db, order.userId, order.inquiryId);
   if (
     inquiry.billerCode !== order.productCode ||
     inquiry.customerId !== customerId
   ) {
     throw new Refusal('inquiry_required');
   }
-  await lockName(trx, `bill:${inquiry.billerCode}:${customerId}`);
-  await refuseIfPaid(trx, inquiry, now);
-  const spent = await trx
+  await lockName(db, `bill:${inquiry.billerCode}:${customerId}`);
+  await refuseIfPaid(db, inquiry, now);
+  const spent = await db
     .selectFrom('transactions')
     .select('id')
     .where('inquiryId', '=', inquiry.id)

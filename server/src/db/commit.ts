@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { Refusal } from '../errors';
 import type { Database, Trx } from './database';
 
@@ -26,6 +27,20 @@ export async function commit<Result>(
   }
   if (result instanceof Refusal) throw result;
   return result;
+}
+
+/** For one statement that commits itself. Only PostgreSQL's own error proves a rollback. */
+export async function commitStatement<Result>(
+  statement: Promise<Result>
+): Promise<Result> {
+  try {
+    return await statement;
+  } catch (error) {
+    const wasRolledBack =
+      error instanceof pg.DatabaseError && error.severity === 'ERROR';
+    const code = wasRolledBack ? 'service_busy' : 'outcome_unknown';
+    throw new Refusal(code, {}, { cause: error });
+  }
 }
 
 /** For work that writes no money: a fault in it is always "nothing was charged". */

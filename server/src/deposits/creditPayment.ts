@@ -1,4 +1,4 @@
-import { lockUsers } from '../accounts/lockUser';
+import { lockUserIfOpen } from '../accounts/lockUser';
 import type { Trx } from '../db/database';
 import { postToLedger } from '../ledger/post';
 import { holdAfterClosing } from './reservedAmounts';
@@ -19,7 +19,7 @@ export async function creditPayment(
   { userId, depositId }: Beneficiary,
   now: Date
 ): Promise<'credited' | 'already_handled' | 'account_closed'> {
-  const [user] = await lockUsers(trx, [userId]);
+  const user = await lockUserIfOpen(trx, userId);
   if (!user) return 'account_closed';
   const payment = await trx
     .selectFrom('payments')

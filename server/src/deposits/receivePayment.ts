@@ -1,6 +1,6 @@
 import { isBankMethod, MINUTE_MS, withoutSeparators } from '@topup/contract';
 import type { DepositMethod, Rupiah } from '@topup/contract';
-import { lockUsers } from '../accounts/lockUser';
+import { lockUserIfOpen } from '../accounts/lockUser';
 import type { Trx } from '../db/database';
 import type { Row, UnmatchedReason } from '../db/tables';
 import { later } from '../util/time';
@@ -80,7 +80,7 @@ async function match(trx: Trx, payment: Payment, now: Date): Promise<void> {
   const likely = await findLikelyDeposit(trx, payment);
   if (!likely) return;
   const beneficiary = { userId: likely.userId, depositId: likely.id };
-  const [user] = await lockUsers(trx, [likely.userId]);
+  const user = await lockUserIfOpen(trx, likely.userId);
   const unmatchedReason = user
     ? await mismatch(trx, payment, await findDeposit(trx, user.id, likely.id))
     : 'account_closed';

@@ -1,9 +1,8 @@
 import type { FastifyRequest } from 'fastify';
-import { sessionReader } from '../accounts/sessions';
 import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
-import { orBusy } from '../db/commit';
 import { Refusal } from '../errors';
+import { hashToken } from '../util/secrets';
 import type { Api } from './api';
 
 declare module 'fastify' {
@@ -11,11 +10,14 @@ declare module 'fastify' {
     /** Only on routes behind requireSession. */
     session: Session;
   }
+  interface FastifyContextConfig {
+    /** The route checks for itself that its session has not ended. */
+    confirmsSession?: boolean;
+  }
 }
 
 /** Puts every route of `api` behind a bearer token. */
-export function requireSession(api: Api, context: Context): void {
-  const readSession = sessionReader(context);
+export function requireSession(api: Api, { sessions }: Context): void {
   api.decorateRequest('session');
   api.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
@@ -24,7 +26,9 @@ export function requireSession(api: Api, context: Context): void {
     const header = request.headers.authorization ?? '';
     const token = /^Bearer +(\S+)$/i.exec(header)?.[1];
     if (!token) throw new Refusal('session_invalid');
-    request.session = await orBusy(readSession(token));
+    const { confirmsSession } = request.routeOptions.config;
+    const read = confirmsSession ? sessions.recall : sessions.read;
+    request.session = await read(hashToken(token));
   });
 }
 

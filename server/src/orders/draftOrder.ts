@@ -1,24 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { SELL_PRICE_MAX, searchText } from '@topup/contract';
-import type { Rupiah } from '@topup/contract';
 import { claimInquiry } from '../bills/inquiries';
 import { requireDestination, requireOnSale } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
-import type { Trx } from '../db/database';
+import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
 import { Refusal } from '../errors';
 import { requireFreshSerials } from './checkSerials';
 import type { Order } from './order';
-import { zoneOf } from './readFacts';
-import type { Facts } from './readFacts';
+import { zoneOf } from './readSituations';
+import type { Facts, Situation } from './readSituations';
 
-export type Draft = Omit<Row<'transactions'>, 'reference'>;
-
-export interface Situation {
-  facts: Facts;
-  offer: Offer;
-  balance: Rupiah;
-  now: Date;
+export interface Draft extends Omit<
+  Row<'transactions'>,
+  'reference' | 'dueAt' | 'createdAt' | 'updatedAt'
+> {
+  /** It is written only if its user's row has not changed since. */
+  userVersion: string;
 }
 
 function refuseDuplicate(order: Order, { duplicateId }: Facts): void {
@@ -28,16 +26,20 @@ function refuseDuplicate(order: Order, { duplicateId }: Facts): void {
   }
 }
 
-async function checkDestinations(trx: Trx, order: Order, at: Situation) {
-  const { offer } = at;
+async function checkDestinations(
+  db: Database,
+  order: Order,
+  offer: Offer,
+  at: Situation
+) {
   const checkSerials = () =>
-    requireFreshSerials(trx, order.userId, offer, order.destinations);
+    requireFreshSerials(db, order.userId, offer, order.destinations);
   if (order.isBatch) return { destinations: await checkSerials() };
 
   const destination = requireDestination(offer, order.destinations[0] ?? '');
   const destinations = [destination];
   if (offer.category.needsInquiry) {
-    const inquiry = await claimInquiry(trx, order, destination, at.now);
+    const inquiry = await claimInquiry(db, order, destination, at.now);
     return { destinations, inquiry };
   }
   refuseDuplicate(order, at.facts);
@@ -47,19 +49,21 @@ async function checkDestinations(trx: Trx, order: Order, at: Situation) {
 
 /** The rows that an order would add, or a refusal. Writes nothing. */
 export async function draftOrder(
-  trx: Trx,
+  db: Database,
   order: Order,
+  offer: Offer,
   situation: Situation
 ): Promise<Draft[]> {
-  const { offer, balance, now } = situation;
-  const { savedPrice } = situation.facts;
+  const { now } = situation;
+  const { balance, savedPrice, userVersion } = situation.facts;
   const { product, category } = offer;
   requireOnSale(offer, now);
   const zoneId = zoneOf(order, offer);
   if (product.zonePattern && !zoneId) throw new Refusal('zone_invalid');
   const { destinations, inquiry } = await checkDestinations(
-    trx,
+    db,
     order,
+    offer,
     situation
   );
 
@@ -76,6 +80,7 @@ export async function draftOrder(
   return destinations.map((destination, position) => ({
     id: randomUUID(),
     userId: order.userId,
+    userVersion,
     orderKey: order.key,
     position,
     batchId,
@@ -99,11 +104,8 @@ export async function draftOrder(
     failReason: null,
     searchText: searchText(destination, null),
     lane: destinations.length > 1 ? 'batch' : 'single',
-    dueAt: now,
     attempts: 0,
     firstSentAt: null,
-    createdAt: now,
-    updatedAt: now,
     settledAt: null,
   }));
 }

@@ -4,6 +4,7 @@ import type { PinVerdict } from '../accounts/pinHasher';
 /** One press of Buy: a single destination, or a batch of serials. */
 export interface Order {
   userId: string;
+  tokenHash: string;
   key: string;
   productCode: string;
   /** As typed. */

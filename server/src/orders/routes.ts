@@ -67,6 +67,7 @@ export function orderRoutes(
     const isBatch = Array.isArray(typed);
     const rows = await takePurchase(session, body.pin, {
       userId: session.userId,
+      tokenHash: session.tokenHash,
       key,
       productCode: body.productCode,
       destinations: isBatch ? typed : [typed],
@@ -85,6 +86,7 @@ export function orderRoutes(
   api.post(
     '/orders',
     {
+      config: { confirmsSession: true },
       schema: {
         headers: keyHeaders,
         body: orderBody,

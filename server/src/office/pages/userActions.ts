@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { lockUsers } from '../../accounts/lockUser';
+import { lockUserIfOpen } from '../../accounts/lockUser';
 import type { Database } from '../../db/database';
 import { postToLedger } from '../../ledger/post';
 import { FormProblem } from '../page';
@@ -50,7 +50,7 @@ function adjustBalance(visit: Visit) {
   const way = readChoice(form.direction, ['add', 'subtract'], 'a direction');
   const amount = readAmount(form.amount) * (way === 'add' ? 1 : -1);
   return perform(visit, async (trx) => {
-    const [user] = await lockUsers(trx, [userId]);
+    const user = await lockUserIfOpen(trx, userId);
     if (!user) throw new FormProblem('This account has been deleted.');
     // Two people, or two tabs, may be putting the same thing right.
     if (form.seen !== (await countAdjustments(trx, userId))) {

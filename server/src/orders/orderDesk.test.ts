@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { PIN, randomPhone, withKey } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
 
@@ -111,6 +112,82 @@ test("one user's refusal leaves the orders that share its commit alone", async (
   expect(await Promise.all(users.map((user) => user.balance()))).toEqual([
     175_000, 0, 200_000, 175_000,
   ]);
+});
+
+test("a fault in one order's write stops only that order", async () => {
+  const { db } = sandbox.context;
+  const users = await Promise.all([funded(), funded(), funded()]);
+  await Promise.all(users.map((user) => user.order({ productCode: 'NOPE' })));
+  await sql`alter table transactions add constraint faulty check (order_key <> 'faulty')`.execute(
+    db
+  );
+  onTestFinished(() =>
+    sql`alter table transactions drop constraint faulty`.execute(db)
+  );
+
+  const answers = await Promise.all(
+    users.map((user, at) => user.order({}, at === 1 ? 'faulty' : 'sound'))
+  );
+  expect(answers.map(({ code }) => code)).toEqual(['ok', 'service_busy', 'ok']);
+  expect(await Promise.all(users.map((user) => user.balance()))).toEqual([
+    175_000, 200_000, 175_000,
+  ]);
+});
+
+describe('a session that has ordered before', () => {
+  async function regular() {
+    const user = await funded();
+    await user.buy();
+    return user;
+  }
+
+  test.each([
+    ['right', PIN],
+    ['wrong', '000000'],
+  ])(
+    'buys nothing after sign-out, and learns nothing of a %s PIN',
+    async (_, pin) => {
+      const user = await regular();
+      const { id } = await user.me();
+      await user.call('POST', '/auth/sign-out');
+
+      expect((await user.order({ pin })).code).toBe('session_invalid');
+      expect(
+        await sandbox.context.db
+          .selectFrom('users')
+          .select(['balance', 'pinFailCount'])
+          .where('id', '=', id)
+          .executeTakeFirst()
+      ).toEqual({ balance: 175_000, pinFailCount: 0 });
+    }
+  );
+
+  test.each([
+    ['new', '735190', 'ok'],
+    ['old', PIN, 'pin_wrong'],
+  ])(
+    'knows the %s PIN for what it is straight after a change',
+    async (_, pin, code) => {
+      const user = await regular();
+      await user.call('POST', '/me/pin', { currentPin: PIN, newPin: '735190' });
+      expect((await user.order({ pin })).code).toBe(code);
+    }
+  );
+
+  test('obeys a PIN lock from another route', async () => {
+    const user = await regular();
+    const guess = { currentPin: '000000', newPin: '735190' };
+    for (let tries = 0; tries < 3; tries += 1) {
+      await user.send('POST', '/me/pin', guess);
+    }
+    expect((await user.order()).code).toBe('pin_locked');
+  });
+
+  test('still ends when it has been idle', async () => {
+    const user = await regular();
+    await sandbox.advance(31 * 24 * 3600);
+    expect((await user.order()).code).toBe('session_invalid');
+  });
 });
 
 describe('keys', () => {

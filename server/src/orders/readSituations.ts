@@ -5,20 +5,30 @@ import {
 } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import type { LRUCache } from 'lru-cache';
+import { STANDING_COLUMNS, USER_VERSION } from '../accounts/lockUser';
+import type { Standing } from '../accounts/lockUser';
 import { findOffers, OFFERS_VERSION } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
-import type { Trx } from '../db/database';
+import type { Database } from '../db/database';
 import { list, prepared } from '../db/prepared';
 import { later } from '../util/time';
 import type { Order } from './order';
 
-export interface Facts {
+export interface Facts extends Standing {
+  userVersion: string;
   isKeyUsed: boolean;
   isKeyAbandoned: boolean;
   savedPrice: Rupiah | null;
   /** The newest order that the duplicate guard still holds against this one. */
   duplicateId: string | null;
   offersVersion: string;
+}
+
+/** All that an order is decided on. The facts are of one instant. */
+export interface Situation {
+  facts: Facts;
+  offer: Offer | undefined;
+  now: Date;
 }
 
 /** Offers read earlier, by product code. Each use checks that they still hold. */
@@ -30,12 +40,12 @@ export function zoneOf(order: Order, offer: Offer | undefined): string | null {
   return pattern ? parseZone(order.zoneId ?? '', pattern) : null;
 }
 
-// Scalar subqueries, since the planner may answer EXISTS by hashing a whole table.
+// Subqueries that stay subqueries: given EXISTS or a join, the planner may read a whole table.
 const selectFacts = prepared<
-  [string[], string[], string[], string[], (string | null)[], Date],
+  [string[], string[], string[], string[], (string | null)[], Date, string[]],
   Facts
 >(`
-  select
+  select ${STANDING_COLUMNS}, user_version,
     (select 1 from transactions t
       where t.user_id = o.user_id and t.order_key = o.key and t.position = 0
     ) is not null as is_key_used,
@@ -51,23 +61,30 @@ const selectFacts = prepared<
         and case status when 'pending' then true when 'success' then created_at > $6 end
     ) as duplicate_id,
     ${OFFERS_VERSION} as offers_version
-  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[])
-    with ordinality as o (user_id, key, product_code, destination, zone_id, turn)
-  order by turn
+  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[])
+    as o (user_id, key, product_code, destination, zone_id, token_hash),
+    lateral (
+      select ${STANDING_COLUMNS}, ${USER_VERSION} as user_version, deletion_requested_at
+      from users where id = o.user_id limit 1
+    ) u
+  where deletion_requested_at is null
+    and (select user_id from sessions s where s.token_hash = o.token_hash) = o.user_id
 `);
 
-/** Must follow the row locks in a statement of its own, to see what they waited for. */
-export async function readFacts(
-  trx: Trx,
+/** One for each order, but none once its session or account has ended. */
+export async function readSituations(
+  db: Database,
   orders: Order[],
   known: KnownOffers,
   now: Date
-): Promise<{ offers: (Offer | undefined)[]; facts: Facts[] }> {
+): Promise<(Situation | undefined)[]> {
+  if (new Set(orders.map((order) => order.userId)).size < orders.length) {
+    throw new Error("A user's orders must take turns");
+  }
   const codes = orders.map((order) => order.productCode);
-  const read = async (offers: (Offer | undefined)[]) => ({
-    offers,
-    facts: await selectFacts(
-      trx,
+  async function read(offers: (Offer | undefined)[]) {
+    const found = await selectFacts(
+      db,
       orders.map((order) => order.userId),
       orders.map((order) => order.key),
       codes,
@@ -75,17 +92,24 @@ export async function readFacts(
         normaliseDestination(first, offers[index]?.rule.kind ?? 'text')
       ),
       orders.map((order, index) => zoneOf(order, offers[index])),
-      later(now, -DUPLICATE_WINDOW_MS)
-    ),
-  });
+      later(now, -DUPLICATE_WINDOW_MS),
+      orders.map((order) => order.tokenHash)
+    );
+    return orders.map(({ userId }, index) => {
+      const facts = found.find(({ id }) => id === userId);
+      return facts && { facts, offer: offers[index], now };
+    });
+  }
 
   const remembered = codes.map((code) => known.get(code));
   if (remembered.every(Boolean)) {
-    const result = await read(remembered);
-    const version = result.facts[0]?.offersVersion;
-    if (remembered.every((offer) => offer?.version === version)) return result;
+    const situations = await read(remembered);
+    const areCurrent = situations.every(
+      (one) => one?.offer?.version === one?.facts.offersVersion
+    );
+    if (areCurrent) return situations;
   }
-  const fresh = await findOffers(trx, codes);
+  const fresh = await findOffers(db, codes);
   for (const code of codes) known.set(code, fresh.get(code));
   return read(codes.map((code) => fresh.get(code)));
 }

@@ -1,0 +1,33 @@
+import { lockUser } from '../accounts/lockUser';
+import { judgePin } from '../accounts/pinGate';
+import type { Context } from '../context';
+import { commit } from '../db/commit';
+import type { Row } from '../db/tables';
+import { Refusal } from '../errors';
+import { decideOrder } from './decideOrder';
+import type { Order } from './order';
+import { replayOrder } from './orderKeys';
+import { readSituations } from './readSituations';
+import type { KnownOffers } from './readSituations';
+import { writeOrders } from './writeOrders';
+
+/** Locks the user's row first, so it can give any order its final answer. */
+export function placeAlone(
+  context: Context,
+  known: KnownOffers,
+  order: Order
+): Promise<Row<'transactions'>[]> {
+  return commit<Row<'transactions'>[]>(context.db, async (trx) => {
+    await lockUser(trx, order.userId);
+    const now = context.now();
+    const [situation] = await readSituations(trx, [order], known, now);
+    if (situation?.facts.isKeyUsed) return replayOrder(trx, order);
+    const decision = await decideOrder(trx, order, situation, (user) =>
+      judgePin(trx, user, order.verdict, now)
+    );
+    if (decision instanceof Refusal) return decision;
+    const rows = await writeOrders(trx, decision, now);
+    if (rows.length === 0) throw new Error('A locked user has changed');
+    return rows;
+  });
+}
