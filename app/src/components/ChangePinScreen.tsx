@@ -4,18 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useFormat } from '../hooks/useFormat';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { useIsOffline } from '../stores/connection';
 import { pinStrings } from '../strings/pin';
 import { profileStrings } from '../strings/profile';
 import { NewPinFields, PinField } from './auth';
-import { Button, Notice, Screen } from './common';
-import { PinChanged, useChangePin } from './profile';
+import { Button } from './common';
+import { NewPinPage, PinChanged, useChangePin } from './profile';
 
 export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   const strings = useStrings(pinStrings);
   const profile = useStrings(profileStrings);
   const format = useFormat();
-  const isOffline = useIsOffline();
   const [isChanged, setIsChanged] = useState(false);
   const { control, handleSubmit } = useForm({
     defaultValues: { currentPin: '', pin: '', pinAgain: '' },
@@ -31,28 +29,14 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
 
   if (isChanged) return <PinChanged title={profile.changePin} />;
   return (
-    <Screen
+    <NewPinPage
       title={profile.changePin}
-      footer={
-        <>
-          {error && (
-            <Notice
-              tone="failure"
-              message={
-                error.isOutcomeUnknown
-                  ? strings.changeUnknown
-                  : format.error(error)
-              }
-            />
-          )}
-          <Button
-            label={strings.saveNewPin}
-            busy={isRunning}
-            disabled={isOffline}
-            onPress={submit}
-          />
-        </>
+      failure={
+        error &&
+        (error.isOutcomeUnknown ? strings.changeUnknown : format.error(error))
       }
+      isSaving={isRunning}
+      onSave={submit}
     >
       <PinField
         autoFocus
@@ -72,6 +56,6 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
         label={profile.forgotPin}
         onPress={() => navigation.replace('ForgotPin')}
       />
-    </Screen>
+    </NewPinPage>
   );
 }

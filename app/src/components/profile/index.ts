@@ -2,6 +2,7 @@ export { DeletionEffects } from './components/DeletionEffects';
 export { DeletionRefusal } from './components/DeletionRefusal';
 export { Identity } from './components/Identity';
 export { LanguagePicker } from './components/LanguagePicker';
+export { NewPinPage } from './components/NewPinPage';
 export { PinChanged } from './components/PinChanged';
 export { PinResetForm } from './components/PinResetForm';
 export { SignOut } from './components/SignOut';

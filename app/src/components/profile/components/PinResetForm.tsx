@@ -2,11 +2,10 @@ import { withoutSeparators } from '@topup/contract';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { pinStrings } from '../../../strings/pin';
 import { CodeField, NewPinFields, ResendCode, SandboxCode } from '../../auth';
-import { Button, Notice, Screen } from '../../common';
 import { useCompletePinReset } from '../hooks/usePinActions';
+import { NewPinPage } from './NewPinPage';
 
 interface PinResetFormProps {
   title: string;
@@ -17,7 +16,6 @@ interface PinResetFormProps {
 export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
   const strings = useStrings(pinStrings);
   const format = useFormat();
-  const isOffline = useIsOffline();
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { code: '', pin: '', pinAgain: '' },
   });
@@ -37,22 +35,13 @@ export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
       ? strings.resetClosed
       : format.error(error);
   }
-  const failure = describeFailure();
 
   return (
-    <Screen
+    <NewPinPage
       title={title}
-      footer={
-        <>
-          {failure ? <Notice tone="failure" message={failure} /> : null}
-          <Button
-            label={strings.saveNewPin}
-            busy={isRunning}
-            disabled={isOffline}
-            onPress={submit}
-          />
-        </>
-      }
+      failure={describeFailure()}
+      isSaving={isRunning}
+      onSave={submit}
     >
       <CodeField control={control} name="code" onChangeText={clearError} />
       <SandboxCode
@@ -64,6 +53,6 @@ export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
         onSubmit={() => submit()}
       />
       <ResendCode phone={phone} onSent={clearError} />
-    </Screen>
+    </NewPinPage>
   );
 }
