@@ -1,4 +1,5 @@
 import type {
+  CodeRequest,
   Overview,
   ProfileRequest,
   SignIn,
@@ -8,7 +9,11 @@ import type {
 import { callApi } from './client';
 
 export const sendSignInCode = (phone: string) =>
-  callApi({ method: 'POST', path: '/auth/otp', body: { phone } });
+  callApi({
+    method: 'POST',
+    path: '/auth/otp',
+    body: { phone } satisfies CodeRequest,
+  });
 
 export const verifySignInCode = (body: VerifyRequest) =>
   callApi<SignIn>({ method: 'POST', path: '/auth/verify', body });
