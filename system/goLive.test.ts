@@ -19,7 +19,7 @@ import {
 import { goLiveBlock } from './testing/goLivePage';
 import { startKannel } from './testing/kannel';
 import { freePort, postgresProgram, startPostgres } from './testing/postgres';
-import { runProgram, startProgram } from './testing/programs';
+import { runProgram, startProgram } from '../sandbox/src/testing/programs';
 import { startSeparateSupplier } from './testing/separateSupplier';
 
 const PHONE = '081273645501';

@@ -12,7 +12,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { sandboxClient } from '../sandbox/src/testing/client';
-import { runProgram, startProgram } from './testing/programs';
+import { runProgram, startProgram } from '../sandbox/src/testing/programs';
 
 const INSTALL_TIMEOUT_MS = 900_000;
 const PHONE_TOOLCHAIN =

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { eventually } from '../../sandbox/src/testing/client';
 import { goLiveBlock } from './goLivePage';
 import { freePort } from './postgres';
-import { startProgram } from './programs';
+import { startProgram } from '../../sandbox/src/testing/programs';
 
 const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
 

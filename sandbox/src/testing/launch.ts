@@ -1,6 +1,6 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { sandboxClient } from './client';
+import { startProgram } from './programs';
 
 type Environment = Record<string, string | undefined>;
 
@@ -13,7 +13,7 @@ export function projectRoot(): string {
 
 /** Runs `topup` from source. Settings of the machine itself never reach it. */
 export function spawnTopup(args: string[], env: Environment = {}) {
-  const child = spawn(
+  const program = startProgram(
     process.execPath,
     ['--import', 'tsx', 'cli/main.ts', ...args],
     {
@@ -26,20 +26,15 @@ export function spawnTopup(args: string[], env: Environment = {}) {
         PORT: '0',
         ...env,
       },
-      stdio: ['ignore', 'pipe', 'pipe'],
     }
   );
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.on('data', (chunk) => (output += chunk));
-  }
-  const exited = once(child, 'close').then(([code]) => code as number | null);
-  return { child, exited, output: () => output };
+  program.child.stdin.end();
+  return program;
 }
 
 /** Starts a `topup` server as a child process, and waits for its address. */
 export async function launchServer(args: string[], env?: Environment) {
-  const { child, exited, output } = spawnTopup(args, env);
+  const { child, exited, output, stop } = spawnTopup(args, env);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', function findAddress() {
       const address = /https?:\/\/[\d.]+:\d+(?=\D)/.exec(output())?.[0];
@@ -55,9 +50,8 @@ export async function launchServer(args: string[], env?: Environment) {
     url,
     pid: child.pid as number,
     output,
-    async stop(signal: NodeJS.Signals = 'SIGTERM') {
-      child.kill(signal);
-      await exited;
+    async stop(signal?: NodeJS.Signals) {
+      await stop(signal);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import type { SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { eventually } from '../../sandbox/src/testing/client';
+import { eventually } from './client';
 
 export function startProgram(
   command: string,
@@ -15,6 +15,7 @@ export function startProgram(
   }
   const exited = once(child, 'close').then(([code]) => code as number | null);
   return {
+    child,
     exited,
     output: () => output,
     /** The pattern's first group, once the program has printed it. */
