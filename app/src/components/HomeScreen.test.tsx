@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../App';
 import { refreshUser } from '../stores/account';
 import { useConnection } from '../stores/connection';
 import { signOut } from '../stores/session';
@@ -80,6 +81,24 @@ test('a failed refresh signs no one out, and says that the data is old', async (
 
   await see('Could not refresh. Showing saved data.');
   await seeBalance('Rp100,000');
+});
+
+test('reopening after a crash drops the cached reply that caused it, and keeps the order keys', async () => {
+  const complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const attempts = JSON.stringify([{ key: 'unresolved', summary: 'An order' }]);
+  intercept('POST /orders/resolve', cut);
+  const { token } = await sandbox.signUp({ balance: 100_000 });
+  phone.keychain.set('topup.session', { password: token });
+  phone.storage.set('user:stage', '"signedIn"');
+  phone.storage.set('user:attempts', attempts);
+  phone.storage.set('user:resource:overview', '{}');
+  render(<App />);
+
+  await tap('Reopen the app');
+  await seeBalance('Rp100,000');
+  await see('Checking your order');
+  expect(phone.storage.get('user:attempts')).toBe(attempts);
+  complaints.mockRestore();
 });
 
 test('a 401 signs out and wipes the token and the cache', async () => {

@@ -36,10 +36,10 @@ function storageArea(prefix: string) {
       }
     },
 
-    async wipe(): Promise<void> {
+    async wipe(keyPrefix = ''): Promise<void> {
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.removeMany(
-        keys.filter((key) => key.startsWith(prefix))
+        keys.filter((key) => key.startsWith(prefix + keyPrefix))
       );
     },
   };

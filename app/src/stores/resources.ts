@@ -1,5 +1,6 @@
 import type { ApiError } from '../services/api/ApiError';
 import { toApiError } from '../services/api/toApiError';
+import { reportError } from '../services/crashReports';
 import { userStorage } from '../services/storage';
 import { createUserStore, sameSessionCheck } from './userStore';
 
@@ -65,6 +66,11 @@ export async function restoreResource<Data>(
   if (data !== undefined && isSameSession() && isMissing()) {
     patch(resource, { data });
   }
+}
+
+export async function forgetResources(): Promise<void> {
+  await userStorage.wipe(storageKey('')).catch(reportError);
+  useResources.setState({}, true);
 }
 
 /** Never rejects: a failure is kept beside whatever was known before. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCrashReport } from '../../hooks/useCrashReport';
 import { useStrings } from '../../hooks/useStrings';
+import { forgetResources } from '../../stores/resources';
 import { crashStrings } from '../../strings/crash';
 import { spacing } from '../../theme';
 import { Button } from './Button';
@@ -17,6 +18,8 @@ interface CrashedProps {
 function Crashed({ error, onReopen }: CrashedProps) {
   const strings = useStrings(crashStrings);
   useCrashReport(error);
+  // A cached reply may be the cause, and would then crash every start.
+  const reopen = () => forgetResources().then(onReopen);
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState
@@ -25,7 +28,7 @@ function Crashed({ error, onReopen }: CrashedProps) {
         title={strings.title}
         message={strings.help}
       >
-        <Button icon="refresh" label={strings.reopen} onPress={onReopen} />
+        <Button icon="refresh" label={strings.reopen} onPress={reopen} />
       </EmptyState>
     </ScrollView>
   );
