@@ -26,7 +26,7 @@ export function EmptyState({
     <View style={styles.state}>
       <IconTile name={icon} tone={tone} size={56} />
       <View style={styles.words}>
-        <Text size="heading" font="bold" align="center">
+        <Text role="heading" size="heading" font="bold" align="center">
           {title}
         </Text>
         {message ? (
