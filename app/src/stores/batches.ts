@@ -4,16 +4,15 @@ import { setResource } from './resources';
 import type { Resource } from './resources';
 import { rememberTransactions } from './transactions';
 
-const idOf = ({ id }: Transaction) => id;
-
-/** Which transactions make up a batch. History may have seen only some of them. */
-export function batchResource(batchId: string): Resource<string[]> {
+/** How many serials make up a batch. The phone may hold only some of them. */
+export function batchSizeResource(batchId: string): Resource<number> {
   return {
-    key: `batch:${batchId}`,
+    key: `batchSize:${batchId}`,
+    persist: true,
     async load() {
       const { transactions } = await fetchBatch(batchId);
       rememberTransactions(transactions);
-      return transactions.map(idOf);
+      return transactions.length;
     },
   };
 }
@@ -21,5 +20,5 @@ export function batchResource(batchId: string): Resource<string[]> {
 /** A batch that was just placed then opens at once, even if the signal has gone. */
 export function rememberBatch(transactions: Transaction[]): void {
   const batchId = transactions[0]?.batchId;
-  if (batchId) setResource(batchResource(batchId), transactions.map(idOf));
+  if (batchId) setResource(batchSizeResource(batchId), transactions.length);
 }
