@@ -52,7 +52,7 @@ export const billSale = (changes = {}) =>
     destination: '530000000001',
     price: 88_450,
     sellPrice: 90_000,
-    sn: 'SITI CONTOH/TAG:85200/ADMIN:3250/TTAG:88450/TARIF:R1/DAYA:900/REF:0PLN210Z88AB12',
+    sn: '0PLN210Z88AB12',
     bill: {
       customerName: 'SITI CONTOH',
       period: '202612',

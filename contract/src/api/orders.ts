@@ -86,7 +86,7 @@ export interface Transaction {
   /** Starts at the saved selling price, or else the price. */
   sellPrice: Rupiah;
   status: TransactionStatus;
-  /** A success can arrive without one; a later report fills it in. */
+  /** A success can arrive without one; a later report fills it in. A bill's is only a reference. */
   sn: string | null;
   /** The SN is a code that anyone could redeem, so it stays out of plain storage. */
   snIsRedeemable: boolean;

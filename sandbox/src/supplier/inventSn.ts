@@ -79,7 +79,7 @@ export function inventSn(
       return `${token}/${describeMeter(destination)}/${kwh}KWH`;
     }
     case 'bills':
-      return describeBill(productCode, destination, now);
+      return `${describeBill(productCode, destination, now)}/REF:${randomDigits(16)}`;
     case 'e_wallet':
       return `${customerName(destination)}/${randomDigits(16)}`;
     case 'internet_voucher':

@@ -89,6 +89,18 @@ test('a payment that the supplier charges differently is raised to staff', async
   ]);
 });
 
+test("a paid bill shows its reference, and nothing of the supplier's amounts", async () => {
+  const user = await funded();
+  const { body } = await pay(user, await inquire(user, '530000000006'));
+  await sandbox.sendResult(body.id, 'success', {
+    sn: `SITI/ADMIN:1750/TTAG:${body.price}/REF:0PLN210Z88AB12`,
+  });
+  const found = async (q) =>
+    (await user.call('GET', `/transactions?q=${q}`)).items;
+  expect(await found('z88ab')).toMatchObject([{ sn: '0PLN210Z88AB12' }]);
+  expect(await found('ADMIN:1750')).toEqual([]);
+});
+
 test('an inquiry ends after ten minutes, or at midnight in Jakarta', async () => {
   const user = await funded();
   const old = await inquire(user, '530000000005');

@@ -7,6 +7,7 @@ import type { AlertKind, MessageSource, Row } from '../db/tables';
 import { postToLedger } from '../ledger/post';
 import type { Report } from '../supplier/readReply';
 import { NEVER } from './checkSchedule';
+import { shownSn } from './shownSn';
 
 type OrderRow = Row<'transactions'>;
 
@@ -127,7 +128,7 @@ export async function settleOrder(
 
   const progress = progressOf(order, report, now);
   if (!progress) return order;
-  const next: Progress = { ...order, ...progress };
+  const next = { ...order, ...progress };
   await saveProgress(
     trx,
     id,
@@ -137,7 +138,7 @@ export async function settleOrder(
     next.failReason,
     next.dueAt,
     next.settledAt,
-    searchText(order.destination, next.sn),
+    searchText(order.destination, shownSn(next)),
     now
   );
   if (next.status === 'refunded') {

@@ -3,6 +3,7 @@ import type { Transaction } from '@topup/contract';
 import type { Row } from '../db/tables';
 import { later } from '../util/time';
 import { readToken } from './readMeter';
+import { shownSn } from './shownSn';
 
 /** What a user may see of an order: never the seller's cost or the supplier's words. */
 export function toTransaction(
@@ -27,7 +28,7 @@ export function toTransaction(
     price: row.price,
     sellPrice: row.sellPrice,
     status: row.status,
-    sn: row.sn,
+    sn: shownSn(row),
     snIsRedeemable: row.snKind === 'redeemable',
     token: electricity?.token ?? null,
     meter: electricity?.meter ?? null,

@@ -139,6 +139,16 @@ test.each([
     'R#700001 S10.081200000001 sukses SN:12345 SISA SALDO: Rp 489.750',
     { outcome: 'success', sn: '12345' },
   ],
+  [
+    'send',
+    'R#700001 S10.081200000001 SUKSES. SN: 12345. Hrg: 10.250. Saldo 489.750',
+    { outcome: 'success', sn: '12345' },
+  ],
+  [
+    'send',
+    'R#700001 S10.081200000001 Harga=10.250 SUKSES SN:12345 Harga=10.250',
+    { outcome: 'success', sn: '12345' },
+  ],
   ['callback', 'status=20&message=GAGAL', { outcome: 'pending' }],
   ['callback', 'status=40&message=SUKSES.+SN%3A+123', { outcome: 'pending' }],
   ['callback', 'status=46&message=GAGAL', { outcome: 'pending' }],

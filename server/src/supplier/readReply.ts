@@ -78,11 +78,16 @@ function withoutTrailer(text: string): string {
   return text.trimEnd().replace(/\.$/, '');
 }
 
+/** The seller's cost. Before the SN it is left alone, since the status may follow it. */
+const COST = /[.,\s]\s?(?:harga|hrg)\b[ :.=]*(?:Rp\.? ?)?\d.*/is;
+
 function splitAtSn(text: string): { head: string; sn?: string } {
   const label = SN_LABEL.exec(text);
   const head = withoutTrailer(label ? text.slice(0, label.index) : text);
   if (!label) return { head };
-  const sn = withoutTrailer(text.slice(label.index + label[0].length)).trim();
+  const sn = withoutTrailer(text.slice(label.index + label[0].length))
+    .replace(COST, '')
+    .trim();
   return /^(n\/a|[-.0]*)$/i.test(sn) ? { head } : { head, sn };
 }
 

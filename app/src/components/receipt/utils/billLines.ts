@@ -21,19 +21,3 @@ export function billCharges(
   ];
   return charges.filter(({ kind, amount }) => kind !== 'penalty' || amount > 0);
 }
-
-// Ten characters are more than any amount of rupiah on a bill.
-const BILLER_REFERENCE =
-  /^(?:(?:NO[ ._]?)?(?:REF\w*|RESI|SN)\s*[:=]\s*)?((?=[A-Z-]*\d)[A-Z\d-]{10,})$/i;
-
-/**
- * A bill's SN lists the admin fee and total that the shop paid. Only the
- * biller's own reference may be passed on to the customer.
- */
-export function billerReference(sn: string): string | null {
-  for (const part of sn.split('/')) {
-    const reference = BILLER_REFERENCE.exec(part.trim())?.[1];
-    if (reference) return reference;
-  }
-  return null;
-}

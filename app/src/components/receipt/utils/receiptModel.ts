@@ -3,7 +3,7 @@ import type { Language, Transaction, User } from '@topup/contract';
 import type { ReceiptStrings } from '../../../strings/receipt';
 import { formatDateTime } from '../../../utils/dates';
 import { readablePeriods } from '../../bills';
-import { billCharges, billerReference } from './billLines';
+import { billCharges } from './billLines';
 
 export interface ReceiptLine {
   label: string;
@@ -77,8 +77,9 @@ function serialOf(sale: Transaction, words: ReceiptStrings): Receipt['serial'] {
   if (sale.token) {
     return { label: words.lines.token, value: sale.token, isToken: true };
   }
-  const value = sale.bill && sale.sn ? billerReference(sale.sn) : sale.sn;
-  return value ? { label: words.lines.sn, value, isToken: false } : null;
+  return sale.sn
+    ? { label: words.lines.sn, value: sale.sn, isToken: false }
+    : null;
 }
 
 export function buildReceipt(
