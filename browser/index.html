@@ -13,6 +13,6 @@
   </head>
   <body>
     <main id="phone"></main>
-    <script type="module" src="./src/main.ts"></script>
+    <script type="module" src="./src/%MODE%/main.tsx"></script>
   </body>
 </html>

@@ -6,7 +6,8 @@ const adapter = (name: string) =>
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
-export default defineConfig({
+// The mode, live or sandbox, chooses the entry in index.html.
+export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
@@ -22,7 +23,7 @@ export default defineConfig({
     },
   },
   build: {
-    outDir: '../dist/browser',
+    outDir: `../dist/browser/${mode}`,
     emptyOutDir: true,
     // One file, so that no screen is missing once the network is gone.
     chunkSizeWarningLimit: 1500,
@@ -34,4 +35,4 @@ export default defineConfig({
         warning.code === 'MODULE_LEVEL_DIRECTIVE' || warn(warning),
     },
   },
-});
+}));

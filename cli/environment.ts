@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { Mode } from '@topup/contract';
 import { openDatabase } from '../server/src/db/open';
 import type { DatabaseLocation } from '../server/src/db/open';
 import type { Database } from '../server/src/db/database';
@@ -23,11 +24,8 @@ export function databaseLocation(): DatabaseLocation {
 }
 
 /** This file is one folder below the package's root, as source and once bundled. */
-export function browserDir(): string {
-  return resolve(
-    setting('BROWSER_DIR') ??
-      fileURLToPath(new URL('../dist/browser', import.meta.url))
-  );
+export function browserDir(mode: Mode): string {
+  return fileURLToPath(new URL(`../dist/browser/${mode}`, import.meta.url));
 }
 
 export function hasDatabase(): boolean {

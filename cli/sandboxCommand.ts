@@ -21,7 +21,7 @@ export const sandboxCommand = new Command('sandbox')
         ...settings,
         port,
         runsWorkers: setting('WORKERS') !== 'off',
-        browserDir: browserDir(),
+        browserDir: browserDir('sandbox'),
       }),
     });
     stopOnSignal(sandbox.stop);

@@ -10,7 +10,7 @@ export const serveCommand = new Command('serve')
   .action(async () => {
     const live = readLiveSettings(process.env);
     const log = createLog(live.logLevel, bufferedStdout());
-    const settings = { ...live.settings, browserDir: browserDir() };
+    const settings = { ...live.settings, browserDir: browserDir('live') };
     const server = await startLive({ ...live, settings }, log);
     stopOnSignal(server.stop);
     console.log(`Top Up Marketplace is live at ${server.url}`);

@@ -5,7 +5,9 @@ import { build as bundleBrowser } from 'vite';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 rmSync('dist', { recursive: true, force: true });
-await bundleBrowser({ root: 'browser', logLevel: 'warn' });
+for (const mode of ['live', 'sandbox']) {
+  await bundleBrowser({ root: 'browser', mode, logLevel: 'warn' });
+}
 // Last, because its presence and age are what mark a finished build.
 await bundleServer({
   entryPoints: { topup: 'cli/main.ts' },

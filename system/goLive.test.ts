@@ -16,6 +16,7 @@ import {
   postSignIn,
   signInToOffice,
 } from '../server/src/office/testing/staffClient';
+import { appScriptAt } from './testing/appScript';
 import { goLiveBlock } from './testing/goLivePage';
 import { startKannel } from './testing/kannel';
 import { freePort, postgresProgram, startPostgres } from './testing/postgres';
@@ -148,6 +149,9 @@ describe('following the go-live page', () => {
       expect((await user.send('GET', path)).status).toBe(404);
     }
     expect((await user.send('POST', '/sandbox/payments', {})).status).toBe(404);
+    const script = await appScriptAt(url);
+    expect(script).toContain('/auth/otp');
+    expect(script).not.toContain('/sandbox/');
     expect((await user.order({ productCode: 'TSELDATA25' })).code).toBe(
       'not_found'
     );

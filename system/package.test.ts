@@ -13,6 +13,7 @@ import { pathToFileURL } from 'node:url';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { sandboxClient } from '../sandbox/src/testing/client';
 import { runProgram, startProgram } from '../sandbox/src/testing/programs';
+import { appScriptAt } from './testing/appScript';
 
 const INSTALL_TIMEOUT_MS = 900_000;
 const PHONE_TOOLCHAIN =
@@ -56,11 +57,7 @@ async function expectToSell(command, cwd) {
   const server = startProgram(command, ['sandbox'], { cwd, env });
   try {
     const url = await server.printed(/Open (http:\S+)\n/);
-    const page = await (await fetch(url)).text();
-    const script = await fetch(
-      new URL(/<script[^>]* src="([^"]+)"/.exec(page)[1], url)
-    );
-    expect(await script.text()).toContain('Top Up Balance');
+    expect(await appScriptAt(url)).toContain('Top Up Balance');
     expect(await (await fetch(`${url}/office`)).text()).toContain(
       'Staff sign-in'
     );

@@ -1,4 +1,5 @@
 import { toE164, withoutSeparators } from '@topup/contract';
+import { use } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
@@ -7,20 +8,15 @@ import type { ScreenProps } from '../navigation/routes';
 import { authStrings } from '../strings/auth';
 import { commonStrings } from '../strings/common';
 import { spacing } from '../theme';
-import {
-  CodeField,
-  ResendCode,
-  SandboxCode,
-  isCode,
-  useVerifyCode,
-} from './auth';
-import { Button, Screen, Text } from './common';
+import { CodeField, ResendCode, isCode, useVerifyCode } from './auth';
+import { Button, Screen, ScreenAids, Text } from './common';
 
 export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const { phone } = route.params;
   const strings = useStrings(authStrings);
   const common = useStrings(commonStrings);
   const format = useFormat();
+  const { CodeAid } = use(ScreenAids);
   const { control, handleSubmit, setValue, reset } = useForm({
     defaultValues: { code: '' },
   });
@@ -57,12 +53,14 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
           if (isCode(typed)) void submit();
         }}
       />
-      <SandboxCode
-        onUse={(code) => {
-          setValue('code', code);
-          void submit();
-        }}
-      />
+      {CodeAid && (
+        <CodeAid
+          onUse={(code) => {
+            setValue('code', code);
+            void submit();
+          }}
+        />
+      )}
       <ResendCode
         phone={phone}
         onSent={() => {

@@ -1,24 +1,24 @@
+import { use } from 'react';
 import { useHasPassed } from '../hooks/useServerTime';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { useIsOffline, useIsSandbox } from '../stores/connection';
+import { useIsOffline } from '../stores/connection';
 import { commonStrings } from '../strings/common';
 import { depositStrings } from '../strings/deposit';
-import { Button, NotLoaded, Screen } from './common';
+import { Button, NotLoaded, Screen, ScreenAids } from './common';
 import {
   CancelDeposit,
   Deadline,
   DepositFacts,
   DepositOutcome,
   PaymentInstructions,
-  SandboxPayment,
   useDeposit,
 } from './deposit';
 
 export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
   const common = useStrings(commonStrings);
   const strings = useStrings(depositStrings);
-  const isSandbox = useIsSandbox();
+  const { PaymentAid } = use(ScreenAids);
   const isOffline = useIsOffline();
   const { data: deposit, error, refresh } = useDeposit(route.params.depositId);
   const isTimeUp = useHasPassed(deposit?.expiresAt);
@@ -37,7 +37,7 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
         key="waiting"
         title={strings.detailTitle}
         onRefresh={refresh}
-        footer={isSandbox && <SandboxPayment deposit={deposit} />}
+        footer={PaymentAid && <PaymentAid deposit={deposit} />}
       >
         <Deadline expiresAt={deposit.expiresAt} />
         <PaymentInstructions deposit={deposit} />

@@ -30,6 +30,8 @@ export { PinPad } from './PinPad';
 export { RadioRow } from './RadioRow';
 export { RowSpace } from './RowSpace';
 export { Screen } from './Screen';
+export { ScreenAids } from './ScreenAids';
+export type { CodeAidProps, PaymentAidProps } from './ScreenAids';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { SerialNumber } from './SerialNumber';

@@ -7,7 +7,6 @@ export { DepositRow } from './components/DepositRow';
 export { MethodPicker } from './components/MethodPicker';
 export { NoMoneyYet } from './components/NoMoneyYet';
 export { PaymentInstructions } from './components/PaymentInstructions';
-export { SandboxPayment } from './components/SandboxPayment';
 export { StatementRow } from './components/StatementRow';
 export { WaitingDeposit } from './components/WaitingDeposit';
 export { useCreateDeposit } from './hooks/useCreateDeposit';

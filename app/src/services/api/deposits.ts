@@ -20,16 +20,3 @@ export const cancelDeposit = (id: string) =>
 
 export const fetchLedger = (cursor?: string) =>
   callApi<Page<LedgerEntry>>({ path: '/ledger', query: { cursor } });
-
-/** The payment's id is the deposit's, so a second tap pays nothing more. */
-export const payDepositInSandbox = (deposit: Deposit) =>
-  callApi({
-    method: 'POST',
-    path: '/sandbox/payments',
-    body: {
-      id: deposit.id,
-      method: deposit.method,
-      amount: deposit.payAmount,
-      reference: deposit.reference,
-    },
-  });

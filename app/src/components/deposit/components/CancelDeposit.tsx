@@ -4,7 +4,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { useIsOffline } from '../../../stores/connection';
 import { depositStrings } from '../../../strings/deposit';
 import { Button, Dialog, ErrorNotice } from '../../common';
-import { useCancelDeposit } from '../hooks/useDepositActions';
+import { useCancelDeposit } from '../hooks/useCancelDeposit';
 
 interface CancelDepositProps {
   deposit: Deposit;

@@ -1,9 +1,11 @@
 import { withoutSeparators } from '@topup/contract';
+import { use } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { pinStrings } from '../../../strings/pin';
-import { CodeField, NewPinFields, ResendCode, SandboxCode } from '../../auth';
+import { CodeField, NewPinFields, ResendCode } from '../../auth';
+import { ScreenAids } from '../../common';
 import { useCompletePinReset } from '../hooks/usePinActions';
 import { NewPinPage } from './NewPinPage';
 
@@ -16,6 +18,7 @@ interface PinResetFormProps {
 export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
   const strings = useStrings(pinStrings);
   const format = useFormat();
+  const { CodeAid } = use(ScreenAids);
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { code: '', pin: '', pinAgain: '' },
   });
@@ -44,9 +47,11 @@ export function PinResetForm({ title, phone, onDone }: PinResetFormProps) {
       onSave={submit}
     >
       <CodeField control={control} name="code" onChangeText={clearError} />
-      <SandboxCode
-        onUse={(code) => setValue('code', code, { shouldValidate: true })}
-      />
+      {CodeAid && (
+        <CodeAid
+          onUse={(code) => setValue('code', code, { shouldValidate: true })}
+        />
+      )}
       <NewPinFields
         control={control}
         label={strings.newPin}

@@ -1,9 +1,6 @@
 import type { Deposit } from '@topup/contract';
 import { useAction } from '../../../hooks/useAction';
-import {
-  cancelDeposit,
-  payDepositInSandbox,
-} from '../../../services/api/deposits';
+import { cancelDeposit } from '../../../services/api/deposits';
 import { depositResource, rememberDeposit } from '../../../stores/deposits';
 import { loadResource } from '../../../stores/resources';
 
@@ -16,12 +13,5 @@ export function useCancelDeposit({ id }: Deposit) {
       void loadResource(depositResource(id));
       throw caught;
     }
-  });
-}
-
-export function useSandboxPayment(deposit: Deposit) {
-  return useAction(async () => {
-    await payDepositInSandbox(deposit);
-    await loadResource(depositResource(deposit.id));
   });
 }

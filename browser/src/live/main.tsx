@@ -1,0 +1,4 @@
+import { App } from '../../../app/src/App';
+import { runInPage } from '../runInPage';
+
+runInPage(App);
