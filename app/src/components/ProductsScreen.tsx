@@ -2,5 +2,10 @@ import type { ScreenProps } from '../navigation/routes';
 import { CategoryPage, ProductPicker } from './products';
 
 export function ProductsScreen({ route }: ScreenProps<'Products'>) {
-  return <CategoryPage {...route.params} Picker={ProductPicker} />;
+  const { categoryCode, filledIn } = route.params;
+  return (
+    <CategoryPage categoryCode={categoryCode}>
+      {(loaded) => <ProductPicker {...loaded} filledIn={filledIn} />}
+    </CategoryPage>
+  );
 }

@@ -5,6 +5,7 @@ import {
   restartApp,
   see,
   tap,
+  type,
   withSandbox,
 } from '../testing/appDriver';
 import { setOnline } from '../testing/network';
@@ -43,6 +44,20 @@ test.each([
     expect(await see(reason)).toBeOnTheScreen();
   }
 );
+
+test('a wrong number is corrected in place, not sent again', async () => {
+  const { customer } = await openOrder({ destination: '081234599901' });
+  await tap('Change order');
+  expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue(
+    '081234599901'
+  );
+
+  await type('Phone number', '081234599910');
+  await tap(/Telkomsel Internet 1 GB/);
+  await enterPin();
+  await see('Success');
+  expect(await customer.balance()).toBe(95_000);
+});
 
 test('after 30 minutes an order stays pending, flagged, and names whom to contact', async () => {
   const { customer, order } = await openOrder({ destination: '081234599903' });

@@ -5,5 +5,9 @@ import { ActivationPicker } from './vouchers';
 export function VoucherActivationScreen({
   route,
 }: ScreenProps<'VoucherActivation'>) {
-  return <CategoryPage {...route.params} Picker={ActivationPicker} />;
+  return (
+    <CategoryPage {...route.params}>
+      {(loaded) => <ActivationPicker {...loaded} />}
+    </CategoryPage>
+  );
 }

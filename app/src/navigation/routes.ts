@@ -10,13 +10,18 @@ export interface PurchaseParams {
   inquiryId?: string;
 }
 
+export interface DestinationValues {
+  destination: string;
+  zoneId: string;
+}
+
 export type Routes = {
   SignIn: undefined;
   /** In its 08… form. */
   Code: { phone: string };
   NewProfile: undefined;
   Home: undefined;
-  Products: { categoryCode: string };
+  Products: { categoryCode: string; filledIn?: DestinationValues };
   BillInquiry: {
     categoryCode: string;
     billerCode?: string;

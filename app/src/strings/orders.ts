@@ -25,6 +25,7 @@ export const orderStrings = defineStrings({
     buyAgainHelp:
       'You have just bought this product for the same destination. Buying again charges you again.',
     buyAgain: 'Buy again',
+    changeOrder: 'Change order',
     notCharged: 'Service busy, your balance was not charged',
     checking: 'Checking your order',
     checkingHelp:
@@ -85,6 +86,7 @@ export const orderStrings = defineStrings({
     buyAgainHelp:
       'Anda baru saja membeli produk ini untuk tujuan yang sama. Jika beli lagi, saldo terpotong lagi.',
     buyAgain: 'Beli lagi',
+    changeOrder: 'Ubah pesanan',
     notCharged: 'Layanan sibuk, saldo Anda tidak terpotong',
     checking: 'Memeriksa pesanan Anda',
     checkingHelp:

@@ -1,5 +1,5 @@
 import type { Category, Product } from '@topup/contract';
-import type { ComponentType } from 'react';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../../hooks/useStrings';
 import { productStrings } from '../../../strings/products';
 import { NotLoaded, Screen } from '../../common';
@@ -8,16 +8,16 @@ import { useCategoryProducts } from '../hooks/useCategoryProducts';
 interface CategoryPageProps {
   categoryCode: string;
   /** Scrolls by itself. */
-  Picker: ComponentType<{ category: Category; products: Product[] }>;
+  children: (loaded: { category: Category; products: Product[] }) => ReactNode;
 }
 
-export function CategoryPage({ categoryCode, Picker }: CategoryPageProps) {
+export function CategoryPage({ categoryCode, children }: CategoryPageProps) {
   const strings = useStrings(productStrings);
   const { name, loaded, error, refresh } = useCategoryProducts(categoryCode);
   return (
     <Screen title={name ?? strings.products} scroll={!loaded}>
       {loaded ? (
-        <Picker {...loaded} />
+        children(loaded)
       ) : (
         <NotLoaded error={error} onRetry={refresh} />
       )}

@@ -2,6 +2,7 @@ import type { Category, Product } from '@topup/contract';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
+import type { DestinationValues } from '../../../navigation/routes';
 import { productStrings } from '../../../strings/products';
 import { EmptyState, TextField, categoryIcon } from '../../common';
 import {
@@ -24,20 +25,25 @@ import { ProductList } from './ProductList';
 interface ProductPickerProps {
   category: Category;
   products: Product[];
+  filledIn?: DestinationValues;
 }
 
 export const SEARCH_FROM_COUNT = 9;
 /** Packages have filters, which serve better until the list is long. */
 const PACKAGE_SEARCH_FROM_COUNT = 30;
 
-export function ProductPicker({ category, products }: ProductPickerProps) {
+export function ProductPicker({
+  category,
+  products,
+  filledIn,
+}: ProductPickerProps) {
   const strings = useStrings(productStrings);
   const list = useRef<FlatList<ProductListEntry>>(null);
   const showFields = useCallback(
     () => list.current?.scrollToOffset({ offset: 0 }),
     []
   );
-  const form = useDestinationForm(category, products, showFields);
+  const form = useDestinationForm(category, products, showFields, filledIn);
   const { operator, lastBoughtCode } = form;
   const [search, setSearch] = useState('');
   const [packageFilter, setPackageFilter] = useState(ALL_PACKAGES);

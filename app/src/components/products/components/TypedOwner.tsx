@@ -3,7 +3,7 @@ import type { Category } from '@topup/contract';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
-import type { DestinationValues } from '../hooks/useDestinationForm';
+import type { DestinationValues } from '../../../navigation/routes';
 import { useOwner } from '../hooks/useOwner';
 import { OwnerNotice } from './OwnerNotice';
 

@@ -11,17 +11,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
 import { useStrings } from '../../../hooks/useStrings';
+import type { DestinationValues } from '../../../navigation/routes';
 import { useLanguage } from '../../../stores/preferences';
 import { productStrings } from '../../../strings/products';
 import { categoryText } from '../../../utils/categories';
 import { operatorsOf } from '../utils/productSections';
 import { splitUserAndZone } from '../utils/destinationInput';
 import { useRecentDestinations } from './useRecentDestinations';
-
-export interface DestinationValues {
-  destination: string;
-  zoneId: string;
-}
 
 /**
  * The destination and the operator that follows from it. It watches only what
@@ -30,7 +26,8 @@ export interface DestinationValues {
 export function useDestinationForm(
   category: Category,
   products: Product[],
-  onInvalid: () => void
+  onInvalid: () => void,
+  defaultValues: DestinationValues = { destination: '', zoneId: '' }
 ) {
   const strings = useStrings(productStrings);
   const { destinationHint } = categoryText(category, useLanguage());
@@ -39,10 +36,9 @@ export function useDestinationForm(
   const recents = useRecentDestinations(category.code).filter(
     ({ destination }) => !category.detectsOperator || parseMobile(destination)
   );
-  const { control, getValues, setValue, setError, clearErrors } =
-    useForm<DestinationValues>({
-      defaultValues: { destination: '', zoneId: '' },
-    });
+  const { control, getValues, setValue, setError, clearErrors } = useForm({
+    defaultValues,
+  });
 
   const derived = useWatch({
     control,
