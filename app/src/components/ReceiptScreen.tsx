@@ -1,5 +1,3 @@
-import { SECOND_MS } from '@topup/contract';
-import { usePolling } from '../hooks/usePolling';
 import { useStrings } from '../hooks/useStrings';
 import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
@@ -8,14 +6,11 @@ import { shopStrings } from '../strings/shop';
 import { EmptyState, IconButton, NotLoaded, Screen } from './common';
 import { SaleReceipt, ShareButtons } from './receipt';
 
-const SN_POLL_GAP_MS = 5 * SECOND_MS;
-
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const strings = useStrings(receiptStrings);
   const { shopDetails } = useStrings(shopStrings);
   const { data, error, refresh } = useTransaction(route.params.transactionId);
   const sale = data?.status === 'success' ? data : undefined;
-  usePolling(refresh, sale?.sn === null ? SN_POLL_GAP_MS : null);
 
   return (
     <Screen
