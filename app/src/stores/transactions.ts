@@ -31,8 +31,10 @@ function supersedes(incoming: Transaction, known: Transaction | undefined) {
   );
 }
 
+/** As the server lists them. A batch's serials share one time. */
 export function newestFirst(a: Transaction, b: Transaction): number {
-  return Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? 1 : -1;
+  return Number(b.reference) - Number(a.reference);
 }
 
 /** Every transaction that the server sends goes through here. Pending ones are then polled. */
