@@ -47,7 +47,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       )}
       {status === 'success' && (
         <>
-          <SerialCard transaction={transaction} refresh={refresh} />
+          <SerialCard transaction={transaction} />
           {notice ? <Notice message={notice} /> : null}
         </>
       )}

@@ -1,7 +1,4 @@
-import { SECOND_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { usePolling } from '../../../hooks/usePolling';
 import { useStrings } from '../../../hooks/useStrings';
 import { useIsOffline } from '../../../stores/connection';
 import { orderStrings } from '../../../strings/orders';
@@ -9,20 +6,16 @@ import { Card, CopyButton, Notice, SerialNumber, Text } from '../../common';
 
 interface SerialCardProps {
   transaction: Transaction;
-  refresh: () => Promise<void>;
 }
 
-const LATE_SERIAL_POLL_GAP_MS = 4 * SECOND_MS;
 /** A longer SN at twice the size would push everything else off the screen. */
 const LARGE_UP_TO_LENGTH = 32;
 
-export function SerialCard({ transaction, refresh }: SerialCardProps) {
+export function SerialCard({ transaction }: SerialCardProps) {
   const { token, sn, snIsRedeemable } = transaction;
   const strings = useStrings(orderStrings);
   const isOffline = useIsOffline();
-  const isFocused = useIsFocused();
   const serial = token ?? sn;
-  usePolling(refresh, isFocused && !serial ? LATE_SERIAL_POLL_GAP_MS : null);
 
   if (!serial) {
     return (
