@@ -26,6 +26,8 @@
 html {
   color-scheme: dark;
   background: #0e0e0e;
+  /* Hinting to whole pixels closes this font's narrow spaces. */
+  text-rendering: geometricPrecision;
 }
 
 body {
