@@ -34,6 +34,10 @@ for (const [timezoneId, day, otherDay, stamp] of [
       await sandbox.advance(12 * 3600);
       await app.openAs(customer);
       await app.tap('History');
+      await expect(app.button(ANY_ROW)).toHaveCount(1);
+      await expect(totalsOf(page)).toContainText(
+        day === 6 ? 'Today1 successful sale' : 'Today0 successful sales'
+      );
 
       async function chooseDay(chip, date) {
         await filterBy(app, chip, 'Choose dates');

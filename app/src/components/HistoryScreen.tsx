@@ -16,6 +16,7 @@ import {
   SearchField,
   Totals,
   daysOf,
+  orToday,
   useHistory,
   useSalesReport,
   useToday,
@@ -28,12 +29,14 @@ export function HistoryScreen() {
   const [search, setSearch] = useState('');
   const [timesCleared, setTimesCleared] = useState(0);
 
-  const days = daysOf(filter.period, useToday());
-  const range = days ? toDateRange(days) : {};
+  const today = useToday();
+  const range =
+    filter.period === 'all' ? {} : toDateRange(daysOf(filter.period, today));
   const { status, category } = filter;
   const query = { ...range, status, category, q: search || undefined };
   const { list, isFiltered, isPartial } = useHistory(query);
-  const report = useSalesReport(range);
+  const totalled = orToday(filter.period);
+  const report = useSalesReport(toDateRange(daysOf(totalled, today)));
   const hasTotals = !search && !status && Boolean(list.items?.length);
 
   const renderRow: ListRenderItem<Transaction> = ({ item, index }) => {
@@ -72,7 +75,12 @@ export function HistoryScreen() {
             {!isPartial && list.items && list.error && !isOffline && (
               <Notice tone="pending" message={strings.notRefreshed} />
             )}
-            {hasTotals && <Totals report={report} filter={filter} />}
+            {hasTotals && (
+              <Totals
+                report={report}
+                filter={{ ...filter, period: totalled }}
+              />
+            )}
           </View>
         }
         empty={

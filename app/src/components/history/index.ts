@@ -6,4 +6,4 @@ export { Totals } from './components/Totals';
 export { useHistory } from './hooks/useHistory';
 export { useSalesReport } from './hooks/useSalesReport';
 export { useToday } from './hooks/useToday';
-export { NO_FILTER, daysOf } from './utils/historyFilter';
+export { NO_FILTER, daysOf, orToday } from './utils/historyFilter';

@@ -5,7 +5,7 @@ import { historyStrings } from '../../../strings/history';
 import type { DaySpan } from '../../../utils/dates';
 import { Button, ButtonRow, Dialog } from '../../common';
 import { useToday } from '../hooks/useToday';
-import { daysOf } from '../utils/historyFilter';
+import { daysOf, orToday } from '../utils/historyFilter';
 import type { Period } from '../utils/historyFilter';
 import { DayField } from './DayField';
 
@@ -19,9 +19,7 @@ export function DaysDialog({ period, onChoose, onClose }: DaysDialogProps) {
   const common = useStrings(commonStrings);
   const strings = useStrings(historyStrings);
   const today = useToday();
-  const [{ first, last }, setDays] = useState(
-    daysOf(period, today) ?? { first: today, last: today }
-  );
+  const [{ first, last }, setDays] = useState(daysOf(orToday(period), today));
   const apply = () =>
     onChoose(first <= last ? { first, last } : { first: last, last: first });
 

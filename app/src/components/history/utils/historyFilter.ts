@@ -16,11 +16,13 @@ export interface HistoryFilter {
 
 export const NO_FILTER: HistoryFilter = { period: 'all' };
 
-/** Null for all dates. */
-export function daysOf(period: Period, today: Date): DaySpan | null {
+/** For what needs days before any are chosen. */
+export function orToday(period: Period): Exclude<Period, 'all'> {
+  return period === 'all' ? 'today' : period;
+}
+
+export function daysOf(period: Exclude<Period, 'all'>, today: Date): DaySpan {
   switch (period) {
-    case 'all':
-      return null;
     case 'today':
       return { first: today, last: today };
     case 'yesterday':
