@@ -8,6 +8,9 @@ import {
   withKey,
 } from '../sandbox/src/testing/client';
 import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
+import { connectPostgres } from '../server/src/db/database';
+import { settleFreeOrders } from '../server/src/orders/settleOrder';
+import { query } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
 
 const postgres = usePostgres();
@@ -232,4 +235,39 @@ test('a stuck account is told that nothing was charged, and holds up nobody else
   expect(answered).toEqual(['ok', 'service_busy']);
   await holder.query('rollback');
   expect(await stuck.balance()).toBe(100_000);
+});
+
+test('a shared settlement passes over an order that is locked', async () => {
+  const user = await signUp(100_000);
+  const orders = [await user.buy(), await user.buy()];
+  // Once its reply is on record, no worker holds an order.
+  for (const { id } of orders) {
+    await eventually(
+      async () =>
+        (
+          await query(
+            env.DATABASE_URL,
+            'select from supplier_messages where transaction_id = $1',
+            [id]
+          )
+        ).length
+    );
+  }
+  const holder = await openTransaction();
+  await holder.query('select from transactions where id = $1 for update', [
+    orders[0].id,
+  ]);
+
+  const { db, close } = connectPostgres(env.DATABASE_URL);
+  onTestFinished(close);
+  const news = orders.map(({ reference }) => ({
+    reference: Number(reference),
+    report: { outcome: 'success', text: 'SUKSES' },
+    source: 'check',
+  }));
+  expect(
+    await db
+      .transaction()
+      .execute((trx) => settleFreeOrders(trx, news, new Date()))
+  ).toEqual([false, true]);
 });

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { PinHasher } from './accounts/pinHasher';
 import type { SessionReader } from './accounts/sessionReader';
 import type { Database } from './db/database';
+import type { Settler } from './orders/settler';
 import type { Settings } from './settings';
 import type { Supplier } from './supplier/client';
 import type { Turns } from './util/turns';
@@ -17,6 +18,7 @@ export interface Context {
   log: Logger;
   pins: PinHasher;
   sessions: SessionReader;
+  settle: Settler;
   /** Puts one user's PIN requests in line, so no guess overtakes an earlier one. */
   turns: Turns;
   supplier: Supplier;

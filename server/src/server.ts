@@ -10,6 +10,7 @@ import type { Api } from './http/api';
 import { buildApp } from './http/buildApp';
 import { addRoutes } from './http/routes';
 import { addOffice } from './office/routes';
+import { settler } from './orders/settler';
 import type { Settings } from './settings';
 import { Supplier } from './supplier/client';
 import { Turns } from './util/turns';
@@ -64,6 +65,7 @@ export async function startServer({
     log,
     pins: new PinHasher(settings.secret),
     sessions: sessionReader(database.db, now),
+    settle: settler(database.db, now, log),
     turns: new Turns(),
     supplier: new Supplier(settings.supplier),
   };

@@ -18,7 +18,10 @@ export function prepared<Parameters extends unknown[], Result = never>(
  * An array parameter whose length the planner cannot see. Seeing a short one, it
  * would plan the statement afresh on every call.
  */
-export function list(position: number, type: 'uuid' | 'text'): string {
+export function list(
+  position: number,
+  type: 'uuid' | 'text' | 'bigint'
+): string {
   return `(select $${position}::${type}[])::${type}[]`;
 }
 

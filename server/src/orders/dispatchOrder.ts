@@ -7,9 +7,21 @@ import { readReply } from '../supplier/readReply';
 import type { Report } from '../supplier/readReply';
 import { later } from '../util/time';
 import { FIRST_CHECK_MS, mayCheck, nextCheckAt } from './checkSchedule';
-import { settleOrder } from './settleOrder';
 
-type DueOrder = Row<'transactions'>;
+type DueOrder = Pick<
+  Row<'transactions'>,
+  | 'id'
+  | 'reference'
+  | 'productCode'
+  | 'destination'
+  | 'zoneId'
+  | 'bill'
+  | 'status'
+  | 'attempts'
+  | 'dueAt'
+  | 'createdAt'
+  | 'firstSentAt'
+>;
 
 const claim = prepared<[Lane, Date, number, Date], DueOrder>(`
   update transactions
@@ -19,7 +31,8 @@ const claim = prepared<[Lane, Date, number, Date], DueOrder>(`
     select id from transactions where lane = $1 and due_at <= $2
     order by due_at limit $3 for no key update skip locked
   ))
-  returning *
+  returning id, reference, product_code, destination, zone_id, bill,
+    status, attempts, due_at, created_at, first_sent_at
 `);
 
 /**
@@ -41,7 +54,7 @@ async function send(context: Context, order: DueOrder): Promise<Report> {
   if (order.bill && order.createdAt.getTime() < today) {
     return { ...unsent, text: 'Not sent: the date of its inquiry has passed' };
   }
-  const exchange = await context.supplier.call({ ...order, isCheck: false });
+  const exchange = await context.supplier.call({ isCheck: false, ...order });
   if (exchange.kind === 'answered') {
     return readReply(exchange.body, 'send', order.reference);
   }
@@ -64,7 +77,7 @@ async function check(
     .where('dueAt', '=', order.dueAt)
     .execute();
   if (!mayCheck(order, now())) return undefined;
-  const exchange = await supplier.call({ ...order, isCheck: true });
+  const exchange = await supplier.call({ isCheck: true, ...order });
   return exchange.kind === 'answered'
     ? readReply(exchange.body, 'check', order.reference)
     : undefined;
@@ -76,10 +89,6 @@ export async function dispatchOrder(
 ): Promise<void> {
   const source = order.attempts === 1 ? 'send' : 'check';
   const report = await (source === 'send' ? send : check)(context, order);
-  if (!report) return;
-  await context.db
-    .transaction()
-    .execute((trx) =>
-      settleOrder(trx, order.reference, report, source, context.now())
-    );
+  if (report)
+    await context.settle({ reference: order.reference, report, source });
 }

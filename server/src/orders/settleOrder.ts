@@ -1,20 +1,26 @@
 import { searchText } from '@topup/contract';
 import { raiseAlert } from '../alerts/raiseAlert';
-import { readBill } from '../bills/readBill';
 import type { Trx } from '../db/database';
-import { prepared } from '../db/prepared';
+import { list, prepared } from '../db/prepared';
 import type { AlertKind, MessageSource, Row } from '../db/tables';
 import { postToLedger } from '../ledger/post';
 import type { Report } from '../supplier/readReply';
-import { NEVER } from './checkSchedule';
+import { judgeReport } from './judgeReport';
+import type { JudgedOrder } from './judgeReport';
 import { shownSn } from './shownSn';
 
-type OrderRow = Row<'transactions'>;
+/** A report on the order with this reference. */
+export interface News {
+  reference: number;
+  report: Report;
+  source: MessageSource;
+}
 
-type Progress = Pick<
-  OrderRow,
-  'status' | 'sn' | 'supplierRef' | 'failReason' | 'dueAt' | 'settledAt'
->;
+type LockedOrder = JudgedOrder &
+  Pick<
+    Row<'transactions'>,
+    'id' | 'userId' | 'reference' | 'destination' | 'price'
+  >;
 
 /** About the seller's account, whichever order revealed them. */
 const ACCOUNT_ALERTS: AlertKind[] = [
@@ -22,131 +28,106 @@ const ACCOUNT_ALERTS: AlertKind[] = [
   'supplier_refused',
 ];
 
-const lockOrder = prepared<[number], OrderRow>(
-  'select * from transactions where reference = $1 for no key update'
+const LOCK_ORDERS = `
+  select id, user_id, reference, destination, price, cost, bill, attempts,
+    status, sn, supplier_ref, fail_reason, due_at, settled_at
+  from transactions where reference = any(${list(1, 'bigint')}) for no key update`;
+const lockOrders = prepared<[number[]], LockedOrder>(LOCK_ORDERS);
+const lockFreeOrders = prepared<[number[]], LockedOrder>(
+  `${LOCK_ORDERS} skip locked`
 );
 
-const keepMessage = prepared<[string, string, string, string, string, Date]>(`
-  insert into supplier_messages (user_id, transaction_id, source, text, outcome, created_at)
-  values ($1, $2, $3, $4, $5, $6)
+const save = prepared<[string, string, string[], Date]>(`
+  with kept as (
+    insert into supplier_messages (user_id, transaction_id, source, text, outcome, created_at)
+    select m.*, $4 from json_to_recordset($1)
+      as m ("userId" uuid, id uuid, source text, text text, outcome text)
+  )
+  update transactions t
+  set status = n.status, sn = n.sn, supplier_ref = "supplierRef", fail_reason = "failReason",
+    due_at = "dueAt", settled_at = "settledAt", search_text = "searchText", updated_at = $4
+  from json_to_recordset($2) as n (
+    id uuid, status text, sn text, "supplierRef" text, "failReason" text,
+    "dueAt" timestamptz, "settledAt" timestamptz, "searchText" text
+  )
+  where t.id = n.id and t.id = any(${list(3, 'uuid')})
 `);
-
-const saveProgress = prepared<unknown[]>(`
-  update transactions
-  set status = $2, sn = $3, supplier_ref = $4, fail_reason = $5, due_at = $6,
-    settled_at = $7, search_text = $8, updated_at = $9
-  where id = $1
-`);
-
-/** Drops the finality of a report that cannot be trusted to describe this order. */
-function asTrusted(
-  order: OrderRow,
-  report: Report,
-  source: MessageSource
-): Report {
-  const doubted = { text: report.text, outcome: 'pending' } as const;
-  if (source === 'callback' && order.attempts === 0) {
-    return { ...doubted, alert: 'reference_reused' };
-  }
-  // A later check may have reached the supplier as a resend.
-  const isOvertaken =
-    source === 'send' && report.outcome === 'failed' && order.attempts > 1;
-  return isOvertaken ? doubted : report;
-}
-
-function progressOf(order: OrderRow, report: Report, now: Date) {
-  const { outcome, sn = null } = report;
-  const supplierRef = report.supplierRef ?? order.supplierRef;
-  if (order.status === 'success' && outcome === 'success' && !order.sn && sn) {
-    return { sn, dueAt: null } satisfies Partial<Progress>;
-  }
-  if (order.status !== 'pending') return undefined;
-  if (outcome === 'pending') {
-    // Asking again would only bring back the earlier order's result.
-    const isReused = report.alert === 'reference_reused' && order.attempts > 0;
-    return isReused ? { dueAt: NEVER } : undefined;
-  }
-  const settled = { supplierRef, settledAt: now, dueAt: null };
-  if (outcome === 'failed') {
-    const failReason = report.reason ?? 'rejected';
-    return {
-      ...settled,
-      status: 'refunded',
-      failReason,
-    } satisfies Partial<Progress>;
-  }
-  // An order that was sent stays due until its SN has come.
-  const awaitsSn = !sn && order.attempts > 0;
-  const dueAt = awaitsSn ? order.dueAt : null;
-  return {
-    ...settled,
-    status: 'success',
-    sn,
-    dueAt,
-  } satisfies Partial<Progress>;
-}
-
-function alertFor(order: OrderRow, report: Report): AlertKind | undefined {
-  const { outcome, sn } = report;
-  const contradicts =
-    order.status === 'refunded'
-      ? outcome === 'success'
-      : order.status === 'success' &&
-        (outcome === 'failed' || Boolean(sn && order.sn && sn !== order.sn));
-  if (contradicts) return 'contradiction';
-  // A bill's payment carries no amount, so the supplier may charge other than it quoted.
-  const charged =
-    order.bill && !order.sn && sn ? readBill(sn)?.total : undefined;
-  if (charged && charged !== order.cost) return 'bill_amount_differs';
-  return report.alert;
-}
 
 /**
  * The one way that an order is settled, whether by a reply, a callback, a check
- * or staff. Only a pending order moves money. Returns the order as it was before.
+ * or staff. Only a pending order moves money. Tells which news was taken in.
  */
-export async function settleOrder(
+async function settleLocked(
   trx: Trx,
-  reference: number,
-  received: Report,
-  source: MessageSource,
+  lock: typeof lockOrders,
+  news: News[],
   now: Date
-): Promise<OrderRow | undefined> {
-  const [order] = await lockOrder(trx, reference);
-  if (!order) return undefined;
-  const { id, userId } = order;
-  const report = asTrusted(order, received, source);
-
-  const kind = alertFor(order, report);
-  if (kind) {
-    const transactionId = ACCOUNT_ALERTS.includes(kind) ? undefined : id;
-    await raiseAlert(trx, { kind, transactionId }, now);
-  }
-  const isErased = order.destination === '';
-  if (isErased) return order;
-  await keepMessage(trx, userId, id, source, report.text, report.outcome, now);
-
-  const progress = progressOf(order, report, now);
-  if (!progress) return order;
-  const next = { ...order, ...progress };
-  await saveProgress(
+): Promise<boolean[]> {
+  const orders = await lock(
     trx,
-    id,
-    next.status,
-    next.sn,
-    next.supplierRef,
-    next.failReason,
-    next.dueAt,
-    next.settledAt,
-    searchText(order.destination, shownSn(next)),
-    now
+    news.map(({ reference }) => reference)
   );
-  if (next.status === 'refunded') {
-    await postToLedger(
-      trx,
-      [{ userId, type: 'refund', amount: order.price, refId: id }],
+  const isTaken = news.map(() => false);
+  const messages = [];
+  const changed = [];
+  for (const order of orders) {
+    const { id, userId, destination, price } = order;
+    const place = news.findIndex((one) => one.reference === order.reference);
+    const { report: received, source } = news[place] as News;
+    const { report, alert, progress } = judgeReport(
+      order,
+      received,
+      source,
       now
     );
+    isTaken[place] = true;
+
+    if (alert) {
+      const transactionId = ACCOUNT_ALERTS.includes(alert) ? undefined : id;
+      await raiseAlert(trx, { kind: alert, transactionId }, now);
+    }
+    const isErased = destination === '';
+    if (isErased) continue;
+    messages.push({
+      userId,
+      id,
+      source,
+      text: report.text,
+      outcome: report.outcome,
+    });
+    if (!progress) continue;
+    const next = Object.assign(order, progress);
+    changed.push({
+      searchText: searchText(destination, shownSn(next)),
+      ...next,
+    });
+    if (next.status === 'refunded') {
+      await postToLedger(
+        trx,
+        [{ userId, type: 'refund', amount: price, refId: id }],
+        now
+      );
+    }
   }
-  return order;
+  const ids = changed.map(({ id }) => id);
+  await save(trx, JSON.stringify(messages), JSON.stringify(changed), ids, now);
+  return isTaken;
+}
+
+/** False when no order has that reference. */
+export async function settleOrder(
+  trx: Trx,
+  news: News,
+  now: Date
+): Promise<boolean> {
+  return (await settleLocked(trx, lockOrders, [news], now)).includes(true);
+}
+
+/** Waits for no order: it leaves one that is locked, and any second news of one. */
+export function settleFreeOrders(
+  trx: Trx,
+  news: News[],
+  now: Date
+): Promise<boolean[]> {
+  return settleLocked(trx, lockFreeOrders, news, now);
 }

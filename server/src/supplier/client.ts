@@ -53,8 +53,8 @@ export class Supplier {
       refID: String(reference),
     };
     return this.#get('trx', timeoutMs, {
-      ...order,
       qty: '1',
+      ...order,
       sign: signOrder(this.#settings, order),
       ...(isCheck && { check: '1' }),
     });
@@ -76,7 +76,10 @@ export class Supplier {
     fields: Record<string, string>
   ): Promise<Exchange> {
     const { url, memberId } = this.#settings;
-    const query = new URLSearchParams({ ...fields, memberID: memberId });
+    const query = new URLSearchParams({ memberID: memberId, ...fields });
+    // AbortSignal.timeout would keep each call's timer alive long after its answer.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), timeoutMs);
     try {
       const { statusCode, body } = await request(
         `${url.replace(/\/+$/, '')}/${path}?${query}`,
@@ -84,7 +87,7 @@ export class Supplier {
           dispatcher: this.#agent,
           // This GET buys something, so the library must never repeat it.
           idempotent: false,
-          signal: AbortSignal.timeout(timeoutMs),
+          signal: deadline.signal,
         }
       );
       const text = await body.text();
@@ -94,6 +97,8 @@ export class Supplier {
     } catch (error) {
       const neverConnected = this.#connectFaults.has(error as object);
       return { kind: neverConnected ? 'never_sent' : 'unanswered' };
+    } finally {
+      clearTimeout(timer);
     }
   }
 }

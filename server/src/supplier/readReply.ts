@@ -131,7 +131,7 @@ export function readReply(
   const { text, code, otherDialectCode } = unwrap(body);
   const { head, sn } = splitAtSn(text);
   const known = { text, supplierRef: /\bT#(\d+)/.exec(head)?.[1] };
-  const pending: Report = { ...known, outcome: 'pending' };
+  const pending: Report = { outcome: 'pending', ...known };
 
   const isPageOrJson = /^\s*[<{[]/.test(text);
   const named = Number(/\bR#(\d+)/.exec(head)?.[1] ?? 0);
@@ -143,7 +143,7 @@ export function readReply(
   }
 
   const outcome = agreedOutcome(head, code, otherDialectCode);
-  if (outcome === 'success') return { ...known, outcome, sn };
+  if (outcome === 'success') return { outcome, sn, ...known };
 
   const hasNoFunds = NO_FUNDS.test(head);
   if (hasNoFunds || NOT_ADMITTED.test(head)) {

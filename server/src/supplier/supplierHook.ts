@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import type { Context } from '../context';
-import { commit } from '../db/commit';
 import { Refusal } from '../errors';
 import { addressList } from '../http/addressList';
 import type { Api } from '../http/api';
 import { nothing } from '../http/fields';
 import { answers } from '../http/models';
-import { settleOrder } from '../orders/settleOrder';
 import { secretsMatch } from '../util/secrets';
 import { recordAnswer } from './askSupplier';
 import { readReply } from './readReply';
@@ -42,10 +40,12 @@ export function supplierHook(api: Api, context: Context): void {
       const reference = Number(refid);
       const answer = new URLSearchParams(fields).toString();
       const report = readReply(answer, 'callback', reference);
-      const order = await commit(context.db, (trx) =>
-        settleOrder(trx, reference, report, 'callback', context.now())
-      );
-      if (!order && report.outcome !== 'pending') {
+      const isOrder = await context.settle({
+        reference,
+        report,
+        source: 'callback',
+      });
+      if (!isOrder && report.outcome !== 'pending') {
         await recordAnswer(context, reference, answer);
       }
       return {};

@@ -60,13 +60,8 @@ function report(visit: Visit, finding: Omit<Report, 'text'>) {
     }
     const text = `${sentence(action)} by ${visit.staff.username}`;
     const { reference, userId, price } = order;
-    await settleOrder(
-      trx,
-      reference,
-      { ...finding, text },
-      'staff',
-      visit.now()
-    );
+    const report = { ...finding, text };
+    await settleOrder(trx, { reference, report, source: 'staff' }, visit.now());
     return { userId, subject: String(reference), detail: { price } };
   });
 }
