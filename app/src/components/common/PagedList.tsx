@@ -40,7 +40,8 @@ export function PagedList<Item extends { id: string }>({
         )
       }
       ListFooterComponent={
-        list.hasMore ? (
+        // A shimmer left running out of sight would repaint the list on every frame.
+        list.hasMore && (list.isLoadingMore || list.loadMoreError) ? (
           <NotLoaded
             error={list.loadMoreError}
             onRetry={list.loadMore}
@@ -51,6 +52,8 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => {
         if (list.hasMore && !list.loadMoreError) void list.loadMore();
       }}
+      // In screens. By default the next page is asked for only at the very end.
+      onEndReachedThreshold={1.5}
       refreshControl={usePullToRefresh(list.refresh)}
       tabIndex={0}
       windowSize={7}
