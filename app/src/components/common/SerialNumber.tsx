@@ -14,15 +14,17 @@ interface SerialNumberProps {
 export function SerialNumber({ value, large, color }: SerialNumberProps) {
   const fontSize = typeScale.body.fontSize * (large ? 2 : 1);
   const glyphs = { fontSize, lineHeight: fontSize * 1.4 };
-  const gap = { marginRight: fontSize / 2 };
+  const gap = fontSize / 2;
   const groups = serialGroups(value);
+  // A margin would push each full line off centre.
+  const isEvenlySpaced = groups.every(({ hasGapAfter }) => hasGapAfter);
   return (
     <View
       accessible
       role="group"
       aria-label={value}
       testID="serial-number"
-      style={styles.groups}
+      style={[styles.groups, isEvenlySpaced && { columnGap: gap }]}
     >
       {groups.map(({ text, hasGapAfter }, index) => (
         <Text
@@ -30,7 +32,10 @@ export function SerialNumber({ value, large, color }: SerialNumberProps) {
           font="monoBold"
           color={color}
           maxFontSizeMultiplier={1.3}
-          style={[glyphs, hasGapAfter && index < groups.length - 1 && gap]}
+          style={[
+            glyphs,
+            hasGapAfter && !isEvenlySpaced && { marginRight: gap },
+          ]}
         >
           {text}
         </Text>
