@@ -148,7 +148,7 @@ test('signing in, buying and their failures send the user id and no secret', asy
   await launchApp();
   await type('Mobile number', customer.phone);
   await tap('Send code');
-  await see(/Your code is/);
+  await see('Enter the code');
   const code = await sandbox.codeFor(customer.phone);
   await type('Code', code);
   await seeBalance('Rp100,000');
