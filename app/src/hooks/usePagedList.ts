@@ -1,54 +1,29 @@
-import { PAGE_SIZE } from '@topup/contract';
-import type { Page } from '@topup/contract';
-import { peekResource, setResource } from '../stores/resources';
-import type { Resource } from '../stores/resources';
+import { pagedResource } from '../stores/pages';
+import type { PagedSource } from '../stores/pages';
+import {
+  isUnconfirmed,
+  peekResource,
+  setResource,
+  useResources,
+} from '../stores/resources';
 import { useAction } from './useAction';
 import { useResource } from './useResource';
 
-interface PagedSource<Item> {
-  /** Names the list and its filters. */
-  key: string;
-  loadPage: (cursor: string | undefined) => Promise<Page<Item>>;
-  /** Keeps the first page for reading offline. */
-  persist?: boolean;
-}
-
-/** Keeps the older pages that were scrolled to, if the new first page still joins them. */
-export function withOlderPages<Item extends { id: string }>(
-  first: Page<Item>,
-  known: Page<Item> | undefined
-): Page<Item> {
-  if (!known || known.items.length <= PAGE_SIZE || !first.nextCursor) {
-    return first;
-  }
-  const lastId = first.items.at(-1)?.id;
-  const join = known.items.findIndex(({ id }) => id === lastId);
-  return join < 0
-    ? first
-    : { ...known, items: [...first.items, ...known.items.slice(join + 1)] };
-}
-
-export function usePagedList<Item extends { id: string }>({
-  key,
-  loadPage,
-  persist,
-}: PagedSource<Item>) {
-  const resource: Resource<Page<Item>> = {
-    key,
-    async load() {
-      const first = await loadPage(undefined);
-      return withOlderPages(first, peekResource(resource).data);
-    },
-    persist:
-      persist &&
-      (({ items }) => ({ items: items.slice(0, PAGE_SIZE), nextCursor: null })),
-  };
+export function usePagedList<Item extends { id: string }>(
+  source: PagedSource<Item>
+) {
+  const resource = pagedResource(source);
   const { data, error, refresh } = useResource(resource);
+  // Old rows are still true, but an old "nothing yet" may not be.
+  const isEmptyInDoubt = useResources(() => {
+    const state = peekResource(resource);
+    return state.data?.items.length === 0 && isUnconfirmed(state);
+  });
 
   const more = useAction(async () => {
     const cursor = peekResource(resource).data?.nextCursor;
     if (!cursor) return;
-    const page = await loadPage(cursor);
+    const page = await source.loadPage(cursor);
     const known = peekResource(resource).data;
     if (known?.nextCursor !== cursor) return;
     setResource(resource, { ...page, items: [...known.items, ...page.items] });
@@ -56,7 +31,7 @@ export function usePagedList<Item extends { id: string }>({
 
   return {
     /** Undefined while nothing is known. */
-    items: data?.items,
+    items: isEmptyInDoubt ? undefined : data?.items,
     error,
     refresh,
     hasMore: Boolean(data?.nextCursor),

@@ -7,6 +7,7 @@ import { newIdempotencyKey } from '../services/idempotencyKey';
 import { userStorage } from '../services/storage';
 import { noteBalanceChanged } from './account';
 import { rememberBatch } from './batches';
+import { rememberNewSale } from './overview';
 import { rememberTransactions } from './transactions';
 import { createUserStore, sameSessionCheck } from './userStore';
 
@@ -59,6 +60,7 @@ function concludeWith(key: string, transactions: Transaction[]): void {
   if (!first) return conclude(key, { state: 'notCharged' });
   rememberTransactions(transactions);
   rememberBatch(transactions);
+  rememberNewSale(first, transactions);
   noteBalanceChanged();
   conclude(key, {
     state: 'placed',

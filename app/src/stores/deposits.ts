@@ -1,8 +1,21 @@
 import type { Deposit } from '@topup/contract';
-import { fetchDeposit } from '../services/api/deposits';
+import { fetchDeposit, fetchDeposits } from '../services/api/deposits';
 import { noteBalanceChanged } from './account';
-import { peekResource, setResource, useResources } from './resources';
+import { overviewResource } from './overview';
+import { pagedResource } from './pages';
+import {
+  amendResource,
+  peekResource,
+  setResource,
+  useResources,
+} from './resources';
 import type { Resource } from './resources';
+
+export const DEPOSIT_LIST = {
+  key: 'deposits',
+  loadPage: fetchDeposits,
+  persist: true,
+};
 
 export function depositResource(id: string): Resource<Deposit> {
   return {
@@ -38,4 +51,21 @@ export function rememberDeposit(deposit: Deposit): void {
   if (known && PROGRESS[known.status] >= PROGRESS[deposit.status]) return;
   if (deposit.status === 'paid') noteBalanceChanged();
   setResource(resource, deposit);
+}
+
+/** Home's saved copy then holds it, should Android close the app while the bank's is open. */
+export function rememberNewDeposit(deposit: Deposit): void {
+  const withIt = (listed: Deposit[]) => [
+    deposit,
+    ...listed.filter(({ id }) => id !== deposit.id),
+  ];
+  rememberDeposit(deposit);
+  void amendResource(overviewResource, (known) => ({
+    ...known,
+    waitingDeposits: withIt(known.waitingDeposits),
+  }));
+  void amendResource(pagedResource(DEPOSIT_LIST), (known) => ({
+    ...known,
+    items: withIt(known.items),
+  }));
 }

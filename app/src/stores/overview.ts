@@ -1,8 +1,10 @@
-import type { Overview } from '@topup/contract';
+import { RECENT_SALES } from '@topup/contract';
+import type { Overview, Transaction, TransactionStatus } from '@topup/contract';
 import { fetchOverview } from '../services/api/account';
 import { rememberUser } from './account';
+import { amendResource } from './resources';
 import type { Resource } from './resources';
-import { rememberTransactions } from './transactions';
+import { newestFirst, rememberTransactions } from './transactions';
 
 export const overviewResource: Resource<Omit<Overview, 'user'>> = {
   key: 'overview',
@@ -14,3 +16,27 @@ export const overviewResource: Resource<Omit<Overview, 'user'>> = {
     return activity;
   },
 };
+
+/** Puts an order that was just placed, with all its serials, among Home's recent sales. */
+export function rememberNewSale(
+  transaction: Transaction,
+  serials: Transaction[]
+): void {
+  const count = (wanted: TransactionStatus) =>
+    serials.filter(({ status }) => status === wanted).length;
+  const counts = {
+    pending: count('pending'),
+    success: count('success'),
+    refunded: count('refunded'),
+  };
+  const sale = { transaction, batch: transaction.batchId ? counts : null };
+  void amendResource(overviewResource, (known) => ({
+    ...known,
+    recent: [
+      sale,
+      ...known.recent.filter((one) => one.transaction.id !== transaction.id),
+    ]
+      .sort((a, b) => newestFirst(a.transaction, b.transaction))
+      .slice(0, RECENT_SALES),
+  }));
+}

@@ -18,6 +18,7 @@ export interface ResourceState<Data> {
   data?: Data;
   error?: ApiError;
   askedAtMs?: number;
+  askedInTurn?: number;
   /** Replies can overtake each other; one to an earlier turn than this is dropped. */
   turn?: number;
 }
@@ -68,6 +69,24 @@ export async function restoreResource<Data>(
   }
 }
 
+/** Works a change of ours into what is known, since the next load may be slow or fail. */
+export async function amendResource<Data>(
+  resource: Resource<Data>,
+  amend: (known: Data) => Data
+): Promise<void> {
+  await restoreResource(resource);
+  const { data, turn = 0 } = peekResource(resource);
+  if (data !== undefined) setResource(resource, amend(data), turn);
+}
+
+/** True from the start of a load until one succeeds. */
+export function isUnconfirmed({
+  askedInTurn = 0,
+  turn = 0,
+}: ResourceState<unknown>): boolean {
+  return askedInTurn > turn;
+}
+
 export async function forgetResources(): Promise<void> {
   await userStorage.wipe(storageKey('')).catch(reportError);
   useResources.setState({}, true);
@@ -81,7 +100,7 @@ export async function loadResource<Data>(
   const isSameSession = sameSessionCheck();
   const isNews = () =>
     isSameSession() && turn > (peekResource(resource).turn ?? 0);
-  patch(resource, { askedAtMs: Date.now() });
+  patch(resource, { askedAtMs: Date.now(), askedInTurn: turn });
   await restoreResource(resource);
   try {
     const data = await resource.load(peekResource(resource).data);

@@ -1,3 +1,4 @@
+import { RECENT_SALES } from '@topup/contract';
 import type { Overview, RecentSale } from '@topup/contract';
 import { sql } from 'kysely';
 import { readUser } from '../accounts/profile';
@@ -6,8 +7,6 @@ import type { Database } from '../db/database';
 import { toDeposit, waitingDeposits } from '../deposits/readDeposits';
 import { toTransaction } from '../orders/toTransaction';
 import { newestFirst, transactionsIn } from './listTransactions';
-
-const RECENT_SALES = 3;
 
 export async function countPending(
   db: Database,

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { createDeposit } from '../../../services/api/deposits';
 import { newIdempotencyKey } from '../../../services/idempotencyKey';
-import { rememberDeposit } from '../../../stores/deposits';
-import { overviewResource } from '../../../stores/overview';
-import { loadResource } from '../../../stores/resources';
+import { rememberNewDeposit } from '../../../stores/deposits';
 
 /** An amount and method keep their key until answered, so a retry finds the deposit of a lost reply. */
 export function useCreateDeposit(onCreated: (deposit: Deposit) => void) {
@@ -17,9 +15,7 @@ export function useCreateDeposit(onCreated: (deposit: Deposit) => void) {
     keys.set(attempt, key);
     const deposit = await createDeposit(request, key);
     keys.delete(attempt);
-    rememberDeposit(deposit);
-    // Home's saved copy then holds it, should Android close the app while the bank's is open.
-    void loadResource(overviewResource);
+    rememberNewDeposit(deposit);
     onCreated(deposit);
   });
 }

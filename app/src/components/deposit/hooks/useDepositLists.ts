@@ -1,8 +1,8 @@
 import { usePagedList } from '../../../hooks/usePagedList';
-import { fetchDeposits, fetchLedger } from '../../../services/api/deposits';
+import { fetchLedger } from '../../../services/api/deposits';
+import { DEPOSIT_LIST } from '../../../stores/deposits';
 
-export const useDeposits = () =>
-  usePagedList({ key: 'deposits', loadPage: fetchDeposits, persist: true });
+export const useDeposits = () => usePagedList(DEPOSIT_LIST);
 
 export const useStatement = () =>
   usePagedList({ key: 'statement', loadPage: fetchLedger, persist: true });

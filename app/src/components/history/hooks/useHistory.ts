@@ -1,4 +1,5 @@
 import type { Transaction, TransactionQuery } from '@topup/contract';
+import { useShallow } from 'zustand/react/shallow';
 import { usePagedList } from '../../../hooks/usePagedList';
 import type { PagedListView } from '../../../hooks/usePagedList';
 import { fetchTransactions } from '../../../services/api/transactions';
@@ -12,6 +13,7 @@ import { keptSalesMatching } from '../utils/keptSales';
 /**
  * The sales kept on the phone stand in when the server does not answer, and
  * for the unfiltered list while it loads. They never claim that there are none.
+ * Those newer than the server's last answer lead it.
  */
 export function useHistory(query: TransactionQuery) {
   const answered = usePagedList({
@@ -24,13 +26,22 @@ export function useHistory(query: TransactionQuery) {
   });
 
   const isFiltered = Object.values(query).some(Boolean);
-  const needsKept = answered.error || (!isFiltered && !answered.items);
-  const known = useTransactions(({ byId }) => (needsKept ? byId : null));
-  const kept = known
-    ? keptSalesMatching(known.values(), query).sort(newestFirst)
-    : [];
+  const needsKept =
+    answered.error !== undefined || (!isFiltered && !answered.items);
+  const newestListed = needsKept ? undefined : answered.items?.[0];
+  const kept = useTransactions(
+    useShallow(({ byId }) => {
+      const unlisted = [...byId.values()].filter((sale) =>
+        newestListed ? newestFirst(sale, newestListed) < 0 : needsKept
+      );
+      return keptSalesMatching(unlisted, query).sort(newestFirst);
+    })
+  );
+  if (kept.length === 0)
+    return { list: answered, isFiltered, isPartial: false };
 
-  const list: PagedListView<Transaction> =
-    kept.length > 0 ? { ...answered, items: kept, hasMore: false } : answered;
-  return { list, isFiltered, isPartial: isFiltered && kept.length > 0 };
+  const list: PagedListView<Transaction> = needsKept
+    ? { ...answered, items: kept, hasMore: false }
+    : { ...answered, items: kept.concat(answered.items ?? []) };
+  return { list, isFiltered, isPartial: isFiltered && needsKept };
 }

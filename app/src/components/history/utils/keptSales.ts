@@ -3,12 +3,12 @@ import type { Transaction, TransactionQuery } from '@topup/contract';
 
 /** Answers a History query from the sales on the phone, for when the server can't. */
 export function keptSalesMatching(
-  sales: Iterable<Transaction>,
+  sales: Transaction[],
   { from, to, status, category, q }: TransactionQuery
 ): Transaction[] {
   const wanted = status === 'failed' ? 'refunded' : status;
   const terms = searchTerms(q ?? '');
-  return [...sales].filter(
+  return sales.filter(
     (sale) =>
       (!from || sale.createdAt >= from) &&
       (!to || sale.createdAt < to) &&
