@@ -163,3 +163,25 @@ test('a history that could not load never reads as empty', async ({
   await app.tap('Buy');
   await expect(app.balance).toBeVisible();
 });
+
+test('totals from an earlier visit say that they are being updated', async ({
+  app,
+  page,
+  customer,
+}) => {
+  await sell(customer, {});
+  await app.tap('History');
+  await expect(totalsOf(page)).toContainText('1 successful sale');
+  await app.goHome();
+  await sell(customer, {});
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/\/reports\/sales/, (route) =>
+    released.then(() => route.continue())
+  );
+  await app.tap('History');
+  await expect(totalsOf(page)).toContainText('Updating…');
+  release();
+  await expect(totalsOf(page)).toContainText('2 successful sales');
+});

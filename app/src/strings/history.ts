@@ -27,6 +27,7 @@ export const historyStrings = defineStrings({
     salesCount: (count: string) =>
       `${count} successful ${count === '1' ? 'sale' : 'sales'}`,
     totals: 'Totals',
+    updating: 'Updating…',
     totalsIgnoreFilters: 'Totals cover every category.',
     totalsUnavailable: 'Totals are unavailable right now.',
     totalsOutdated: 'These totals may be out of date.',
@@ -66,6 +67,7 @@ export const historyStrings = defineStrings({
     allCategories: 'Semua kategori',
     salesCount: (count) => `${count} penjualan berhasil`,
     totals: 'Ringkasan',
+    updating: 'Memperbarui…',
     totalsIgnoreFilters: 'Ringkasan mencakup semua kategori.',
     totalsUnavailable: 'Ringkasan sedang tidak tersedia.',
     totalsOutdated: 'Ringkasan ini mungkin bukan yang terbaru.',

@@ -12,13 +12,16 @@ import { usePeriodName } from '../hooks/usePeriodName';
 import type { HistoryFilter } from '../utils/historyFilter';
 
 interface TotalsProps {
-  report: ResourceView<SalesReport>;
+  report: ResourceView<SalesReport> & { isUpdating: boolean };
   filter: HistoryFilter;
 }
 
 const CARD_HEIGHT = 104;
 
-export function Totals({ report: { data, error }, filter }: TotalsProps) {
+export function Totals({
+  report: { data, error, isUpdating },
+  filter,
+}: TotalsProps) {
   const strings = useStrings(historyStrings);
   const format = useFormat();
   const periodName = usePeriodName(filter.period);
@@ -50,14 +53,16 @@ export function Totals({ report: { data, error }, filter }: TotalsProps) {
           {periodName}
         </Text>
         <Text size="small" color="secondary">
-          {strings.salesCount(groupThousands(data.count, format.language))}
+          {isUpdating
+            ? strings.updating
+            : strings.salesCount(groupThousands(data.count, format.language))}
         </Text>
       </View>
       <View style={styles.row}>
         {figures.map(([label, amount, color]) => (
           <View key={label}>
             {note(label)}
-            <Text size="small" font="bold" color={color}>
+            <Text size="small" font="bold" color={isUpdating ? 'muted' : color}>
               {format.rupiah(amount)}
             </Text>
           </View>

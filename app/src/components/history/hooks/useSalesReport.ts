@@ -2,13 +2,20 @@ import type { DateRange } from '@topup/contract';
 import { useEffect, useRef } from 'react';
 import { useResource } from '../../../hooks/useResource';
 import { fetchSalesReport } from '../../../services/api/shop';
+import {
+  isUnconfirmed,
+  peekResource,
+  useResources,
+} from '../../../stores/resources';
 import { useTransactions } from '../../../stores/transactions';
 
 export function useSalesReport(range: DateRange) {
-  const report = useResource({
+  const resource = {
     key: `sales:${range.from}:${range.to}`,
     load: () => fetchSalesReport(range),
-  });
+  };
+  const report = useResource(resource);
+  const isInDoubt = useResources(() => isUnconfirmed(peekResource(resource)));
 
   // An order that settles while History is open changes the totals.
   const { refresh } = report;
@@ -19,5 +26,5 @@ export function useSalesReport(range: DateRange) {
     countBefore.current = pendingCount;
   }, [pendingCount, refresh]);
 
-  return report;
+  return { ...report, isUpdating: isInDoubt && !report.error };
 }
