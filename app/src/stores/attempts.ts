@@ -60,7 +60,7 @@ function concludeWith(key: string, transactions: Transaction[]): void {
   if (!first) return conclude(key, { state: 'notCharged' });
   rememberTransactions(transactions);
   rememberBatch(transactions);
-  rememberNewSale(first, transactions);
+  rememberNewSale(transactions);
   noteBalanceChanged();
   conclude(key, {
     state: 'placed',

@@ -1,6 +1,7 @@
 import { RECENT_SALES } from '@topup/contract';
-import type { Overview, Transaction, TransactionStatus } from '@topup/contract';
+import type { Overview, Transaction } from '@topup/contract';
 import { fetchOverview } from '../services/api/account';
+import { tallyBatch } from '../utils/batchTally';
 import { rememberUser } from './account';
 import { amendResource } from './resources';
 import type { Resource } from './resources';
@@ -18,16 +19,14 @@ export const overviewResource: Resource<Omit<Overview, 'user'>> = {
 };
 
 /** Puts an order that was just placed, with all its serials, among Home's recent sales. */
-export function rememberNewSale(
-  transaction: Transaction,
-  serials: Transaction[]
-): void {
-  const count = (wanted: TransactionStatus) =>
-    serials.filter(({ status }) => status === wanted).length;
+export function rememberNewSale(serials: Transaction[]): void {
+  const tally = tallyBatch(serials);
+  if (!tally) return;
+  const transaction = tally.first;
   const counts = {
-    pending: count('pending'),
-    success: count('success'),
-    refunded: count('refunded'),
+    pending: tally.pending.length,
+    success: tally.success.length,
+    refunded: tally.refunded.length,
   };
   const sale = { transaction, batch: transaction.batchId ? counts : null };
   void amendResource(overviewResource, (known) => ({

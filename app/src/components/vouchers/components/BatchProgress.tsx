@@ -11,8 +11,8 @@ import {
   StatusBadge,
   Text,
 } from '../../common';
-import { BATCH_STATES } from '../utils/batchTally';
-import type { Batch } from '../utils/batchTally';
+import { BATCH_STATES } from '../../../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 
 interface BatchProgressProps {
   batch: Batch;

@@ -13,8 +13,8 @@ import {
   usePullToRefresh,
 } from '../../common';
 import { SellingPriceControl } from '../../receipt';
-import { BATCH_STATES } from '../utils/batchTally';
-import type { Batch } from '../utils/batchTally';
+import { BATCH_STATES } from '../../../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 import { BatchProgress } from './BatchProgress';
 import { SerialRow } from './SerialRow';
 import { ShareBatch } from './ShareBatch';

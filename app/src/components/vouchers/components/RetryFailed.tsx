@@ -3,7 +3,7 @@ import { useIsOffline } from '../../../stores/connection';
 import { batchStrings } from '../../../strings/batch';
 import { Button, ErrorNotice } from '../../common';
 import { useSerialOrder } from '../hooks/useSerialOrder';
-import type { Batch } from '../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 import { SerialProblems } from './SerialProblems';
 
 interface RetryFailedProps {

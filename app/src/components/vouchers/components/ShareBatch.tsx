@@ -6,7 +6,7 @@ import { receiptStrings } from '../../../strings/receipt';
 import { Button, Notice } from '../../common';
 import { useShareText } from '../../receipt';
 import { batchSummary } from '../utils/batchSummary';
-import type { Batch } from '../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 
 interface ShareBatchProps {
   batch: Batch;

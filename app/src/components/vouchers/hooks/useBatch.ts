@@ -3,8 +3,8 @@ import { useResource } from '../../../hooks/useResource';
 import type { ResourceView } from '../../../hooks/useResource';
 import { batchSizeResource } from '../../../stores/batches';
 import { useTransactions } from '../../../stores/transactions';
-import { tallyBatch } from '../utils/batchTally';
-import type { Batch } from '../utils/batchTally';
+import { tallyBatch } from '../../../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 
 /** Stays live through the app's one poller, which asks once for a whole batch. */
 export function useBatch(batchId: string): ResourceView<Batch> {

@@ -1,5 +1,5 @@
 import { batchSummary } from './batchSummary';
-import { tallyBatch } from './batchTally';
+import { tallyBatch } from '../../../utils/batchTally';
 
 const serial = (destination, status, sellPrice = 12_000) => ({
   destination,

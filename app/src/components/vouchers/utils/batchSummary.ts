@@ -2,8 +2,8 @@ import { formatRupiah } from '@topup/contract';
 import type { Language } from '@topup/contract';
 import { batchStrings } from '../../../strings/batch';
 import { formatDateTime } from '../../../utils/dates';
-import { BATCH_STATES } from './batchTally';
-import type { Batch } from './batchTally';
+import { BATCH_STATES } from '../../../utils/batchTally';
+import type { Batch } from '../../../utils/batchTally';
 
 /** For the customer, so it holds selling prices and never the shop's cost. */
 export function batchSummary(
