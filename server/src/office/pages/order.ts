@@ -60,8 +60,11 @@ function report(visit: Visit, finding: Omit<Report, 'text'>) {
     }
     const text = `${sentence(action)} by ${visit.staff.username}`;
     const { reference, userId, price } = order;
-    const report = { ...finding, text };
-    await settleOrder(trx, { reference, report, source: 'staff' }, visit.now());
+    await settleOrder(
+      trx,
+      { reference, report: { ...finding, text }, source: 'staff' },
+      visit.now()
+    );
     return { userId, subject: String(reference), detail: { price } };
   });
 }
