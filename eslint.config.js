@@ -85,9 +85,10 @@ export default defineConfig([
     ['app/src/services/**']
   ),
   forbidImports(
-    ['app/src/components/**/*.tsx'],
-    `${NATIVE_SERVICES}|/services(/|$)`,
-    'Screens use hooks; hooks use stores and services.'
+    ['app/src/App.tsx', 'app/src/components/**/*.{ts,tsx}'],
+    `${NATIVE_SERVICES}|/(services|stores)(/|$)`,
+    'Screens use hooks; hooks use stores and services.',
+    ['app/src/components/*/hooks/**']
   ),
   prettier,
 ]);

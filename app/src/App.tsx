@@ -29,11 +29,11 @@ import { ErrorBoundary } from './components/common';
 import { VoucherActivationScreen } from './components/VoucherActivationScreen';
 import { VoucherSerialsScreen } from './components/VoucherSerialsScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
+import { useFarewell } from './hooks/useFarewell';
+import { useSessionStage } from './hooks/useSessionStage';
 import { useStartUp } from './hooks/useStartUp';
 import { navigationRef } from './navigation/navigationRef';
 import type { Routes } from './navigation/routes';
-import { useFarewell } from './stores/farewell';
-import { useSession } from './stores/session';
 import { colors } from './theme';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -49,8 +49,8 @@ const SCREEN_OPTIONS = {
 } as const;
 
 function Screens() {
-  const stage = useSession((state) => state.stage);
-  const hasFarewell = useFarewell() !== null;
+  const { stage } = useSessionStage();
+  const hasFarewell = useFarewell().farewell !== null;
   if (stage === 'starting') return null;
   return (
     <NavigationContainer

@@ -1,5 +1,5 @@
+import { useFarewell } from '../hooks/useFarewell';
 import { useStrings } from '../hooks/useStrings';
-import { setFarewell, useFarewell } from '../stores/farewell';
 import { commonStrings } from '../strings/common';
 import { deletionStrings } from '../strings/deletion';
 import { profileStrings } from '../strings/profile';
@@ -19,7 +19,7 @@ export function AccountDeletedScreen() {
   const strings = useStrings(deletionStrings);
   const common = useStrings(commonStrings);
   const title = useStrings(profileStrings).deleteAccount;
-  const farewell = useFarewell();
+  const { farewell, dismiss } = useFarewell();
   if (!farewell) return null;
 
   const { isConfirmed, balance, payoutReference, supportContact } = farewell;
@@ -41,7 +41,7 @@ export function AccountDeletedScreen() {
   return (
     <Screen
       title={title}
-      footer={<Button label={common.done} onPress={() => setFarewell(null)} />}
+      footer={<Button label={common.done} onPress={dismiss} />}
     >
       <Outcome {...outcome} />
       {balance > 0 && (

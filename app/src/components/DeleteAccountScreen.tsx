@@ -1,8 +1,8 @@
 import type { Rupiah } from '@topup/contract';
 import { useState } from 'react';
 import { useFormat } from '../hooks/useFormat';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useStrings } from '../hooks/useStrings';
-import { useIsOffline } from '../stores/connection';
 import { commonStrings } from '../strings/common';
 import { deletionStrings } from '../strings/deletion';
 import { profileStrings } from '../strings/profile';

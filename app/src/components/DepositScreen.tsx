@@ -1,8 +1,8 @@
 import { use } from 'react';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useHasPassed } from '../hooks/useServerTime';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { useIsOffline } from '../stores/connection';
 import { commonStrings } from '../strings/common';
 import { depositStrings } from '../strings/deposit';
 import { Button, NotLoaded, Screen, ScreenAids } from './common';

@@ -1,9 +1,9 @@
 import { SECOND_MS, toLocalDigits } from '@topup/contract';
 import { useState } from 'react';
 import { useCatalogue } from '../hooks/useCatalogue';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { usePolling } from '../hooks/usePolling';
 import { useStrings } from '../hooks/useStrings';
-import { useIsOffline } from '../stores/connection';
 import { authStrings } from '../strings/auth';
 import { pinStrings } from '../strings/pin';
 import { profileStrings } from '../strings/profile';

@@ -1,8 +1,8 @@
 import { useCatalogue } from '../hooks/useCatalogue';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useStrings } from '../hooks/useStrings';
+import { useUserName } from '../hooks/useUser';
 import type { ScreenProps } from '../navigation/routes';
-import { useAccount } from '../stores/account';
-import { useIsOffline } from '../stores/connection';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
 import { WaitingDeposit } from './deposit';
@@ -16,7 +16,7 @@ import {
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const strings = useStrings(homeStrings);
-  const name = useAccount((state) => state.user?.name);
+  const name = useUserName();
   const isOffline = useIsOffline();
   const overview = useOverview();
   const catalogue = useCatalogue();

@@ -1,7 +1,7 @@
 import { NAME_MAX_LENGTH, tidyLine, withoutSeparators } from '@topup/contract';
 import { useForm } from 'react-hook-form';
+import { useSessionStage } from '../hooks/useSessionStage';
 import { useStrings } from '../hooks/useStrings';
-import { enterStage, signOut } from '../stores/session';
 import { authStrings } from '../strings/auth';
 import { commonStrings } from '../strings/common';
 import { NewPinFields, useCreateProfile } from './auth';
@@ -13,6 +13,7 @@ export function NewProfileScreen() {
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: '', pin: '', pinAgain: '' },
   });
+  const { enterStage, signOut } = useSessionStage();
   const create = useCreateProfile();
   const submit = handleSubmit(({ name, pin }) =>
     create.run({ name: tidyLine(name), pin: withoutSeparators(pin) })

@@ -5,10 +5,10 @@ import {
 } from '@topup/contract';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useStrings } from '../hooks/useStrings';
+import { useUser } from '../hooks/useUser';
 import type { ScreenProps } from '../navigation/routes';
-import { useUser } from '../stores/account';
-import { useIsOffline } from '../stores/connection';
 import { commonStrings } from '../strings/common';
 import { receiptStrings } from '../strings/receipt';
 import { shopStrings } from '../strings/shop';

@@ -1,10 +1,10 @@
 import { parseMobile, toLocalDigits } from '@topup/contract';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../hooks/useFormat';
+import { usePreference } from '../hooks/usePreference';
+import { useSessionStage } from '../hooks/useSessionStage';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { changePreferences } from '../stores/preferences';
-import { useSession } from '../stores/session';
 import { authStrings } from '../strings/auth';
 import { Welcome, useSendCode } from './auth';
 import { Button, FormField, Notice, Screen } from './common';
@@ -12,7 +12,8 @@ import { Button, FormField, Notice, Screen } from './common';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const strings = useStrings(authStrings);
   const format = useFormat();
-  const wasRejected = useSession((state) => state.wasRejected);
+  const { wasRejected } = useSessionStage();
+  const [, chooseLanguage] = usePreference('chosenLanguage');
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
   const send = useSendCode();
 
@@ -30,11 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           variant="text"
           icon="globe"
           label={strings.otherLanguage}
-          onPress={() =>
-            changePreferences({
-              chosenLanguage: format.language === 'en' ? 'id' : 'en',
-            })
-          }
+          onPress={() => chooseLanguage(format.language === 'en' ? 'id' : 'en')}
         />
       }
       footer={

@@ -1,8 +1,8 @@
 import { useCategory } from '../hooks/useCatalogue';
+import { useLanguage } from '../hooks/useLanguage';
 import { useStrings } from '../hooks/useStrings';
 import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
-import { useLanguage } from '../stores/preferences';
 import { orderStrings } from '../strings/orders';
 import { categoryText } from '../utils/categories';
 import { Button, NotLoaded, Notice, Screen } from './common';

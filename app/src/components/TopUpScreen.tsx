@@ -10,9 +10,9 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useFormat } from '../hooks/useFormat';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { useIsOffline } from '../stores/connection';
 import { commonStrings } from '../strings/common';
 import { depositStrings } from '../strings/deposit';
 import {

@@ -1,13 +1,13 @@
 import { formatRupiah } from '@topup/contract';
 import type { Instant, Language, Rupiah } from '@topup/contract';
 import type { ApiError } from '../services/api/ApiError';
-import { useLanguage } from '../stores/preferences';
 import { errorStrings } from '../strings/errors';
 import {
   formatDate,
   formatDateTime,
   formatShortDateTime,
 } from '../utils/dates';
+import { useLanguage } from './useLanguage';
 
 function formatsIn(language: Language) {
   return {

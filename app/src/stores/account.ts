@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@topup/contract';
-import type { Rupiah, User } from '@topup/contract';
+import type { User } from '@topup/contract';
 import { fetchUser } from '../services/api/account';
 import { setCrashUser } from '../services/crashReports';
 import { serverNowMs } from '../services/serverClock';
@@ -19,11 +19,6 @@ export const useAccount = createUserStore<Account>({
   user: null,
   unseenChanges: 0,
 });
-
-export const useUser = () => useAccount((state) => state.user);
-
-export const useBalance = (): Rupiah | undefined =>
-  useAccount((state) => state.user?.balance);
 
 /** Replies can overtake each other, so the newer balance is kept. */
 export function rememberUser(incoming: User): void {

@@ -22,11 +22,6 @@ export const useConnection = create<Connection>(() => ({
   isModeCurrent: false,
 }));
 
-export const useIsOffline = () => useConnection((state) => state.isOffline);
-
-export const useIsSandbox = () =>
-  useConnection((state) => state.mode === 'sandbox');
-
 export function watchConnection(): () => void {
   const stopWatchingNetwork = watchNetwork((isOffline) =>
     useConnection.setState({ isOffline })

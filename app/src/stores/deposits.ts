@@ -3,12 +3,7 @@ import { fetchDeposit, fetchDeposits } from '../services/api/deposits';
 import { noteBalanceChanged } from './account';
 import { overviewResource } from './overview';
 import { pagedResource } from './pages';
-import {
-  amendResource,
-  peekResource,
-  setResource,
-  useResources,
-} from './resources';
+import { amendResource, peekResource, setResource } from './resources';
 import type { Resource } from './resources';
 
 export const DEPOSIT_LIST = {
@@ -34,11 +29,8 @@ export function depositResource(id: string): Resource<Deposit> {
 /** Staff can credit an expired or cancelled deposit, so only "paid" is final. */
 const PROGRESS = { waiting: 0, expired: 1, cancelled: 1, paid: 2 };
 
-/** A listed deposit, or what its detail has learnt since. Asks the server nothing. */
-export function useKnownDeposit(listed: Deposit): Deposit {
-  const known = useResources(
-    () => peekResource(depositResource(listed.id)).data
-  );
+export function latestDeposit(listed: Deposit): Deposit {
+  const known = peekResource(depositResource(listed.id)).data;
   return known && PROGRESS[known.status] > PROGRESS[listed.status]
     ? known
     : listed;

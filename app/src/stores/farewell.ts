@@ -14,11 +14,9 @@ export interface Farewell {
 
 const STORAGE_KEY = 'farewell';
 
-const useStoredFarewell = create<{ farewell: Farewell | null }>(() => ({
+export const useStoredFarewell = create<{ farewell: Farewell | null }>(() => ({
   farewell: null,
 }));
-
-export const useFarewell = () => useStoredFarewell((state) => state.farewell);
 
 export function setFarewell(farewell: Farewell | null): void {
   useStoredFarewell.setState({ farewell });

@@ -4,7 +4,7 @@ import { phoneLanguage } from '../services/phoneLanguage';
 import { deviceStorage } from '../services/storage';
 
 /** Choices that belong to the phone and outlast a sign-out. */
-interface Preferences {
+export interface Preferences {
   /** Null follows the phone. */
   chosenLanguage: Language | null;
   isSnLarge: boolean;
@@ -20,10 +20,6 @@ export const usePreferences = create<Preferences>(() => ({
 
 export function currentLanguage(): Language {
   return usePreferences.getState().chosenLanguage ?? PHONE_LANGUAGE;
-}
-
-export function useLanguage(): Language {
-  return usePreferences(currentLanguage);
 }
 
 export function changePreferences(changes: Partial<Preferences>): void {

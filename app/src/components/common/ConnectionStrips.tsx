@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useIsSandbox } from '../../hooks/useIsSandbox';
 import { useStrings } from '../../hooks/useStrings';
-import { useIsOffline, useIsSandbox } from '../../stores/connection';
 import { commonStrings } from '../../strings/common';
 import { colors, spacing, tints } from '../../theme';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import type { Instant } from '@topup/contract';
 import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useLanguage } from '../../stores/preferences';
 import { formatTimeLeft } from '../../utils/timeLeft';
 import { Text } from './Text';
 import type { TextProps } from './Text';

@@ -1,9 +1,8 @@
 import { Component } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCrashReport } from '../../hooks/useCrashReport';
+import { useCrashRecovery } from '../../hooks/useCrashRecovery';
 import { useStrings } from '../../hooks/useStrings';
-import { forgetResources } from '../../stores/resources';
 import { crashStrings } from '../../strings/crash';
 import { spacing } from '../../theme';
 import { Button } from './Button';
@@ -17,9 +16,7 @@ interface CrashedProps {
 // The navigator may be what failed, so this uses nothing of it.
 function Crashed({ error, onReopen }: CrashedProps) {
   const strings = useStrings(crashStrings);
-  useCrashReport(error);
-  // A cached reply may be the cause, and would then crash every start.
-  const reopen = () => forgetResources().then(onReopen);
+  const reopen = useCrashRecovery(error, onReopen);
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState

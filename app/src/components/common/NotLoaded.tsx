@@ -1,8 +1,8 @@
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useStrings } from '../../hooks/useStrings';
 import type { ApiError } from '../../services/api/ApiError';
-import { useIsOffline } from '../../stores/connection';
 import { commonStrings } from '../../strings/common';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -1,7 +1,7 @@
 import { destinationRule, detectOperators } from '@topup/contract';
+import { useBalance } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
-import { useBalance } from '../../../stores/account';
 import { orderStrings } from '../../../strings/orders';
 import { categoryText } from '../../../utils/categories';
 import { Notice, Screen } from '../../common';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Rupiah } from '@topup/contract';
 import { useState } from 'react';
+import { useIsBalanceStale } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAccount } from '../../../stores/account';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { Button, Notice, PinPad } from '../../common';
@@ -47,7 +47,7 @@ export function PaymentStep({
   const common = useStrings(commonStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
-  const isBalanceStale = useAccount((account) => account.unseenChanges > 0);
+  const isBalanceStale = useIsBalanceStale();
   const minutesLeft = usePinLockMinutes();
   const unavailability = useUnavailability(product);
   const hasExpired = useHasPassed(inquiry?.expiresAt);

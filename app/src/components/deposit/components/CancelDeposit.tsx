@@ -1,7 +1,7 @@
 import type { Deposit } from '@topup/contract';
 import { useState } from 'react';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { depositStrings } from '../../../strings/deposit';
 import { Button, Dialog, ErrorNotice } from '../../common';
 import { useCancelDeposit } from '../hooks/useCancelDeposit';

@@ -1,8 +1,8 @@
 import type { Deposit } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
+import { useBalance, useIsBalanceStale } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
-import { useAccount } from '../../../stores/account';
 import { depositStrings } from '../../../strings/deposit';
 import { spacing } from '../../../theme';
 import { BigAmount, Card, DetailRow, IconTile, Text } from '../../common';
@@ -17,16 +17,17 @@ interface DepositOutcomeProps {
 function BalanceNow() {
   const strings = useStrings(depositStrings);
   const format = useFormat();
-  const balance = useAccount(({ user, unseenChanges }) =>
-    unseenChanges === 0 ? user?.balance : undefined
-  );
+  const balance = useBalance();
+  const isStale = useIsBalanceStale();
   return (
     <Card testID="balance-now">
       <DetailRow
         strong
         label={strings.balanceNow}
         value={
-          balance === undefined ? strings.updating : format.rupiah(balance)
+          isStale || balance === undefined
+            ? strings.updating
+            : format.rupiah(balance)
         }
       />
     </Card>

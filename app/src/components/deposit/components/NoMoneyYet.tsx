@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { Button, EmptyState } from '../../common';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { useStrings } from '../../../hooks/useStrings';
-import { useKnownDeposit } from '../../../stores/deposits';
 import { depositStrings } from '../../../strings/deposit';
 import { radii, spacing, tints } from '../../../theme';
 import { Countdown, Icon, Text, Touchable } from '../../common';
+import { useKnownDeposit } from '../hooks/useKnownDeposit';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodName } from '../utils/methods';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
-import { useLanguage } from '../../../stores/preferences';
 import { commonStrings } from '../../../strings/common';
 import { historyStrings } from '../../../strings/history';
 import { categoryText } from '../../../utils/categories';

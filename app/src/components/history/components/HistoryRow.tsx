@@ -1,7 +1,7 @@
 import type { Transaction } from '@topup/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
 import { Text, TransactionRow } from '../../common';

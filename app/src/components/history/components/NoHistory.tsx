@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useBalance } from '../../../hooks/useBalance';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useBalance } from '../../../stores/account';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { historyStrings } from '../../../strings/history';
 import { Button, EmptyState } from '../../common';

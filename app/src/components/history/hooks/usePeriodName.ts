@@ -1,5 +1,5 @@
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
-import { useLanguage } from '../../../stores/preferences';
 import { historyStrings } from '../../../strings/history';
 import { formatDaySpan } from '../../../utils/dates';
 import type { Period } from '../utils/historyFilter';

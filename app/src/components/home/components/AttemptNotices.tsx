@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { placedOrderRoute } from '../../../navigation/placedOrderRoute';
-import { dismissAttempt, useAttempts } from '../../../stores/attempts';
 import type { Attempt } from '../../../stores/attempts';
 import { orderStrings } from '../../../strings/orders';
 import { Button, Notice } from '../../common';
+import { useUnseenAttempts } from '../hooks/useUnseenAttempts';
 
 function AttemptNotice({ attempt }: { attempt: Attempt }) {
   const navigation = useNavigation();
   const strings = useStrings(orderStrings);
   const format = useFormat();
+  const { dismiss } = useUnseenAttempts();
   const { key, summary } = attempt;
 
   if (attempt.state === 'sending') {
@@ -34,7 +35,7 @@ function AttemptNotice({ attempt }: { attempt: Attempt }) {
           label={strings.seeOrder}
           onPress={() => {
             navigation.navigate(placedOrderRoute(attempt));
-            dismissAttempt(key);
+            dismiss(key);
           }}
         />
       </Notice>
@@ -54,7 +55,7 @@ function AttemptNotice({ attempt }: { attempt: Attempt }) {
         compact
         variant="secondary"
         label={strings.dismiss}
-        onPress={() => dismissAttempt(key)}
+        onPress={() => dismiss(key)}
       />
     </Notice>
   );
@@ -62,7 +63,7 @@ function AttemptNotice({ attempt }: { attempt: Attempt }) {
 
 /** Orders whose end the user has not seen, having left Confirm or closed the app. */
 export function AttemptNotices() {
-  return useAttempts((state) => state.attempts).map((attempt) => (
+  return useUnseenAttempts().attempts.map((attempt) => (
     <AttemptNotice key={attempt.key} attempt={attempt} />
   ));
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useBalance } from '../../../hooks/useBalance';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useBalance } from '../../../stores/account';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { homeStrings } from '../../../strings/home';
 import { radii, sizes, spacing } from '../../../theme';

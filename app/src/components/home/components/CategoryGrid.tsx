@@ -1,7 +1,7 @@
 import type { Category } from '@topup/contract';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useIsOffline } from '../../../stores/connection';
-import { useLanguage } from '../../../stores/preferences';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { sizes, spacing } from '../../../theme';
 import { categoryText } from '../../../utils/categories';
 import { IconTile, Text, Touchable, categoryIcon } from '../../common';

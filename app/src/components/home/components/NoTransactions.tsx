@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useBalance } from '../../../hooks/useBalance';
 import { useCatalogue } from '../../../hooks/useCatalogue';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useBalance } from '../../../stores/account';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { homeStrings } from '../../../strings/home';
 import { Button, EmptyState } from '../../common';

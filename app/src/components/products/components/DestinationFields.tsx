@@ -1,7 +1,7 @@
 import type { Category } from '@topup/contract';
 import { useWatch } from 'react-hook-form';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
-import { useLanguage } from '../../../stores/preferences';
 import { commonStrings } from '../../../strings/common';
 import { productStrings } from '../../../strings/products';
 import { categoryText } from '../../../utils/categories';

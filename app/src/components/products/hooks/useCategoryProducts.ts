@@ -1,6 +1,6 @@
 import { useCatalogue, useProducts } from '../../../hooks/useCatalogue';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { ApiError } from '../../../services/api/ApiError';
-import { useLanguage } from '../../../stores/preferences';
 import { categoryText } from '../../../utils/categories';
 
 const WITHDRAWN = new ApiError('not_found');

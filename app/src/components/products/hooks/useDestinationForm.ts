@@ -9,10 +9,10 @@ import {
 import type { Category, Product, RecentDestination } from '@topup/contract';
 import { useCallback, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
 import { useStrings } from '../../../hooks/useStrings';
 import type { DestinationValues } from '../../../navigation/routes';
-import { useLanguage } from '../../../stores/preferences';
 import { productStrings } from '../../../strings/products';
 import { categoryText } from '../../../utils/categories';
 import { operatorsOf } from '../utils/productSections';

@@ -1,5 +1,6 @@
+import { useLanguage } from '../../../hooks/useLanguage';
+import { usePreference } from '../../../hooks/usePreference';
 import { useStrings } from '../../../hooks/useStrings';
-import { changePreferences, useLanguage } from '../../../stores/preferences';
 import { profileStrings } from '../../../strings/profile';
 import { Segmented } from '../../common';
 
@@ -11,12 +12,13 @@ const LANGUAGES = [
 
 export function LanguagePicker() {
   const strings = useStrings(profileStrings);
+  const [, chooseLanguage] = usePreference('chosenLanguage');
   return (
     <Segmented
       label={strings.language}
       options={LANGUAGES}
       value={useLanguage()}
-      onChange={(chosenLanguage) => changePreferences({ chosenLanguage })}
+      onChange={chooseLanguage}
     />
   );
 }

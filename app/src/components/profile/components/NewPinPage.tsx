@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { pinStrings } from '../../../strings/pin';
 import { Button, Notice, Screen } from '../../common';
 

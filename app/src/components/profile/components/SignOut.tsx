@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useSessionStage } from '../../../hooks/useSessionStage';
 import { useStrings } from '../../../hooks/useStrings';
-import { signOut } from '../../../stores/session';
 import { commonStrings } from '../../../strings/common';
 import { profileStrings } from '../../../strings/profile';
 import { Button, Dialog } from '../../common';
@@ -8,6 +8,7 @@ import { Button, Dialog } from '../../common';
 export function SignOut() {
   const strings = useStrings(profileStrings);
   const common = useStrings(commonStrings);
+  const { signOut } = useSessionStage();
   const [isAsking, setIsAsking] = useState(false);
   const close = () => setIsAsking(false);
   return (

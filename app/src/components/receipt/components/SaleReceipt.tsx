@@ -1,9 +1,9 @@
 import type { Transaction } from '@topup/contract';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { usePreference } from '../../../hooks/usePreference';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
-import { changePreferences, usePreferences } from '../../../stores/preferences';
 import { receiptStrings } from '../../../strings/receipt';
 import { spacing } from '../../../theme';
 import { Button, Checkbox, Notice } from '../../common';
@@ -22,7 +22,7 @@ export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
   const strings = useStrings(receiptStrings);
   const receipt = useReceipt(sale);
   const isOffline = useIsOffline();
-  const isSnLarge = usePreferences((state) => state.isSnLarge);
+  const [isSnLarge, setIsSnLarge] = usePreference('isSnLarge');
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -32,7 +32,7 @@ export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
             <Checkbox
               label={strings.snLarge}
               checked={isSnLarge}
-              onChange={(checked) => changePreferences({ isSnLarge: checked })}
+              onChange={setIsSnLarge}
             />
           )}
         </View>

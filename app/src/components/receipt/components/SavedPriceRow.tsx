@@ -1,8 +1,8 @@
 import type { SavedPrice } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { shopStrings } from '../../../strings/shop';
 import { colors, radii, spacing } from '../../../theme';
 import { IconButton, IconTile, Text, categoryIcon } from '../../common';

@@ -1,8 +1,8 @@
 import type { Transaction } from '@topup/contract';
 import { useCategory } from '../../../hooks/useCatalogue';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
-import { useUser } from '../../../stores/account';
-import { useLanguage } from '../../../stores/preferences';
+import { useUser } from '../../../hooks/useUser';
 import { receiptStrings } from '../../../strings/receipt';
 import { categoryText } from '../../../utils/categories';
 import { packageSummary } from '../../packages';

@@ -1,6 +1,6 @@
 import type { Transaction } from '@topup/contract';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { orderStrings } from '../../../strings/orders';
 import { Card, CopyButton, Notice, SerialNumber, Text } from '../../common';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Category, Transaction } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { spacing } from '../../../theme';

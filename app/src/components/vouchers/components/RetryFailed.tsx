@@ -1,5 +1,5 @@
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { batchStrings } from '../../../strings/batch';
 import { Button, ErrorNotice } from '../../common';
 import { useSerialOrder } from '../hooks/useSerialOrder';

@@ -3,8 +3,8 @@ import type { DestinationRule, Product } from '@topup/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { useIsOffline } from '../../../stores/connection';
 import { commonStrings } from '../../../strings/common';
 import { voucherStrings } from '../../../strings/vouchers';
 import {

@@ -1,8 +1,8 @@
 import type { Rupiah } from '@topup/contract';
 import { View } from 'react-native';
+import { useBalance } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
-import { useBalance } from '../../../stores/account';
 import { voucherStrings } from '../../../strings/vouchers';
 import { DetailRow } from '../../common';
 

@@ -1,6 +1,6 @@
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
-import { useUser } from '../../../stores/account';
-import { useLanguage } from '../../../stores/preferences';
+import { useUser } from '../../../hooks/useUser';
 import { batchStrings } from '../../../strings/batch';
 import { receiptStrings } from '../../../strings/receipt';
 import { Button, Notice } from '../../common';
