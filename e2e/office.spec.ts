@@ -123,7 +123,10 @@ test('another site cannot post a form, even with every field of a real one', asy
   const adjustFrom = async (url) => {
     await page.goto(url);
     await page.getByLabel('Direction').selectOption('add');
-    await send(page, 'Adjust the balance', { Amount: '5.000' });
+    await send(page, 'Adjust the balance', {
+      'Amount': '5.000',
+      'Explanation for the user': 'Koreksi',
+    });
   };
 
   await adjustFrom(otherSite.url).finally(() => otherSite.setOpen(false));
@@ -152,7 +155,11 @@ test('a name, a payer, an SN, a search and a reason stay text', async ({
   await signIn(page);
   await page.goto(`/office/users/${order.userId}`);
   await page.getByLabel('Direction').selectOption('add');
-  await send(page, 'Adjust the balance', { Amount: '1', Reason: markup });
+  await send(page, 'Adjust the balance', {
+    'Amount': '1',
+    'Explanation for the user': markup,
+    'Reason': markup,
+  });
 
   for (const path of [
     `/users?q=${encodeURIComponent(markup)}`,

@@ -7,6 +7,8 @@ export const PIN_LENGTH = 6;
 export const PIN_TRIES = 3;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_RESEND_SECONDS = 60;
+export const SIGN_IN_CODE_LIFETIME_MS = 5 * MINUTE_MS;
+export const PAYOUT_DAYS = 14;
 
 export const NAME_MAX_LENGTH = 60;
 export const RECEIPT_FOOTER_MAX_LENGTH = 160;

@@ -13,6 +13,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   code_wrong: 'Wrong or expired code',
   profile_exists: 'The PIN is already set',
   pin_reset_not_approved: 'Support has not approved a PIN reset',
+  pin_unchanged: 'The new PIN is the same as the old one',
   transactions_pending: 'A transaction is still pending',
   balance_remaining: 'Acknowledge the remaining balance first',
   destination_invalid: 'The destination is not valid for this product',

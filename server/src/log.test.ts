@@ -92,6 +92,7 @@ async function breakTheDatabase(user, office) {
   await office.act(path, 'balance adjusted', {
     direction: 'add',
     amount: '1',
+    explanation: PHONE,
     reason: PHONE,
   });
   for (const table of tables)

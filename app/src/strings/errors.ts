@@ -35,6 +35,7 @@ export const errorStrings = defineStrings<Messages>({
         : 'That code is wrong or has expired. Ask for a new one.',
     profile_exists: 'This account already has a PIN.',
     pin_reset_not_approved: 'Support has not approved your PIN reset yet.',
+    pin_unchanged: 'That is your old PIN. Choose a different one.',
     transactions_pending:
       'You have a pending transaction. Wait until it succeeds or is refunded, then try again.',
     balance_remaining: ({ balance = 0 }) =>
@@ -93,6 +94,7 @@ export const errorStrings = defineStrings<Messages>({
         : 'Kode salah atau sudah kedaluwarsa. Minta kode baru.',
     profile_exists: 'Akun ini sudah punya PIN.',
     pin_reset_not_approved: 'Permintaan atur ulang PIN Anda belum disetujui.',
+    pin_unchanged: 'Itu PIN lama Anda. Pilih PIN yang berbeda.',
     transactions_pending:
       'Ada transaksi yang masih diproses. Tunggu sampai berhasil atau dikembalikan, lalu coba lagi.',
     balance_remaining: ({ balance = 0 }) =>

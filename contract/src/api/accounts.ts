@@ -17,7 +17,12 @@ export interface SignIn {
   isNewUser: boolean;
 }
 
-export const PIN_RESET_STATES = ['none', 'requested', 'approved'] as const;
+export const PIN_RESET_STATES = [
+  'none',
+  'requested',
+  'approved',
+  'declined',
+] as const;
 
 /** GET /me, and the answer of every route that changes the account. */
 export interface User {
@@ -30,7 +35,7 @@ export interface User {
   /** Rises with each ledger row, so an older balance can be told from a newer one. */
   balanceVersion: number;
   pinLockedUntil: Instant | null;
-  /** POST /me/pin-reset asks for it; staff approve it. */
+  /** POST /me/pin-reset asks for it; staff approve or decline it. */
   pinReset: (typeof PIN_RESET_STATES)[number];
   shopName: string;
   receiptFooter: string;
@@ -68,7 +73,14 @@ export interface DeletionRequest {
   acknowledgedBalance?: Rupiah;
 }
 
+/** The balance that was left, which the user claims from support. */
+export interface Payout {
+  reference: string;
+  amount: Rupiah;
+  /** When the seller must have paid it. */
+  dueAt: Instant;
+}
+
 export interface Deletion {
-  /** The balance that was left, which the user claims from support. */
-  payout: { reference: string; amount: Rupiah } | null;
+  payout: Payout | null;
 }

@@ -76,7 +76,11 @@ export interface LedgerEntry {
   /** What refId opens. Null for an adjustment, or a payment credited without a deposit. */
   refKind: 'transaction' | 'deposit' | null;
   productName: string | null;
+  destination: string | null;
+  zoneId: string | null;
   depositMethod: DepositMethod | null;
+  /** What staff told the user about an adjustment. Early ones have none. */
+  explanation: string | null;
   balanceAfter: Rupiah;
   createdAt: Instant;
 }

@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   code_wrong: 422,
   profile_exists: 422,
   pin_reset_not_approved: 422,
+  pin_unchanged: 422,
   transactions_pending: 422,
   balance_remaining: 422,
   destination_invalid: 422,

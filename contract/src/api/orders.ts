@@ -128,7 +128,7 @@ export interface SalesReport {
   profit: Rupiah;
 }
 
-/** GET /recent-destinations?category= gives {items}. */
+/** GET /recent-destinations?category=&product= gives {items}. Refunded sales are left out. */
 export interface RecentDestination {
   destination: string;
   zoneId: string | null;

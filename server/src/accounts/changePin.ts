@@ -13,10 +13,17 @@ import { redeemCode } from './signInCodes';
 
 const APPROVAL_LIFETIME_MS = DAY_MS;
 
+export const NO_PIN_RESET = {
+  pinResetRequestedAt: null,
+  pinResetApprovedAt: null,
+  pinResetDeclinedAt: null,
+};
+
 export function pinResetState(
-  user: Pick<Row<'users'>, 'pinResetRequestedAt' | 'pinResetApprovedAt'>,
+  user: Pick<Row<'users'>, keyof typeof NO_PIN_RESET>,
   now: Date
 ): User['pinReset'] {
+  if (user.pinResetDeclinedAt) return 'declined';
   if (!user.pinResetApprovedAt) {
     return user.pinResetRequestedAt ? 'requested' : 'none';
   }
@@ -35,8 +42,7 @@ async function replacePin(
     .set({
       pinHash: await pins.hash(newPin),
       ...NO_WRONG_GUESSES,
-      pinResetRequestedAt: null,
-      pinResetApprovedAt: null,
+      ...NO_PIN_RESET,
     })
     .where('id', '=', session.userId)
     .execute();
@@ -48,15 +54,17 @@ export function changePin(
   session: Session,
   { currentPin, newPin }: PinChangeRequest
 ): Promise<void> {
-  return commitWithPin(context, session, currentPin, (trx) =>
-    replacePin(context, trx, session, newPin)
+  return commitWithPin(context, session, currentPin, async (trx) =>
+    newPin === currentPin
+      ? new Refusal('pin_unchanged')
+      : replacePin(context, trx, session, newPin)
   );
 }
 
 function lockForReset(trx: Trx, userId: string) {
   return trx
     .selectFrom('users')
-    .select(['phone', 'pinResetRequestedAt', 'pinResetApprovedAt'])
+    .selectAll()
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
@@ -64,11 +72,11 @@ function lockForReset(trx: Trx, userId: string) {
 
 export function requestPinReset({ db, now }: Context, userId: string) {
   return commit(db, async (trx) => {
-    if (pinResetState(await lockForReset(trx, userId), now()) !== 'none')
-      return;
+    const state = pinResetState(await lockForReset(trx, userId), now());
+    if (state === 'requested' || state === 'approved') return;
     await trx
       .updateTable('users')
-      .set({ pinResetRequestedAt: now(), pinResetApprovedAt: null })
+      .set({ ...NO_PIN_RESET, pinResetRequestedAt: now() })
       .where('id', '=', userId)
       .execute();
   });
@@ -82,10 +90,15 @@ export function completePinReset(
 ): Promise<void> {
   return commit<void>(context.db, async (trx) => {
     const user = await lockForReset(trx, session.userId);
-    if (pinResetState(user, context.now()) !== 'approved') {
+    if (!user.pinHash || pinResetState(user, context.now()) !== 'approved') {
       return new Refusal('pin_reset_not_approved');
     }
     const refusal = await redeemCode(context, trx, user.phone, code);
-    return refusal ?? replacePin(context, trx, session, newPin);
+    if (refusal) return refusal;
+    // Thrown, so that the rollback leaves the code good for another PIN.
+    if ((await context.pins.verify(user.pinHash, newPin)).isRight) {
+      throw new Refusal('pin_unchanged');
+    }
+    return replacePin(context, trx, session, newPin);
   });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, PAYOUT_DAYS } from '@topup/contract';
 import type { Deletion, DeletionRequest, Rupiah } from '@topup/contract';
 import type { Context } from '../context';
 import type { Trx } from '../db/database';
@@ -7,9 +8,15 @@ import { Refusal } from '../errors';
 import { countPending } from '../history/overview';
 import { postToLedger } from '../ledger/post';
 import { newReference } from '../util/secrets';
+import { later } from '../util/time';
+import { NO_PIN_RESET } from './changePin';
 import { commitWithPin } from './pinGate';
 import { endSessions } from './sessions';
 import type { Session } from './sessions';
+
+export function payoutDueAt(createdAt: Date): Date {
+  return later(createdAt, PAYOUT_DAYS * DAY_MS);
+}
 
 async function payOut(trx: Trx, userId: string, amount: Rupiah, now: Date) {
   const id = randomUUID();
@@ -23,7 +30,7 @@ async function payOut(trx: Trx, userId: string, amount: Rupiah, now: Date) {
     [{ userId, type: 'payout', amount: -amount, refId: id }],
     now
   );
-  return { reference, amount };
+  return { reference, amount, dueAt: payoutDueAt(now).toISOString() };
 }
 
 export function deleteAccount(
@@ -43,11 +50,7 @@ export function deleteAccount(
     await endSessions(trx, id);
     await trx
       .updateTable('users')
-      .set({
-        deletionRequestedAt: now,
-        pinResetRequestedAt: null,
-        pinResetApprovedAt: null,
-      })
+      .set({ ...NO_PIN_RESET, deletionRequestedAt: now })
       .where('id', '=', id)
       .execute();
     return { payout: balance > 0 ? await payOut(trx, id, balance, now) : null };

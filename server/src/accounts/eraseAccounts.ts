@@ -15,6 +15,7 @@ const PERSONAL_TABLES = [
   'savedPrices',
   'supplierQuestions',
   'abandonedKeys',
+  'adjustmentExplanations',
 ] as const;
 
 async function eraseSomeOrders(db: Database, userId: string): Promise<number> {

@@ -68,7 +68,13 @@ test('changing the PIN ends the old one and the other sessions', async () => {
   expect((await user.order({ pin: '012345' })).code).toBe('ok');
 });
 
-test('a forgotten PIN needs both approval and a fresh code', async () => {
+test('the old PIN is refused as the new one', async () => {
+  const user = await sandbox.signUp();
+  const same = { currentPin: PIN, newPin: PIN };
+  expect((await user.send('POST', '/me/pin', same)).code).toBe('pin_unchanged');
+});
+
+test('a forgotten PIN needs approval, a fresh code and a different PIN', async () => {
   const user = await sandbox.signUp({ balance: 100_000 });
   await lockOut(user);
   const { id, pinReset } = await user.call('POST', '/me/pin-reset');
@@ -76,11 +82,8 @@ test('a forgotten PIN needs both approval and a fresh code', async () => {
   await sandbox.advance(61);
   await sandbox.call('POST', '/auth/otp', { phone: user.phone });
   const code = await sandbox.codeFor(user.phone);
-  const reset = (typed) =>
-    user.send('POST', '/me/pin-reset/complete', {
-      code: typed,
-      newPin: '654321',
-    });
+  const reset = (typed, newPin = '654321') =>
+    user.send('POST', '/me/pin-reset/complete', { code: typed, newPin });
   expect((await reset(code)).code).toBe('pin_reset_not_approved');
 
   const { db, now } = sandbox.context;
@@ -89,9 +92,10 @@ test('a forgotten PIN needs both approval and a fresh code', async () => {
     .set({ pinResetApprovedAt: now() })
     .where('id', '=', id)
     .execute();
-  expect((await reset(code === WRONG ? '000001' : WRONG)).code).toBe(
+  expect((await reset(code === WRONG ? '000001' : WRONG, PIN)).code).toBe(
     'code_wrong'
   );
+  expect((await reset(code, PIN)).code).toBe('pin_unchanged');
   expect((await reset(code)).body.pinReset).toBe('none');
   expect((await user.order({ pin: '654321' })).code).toBe('ok');
 });

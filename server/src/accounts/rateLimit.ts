@@ -17,7 +17,7 @@ export async function spendTry(
   { key, allowed, windowMs }: RateLimit,
   now: Date
 ): Promise<void> {
-  const isOver = sql`rate_limits.resets_at <= ${now}`;
+  const isOver = sql`(rate_limits.resets_at <= ${now} or rate_limits.used = 0)`;
   const { used, resetsAt } = await db
     .insertInto('rateLimits')
     .values({ key, used: 1, resetsAt: later(now, windowMs) })
@@ -35,4 +35,13 @@ export async function spendTry(
       (resetsAt.getTime() - now.getTime()) / SECOND_MS
     ),
   });
+}
+
+export async function returnTry(db: Database, { key }: RateLimit) {
+  await db
+    .updateTable('rateLimits')
+    .set((eb) => ({ used: eb('used', '-', 1) }))
+    .where('key', '=', key)
+    .where('used', '>', 0)
+    .execute();
 }

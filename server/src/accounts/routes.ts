@@ -7,7 +7,15 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { digits, line, nothing, optional, phone, rupiah } from '../http/fields';
+import {
+  digits,
+  instant,
+  line,
+  nothing,
+  optional,
+  phone,
+  rupiah,
+} from '../http/fields';
 import { answers, user } from '../http/models';
 import { customerOf } from '../http/signedIn';
 import { changePin, completePinReset, requestPinReset } from './changePin';
@@ -99,7 +107,11 @@ export function accountRoutes(api: Api, context: Context): void {
     }
   );
 
-  const payout = z.object({ reference: z.string(), amount: rupiah });
+  const payout = z.object({
+    reference: z.string(),
+    amount: rupiah,
+    dueAt: instant,
+  });
   api.delete(
     '/me',
     {

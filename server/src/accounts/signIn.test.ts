@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { serveLocally } from '../../../sandbox/src/serveLocally';
 import { PIN, randomPhone } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
 
@@ -63,6 +64,58 @@ test('a number waits a minute between codes, and gets five an hour', async () =>
     codes.push((await askCode(phone)).code);
   }
   expect(codes).toEqual(['ok', 'ok', 'ok', 'ok', 'rate_limited']);
+});
+
+describe('when the SMS gateway fails', () => {
+  /** Asks for a code through a gateway that is closed, refuses, or cuts the connection. */
+  async function askThrough(fault, phone) {
+    let code;
+    const gateway = await serveLocally(({ searchParams }) => {
+      code = searchParams.get('text').slice(0, 6);
+      return fault === 'cuts' ? undefined : { status: 503, text: 'Failure' };
+    });
+    await gateway.setOpen(fault !== 'is closed');
+    const { sms } = sandbox.context.settings;
+    const { url } = sms;
+    sms.url = gateway.url;
+    const answer = await askCode(phone);
+    sms.url = url;
+    await gateway.setOpen(false);
+    return { refusal: answer.code, code };
+  }
+
+  test.each(['is closed', 'refuses'])(
+    'no quota is used if it %s',
+    async (fault) => {
+      const phone = randomPhone();
+      for (let tries = 0; tries < 11; tries += 1) {
+        expect((await askThrough(fault, phone)).refusal).toBe('service_busy');
+      }
+      await sandbox.advance(50);
+      expect((await askCode(phone)).code).toBe('ok');
+      await sandbox.advance(20);
+      expect((await askCode(phone)).code).toBe('rate_limited');
+    }
+  );
+
+  test('the earlier code stands, and gains no guesses', async () => {
+    const phone = randomPhone();
+    await askCode(phone);
+    const code = await sandbox.codeFor(phone);
+    await verify(phone, otherThan(code));
+    await sandbox.advance(61);
+    await askThrough('refuses', phone);
+    expect((await verify(phone, otherThan(code))).body.error.triesLeft).toBe(3);
+    expect((await verify(phone, code)).code).toBe('ok');
+  });
+
+  test('a code that may have gone out counts, and works', async () => {
+    const phone = randomPhone();
+    const { refusal, code } = await askThrough('cuts', phone);
+    expect(refusal).toBe('outcome_unknown');
+    expect((await askCode(phone)).code).toBe('rate_limited');
+    expect((await verify(phone, code)).code).toBe('ok');
+  });
 });
 
 test.each(['hourlyPerAddress', 'dailyBudget'])(

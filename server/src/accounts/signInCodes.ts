@@ -1,9 +1,9 @@
 import {
   DAY_MS,
   HOUR_MS,
-  MINUTE_MS,
   SECOND_MS,
   SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
   SIGN_IN_RESEND_SECONDS,
 } from '@topup/contract';
 import type { Context } from '../context';
@@ -14,10 +14,9 @@ import type { Settings } from '../settings';
 import { sendSms } from '../sms/sendSms';
 import { keyedHash, randomDigits, secretsMatch } from '../util/secrets';
 import { later } from '../util/time';
-import { spendTry } from './rateLimit';
+import { returnTry, spendTry } from './rateLimit';
 import type { RateLimit } from './rateLimit';
 
-const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 const GUESSES = 5;
 
 function hashPhone({ secret }: Settings, phone: string): string {
@@ -43,30 +42,42 @@ function sendLimits(settings: Settings, phone: string, address: string) {
   );
 }
 
-/** Never looks at the users, so a known and an unknown number get the same answer. */
+function keepCode({ db, now, settings }: Context, phone: string, code: string) {
+  const fresh = {
+    codeHash: hashCode(settings, phone, code),
+    guessesLeft: GUESSES,
+    expiresAt: later(now(), SIGN_IN_CODE_LIFETIME_MS),
+  };
+  return db
+    .insertInto('signInCodes')
+    .values({ phoneHash: hashPhone(settings, phone), ...fresh })
+    .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet(fresh))
+    .execute();
+}
+
+/**
+ * Never looks at the users, so a known and an unknown number get the same answer.
+ * A code that was surely not sent uses no quota, so it must bring no new guesses.
+ */
 export async function sendCode(
-  { db, now, settings }: Context,
+  context: Context,
   phone: string,
   address: string
 ): Promise<void> {
-  const code = randomDigits(SIGN_IN_CODE_LENGTH);
+  const { db, now, settings } = context;
+  const limits = sendLimits(settings, phone, address);
   await commit(db, async (trx) => {
-    for (const limit of sendLimits(settings, phone, address)) {
-      await spendTry(trx, limit, now());
-    }
-    const fresh = {
-      codeHash: hashCode(settings, phone, code),
-      guessesLeft: GUESSES,
-      expiresAt: later(now(), CODE_LIFETIME_MS),
-    };
-    await trx
-      .insertInto('signInCodes')
-      .values({ phoneHash: hashPhone(settings, phone), ...fresh })
-      .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet(fresh))
-      .execute();
+    for (const limit of limits) await spendTry(trx, limit, now());
   });
+  const code = randomDigits(SIGN_IN_CODE_LENGTH);
   const text = `${code} adalah kode masuk ${settings.sellerName}. Jangan berikan kepada siapa pun. Never share this code.`;
-  await orBusy(sendSms(settings.sms, phone, text));
+  const fault = await sendSms(settings.sms, phone, text);
+  if (fault && !fault.mayHaveGone) {
+    for (const limit of limits) await orBusy(returnTry(db, limit));
+    throw new Refusal('service_busy', {}, { cause: fault.cause });
+  }
+  await orBusy(keepCode(context, phone, code));
+  if (fault) throw new Refusal('outcome_unknown', {}, { cause: fault.cause });
 }
 
 /** Returns a refusal rather than throwing it, so that the guess is committed. */

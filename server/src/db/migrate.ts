@@ -9,6 +9,7 @@ import { catalogue } from './migrations/002-catalogue';
 import { orders } from './migrations/003-orders';
 import { deposits } from './migrations/004-deposits';
 import { office } from './migrations/005-office';
+import { answersToUsers } from './migrations/006-answers-to-users';
 
 function script(text: string): Migration {
   return { up: async (db) => void (await sql.raw(text).execute(db)) };
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-orders': script(orders),
   '004-deposits': script(deposits),
   '005-office': script(office),
+  '006-answers-to-users': script(answersToUsers),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

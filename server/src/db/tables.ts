@@ -58,6 +58,7 @@ export interface Tables {
     pinLockedUntil: Date | null;
     pinResetRequestedAt: Date | null;
     pinResetApprovedAt: Date | null;
+    pinResetDeclinedAt: Date | null;
     /** Only the ledger writes these two. */
     balance: ColumnType<Rupiah, never, never>;
     balanceVersion: ColumnType<number, never, never>;
@@ -83,6 +84,7 @@ export interface Tables {
     balanceAfter: Rupiah;
     createdAt: Date;
   };
+  adjustmentExplanations: { refId: string; userId: string; text: string };
   payouts: {
     id: string;
     userId: string;

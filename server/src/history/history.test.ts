@@ -168,3 +168,45 @@ test('recent destinations are distinct, newest first, without wrong numbers', as
     { destination: '081200000002' },
   ]);
 });
+
+test('what a destination last bought is never a sale that failed', async () => {
+  const destination = '081200000003';
+  await sell({ destination });
+  await sell({ destination, productCode: 'TSELDATA50' }, 'failed');
+  expect(
+    (await shop.call('GET', '/recent-destinations?category=data')).items
+  ).toMatchObject([{ destination, productCode: 'TSELDATA25' }]);
+});
+
+test('each biller has its own recent customers', async () => {
+  const customerId = '530000000012';
+  const { products } = await shop.call('GET', '/catalogue?category=bills');
+  const water = products.find(({ code }) => code.startsWith('PDAM')).code;
+  for (const billerCode of ['PLNBILL', water]) {
+    const bill = await shop.call('POST', '/inquiries', {
+      billerCode,
+      customerId,
+    });
+    await sell({
+      productCode: billerCode,
+      destination: customerId,
+      inquiryId: bill.id,
+    });
+  }
+  const billersIn = async (query) =>
+    (
+      await shop.call('GET', `/recent-destinations?category=bills${query}`)
+    ).items.map(({ productCode }) => productCode);
+  expect(await billersIn('')).toEqual([water, 'PLNBILL']);
+  expect(await billersIn('&product=PLNBILL')).toEqual(['PLNBILL']);
+});
+
+test('a statement row names the destination of its purchase or refund', async () => {
+  const player = { destination: '12345678', zoneId: '2001' };
+  await sell({ productCode: 'ML28', ...player }, 'failed');
+  expect((await shop.call('GET', '/ledger')).items).toMatchObject([
+    { type: 'refund', ...player },
+    { type: 'purchase', ...player },
+    { type: 'deposit', destination: null, zoneId: null },
+  ]);
+});

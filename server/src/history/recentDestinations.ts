@@ -9,17 +9,19 @@ const DESTINATIONS_SHOWN = 10;
 export async function recentDestinations(
   { db, now }: Context,
   userId: string,
-  category: string
+  { category, product }: { category: string; product?: string }
 ): Promise<RecentDestination[]> {
-  const rows = await newestFirst(transactionsIn(db, userId, {}), ROWS_READ)
+  let sales = newestFirst(transactionsIn(db, userId, {}), ROWS_READ)
     .where('categoryCode', '=', category)
-    .execute();
+    .where('status', '<>', 'refunded');
+  if (product) sales = sales.where('productCode', '=', product);
   const recent = new Map<string, RecentDestination>();
-  for (const row of rows) {
+  for (const row of await sales.execute()) {
     const { destination, zoneId, productCode, operator, bill, meter } =
       toTransaction(row, now());
-    const key = `${destination} ${zoneId}`;
-    if (recent.has(key) || row.failReason === 'wrong_destination') continue;
+    // Two billers can give one ID to different customers.
+    const key = `${destination} ${bill ? productCode : zoneId}`;
+    if (recent.has(key)) continue;
     const customerName = bill?.customerName ?? meter?.name ?? null;
     recent.set(key, {
       destination,

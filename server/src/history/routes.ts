@@ -101,12 +101,15 @@ export function historyRoutes(api: Api, context: Context): void {
     '/recent-destinations',
     {
       schema: {
-        querystring: z.object({ category: field.code }),
+        querystring: z.object({
+          category: field.code,
+          product: field.code.optional(),
+        }),
         response: answers(field.listOf(model.recentDestination)),
       },
     },
     async ({ session, query }) => ({
-      items: await recentDestinations(context, session.userId, query.category),
+      items: await recentDestinations(context, session.userId, query),
     })
   );
 

@@ -222,7 +222,10 @@ export const ledgerEntry = model<Api.LedgerEntry>(
     refId: id,
     refKind: z.enum(['transaction', 'deposit']).nullable(),
     productName: stringOrNull,
+    destination: stringOrNull,
+    zoneId: stringOrNull,
     depositMethod: z.enum(DEPOSIT_METHODS).nullable(),
+    explanation: stringOrNull,
     balanceAfter: rupiah,
     createdAt: instant,
   })

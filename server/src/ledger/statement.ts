@@ -10,22 +10,28 @@ export async function listEntries(
 ): Promise<Page<LedgerEntry>> {
   const rows = await db
     .selectFrom('ledgerEntries')
-    .selectAll()
-    .select((eb) => [
-      eb
-        .selectFrom('transactions')
-        .select('productName')
-        .whereRef('transactions.id', '=', 'refId')
-        .as('productName'),
-      eb
-        .selectFrom('deposits')
-        .select('method')
-        .whereRef('deposits.id', '=', 'refId')
-        .as('depositMethod'),
+    .leftJoin('transactions', 'transactions.id', 'ledgerEntries.refId')
+    .leftJoin('deposits', 'deposits.id', 'ledgerEntries.refId')
+    .leftJoin(
+      'adjustmentExplanations as why',
+      'why.refId',
+      'ledgerEntries.refId'
+    )
+    .selectAll('ledgerEntries')
+    .select([
+      'productName',
+      'destination',
+      'zoneId',
+      'method as depositMethod',
+      'why.text as explanation',
     ])
-    .where('userId', '=', userId)
-    .where('position', '<', cursor?.[0] ?? Number.MAX_SAFE_INTEGER)
-    .orderBy('position', 'desc')
+    .where('ledgerEntries.userId', '=', userId)
+    .where(
+      'ledgerEntries.position',
+      '<',
+      cursor?.[0] ?? Number.MAX_SAFE_INTEGER
+    )
+    .orderBy('ledgerEntries.position', 'desc')
     .limit(limit + 1)
     .execute();
   return toPage(
@@ -40,7 +46,10 @@ export async function listEntries(
       refId: row.refId,
       refKind: row.productName ? 'transaction' : row.depositMethod && 'deposit',
       productName: row.productName,
+      destination: row.destination,
+      zoneId: row.zoneId,
       depositMethod: row.depositMethod,
+      explanation: row.explanation,
       balanceAfter: row.balanceAfter,
       createdAt: row.createdAt.toISOString(),
     })

@@ -60,6 +60,7 @@ it('refuses a post without its session’s token, or from another site', async (
   const form = await office.fill(path, 'balance adjusted', {
     direction: 'add',
     amount: '5000',
+    explanation: 'Koreksi',
   });
   const elsewhere = { origin: 'http://127.0.0.1:1' };
   const answers = [

@@ -13,8 +13,9 @@ beforeEach(async () => {
   path = `/users/${(await user.me()).id}`;
 });
 
-const adjustment = (direction, amount) =>
-  office.fill(path, 'balance adjusted', { direction, amount });
+const EXPLANATION = 'Pesanan 100123 ternyata gagal';
+const adjustment = (direction, amount, explanation = EXPLANATION) =>
+  office.fill(path, 'balance adjusted', { direction, amount, explanation });
 
 it('finds a user by phone in any spelling, name or reference', async () => {
   await user.call('PATCH', '/me', { name: 'Budi 100% Asli' });
@@ -45,6 +46,17 @@ it('adjusts a balance once for a form that is sent three times', async () => {
   expect((await office.post(path, form)).text).toContain(
     'Nothing more was done'
   );
+});
+
+it('tells the user why, and keeps staff’s own reason from them', async () => {
+  const silent = await office.post(path, await adjustment('add', '1000', ' '));
+  expect(silent.text).toContain('Give an explanation for the user');
+
+  const form = await adjustment('add', '1000');
+  await office.post(path, form);
+  const { items } = await user.call('GET', '/ledger');
+  expect(items.map((row) => row.explanation)).toEqual([EXPLANATION, null]);
+  expect(JSON.stringify(items)).not.toContain(form.reason);
 });
 
 it('holds back a second tab’s adjustment until it is sent again', async () => {
@@ -78,15 +90,16 @@ it('lets a user choose a new PIN only once staff approve', async () => {
   const approval = await office.fill(path, 'PIN reset approved');
   await office.act(path, 'PIN reset declined');
   expect((await office.post(path, approval)).text).toContain('is not waiting');
-  expect((await user.me()).pinReset).toBe('none');
+  expect((await user.me()).pinReset).toBe('declined');
 
-  await user.call('POST', '/me/pin-reset');
+  expect((await user.call('POST', '/me/pin-reset')).pinReset).toBe('requested');
   await office.act(path, 'PIN reset approved');
   await sandbox.advance(61);
   await sandbox.call('POST', '/auth/otp', { phone: user.phone });
   const code = await sandbox.codeFor(user.phone);
   await user.call('POST', '/me/pin-reset/complete', { code, newPin: '905172' });
   expect((await user.order({ pin: '905172' })).code).toBe('ok');
+  expect((await user.me()).pinReset).toBe('none');
 });
 
 it('pays a deleted account out once, and erases staff’s notes with it', async () => {
@@ -113,4 +126,25 @@ it('pays a deleted account out once, and erases staff’s notes with it', async 
   office = await signInToOffice(sandbox.url);
   expect((await office.open('/audit')).text).not.toContain('Siti’s BCA');
   expect((await office.open(path)).text).toContain('Account Erased');
+});
+
+it('gives a payout 14 days, shows staff when it is late, and erases explanations', async () => {
+  await office.post(path, await adjustment('add', '1000', 'Untuk Bu Siti'));
+  const { payout } = await user.call('DELETE', '/me', {
+    pin: PIN,
+    acknowledgedBalance: 101_000,
+  });
+  const msLeft = Date.parse(payout.dueAt) - (await sandbox.now());
+  expect(msLeft / 86_400_000).toBeCloseTo(14);
+  expect((await office.open('/payouts')).text).not.toContain('Overdue');
+
+  await sandbox.advance(28 * 86_400);
+  office = await signInToOffice(sandbox.url);
+  expect((await office.open('/payouts')).text).toContain('Overdue');
+  const kept = await sandbox.context.db
+    .selectFrom('adjustmentExplanations')
+    .select('text')
+    .execute();
+  expect(kept).toContainEqual({ text: EXPLANATION });
+  expect(kept).not.toContainEqual({ text: 'Untuk Bu Siti' });
 });

@@ -1,15 +1,22 @@
 import { SECOND_MS } from '@topup/contract';
-import { request } from 'undici';
+import { Agent, request } from 'undici';
 import type { SmsSettings } from '../settings';
 
+const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 const TIMEOUT_MS = 6 * SECOND_MS;
+
+interface SmsFault {
+  /** The gateway was reached and gave no answer. */
+  mayHaveGone: boolean;
+  cause: unknown;
+}
 
 /** Sends through a Kannel-style gateway, which answers 202 once it has the message. */
 export async function sendSms(
   { url, username, password, sender }: SmsSettings,
   to: string,
   text: string
-): Promise<void> {
+): Promise<SmsFault | undefined> {
   const address = new URL(url);
   const fields = {
     username,
@@ -21,12 +28,19 @@ export async function sendSms(
   for (const [name, value] of Object.entries(fields)) {
     address.searchParams.set(name, value);
   }
-  const { statusCode, body } = await request(address, {
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-    reset: true,
-  });
-  await body.dump();
-  if (statusCode >= 300) {
-    throw new Error(`The SMS gateway answered ${statusCode}`);
+  let hasConnected = false;
+  const dispatcher = new Agent({ connect: { timeout: CONNECT_TIMEOUT_MS } });
+  dispatcher.once('connect', () => (hasConnected = true));
+  try {
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const { statusCode, body } = await request(address, { dispatcher, signal });
+    await body.dump();
+    if (statusCode < 300) return undefined;
+    const cause = new Error(`The SMS gateway answered ${statusCode}`);
+    return { mayHaveGone: false, cause };
+  } catch (cause) {
+    return { mayHaveGone: hasConnected, cause };
+  } finally {
+    await dispatcher.destroy();
   }
 }

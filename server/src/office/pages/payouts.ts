@@ -1,10 +1,12 @@
 import { html } from '@remix-run/html-template';
+import { payoutDueAt } from '../../accounts/deleteAccount';
 import { FormProblem } from '../page';
 import type { Page } from '../page';
 import { perform } from '../perform';
 import { jakartaTime, rupiah } from '../view/format';
 import { actionForm } from '../view/forms';
 import {
+  badge,
   facts,
   hint,
   identifier,
@@ -15,6 +17,11 @@ import {
 import { queues } from '../workload';
 
 const PAID = 'payout marked as paid';
+
+function deadline(dueAt: Date, now: Date) {
+  const overdue = dueAt < now ? badge('Overdue', 'bad') : null;
+  return html`${jakartaTime(dueAt)} ${overdue}`;
+}
 
 export const payoutsPage: Page = {
   path: '/payouts',
@@ -34,6 +41,7 @@ export const payoutsPage: Page = {
           'User': userLink(payout),
           'Phone': identifier(payout.phone),
           'Owed since': jakartaTime(payout.createdAt),
+          'Pay by': deadline(payoutDueAt(payout.createdAt), visit.now()),
         }),
         actionForm(visit, {
           action: PAID,
@@ -47,7 +55,7 @@ export const payoutsPage: Page = {
       title: 'Payouts',
       body: html`${[
         hint(
-          'What was left in deleted accounts. The user quotes the reference; transfer the money from your bank, then mark it here.'
+          'What was left in deleted accounts. The user quotes the reference; transfer the money from your bank, then mark it here. If they have not been in touch as the date nears, call them.'
         ),
         payouts.length > 0 ? payouts : hint('No payout is waiting.'),
         pager,

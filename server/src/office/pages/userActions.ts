@@ -5,7 +5,7 @@ import { postToLedger } from '../../ledger/post';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
-import { readAmount, readChoice, requireUuid } from '../readForm';
+import { readAmount, readChoice, readText, requireUuid } from '../readForm';
 import { rupiah } from '../view/format';
 import { actionForm } from '../view/forms';
 import { hint, section } from '../view/parts';
@@ -13,6 +13,7 @@ import { hint, section } from '../view/parts';
 const ADJUSTED = 'balance adjusted';
 const RESET_APPROVED = 'PIN reset approved';
 const RESET_DECLINED = 'PIN reset declined';
+const EXPLANATION_MAX_LENGTH = 120;
 
 async function countAdjustments(db: Database, userId: string) {
   const { count } = await db
@@ -39,7 +40,13 @@ export async function adjustmentSection(visit: Visit) {
           choices: { '': 'Choose', 'add': 'Add', 'subtract': 'Subtract' },
         },
         { name: 'amount', label: 'Amount' },
+        {
+          name: 'explanation',
+          label: 'Explanation for the user',
+          help: 'Shown on their statement, as you write it.',
+        },
       ],
+      reasonHelp: 'Only staff see this.',
     })
   );
 }
@@ -49,6 +56,11 @@ function adjustBalance(visit: Visit) {
   const userId = requireUuid(visit.id);
   const way = readChoice(form.direction, ['add', 'subtract'], 'a direction');
   const amount = readAmount(form.amount) * (way === 'add' ? 1 : -1);
+  const text = readText(
+    form.explanation,
+    'an explanation for the user',
+    EXPLANATION_MAX_LENGTH
+  );
   return perform(visit, async (trx) => {
     const user = await lockUserIfOpen(trx, userId);
     if (!user) throw new FormProblem('This account has been deleted.');
@@ -67,6 +79,10 @@ function adjustBalance(visit: Visit) {
       [{ userId, type: 'adjustment', amount, refId }],
       visit.now()
     );
+    await trx
+      .insertInto('adjustmentExplanations')
+      .values({ refId, userId, text })
+      .execute();
     return { userId, subject: refId, detail: { amount } };
   });
 }
@@ -84,7 +100,9 @@ export function pinResetSection(visit: Visit) {
 
 function answerPinReset(
   visit: Visit,
-  answer: { pinResetApprovedAt: Date } | { pinResetRequestedAt: null }
+  answer:
+    | { pinResetApprovedAt: Date }
+    | { pinResetRequestedAt: null; pinResetDeclinedAt: Date }
 ) {
   return perform(visit, (trx) =>
     trx
@@ -105,5 +123,8 @@ export const userActions: Page['actions'] = {
   [RESET_APPROVED]: (visit) =>
     answerPinReset(visit, { pinResetApprovedAt: visit.now() }),
   [RESET_DECLINED]: (visit) =>
-    answerPinReset(visit, { pinResetRequestedAt: null }),
+    answerPinReset(visit, {
+      pinResetRequestedAt: null,
+      pinResetDeclinedAt: visit.now(),
+    }),
 };
