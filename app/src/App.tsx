@@ -28,6 +28,7 @@ import { TopUpScreen } from './components/TopUpScreen';
 import { ErrorBoundary } from './components/common';
 import { VoucherActivationScreen } from './components/VoucherActivationScreen';
 import { VoucherSerialsScreen } from './components/VoucherSerialsScreen';
+import { WatchlistScreen } from './components/WatchlistScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useFarewell } from './hooks/useFarewell';
 import { useSessionStage } from './hooks/useSessionStage';
@@ -81,6 +82,7 @@ function Screens() {
             <Stack.Screen name="BillInquiry" component={BillInquiryScreen} />
             <Stack.Screen name="Confirm" component={ConfirmScreen} />
             <Stack.Screen name="Status" component={StatusScreen} />
+            <Stack.Screen name="Watchlist" component={WatchlistScreen} />
             <Stack.Screen name="TopUp" component={TopUpScreen} />
             <Stack.Screen name="Deposit" component={DepositScreen} />
             <Stack.Screen name="Deposits" component={DepositsScreen} />

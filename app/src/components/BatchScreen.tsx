@@ -1,3 +1,4 @@
+import { useMarkSeen } from '../hooks/useMarkSeen';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { batchStrings } from '../strings/batch';
@@ -8,7 +9,9 @@ import { BatchSerials, RetryFailed, useBatch } from './vouchers';
 export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
   const strings = useStrings(batchStrings);
   const common = useStrings(commonStrings);
-  const { data: batch, error, refresh } = useBatch(route.params.batchId);
+  const { batchId } = route.params;
+  const { data: batch, error, refresh } = useBatch(batchId);
+  useMarkSeen(batch?.all);
 
   if (!batch) {
     return (
@@ -21,6 +24,7 @@ export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
     <Screen
       title={strings.title}
       scroll={false}
+      tells={({ id }) => id === batchId}
       footer={
         batch.refunded.length > 0 ? (
           <RetryFailed batch={batch} />

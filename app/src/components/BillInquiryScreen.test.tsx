@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   enterPin,
+  noPinPad,
   openAs,
   see,
   tap,
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { intercept } from '../testing/network';
+import { hang, intercept, rewrite } from '../testing/network';
 
 const sandbox = withSandbox();
 
@@ -61,6 +62,31 @@ test('a bill is no longer offered once the number is edited', async () => {
   await type('Customer ID', '530000000012');
 
   expect(screen.queryByText(/^Pay Rp/)).toBeNull();
+});
+
+test('a renewed inquiry with another total is accepted before the PIN', async () => {
+  const stop = intercept(
+    'POST /inquiries',
+    rewrite((inquiry) => {
+      hang(`GET /inquiries/${inquiry.id}`);
+      return { ...inquiry, total: 1000 };
+    })
+  );
+  await checkBill('530000000031');
+  await tap('Pay Rp1,000');
+  stop();
+  const mend = intercept('POST /orders', (send) =>
+    sandbox.advance(601).then(send)
+  );
+  await enterPin();
+  await tap('New inquiry');
+  mend();
+
+  await see(/^The price has changed from Rp1,000 to Rp/);
+  noPinPad();
+  await tap('Accept the new price');
+  await enterPin();
+  await see('Success');
 });
 
 test('an inquiry that expires during the PIN is renewed in place', async () => {

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PIN } from '../../../sandbox/src/testing/client';
 import {
+  NUMBER,
+  chooseData,
   enterPin,
+  noPinPad,
   openAs,
   restartApp,
   see,
@@ -20,19 +23,12 @@ import {
 import { phone } from '../testing/phone';
 
 const sandbox = withSandbox();
-const NUMBER = '081234567890';
 const NOT_CHARGED = 'Service busy, your balance was not charged';
 
 async function signUp(balance = 100_000) {
   const customer = await sandbox.signUp({ balance });
   await openAs(customer);
   return customer;
-}
-
-async function chooseData(product = /Internet 4 GB/) {
-  await tap('Data');
-  await type('Phone number', NUMBER);
-  await tap(product);
 }
 
 async function chooseToken(meter) {
@@ -55,8 +51,6 @@ function listWrongly(code, changes) {
 
 const ordersSent = () =>
   traffic.filter((line) => line.startsWith('POST /orders '));
-const noPinPad = () =>
-  expect(screen.queryByRole('button', { name: '1' })).toBeNull();
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -117,6 +111,37 @@ test('a product that has just run out says so in place of the PIN pad', async ()
 
   await see('Out of stock');
   noPinPad();
+  await tap('Choose another');
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue(NUMBER);
+});
+
+test('"Choose another" opens the list with the number, also when buying again from a sale', async () => {
+  listWrongly('TSELDATA25', { inStock: false });
+  const customer = await sandbox.signUp({ balance: 100_000 });
+  await customer.buy({ destination: NUMBER });
+  await openAs(customer);
+  await tap(new RegExp(NUMBER));
+  await tap('Buy again');
+  await tap('Choose another');
+
+  expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue(
+    NUMBER
+  );
+});
+
+test('a seventh digit on a wrong PIN does not spoil the next try', async () => {
+  await signUp();
+  await chooseData();
+  await enterPin('00000');
+  const zero = screen.getByRole('button', { name: '0' });
+  await act(async () => {
+    fireEvent.press(zero);
+    fireEvent.press(zero);
+  });
+  await waitFor(() => expect(ordersSent()).toEqual(['POST /orders 403']));
+
+  await enterPin();
+  await see('Success');
 });
 
 test('a repeat needs "Buy again", and a double tap on it buys once', async () => {

@@ -2,11 +2,11 @@ import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { orderStrings } from '../strings/orders';
 import { useInquiry } from './bills';
-import { Button, EmptyState, NotLoaded, Screen } from './common';
-import { Checkout } from './confirm';
+import { EmptyState, NotLoaded, Screen } from './common';
+import { Checkout, ChooseAnother } from './confirm';
 import { useCategoryProducts } from './products';
 
-export function ConfirmScreen({ route, navigation }: ScreenProps<'Confirm'>) {
+export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
   const { categoryCode, productCode, destinations, zoneId, inquiryId } =
     route.params;
   const strings = useStrings(orderStrings);
@@ -17,7 +17,6 @@ export function ConfirmScreen({ route, navigation }: ScreenProps<'Confirm'>) {
   if (loaded && product && (inquiry.data || !inquiryId)) {
     return (
       <Checkout
-        key={inquiryId}
         purchase={{
           category: loaded.category,
           product,
@@ -32,7 +31,7 @@ export function ConfirmScreen({ route, navigation }: ScreenProps<'Confirm'>) {
     <Screen title={strings.confirm}>
       {loaded && !product ? (
         <EmptyState icon="store" title={strings.productGone}>
-          <Button label={strings.chooseAnother} onPress={navigation.goBack} />
+          <ChooseAnother category={loaded.category} />
         </EmptyState>
       ) : (
         <NotLoaded

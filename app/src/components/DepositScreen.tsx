@@ -5,7 +5,7 @@ import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { commonStrings } from '../strings/common';
 import { depositStrings } from '../strings/deposit';
-import { Button, NotLoaded, Screen, ScreenAids } from './common';
+import { Button, CannotRefresh, NotLoaded, Screen, ScreenAids } from './common';
 import {
   CancelDeposit,
   Deadline,
@@ -20,7 +20,12 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
   const strings = useStrings(depositStrings);
   const { PaymentAid } = use(ScreenAids);
   const isOffline = useIsOffline();
-  const { data: deposit, error, refresh } = useDeposit(route.params.depositId);
+  const {
+    data: deposit,
+    error,
+    refresh,
+    isBehind,
+  } = useDeposit(route.params.depositId);
   const isTimeUp = useHasPassed(deposit?.expiresAt);
 
   if (!deposit) {
@@ -37,7 +42,13 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
         key="waiting"
         title={strings.detailTitle}
         onRefresh={refresh}
-        footer={PaymentAid && <PaymentAid deposit={deposit} />}
+        footer={
+          isBehind && !isOffline ? (
+            <CannotRefresh />
+          ) : (
+            PaymentAid && <PaymentAid deposit={deposit} />
+          )
+        }
       >
         <Deadline expiresAt={deposit.expiresAt} />
         <PaymentInstructions deposit={deposit} />

@@ -11,6 +11,7 @@ jest.mock('../services/api/client', () => ({
   revalidate: () => new Promise(() => {}),
 }));
 jest.mock('../services/api/transactions');
+jest.mock('../utils/orderNames');
 // A row writes its destination once in each render.
 jest.mock('../utils/destinations', () => ({
   destinationWithZone: jest.fn(({ destination }) => destination),

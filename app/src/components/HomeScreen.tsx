@@ -6,13 +6,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
 import { WaitingDeposit } from './deposit';
-import {
-  AttemptNotices,
-  BalanceCard,
-  CategoryGrid,
-  RecentSales,
-  useOverview,
-} from './home';
+import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const strings = useStrings(homeStrings);
@@ -44,7 +38,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       {overview.data && overview.error && !isOffline && (
         <Notice tone="pending" message={strings.notRefreshed} />
       )}
-      <AttemptNotices />
       <BalanceCard hasFailed={overview.error !== undefined} />
       {overview.data?.waitingDeposits.map((deposit) => (
         <WaitingDeposit key={deposit.id} deposit={deposit} />
@@ -52,12 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       {catalogue.data && (
         <CategoryGrid categories={catalogue.data.categories} />
       )}
-      {overview.data && (
-        <RecentSales
-          sales={overview.data.recent}
-          pendingCount={overview.data.pendingCount}
-        />
-      )}
+      {overview.data && <RecentSales sales={overview.data.recent} />}
       {!(catalogue.data && overview.data) && (
         <NotLoaded
           rows={3}

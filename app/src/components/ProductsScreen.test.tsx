@@ -43,6 +43,42 @@ test('the prefix picks the operator, and an override lasts until the prefix chan
   await see(/may be Telkomsel or by.U/);
 });
 
+async function openAfterBuying(category, order) {
+  const customer = await sandbox.signUp({ balance: 100_000 });
+  await customer.settled((await customer.buy(order)).id);
+  await openAs(customer);
+  await tap(category);
+}
+
+test('a chosen wallet stays when a recent number last bought another', async () => {
+  const destination = '081234567890';
+  await openAfterBuying('E-Wallet', { productCode: 'DANA10', destination });
+  await tap('OVO', 'radio');
+  await tap(destination);
+
+  expect(chosenOperator()).toHaveTextContent('OVO');
+});
+
+test("a recent player's zone goes with their ID, and their ID with their game", async () => {
+  const player = { destination: '12345678', zoneId: '2001' };
+  await openAfterBuying('Game Voucher', { productCode: 'ML28', ...player });
+  await tap('12345678 (2001)');
+  expect(screen.getByLabelText('Zone ID')).toHaveDisplayValue('2001');
+
+  await type('Game user ID', '87654321');
+  await tap('Mobile Legends', 'radio');
+  expect(screen.getByLabelText('Zone ID')).toHaveDisplayValue('');
+
+  await type('Zone ID', '3002');
+  await type('Game user ID', '87654322');
+  expect(screen.getByLabelText('Zone ID')).toHaveDisplayValue('3002');
+
+  await tap('Clear');
+  await see('12345678 (2001)');
+  await tap('Free Fire', 'radio');
+  expect(screen.queryByText('12345678 (2001)')).toBeNull();
+});
+
 test('a number that is too short is refused beside its field, and stays typed', async () => {
   await open('Data');
   await type('Phone number', '0812345');

@@ -14,6 +14,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
 
   return (
     <Screen
+      facesCustomer
       title={strings.title}
       headerActions={
         <IconButton

@@ -8,7 +8,7 @@ import {
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { setOnline } from '../testing/network';
+import { hang, intercept, setOnline } from '../testing/network';
 import { phone } from '../testing/phone';
 
 const sandbox = withSandbox();
@@ -95,4 +95,23 @@ test('a redeemable code is shown, but never kept on the phone', async () => {
   await see(/This code is not kept on the phone/);
   await setOnline(true);
   expect(await screen.findByLabelText(sn)).toBeOnTheScreen();
+});
+
+test('a pending sale says that it cannot be refreshed while the link stalls', async () => {
+  await sandbox.setSupplier('hold');
+  const { order } = await openOrder();
+  await see(/on its way/);
+  let release;
+  const stall = new Promise((resolve) => (release = resolve));
+  intercept(`GET /transactions?ids=${order.id}&limit=100`, (send) =>
+    stall.then(send)
+  );
+  hang('GET /overview', `GET /transactions/${order.id}`);
+  await see('Cannot refresh right now');
+  expect(screen.queryByText(/on its way/)).toBeNull();
+
+  await sandbox.sendResult(order.id, 'success');
+  release();
+  await see('Success');
+  expect(screen.queryByText('Cannot refresh right now')).toBeNull();
 });

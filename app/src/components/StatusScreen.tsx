@@ -1,5 +1,6 @@
 import { useCategory } from '../hooks/useCatalogue';
 import { useLanguage } from '../hooks/useLanguage';
+import { useMarkSeen } from '../hooks/useMarkSeen';
 import { useStrings } from '../hooks/useStrings';
 import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
@@ -24,6 +25,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
     refresh,
   } = useTransaction(route.params.transactionId);
   const category = useCategory(transaction?.categoryCode);
+  useMarkSeen(transaction && [transaction]);
 
   if (!transaction) {
     return (
@@ -39,6 +41,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
     <Screen
       title={strings.statusTitle}
       onRefresh={refresh}
+      tells={({ id }) => id === transaction.id}
       footer={<StatusActions transaction={transaction} category={category} />}
     >
       <StatusHero transaction={transaction} />

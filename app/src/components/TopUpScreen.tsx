@@ -8,6 +8,7 @@ import type { DepositMethod, Rupiah } from '@topup/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useBalance } from '../hooks/useBalance';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useFormat } from '../hooks/useFormat';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -30,6 +31,7 @@ import {
   DepositRefusal,
   MethodPicker,
   QUICK_AMOUNTS,
+  Shortfall,
   depositCovering,
   useCreateDeposit,
 } from './deposit';
@@ -41,12 +43,13 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
   const isOffline = useIsOffline();
   const catalogue = useCatalogue();
   const methods = catalogue.data?.depositMethods;
-  const shortfall = route.params?.suggestedAmount;
+  const balance = useBalance() ?? 0;
+  const shortfall = (route.params?.purchaseTotal ?? 0) - balance;
 
   const written = (amount: Rupiah) => groupThousands(amount, format.language);
   const { control, handleSubmit, setValue, watch } = useForm({
     defaultValues: {
-      amount: shortfall ? written(depositCovering(shortfall)) : '',
+      amount: shortfall > 0 ? written(depositCovering(shortfall)) : '',
     },
   });
   const [picked, setPicked] = useState<DepositMethod>();
@@ -88,9 +91,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
         </>
       }
     >
-      {shortfall ? (
-        <Notice message={strings.shortfall(format.rupiah(shortfall))} />
-      ) : null}
+      {route.params && <Shortfall amount={shortfall} />}
       <AmountField
         control={control}
         name="amount"

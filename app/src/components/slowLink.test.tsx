@@ -7,12 +7,9 @@ import {
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { intercept } from '../testing/network';
+import { hang } from '../testing/network';
 
 const sandbox = withSandbox();
-
-const hang = (...routes) =>
-  routes.forEach((route) => intercept(route, () => new Promise(() => {})));
 
 async function visitEmpty(list, message) {
   await tap(list);

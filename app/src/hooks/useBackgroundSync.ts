@@ -1,17 +1,24 @@
 import { SECOND_MS } from '@topup/contract';
+import { useEffect } from 'react';
 import { refreshUser, useAccount } from '../stores/account';
 import { resolveUnknownAttempts, useAttempts } from '../stores/attempts';
 import { refreshMode, useConnection } from '../stores/connection';
 import {
-  refreshPendingTransactions,
-  useTransactions,
-} from '../stores/transactions';
+  holdOpen,
+  reloadDueResources,
+  reloadOnChanges,
+} from '../stores/openResources';
+import { overviewResource } from '../stores/overview';
+import { pendingSalesResource } from '../stores/pendingSales';
+import { loadResource } from '../stores/resources';
+import { useSession } from '../stores/session';
+import { useTransactions } from '../stores/transactions';
 import { usePolling } from './usePolling';
 
 const POLL_GAP_MS = 2 * SECOND_MS;
 const FLAGGED_POLL_GAP_MS = 15 * SECOND_MS;
 
-/** Keeps what is unsettled up to date, whichever screen is open. */
+/** Keeps what is unsettled or in view up to date, whichever screen is open. */
 export function useBackgroundSync(): void {
   const isModeCurrent = useConnection((state) => state.isModeCurrent);
   usePolling(refreshMode, isModeCurrent ? null : POLL_GAP_MS);
@@ -27,8 +34,16 @@ export function useBackgroundSync(): void {
       ? FLAGGED_POLL_GAP_MS
       : POLL_GAP_MS;
   });
-  usePolling(refreshPendingTransactions, pendingGapMs);
+  usePolling(() => loadResource(pendingSalesResource), pendingGapMs);
 
   const isBalanceStale = useAccount((state) => state.unseenChanges > 0);
   usePolling(refreshUser, isBalanceStale ? SECOND_MS : null);
+
+  const isSignedIn = useSession((state) => state.stage === 'signedIn');
+  usePolling(reloadDueResources, isSignedIn ? SECOND_MS : null);
+  useEffect(reloadOnChanges, []);
+  useEffect(
+    () => (isSignedIn ? holdOpen(overviewResource) : undefined),
+    [isSignedIn]
+  );
 }

@@ -1,12 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ApiError } from '../services/api/ApiError';
-import { onResume } from '../stores/connection';
-import {
-  loadResource,
-  loadResourceIfStale,
-  useResources,
-} from '../stores/resources';
+import { holdOpen } from '../stores/openResources';
+import { isStale, loadResource, useResources } from '../stores/resources';
 import type { Resource } from '../stores/resources';
 import { useLatest } from './useLatest';
 
@@ -20,8 +16,8 @@ export interface ResourceView<Data> {
 }
 
 /**
- * Shows what is cached at once, and loads when the screen gains focus, the
- * network returns or the key changes. Null loads nothing.
+ * Shows what is cached at once, and keeps it current while the screen is in
+ * view. Null loads nothing.
  */
 export function useResource<Data>(
   resource: Resource<Data> | null
@@ -33,13 +29,10 @@ export function useResource<Data>(
 
   useFocusEffect(
     useCallback(() => {
-      const load = () => {
-        if (latest.current?.key === key) {
-          void loadResourceIfStale(latest.current);
-        }
-      };
-      load();
-      return onResume(load);
+      const shown = latest.current;
+      if (shown?.key !== key) return;
+      if (isStale(shown)) void loadResource(shown);
+      return holdOpen(shown);
     }, [key, latest])
   );
 
@@ -48,4 +41,9 @@ export function useResource<Data>(
   }, [latest]);
 
   return { data, error, refresh };
+}
+
+/** True while the server is not answering about it. Asks the server nothing. */
+export function useIsBehind<Data>({ key }: Resource<Data>): boolean {
+  return useResources((all) => all[key]?.isBehind ?? false);
 }

@@ -1,9 +1,7 @@
-export function placedOrderRoute(order: {
-  transactionId: string;
-  batchId: string | null;
-}) {
-  const { transactionId, batchId } = order;
+import type { Transaction } from '@topup/contract';
+
+export function placedOrderRoute({ id, batchId }: Transaction) {
   return batchId
     ? ({ name: 'Batch', params: { batchId } } as const)
-    : ({ name: 'Status', params: { transactionId } } as const);
+    : ({ name: 'Status', params: { transactionId: id } } as const);
 }

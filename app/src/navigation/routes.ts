@@ -29,7 +29,8 @@ export type Routes = {
   };
   Confirm: PurchaseParams;
   Status: { transactionId: string };
-  TopUp: { suggestedAmount?: Rupiah } | undefined;
+  Watchlist: undefined;
+  TopUp: { purchaseTotal: Rupiah } | undefined;
   Deposit: { depositId: string };
   Deposits: undefined;
   Statement: undefined;

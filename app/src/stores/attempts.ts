@@ -5,26 +5,31 @@ import { resolveOrder, sendOrder } from '../services/api/orders';
 import { toApiError } from '../services/api/toApiError';
 import { newIdempotencyKey } from '../services/idempotencyKey';
 import { userStorage } from '../services/storage';
+import { mayBeSameOrder } from '../utils/orderNames';
+import type { OrderNames } from '../utils/orderNames';
 import { noteBalanceChanged } from './account';
 import { rememberBatch } from './batches';
 import { rememberNewSale } from './overview';
 import { rememberTransactions } from './transactions';
+import { markUnseen } from './unseenSales';
 import { createUserStore, sameSessionCheck } from './userStore';
 
 /** All that is saved of an order before it is sent. Never the PIN. */
-interface SavedAttempt {
+interface SavedAttempt extends OrderNames {
   key: string;
-  /** Tells the user which order is meant. */
-  summary: string;
 }
 
-type Outcome =
-  | { state: 'sending' | 'checking' | 'notCharged' }
-  | { state: 'placed'; transactionId: string; batchId: string | null }
-  | { state: 'refused'; error: ApiError };
+interface Unplaced {
+  state: 'sending' | 'checking' | 'notCharged' | 'refused';
+  refusal?: ApiError;
+}
 
-/** One try at an order, kept until the user has seen how it ended. */
-export type Attempt = SavedAttempt & Outcome;
+export type Progress = Unplaced | { state: 'placed'; sale: Transaction };
+
+/** One try at an order, kept until it is a sale or the user has seen that it is none. */
+export interface Attempt extends SavedAttempt, Unplaced {
+  onProgress?: (progress: Progress) => void;
+}
 
 const STORAGE_KEY = 'attempts';
 
@@ -44,29 +49,40 @@ export const useAttempts = createUserStore({ attempts: [] as Attempt[] });
 
 const allAttempts = () => useAttempts.getState().attempts;
 
-const toSave = (): SavedAttempt[] =>
-  allAttempts().map(({ key, summary }) => ({ key, summary }));
+export const isInDoubt = ({ state }: Attempt) =>
+  state === 'sending' || state === 'checking';
 
-function conclude(key: string, outcome: Outcome): void {
+const toSave = (): SavedAttempt[] =>
+  allAttempts().map(({ key, summary, subject }) => ({ key, summary, subject }));
+
+/** Two checks of one key can overlap, and only the first answer is news. */
+const findInDoubt = (key: string) =>
+  allAttempts().find((attempt) => attempt.key === key && isInDoubt(attempt));
+
+function conclude(key: string, outcome: Unplaced): void {
+  const attempt = findInDoubt(key);
+  if (!attempt) return;
   useAttempts.setState({
-    attempts: allAttempts().map((attempt) =>
-      attempt.key === key ? { ...attempt, ...outcome } : attempt
+    attempts: allAttempts().map((one) =>
+      one === attempt ? { ...one, ...outcome } : one
     ),
   });
+  attempt.onProgress?.(outcome);
 }
 
 function concludeWith(key: string, transactions: Transaction[]): void {
-  const [first] = transactions;
-  if (!first) return conclude(key, { state: 'notCharged' });
+  const [sale] = transactions;
+  if (!sale) return conclude(key, { state: 'notCharged' });
+  const attempt = findInDoubt(key);
+  if (!attempt) return;
+  // The key is dropped last, so that a kill part of the way loses nothing.
+  markUnseen(transactions, 'placed');
   rememberTransactions(transactions);
   rememberBatch(transactions);
   rememberNewSale(transactions);
   noteBalanceChanged();
-  conclude(key, {
-    state: 'placed',
-    transactionId: first.id,
-    batchId: first.batchId,
-  });
+  dismissAttempt(key);
+  attempt.onProgress?.({ state: 'placed', sale });
 }
 
 async function send(key: string, order: OrderRequest | BatchRequest) {
@@ -89,7 +105,7 @@ async function send(key: string, order: OrderRequest | BatchRequest) {
       key,
       INCONCLUSIVE.includes(error.code)
         ? { state: 'checking' }
-        : { state: 'refused', error }
+        : { state: 'refused', refusal: error }
     );
   }
 }
@@ -97,11 +113,16 @@ async function send(key: string, order: OrderRequest | BatchRequest) {
 /** Sends the order once, and never again by itself. Gives the attempt's key. */
 export function startAttempt(
   order: OrderRequest | BatchRequest,
-  summary: string
+  names: OrderNames,
+  onProgress: Attempt['onProgress']
 ): string {
   const key = newIdempotencyKey();
+  // An earlier try's "not charged" would be read as being about this one.
+  const others = allAttempts().filter(
+    (one) => isInDoubt(one) || !mayBeSameOrder(one, names)
+  );
   useAttempts.setState({
-    attempts: [...allAttempts(), { key, summary, state: 'sending' }],
+    attempts: [...others, { key, ...names, state: 'sending', onProgress }],
   });
   void send(key, order);
   return key;

@@ -10,6 +10,7 @@ export const catalogueResource: Resource<Tagged<Catalogue>> = {
   load: fetchCatalogue,
   persist: true,
   freshForMs: MINUTE_MS,
+  recheckAfterMs: () => MINUTE_MS,
 };
 
 export function productsResource(
@@ -20,6 +21,7 @@ export function productsResource(
     load: (known) => fetchProducts(categoryCode, known),
     persist: true,
     freshForMs: 5 * SECOND_MS,
+    recheckAfterMs: () => 30 * SECOND_MS,
   };
 }
 

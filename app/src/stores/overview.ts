@@ -1,19 +1,39 @@
-import { RECENT_SALES } from '@topup/contract';
+import { RECENT_SALES, SECOND_MS } from '@topup/contract';
 import type { Overview, Transaction } from '@topup/contract';
 import { fetchOverview } from '../services/api/account';
+import { toApiError } from '../services/api/toApiError';
 import { tallyBatch } from '../utils/batchTally';
 import { rememberUser } from './account';
+import { findPendingSales } from './pendingSales';
 import { amendResource } from './resources';
 import type { Resource } from './resources';
-import { newestFirst, rememberTransactions } from './transactions';
+import {
+  newestFirst,
+  rememberTransactions,
+  useTransactions,
+} from './transactions';
 
+const IDLE_RECHECK_MS = 30 * SECOND_MS;
+const WAITING_RECHECK_MS = 5 * SECOND_MS;
+
+const knownPendingCount = () => useTransactions.getState().pending.length;
+
+/** Open for the whole session: it brings what happens without this phone, such as a deposit being paid. */
 export const overviewResource: Resource<Omit<Overview, 'user'>> = {
   key: 'overview',
   persist: true,
+  recheckAfterMs: (known) =>
+    known?.waitingDeposits.length === 0 &&
+    known.pendingCount <= knownPendingCount()
+      ? IDLE_RECHECK_MS
+      : WAITING_RECHECK_MS,
   async load() {
     const { user, ...activity } = await fetchOverview();
     rememberUser(user);
     rememberTransactions(activity.recent.map((sale) => sale.transaction));
+    if (activity.pendingCount > knownPendingCount()) {
+      findPendingSales().catch(toApiError);
+    }
     return activity;
   },
 };

@@ -33,6 +33,7 @@ export function pagedResource<Item extends { id: string }>({
 }: PagedSource<Item>) {
   const resource: Resource<Page<Item>> = {
     key,
+    followsMoney: true,
     async load() {
       const first = await loadPage(undefined);
       return withOlderPages(first, peekResource(resource).data);

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@topup/contract';
 import type { ApiError } from '../services/api/ApiError';
 import { toApiError } from '../services/api/toApiError';
 import { reportError } from '../services/crashReports';
@@ -12,16 +13,25 @@ export interface Resource<Data> {
   persist?: boolean | ((data: Data) => Data);
   /** A screen that opens within this time does not ask again. */
   freshForMs?: number;
+  /** While it is open, it is asked for again at this age. */
+  recheckAfterMs?: (known: Data | undefined) => number;
+  /** While it is open, it is asked for again when the balance or a sale's status changes. */
+  followsMoney?: boolean;
 }
 
 export interface ResourceState<Data> {
   data?: Data;
   error?: ApiError;
+  /** A load has failed or is overdue, and none has succeeded since. */
+  isBehind?: boolean;
   askedAtMs?: number;
   askedInTurn?: number;
   /** Replies can overtake each other; one to an earlier turn than this is dropped. */
   turn?: number;
 }
+
+/** A stalled link fails only at the request's timeout, which is too late to say so. */
+const OVERDUE_AFTER_MS = 4 * SECOND_MS;
 
 let lastTurn = 0;
 
@@ -51,7 +61,7 @@ export function setResource<Data>(
 ): void {
   const { persist, key } = resource;
   const known = peekResource(resource);
-  patch(resource, { data, error: undefined, turn });
+  patch(resource, { data, error: undefined, isBehind: false, turn });
   if (persist && data !== known.data) {
     userStorage.keep(storageKey(key), persist === true ? data : persist(data));
   }
@@ -102,20 +112,26 @@ export async function loadResource<Data>(
     isSameSession() && turn > (peekResource(resource).turn ?? 0);
   patch(resource, { askedAtMs: Date.now(), askedInTurn: turn });
   await restoreResource(resource);
+  const overdue = setTimeout(() => {
+    if (isNews()) patch(resource, { isBehind: true });
+  }, OVERDUE_AFTER_MS);
   try {
     const data = await resource.load(peekResource(resource).data);
     if (isNews()) setResource(resource, data, turn);
   } catch (caught) {
     const error = toApiError(caught);
-    if (isNews()) patch(resource, { error });
+    if (isNews()) patch(resource, { error, isBehind: true });
+  } finally {
+    clearTimeout(overdue);
   }
 }
 
-export async function loadResourceIfStale<Data>(
-  resource: Resource<Data>
-): Promise<void> {
-  const { askedAtMs = 0, error } = peekResource(resource);
-  const isFresh =
-    !error && Math.abs(Date.now() - askedAtMs) < (resource.freshForMs ?? 0);
-  if (!isFresh) await loadResource(resource);
+/** Since it was last asked for. The phone's clock can be set back. */
+export function ageMs<Data>(resource: Resource<Data>): number {
+  return Math.abs(Date.now() - (peekResource(resource).askedAtMs ?? 0));
+}
+
+export function isStale<Data>(resource: Resource<Data>): boolean {
+  const { error } = peekResource(resource);
+  return error !== undefined || ageMs(resource) >= (resource.freshForMs ?? 0);
 }

@@ -1,35 +1,29 @@
-import { PAGE_SIZE_MAX } from '@topup/contract';
+import { BATCH_MAX } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
-import { fetchBatch, fetchTransactions } from '../services/api/transactions';
 import { userStorage } from '../services/storage';
+import { isNews, isPending, supersedes } from '../utils/saleChanges';
 import { noteBalanceChanged } from './account';
+import { isUnseen, markUnseen, restoreUnseenSales } from './unseenSales';
 import { createUserStore } from './userStore';
 
 /** The latest that is known of each transaction, whichever screen fetched it. */
 interface Transactions {
   byId: ReadonlyMap<string, Transaction>;
   pending: Transaction[];
+  /** Rises whenever the status of a known sale changes. */
+  statusVersion: number;
 }
 
 const STORAGE_KEY = 'transactions';
 /** About two days of a busy counter. */
-const KEPT_FOR_OFFLINE = 300;
+const SINGLE_SALES_KEPT = 300;
+const BATCH_SERIALS_KEPT = 2 * BATCH_MAX;
 
 export const useTransactions = createUserStore<Transactions>({
   byId: new Map(),
   pending: [],
+  statusVersion: 0,
 });
-
-const isPending = ({ status }: Transaction) => status === 'pending';
-
-function supersedes(incoming: Transaction, known: Transaction | undefined) {
-  if (!known) return true;
-  if (isPending(incoming) !== isPending(known)) return isPending(known);
-  return (
-    incoming.updatedAt >= known.updatedAt &&
-    JSON.stringify(incoming) !== JSON.stringify(known)
-  );
-}
 
 /** As the server lists them. A batch's serials share one time. */
 export function newestFirst(a: Transaction, b: Transaction): number {
@@ -37,48 +31,57 @@ export function newestFirst(a: Transaction, b: Transaction): number {
   return Number(b.reference) - Number(a.reference);
 }
 
+/** Batches have room of their own, and a sale on the watchlist is the last to go. */
+function keptForOffline(all: Transaction[]): Transaction[] {
+  const watched = (sale: Transaction) =>
+    Number(isPending(sale) || isUnseen(sale));
+  all.sort((a, b) => watched(b) - watched(a) || newestFirst(a, b));
+  return [
+    ...all.filter(({ batchId }) => !batchId).slice(0, SINGLE_SALES_KEPT),
+    ...all.filter(({ batchId }) => batchId).slice(0, BATCH_SERIALS_KEPT),
+  ];
+}
+
 /** Every transaction that the server sends goes through here. Pending ones are then polled. */
 export function rememberTransactions(incoming: readonly Transaction[]): void {
-  const known = useTransactions.getState().byId;
-  const changed = incoming.filter((one) => supersedes(one, known.get(one.id)));
-  if (changed.length === 0) return;
+  const { byId: known, statusVersion } = useTransactions.getState();
+  const changes = incoming
+    .map((after) => ({ before: known.get(after.id), after }))
+    .filter(({ before, after }) => !before || supersedes(after, before));
+  if (changes.length === 0) return;
+
+  // Stored before the sales are, so that a kill between the two loses no news.
+  markUnseen(
+    changes.flatMap(({ before, after }) =>
+      before && isNews(before, after) ? after : []
+    ),
+    'changed'
+  );
 
   const byId = new Map(known);
-  changed.forEach((one) => byId.set(one.id, one));
+  changes.forEach(({ after }) => byId.set(after.id, after));
   const all = [...byId.values()];
-  useTransactions.setState({ byId, pending: all.filter(isPending) });
+  const hasNewStatus = changes.some(
+    ({ before, after }) => before && before.status !== after.status
+  );
+  useTransactions.setState({
+    byId,
+    pending: all.filter(isPending),
+    statusVersion: statusVersion + Number(hasNewStatus),
+  });
 
-  const kept = all.sort(newestFirst).slice(0, KEPT_FOR_OFFLINE);
+  const kept = keptForOffline(all);
   if (kept.some((one) => one !== known.get(one.id))) {
     userStorage.keep(STORAGE_KEY, kept);
   }
-  const hasSettled = (one: Transaction) =>
-    known.get(one.id)?.status === 'pending' && !isPending(one);
-  if (changed.some(hasSettled)) noteBalanceChanged();
-}
-
-/** One request for the single orders, and one for each batch however large. */
-export async function refreshPendingTransactions(): Promise<void> {
-  const { pending } = useTransactions.getState();
-  const batchIds = new Set(pending.flatMap(({ batchId }) => batchId ?? []));
-  const singleIds = pending.flatMap(({ id, batchId }) => (batchId ? [] : id));
-
-  const requests = [...batchIds].map(
-    async (id) => (await fetchBatch(id)).transactions
-  );
-  while (singleIds.length > 0) {
-    const ids = singleIds.splice(0, PAGE_SIZE_MAX).join(',');
-    requests.push(
-      fetchTransactions({ ids, limit: PAGE_SIZE_MAX }).then(
-        ({ items }) => items
-      )
-    );
-  }
-  await Promise.all(requests.map((items) => items.then(rememberTransactions)));
+  if (hasNewStatus) noteBalanceChanged();
 }
 
 export async function restoreTransactions(): Promise<void> {
-  const kept = (await userStorage.read<Transaction[]>(STORAGE_KEY)) ?? [];
+  const [kept = []] = await Promise.all([
+    userStorage.read<Transaction[]>(STORAGE_KEY),
+    restoreUnseenSales(),
+  ]);
   useTransactions.setState({
     byId: new Map(kept.map((one) => [one.id, one])),
     pending: kept.filter(isPending),

@@ -23,6 +23,9 @@ export const commonStrings = defineStrings({
     playMoney: 'Sandbox: play money',
     unavailableOffline: 'Unavailable offline',
     unavailableOfflineHelp: 'This will load once you are back online.',
+    cannotRefresh: 'Cannot refresh right now',
+    cannotRefreshHelp:
+      'It may have gone through already, so do not pay again. We keep trying.',
     couldNotLoad: 'Could not load this',
     amountRequired: 'Enter an amount.',
     amountUnclear: 'Enter whole rupiah, such as 50,000.',
@@ -63,6 +66,9 @@ export const commonStrings = defineStrings({
     playMoney: 'Sandbox: uang mainan',
     unavailableOffline: 'Tidak tersedia saat offline',
     unavailableOfflineHelp: 'Akan dimuat begitu Anda kembali online.',
+    cannotRefresh: 'Belum bisa memperbarui',
+    cannotRefreshHelp:
+      'Mungkin sudah berhasil, jadi jangan bayar lagi. Kami terus mencoba.',
     couldNotLoad: 'Gagal memuat',
     amountRequired: 'Masukkan jumlahnya.',
     amountUnclear: 'Masukkan rupiah bulat, misalnya 50.000.',

@@ -1,4 +1,4 @@
-import { defineStrings, plural } from './defineStrings';
+import { defineStrings } from './defineStrings';
 
 export const homeStrings = defineStrings({
   en: {
@@ -13,7 +13,6 @@ export const homeStrings = defineStrings({
     categories: 'Buy and pay',
     recent: 'Recent transactions',
     seeAll: 'See all',
-    pendingCount: (count: number) => `${plural(count, 'order')} pending`,
     firstPurchase: 'What you buy will show up here.',
   },
   id: {
@@ -28,7 +27,6 @@ export const homeStrings = defineStrings({
     categories: 'Beli dan bayar',
     recent: 'Transaksi terakhir',
     seeAll: 'Lihat semua',
-    pendingCount: (count) => `${count} pesanan diproses`,
     firstPurchase: 'Pembelian Anda akan muncul di sini.',
   },
 });

@@ -14,7 +14,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { PIN } from '../../../sandbox/src/testing/client';
+import { PIN, withKey } from '../../../sandbox/src/testing/client';
 import { launchSandbox } from '../../../sandbox/src/testing/launch';
 import { App } from '../App';
 import { setApiSession } from '../services/api/client';
@@ -75,6 +75,17 @@ export async function openAs({ token }) {
   await screen.findByTestId('balance');
 }
 
+/** Places a batch of vouchers from elsewhere than this phone. */
+export async function activate(customer, destinations) {
+  const { transactions } = await customer.call(
+    'POST',
+    '/orders/batch',
+    { productCode: 'TSELVOUCHER', destinations, pin: PIN },
+    withKey()
+  );
+  return transactions;
+}
+
 export async function tap(name, role = 'button') {
   const [control] = await screen.findAllByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
@@ -88,6 +99,21 @@ export async function type(label, text) {
 export async function enterPin(pin = PIN) {
   for (const digit of pin) await tap(digit);
 }
+
+export const NUMBER = '081234567890';
+
+/** From Home to Confirm. */
+export async function chooseData(product = /Internet 4 GB/) {
+  await tap('Data');
+  await type('Phone number', NUMBER);
+  await tap(product);
+}
+
+export const setInForeground = (isInForeground) =>
+  act(async () => useConnection.setState({ isInForeground }));
+
+export const noPinPad = () =>
+  expect(screen.queryByRole('button', { name: '1' })).toBeNull();
 
 export const see = async (text) => (await screen.findAllByText(text))[0];
 

@@ -16,6 +16,10 @@ export function intercept(route, handle) {
 export const cut = () =>
   Promise.reject(new TypeError('Network request failed'));
 
+/** A stalled link: the requests neither fail nor get an answer. */
+export const hang = (...routes) =>
+  routes.forEach((route) => intercept(route, () => new Promise(() => {})));
+
 /** Passes the real answer on, with its body changed. */
 export const rewrite = (change) => async (send) => {
   const response = await send();

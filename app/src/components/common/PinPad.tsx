@@ -1,7 +1,8 @@
-import { PIN_LENGTH } from '@topup/contract';
-import { useRef, useState } from 'react';
+import { PIN_LENGTH, SECOND_MS } from '@topup/contract';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
+import { useIsScreenShort } from '../../hooks/useIsScreenShort';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../strings/common';
 import { colors, radii, spacing } from '../../theme';
@@ -10,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DIGIT_ROWS = ['123', '456', '789'];
+/** After the last digit, so that one tap too many does not begin the next try. */
+const REST_MS = SECOND_MS;
 
 interface PinPadProps {
   label: string;
@@ -29,17 +32,29 @@ export function PinPad({
   disabled = false,
 }: PinPadProps) {
   const strings = useStrings(commonStrings);
+  const gaps = useIsScreenShort() && styles.close;
   // A ref, so that taps quicker than a render are all counted.
   const pin = useRef('');
   const [count, setCount] = useState(0);
-  const isInert = disabled || busy;
-  const shownError = count === 0 && !busy ? error : undefined;
+  const isFull = count === PIN_LENGTH;
+  const isInert = disabled || busy || isFull;
+  const shownCount = isFull ? 0 : count;
+  const shownError = shownCount === 0 && !busy ? error : undefined;
+
+  useEffect(() => {
+    if (!isFull) return;
+    const timer = setTimeout(() => {
+      pin.current = '';
+      setCount(0);
+    }, REST_MS);
+    return () => clearTimeout(timer);
+  }, [isFull]);
 
   function change(typed: string) {
-    const isComplete = typed.length === PIN_LENGTH;
-    pin.current = isComplete ? '' : typed;
-    setCount(pin.current.length);
-    if (isComplete) onComplete(typed);
+    if (pin.current.length === PIN_LENGTH) return;
+    pin.current = typed;
+    setCount(typed.length);
+    if (typed.length === PIN_LENGTH) onComplete(typed);
   }
 
   const deleteDigit = () => change(pin.current.slice(0, -1));
@@ -64,7 +79,7 @@ export function PinPad({
   );
 
   return (
-    <View style={styles.pad}>
+    <View style={[styles.pad, gaps]}>
       <Text
         size="small"
         font="semibold"
@@ -79,7 +94,7 @@ export function PinPad({
         accessible
         role="img"
         aria-label={
-          busy ? strings.loading : strings.digitsEntered(count, PIN_LENGTH)
+          busy ? strings.loading : strings.digitsEntered(shownCount, PIN_LENGTH)
         }
         style={styles.dots}
       >
@@ -89,17 +104,17 @@ export function PinPad({
           Array.from({ length: PIN_LENGTH }, (_, place) => (
             <View
               key={place}
-              style={[styles.dot, place < count && styles.filled]}
+              style={[styles.dot, place < shownCount && styles.filled]}
             />
           ))
         )}
       </View>
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits} style={styles.row}>
+        <View key={digits} style={[styles.row, gaps]}>
           {[...digits].map(digitKey)}
         </View>
       ))}
-      <View style={styles.row}>
+      <View style={[styles.row, gaps]}>
         <View style={styles.key} />
         {digitKey('0')}
         <Touchable
@@ -134,6 +149,7 @@ const styles = StyleSheet.create({
   },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   row: { flexDirection: 'row', gap: spacing.sm },
+  close: { gap: spacing.xs },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -6,10 +6,14 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWatchlist } from '../../hooks/useWatchlist';
+import type { WatchedOrder } from '../../hooks/useWatchlist';
 import { colors, spacing } from '../../theme';
 import { ConnectionStrips } from './ConnectionStrips';
+import { NewsStrip } from './NewsStrip';
 import { ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
+import { WatchlistButton } from './WatchlistButton';
 
 interface ScreenProps {
   title: string;
@@ -20,6 +24,10 @@ interface ScreenProps {
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** Picks the watched orders that the content tells of, so that they are not told twice. */
+  tells?: (order: WatchedOrder) => boolean;
+  /** It is turned towards one customer, so it names no other's number. */
+  facesCustomer?: boolean;
   children: ReactNode;
 }
 
@@ -29,10 +37,14 @@ export function Screen({
   footer,
   scroll = true,
   onRefresh,
+  tells,
+  facesCustomer = false,
   children,
 }: ScreenProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const watched = useWatchlist().filter((order) => !tells?.(order));
+  const news = watched.find(({ isNews }) => isNews);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -41,9 +53,18 @@ export function Screen({
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.bar, { paddingTop: top }]}>
-        <ScreenHeader title={title} actions={headerActions} />
+        <ScreenHeader
+          title={title}
+          actions={
+            <>
+              <WatchlistButton orders={watched} />
+              {headerActions}
+            </>
+          }
+        />
       </View>
       <ConnectionStrips />
+      {news && <NewsStrip order={news} namesOrder={!facesCustomer} />}
       {scroll ? (
         <ScrollView
           tabIndex={0}

@@ -1,1 +1,2 @@
 export { Checkout } from './components/Checkout';
+export { ChooseAnother } from './components/ChooseAnother';

@@ -7,6 +7,7 @@ export { DepositRow } from './components/DepositRow';
 export { MethodPicker } from './components/MethodPicker';
 export { NoMoneyYet } from './components/NoMoneyYet';
 export { PaymentInstructions } from './components/PaymentInstructions';
+export { Shortfall } from './components/Shortfall';
 export { StatementRow } from './components/StatementRow';
 export { WaitingDeposit } from './components/WaitingDeposit';
 export { useCreateDeposit } from './hooks/useCreateDeposit';

@@ -1,4 +1,3 @@
-export { AttemptNotices } from './components/AttemptNotices';
 export { BalanceCard } from './components/BalanceCard';
 export { CategoryGrid } from './components/CategoryGrid';
 export { NoTransactions } from './components/NoTransactions';

@@ -8,7 +8,7 @@ import { Notice, Screen } from '../../common';
 import { OperatorWarning, OwnerNotice, useOwner } from '../../products';
 import { useFreshUser } from '../../profile';
 import { usePlaceOrder } from '../hooks/usePlaceOrder';
-import { soleDestination, totalOf } from '../utils/purchase';
+import { mayRepeat, soleDestination, totalOf } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
 import { BelowCostWarning } from './BelowCostWarning';
 import { BuyAgainDialog } from './BuyAgainDialog';
@@ -49,6 +49,7 @@ export function Checkout({ purchase }: CheckoutProps) {
   return (
     <Screen
       title={strings.confirm}
+      tells={(order) => order.id === ordering.key || mayRepeat(purchase, order)}
       footer={
         <PaymentStep
           purchase={purchase}

@@ -6,16 +6,20 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useHasPassed } from '../../../hooks/useServerTime';
 import { useStrings } from '../../../hooks/useStrings';
+import { useWatchlist } from '../../../hooks/useWatchlist';
 import type { ScreenProps } from '../../../navigation/routes';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
+import { watchlistStrings } from '../../../strings/watchlist';
 import { Button, Notice, PinPad } from '../../common';
 import { OwnerNotice, useUnavailability } from '../../products';
 import type { Owner } from '../../products';
 import { usePinLockMinutes } from '../hooks/usePinLockMinutes';
 import type { Ordering } from '../hooks/usePlaceOrder';
-import { priceEach, totalOf } from '../utils/purchase';
+import { mayRepeat, priceEach, totalOf } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
+import { ChooseAnother } from './ChooseAnother';
+import { EarlierOrder } from './EarlierOrder';
 import { RenewInquiry } from './RenewInquiry';
 
 interface PaymentStepProps {
@@ -45,6 +49,7 @@ export function PaymentStep({
   const navigation = useNavigation<ScreenProps<'Confirm'>['navigation']>();
   const strings = useStrings(orderStrings);
   const common = useStrings(commonStrings);
+  const { titles } = useStrings(watchlistStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
   const isBalanceStale = useIsBalanceStale();
@@ -53,34 +58,12 @@ export function PaymentStep({
   const hasExpired = useHasPassed(inquiry?.expiresAt);
   const price = priceEach(purchase);
   const [agreedPrice, setAgreedPrice] = useState(price);
-  const goBack = (
-    <Button
-      variant="secondary"
-      label={common.back}
-      onPress={navigation.goBack}
-    />
-  );
+  const earlier = useWatchlist().find((order) => mayRepeat(purchase, order));
 
   if (state === 'sending' || state === 'placed') {
-    return <PinPad busy label={strings.sending} onComplete={ordering.place} />;
+    return <PinPad busy label={titles.sending} onComplete={ordering.place} />;
   }
-  if (state === 'checking') {
-    return (
-      <>
-        <Notice
-          tone="pending"
-          icon="clock"
-          title={strings.checking}
-          message={strings.checkingHelp}
-        />
-        <Button
-          variant="secondary"
-          label={strings.backToHome}
-          onPress={navigation.popToTop}
-        />
-      </>
-    );
-  }
+  if (earlier) return <EarlierOrder order={earlier} />;
   if (minutesLeft > 0) {
     return (
       <>
@@ -104,7 +87,7 @@ export function PaymentStep({
     return (
       <>
         <Notice tone="failure" message={unavailability} />
-        {goBack}
+        <ChooseAnother category={purchase.category} />
       </>
     );
   }
@@ -112,12 +95,18 @@ export function PaymentStep({
     return (
       <>
         <OwnerNotice owner={owner} />
-        {goBack}
+        <Button
+          variant="secondary"
+          label={common.back}
+          onPress={navigation.goBack}
+        />
       </>
     );
   }
   if (inquiry && (hasExpired || refusal?.code === 'inquiry_expired')) {
-    return <RenewInquiry expired={inquiry} />;
+    return (
+      <RenewInquiry expired={inquiry} onRenewed={ordering.forgetRefusal} />
+    );
   }
   if (price !== agreedPrice) {
     return (
@@ -154,7 +143,7 @@ export function PaymentStep({
           label={common.topUpBalance}
           disabled={isOffline}
           onPress={() =>
-            navigation.navigate('TopUp', { suggestedAmount: shortfall })
+            navigation.navigate('TopUp', { purchaseTotal: totalOf(purchase) })
           }
         />
       </>
@@ -173,7 +162,7 @@ export function PaymentStep({
           ? strings.needsConnection
           : strings.enterPin(format.rupiah(totalOf(purchase)))
       }
-      error={state === 'notCharged' ? strings.notCharged : refusalMessage}
+      error={state === 'notCharged' ? titles.notCharged : refusalMessage}
       disabled={isOffline || owner.state === 'checking'}
       onComplete={ordering.place}
     />

@@ -1,6 +1,7 @@
 import type { Rupiah } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsScreenShort } from '../../../hooks/useIsScreenShort';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { orderStrings } from '../../../strings/orders';
@@ -36,6 +37,7 @@ export function PurchaseSummary({
   const strings = useStrings(orderStrings);
   const bill = useStrings(billStrings);
   const { rupiah, language } = useFormat();
+  const isShort = useIsScreenShort();
   const destination = soleDestination(purchase);
   const customerName =
     owner.state === 'found' ? owner.customerName : inquiry?.customerName;
@@ -44,9 +46,9 @@ export function PurchaseSummary({
     : product.description;
 
   return (
-    <Card style={styles.card}>
+    <Card style={isShort ? styles.closeCard : styles.card}>
       <View style={styles.heading}>
-        <IconTile name={categoryIcon(category.code)} />
+        {!isShort && <IconTile name={categoryIcon(category.code)} />}
         <View style={styles.words}>
           <Text size="heading" font="monoBold">
             {destination
@@ -103,6 +105,7 @@ export function PurchaseSummary({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  closeCard: { gap: spacing.xxs, paddingVertical: spacing.sm },
   heading: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
   words: { flex: 1 },
 });

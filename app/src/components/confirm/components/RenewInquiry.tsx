@@ -9,17 +9,20 @@ import { Button, Notice } from '../../common';
 
 interface RenewInquiryProps {
   expired: BillInquiry;
+  onRenewed: () => void;
 }
 
 export function RenewInquiry({
   expired: { billerCode, customerId },
+  onRenewed,
 }: RenewInquiryProps) {
   const navigation = useNavigation<ScreenProps<'Confirm'>['navigation']>();
   const strings = useStrings(billStrings);
   const format = useFormat();
-  const renew = useMakeInquiry(({ id }) =>
-    navigation.setParams({ inquiryId: id })
-  );
+  const renew = useMakeInquiry(({ id }) => {
+    navigation.setParams({ inquiryId: id });
+    onRenewed();
+  });
   return (
     <>
       {renew.error ? (

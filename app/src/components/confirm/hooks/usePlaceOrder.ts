@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Product } from '@topup/contract';
 import { useEffect, useRef, useState } from 'react';
-import { useLatest } from '../../../hooks/useLatest';
 import { placedOrderRoute } from '../../../navigation/placedOrderRoute';
 import type { ApiError } from '../../../services/api/ApiError';
 import { noteBalanceChanged, notePinLocked } from '../../../stores/account';
-import {
-  dismissAttempt,
-  startAttempt,
-  useAttempts,
-} from '../../../stores/attempts';
-import type { Attempt } from '../../../stores/attempts';
+import { dismissAttempt, startAttempt } from '../../../stores/attempts';
+import type { Progress } from '../../../stores/attempts';
 import { correctProduct } from '../../../stores/catalogue';
-import { summaryOf, toOrder } from '../utils/purchase';
+import { namesOf, toOrder } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
 
 /** A refusal is news about the account or the product, which Confirm then shows. */
@@ -25,49 +20,58 @@ function learnFrom({ code, details }: ApiError, product: Product): void {
   }
 }
 
+const hasFailed = (progress?: Progress) =>
+  progress?.state === 'refused' || progress?.state === 'notCharged';
+
+const refusalOf = (progress?: Progress) =>
+  progress?.state === 'refused' ? progress.refusal : undefined;
+
 export function usePlaceOrder(purchase: Purchase) {
   const navigation = useNavigation();
-  const product = useLatest(purchase.product);
+  const isFocused = useIsFocused();
   const [key, setKey] = useState<string>();
-  const [ended, setEnded] = useState<Attempt>();
-  const attempt = useAttempts(({ attempts }) =>
-    attempts.find((one) => one.key === key)
-  );
+  const [progress, setProgress] = useState<Progress>();
   // Refs, so that a second tap before the next render already sees them.
   const isUnderWay = useRef(false);
   const pinForRepeat = useRef<string>(undefined);
 
+  // Under another screen the outcome is the watchlist's to tell, and nobody is pulled away.
   useEffect(() => {
-    if (!attempt || attempt.state === 'sending' || attempt.state === 'checking')
-      return;
-    setEnded(attempt);
-    dismissAttempt(attempt.key);
-    const error = attempt.state === 'refused' ? attempt.error : undefined;
-    if (error?.code !== 'duplicate_order') pinForRepeat.current = undefined;
-    if (error) learnFrom(error, product.current);
-    if (attempt.state !== 'placed') {
-      isUnderWay.current = false;
-      return;
-    }
+    if (!isFocused || !key) return;
+    if (hasFailed(progress)) dismissAttempt(key);
+    if (progress?.state !== 'placed') return;
     // Going back from the result leads Home, never to a PIN pad for the same order.
     const home = {
       name: 'Home',
       key: navigation.getState()?.routes[0]?.key,
     } as const;
-    navigation.reset({ index: 1, routes: [home, placedOrderRoute(attempt)] });
-  }, [attempt, navigation, product]);
+    navigation.reset({
+      index: 1,
+      routes: [home, placedOrderRoute(progress.sale)],
+    });
+  }, [isFocused, key, navigation, progress]);
+
+  function follow(next: Progress) {
+    const error = refusalOf(next);
+    if (error?.code !== 'duplicate_order') pinForRepeat.current = undefined;
+    if (error) learnFrom(error, purchase.product);
+    if (hasFailed(next)) isUnderWay.current = false;
+    setProgress(next);
+  }
 
   function place(pin: string, repeatOf?: string) {
     if (isUnderWay.current) return;
     isUnderWay.current = true;
     pinForRepeat.current = pin;
-    setEnded(undefined);
-    setKey(startAttempt(toOrder(purchase, pin, repeatOf), summaryOf(purchase)));
+    setProgress({ state: 'sending' });
+    const order = toOrder(purchase, pin, repeatOf);
+    setKey(startAttempt(order, namesOf(purchase), follow));
   }
 
-  const refusal = ended?.state === 'refused' ? ended.error : undefined;
+  const refusal = refusalOf(progress);
   return {
-    state: (attempt ?? ended)?.state,
+    key,
+    state: progress?.state,
     refusal,
     place,
     repeat() {
@@ -76,7 +80,7 @@ export function usePlaceOrder(purchase: Purchase) {
     },
     forgetRefusal() {
       pinForRepeat.current = undefined;
-      setEnded(undefined);
+      setProgress(undefined);
     },
   };
 }

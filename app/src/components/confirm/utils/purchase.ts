@@ -6,7 +6,8 @@ import type {
   Product,
   Rupiah,
 } from '@topup/contract';
-import { destinationWithZone } from '../../../utils/destinations';
+import type { WatchedOrder } from '../../../hooks/useWatchlist';
+import { mayBeSameOrder, nameOrder } from '../../../utils/orderNames';
 
 export interface Purchase {
   category: Category;
@@ -31,12 +32,27 @@ export function soleDestination({
   return destinations.length === 1 ? destinations[0] : undefined;
 }
 
-export function summaryOf(purchase: Purchase): string {
-  const { product, destinations, zoneId } = purchase;
-  const destination = soleDestination(purchase);
-  return destination
-    ? `${product.name}, ${destinationWithZone({ destination, zoneId })}`
-    : `${destinations.length} × ${product.name}`;
+export function namesOf({ product, destinations, zoneId }: Purchase) {
+  const [destination = ''] = destinations;
+  return nameOrder(
+    {
+      productCode: product.code,
+      productName: product.name,
+      destination,
+      zoneId,
+    },
+    destinations.length
+  );
+}
+
+/** Whether the user may have paid for this already without knowing it. */
+export function mayRepeat(purchase: Purchase, order: WatchedOrder): boolean {
+  const isChargedUnseen =
+    order.isNews && order.sales.length > 0 && order.kind !== 'refunded';
+  return (
+    (order.isInDoubt || isChargedUnseen) &&
+    mayBeSameOrder(order, namesOf(purchase))
+  );
 }
 
 export function toOrder(

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SECOND_MS } from '@topup/contract';
-import { useResource } from '../../../hooks/useResource';
+import { useIsBehind, useResource } from '../../../hooks/useResource';
 import { usePolling } from '../../../hooks/usePolling';
 import { depositResource } from '../../../stores/deposits';
 
@@ -14,9 +14,11 @@ const POLL_GAPS_MS = {
 
 /** Stays live while its screen is in front. */
 export function useDeposit(id: string) {
-  const view = useResource(depositResource(id));
+  const resource = depositResource(id);
+  const view = useResource(resource);
+  const isBehind = useIsBehind(resource);
   const isFocused = useIsFocused();
   const gapMs = POLL_GAPS_MS[view.data?.status ?? 'waiting'];
   usePolling(view.refresh, isFocused ? gapMs : null);
-  return view;
+  return { ...view, isBehind };
 }

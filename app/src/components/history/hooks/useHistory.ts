@@ -37,11 +37,23 @@ export function useHistory(query: TransactionQuery) {
       return keptSalesMatching(unlisted, query).sort(newestFirst);
     })
   );
-  if (kept.length === 0)
-    return { list: answered, isFiltered, isPartial: false };
+  // A listed sale leaves as soon as it no longer has the status that was asked for.
+  const listed = useTransactions(
+    useShallow(({ byId }) => {
+      const latest = answered.items?.map((sale) => byId.get(sale.id) ?? sale);
+      return latest && keptSalesMatching(latest, { status: query.status });
+    })
+  );
+  if (kept.length === 0) {
+    return {
+      list: { ...answered, items: listed },
+      isFiltered,
+      isPartial: false,
+    };
+  }
 
   const list: PagedListView<Transaction> = needsKept
     ? { ...answered, items: kept, hasMore: false }
-    : { ...answered, items: kept.concat(answered.items ?? []) };
+    : { ...answered, items: kept.concat(listed ?? []) };
   return { list, isFiltered, isPartial: isFiltered && needsKept };
 }

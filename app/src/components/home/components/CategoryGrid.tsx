@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Category } from '@topup/contract';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { categoryRoute } from '../../../navigation/categoryRoute';
 import { sizes, spacing } from '../../../theme';
 import { categoryText } from '../../../utils/categories';
 import { IconTile, Text, Touchable, categoryIcon } from '../../common';
-import { useOpenCategory } from '../hooks/useOpenCategory';
 
 interface CategoryGridProps {
   categories: Category[];
@@ -20,7 +21,7 @@ const breakableAtSlashes = (name: string) => name.replace(/\//g, '/\u200b');
 export function CategoryGrid({ categories }: CategoryGridProps) {
   const language = useLanguage();
   const isOffline = useIsOffline();
-  const openCategory = useOpenCategory();
+  const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, sizes.widestPhone) - 2 * spacing.lg;
   const columns = Math.min(
@@ -36,7 +37,7 @@ export function CategoryGrid({ categories }: CategoryGridProps) {
             key={category.code}
             aria-label={name}
             disabled={isOffline}
-            onPress={() => openCategory(category)}
+            onPress={() => navigation.navigate(...categoryRoute(category))}
             style={[
               styles.tile,
               { width: `${Math.floor(1000 / columns) / 10}%` },

@@ -3,10 +3,10 @@ import { useBalance } from '../../../hooks/useBalance';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
+import { categoryRoute } from '../../../navigation/categoryRoute';
 import { commonStrings } from '../../../strings/common';
 import { homeStrings } from '../../../strings/home';
 import { Button, EmptyState } from '../../common';
-import { useOpenCategory } from '../hooks/useOpenCategory';
 
 /** Its Buy button opens the first category, or Top Up Balance at a zero balance. */
 export function NoTransactions() {
@@ -14,13 +14,12 @@ export function NoTransactions() {
   const strings = useStrings(homeStrings);
   const common = useStrings(commonStrings);
   const firstCategory = useCatalogue().data?.categories[0];
-  const openCategory = useOpenCategory();
   const balance = useBalance();
   const isOffline = useIsOffline();
 
   function buy() {
     if (balance === 0 || !firstCategory) navigation.navigate('TopUp');
-    else openCategory(firstCategory);
+    else navigation.navigate(...categoryRoute(firstCategory));
   }
 
   return (

@@ -4,20 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { homeStrings } from '../../../strings/home';
 import { spacing } from '../../../theme';
-import {
-  Button,
-  SectionTitle,
-  StatusBadge,
-  TransactionRow,
-} from '../../common';
+import { Button, SectionTitle, TransactionRow } from '../../common';
 import { NoTransactions } from './NoTransactions';
 
 interface RecentSalesProps {
   sales: RecentSale[];
-  pendingCount: number;
 }
 
-export function RecentSales({ sales, pendingCount }: RecentSalesProps) {
+export function RecentSales({ sales }: RecentSalesProps) {
   const navigation = useNavigation();
   const strings = useStrings(homeStrings);
   if (sales.length === 0) {
@@ -28,11 +22,6 @@ export function RecentSales({ sales, pendingCount }: RecentSalesProps) {
     );
   }
 
-  const pendingInView = sales.reduce(
-    (count, { batch, transaction }) =>
-      count + (batch?.pending ?? Number(transaction.status === 'pending')),
-    0
-  );
   return (
     <View style={styles.sales}>
       <SectionTitle
@@ -47,14 +36,6 @@ export function RecentSales({ sales, pendingCount }: RecentSalesProps) {
           />
         }
       />
-      {pendingCount > pendingInView && (
-        <View style={styles.pending}>
-          <StatusBadge
-            status="pending"
-            label={strings.pendingCount(pendingCount)}
-          />
-        </View>
-      )}
       {sales.map((sale) => (
         <TransactionRow key={sale.transaction.id} {...sale} />
       ))}
@@ -66,5 +47,4 @@ const styles = StyleSheet.create({
   empty: { marginVertical: -spacing.xl },
   sales: { gap: spacing.sm },
   seeAll: { marginRight: -spacing.md, marginVertical: -spacing.sm },
-  pending: { flexDirection: 'row' },
 });

@@ -7,7 +7,7 @@ import {
   parseZone,
 } from '@topup/contract';
 import type { Category, Product, RecentDestination } from '@topup/contract';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
@@ -73,12 +73,16 @@ export function useDestinationForm(
     [products, operator]
   );
 
+  // A zone that came with an ID is that player's, unlike one that was typed.
+  const filledZone = useRef<string>(null);
+
   function fill({
     destination,
     zoneId,
   }: Pick<RecentDestination, 'destination' | 'zoneId'>) {
     setValue('destination', destination);
     setValue('zoneId', zoneId ?? '');
+    filledZone.current = zoneId;
     clearErrors();
   }
 
@@ -131,7 +135,11 @@ export function useDestinationForm(
 
   return {
     control,
-    recents,
+    // One phone number has several wallets, but a player's ID or a card has one provider.
+    recents:
+      overridden && category.destinationKind !== 'phone'
+        ? recents.filter((one) => one.operator === overridden)
+        : recents,
     lastBoughtCode: recent?.productCode,
     operators,
     detected,
@@ -143,12 +151,14 @@ export function useDestinationForm(
       setOverride({ operator: chosen, against: detected[0] }),
     chooseRecent(chosen: RecentDestination) {
       fill(chosen);
-      setOverride(undefined);
+      if (category.detectsOperator) setOverride(undefined);
     },
     onDestinationTyped(typed: string) {
       const pasted = zonePattern ? splitUserAndZone(typed) : null;
-      if (pasted) fill(pasted);
-      else clearErrors('destination');
+      if (pasted) return fill(pasted);
+      if (getValues('zoneId') === filledZone.current) setValue('zoneId', '');
+      filledZone.current = null;
+      clearErrors('destination');
     },
     clear: () => fill({ destination: '', zoneId: null }),
   };

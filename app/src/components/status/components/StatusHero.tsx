@@ -1,12 +1,13 @@
 import type { Transaction } from '@topup/contract';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useArePendingSalesBehind } from '../../../hooks/useArePendingSalesBehind';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { colors, radii, spacing, tints } from '../../../theme';
 import { destinationWithZone } from '../../../utils/destinations';
-import { Icon, STATUS_LOOKS, Text } from '../../common';
+import { CannotRefresh, Icon, STATUS_LOOKS, Text } from '../../common';
 
 interface StatusHeroProps {
   transaction: Transaction;
@@ -18,7 +19,8 @@ export function StatusHero({ transaction }: StatusHeroProps) {
   const strings = useStrings(orderStrings);
   const format = useFormat();
   const { tone, icon } = STATUS_LOOKS[status];
-  const isMoving = status === 'pending' && !flaggedAt;
+  const isBehind = useArePendingSalesBehind() && status === 'pending';
+  const isMoving = status === 'pending' && !flaggedAt && !isBehind;
   return (
     <View role="status" aria-live="polite" style={styles.hero}>
       <View style={[styles.disc, { backgroundColor: tints[tone] }]}>
@@ -44,6 +46,7 @@ export function StatusHero({ transaction }: StatusHeroProps) {
           {strings.pendingHelp}
         </Text>
       )}
+      {isBehind && <CannotRefresh />}
       {status === 'refunded' && (
         <Text size="small" color="secondary" align="center">
           {strings.reasons[failReason ?? 'rejected']}{' '}

@@ -2,10 +2,12 @@ import type { Transaction, TransactionStatus } from '@topup/contract';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
+import { useArePendingSalesBehind } from '../../../hooks/useArePendingSalesBehind';
 import { useStrings } from '../../../hooks/useStrings';
 import { batchStrings } from '../../../strings/batch';
 import { spacing } from '../../../theme';
 import {
+  CannotRefresh,
   Chip,
   ChipRow,
   Notice,
@@ -30,6 +32,7 @@ const renderSerial: ListRenderItem<Transaction> = ({ item }) => (
 
 export function BatchSerials({ batch, onRefresh }: BatchSerialsProps) {
   const strings = useStrings(batchStrings);
+  const isBehind = useArePendingSalesBehind();
   const [chosen, setChosen] = useState<TransactionStatus | 'all'>('all');
   const states = BATCH_STATES.filter((state) => batch[state].length > 0);
   // The pending ones settle while they are being looked at.
@@ -42,9 +45,12 @@ export function BatchSerials({ batch, onRefresh }: BatchSerialsProps) {
   const header = (
     <View style={styles.header}>
       <BatchProgress batch={batch} />
-      {batch.pending.length > 0 && (
-        <Notice icon="clock" message={strings.carriesOn} />
-      )}
+      {batch.pending.length > 0 &&
+        (isBehind ? (
+          <CannotRefresh />
+        ) : (
+          <Notice icon="clock" message={strings.carriesOn} />
+        ))}
       {sold && <SellingPriceControl wholeBatch transaction={sold} />}
       {hasMixedPrices && <Notice message={strings.mixedPrices} />}
       <ShareBatch batch={batch} />

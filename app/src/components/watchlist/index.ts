@@ -1,0 +1,1 @@
+export { WatchedOrderCard } from './components/WatchedOrderCard';
