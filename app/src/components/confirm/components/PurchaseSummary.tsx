@@ -105,7 +105,11 @@ export function PurchaseSummary({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  closeCard: { gap: spacing.xxs, paddingVertical: spacing.sm },
+  closeCard: {
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    marginTop: -spacing.sm,
+  },
   heading: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
   words: { flex: 1 },
 });
