@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { auditMoney } from '../server/src/ledger/audit';
+import { auditMoney } from '../server/src/books/audit';
 import { withDatabase } from './environment';
 
 export const auditCommand = new Command('audit')

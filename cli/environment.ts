@@ -5,7 +5,7 @@ import type { Mode } from '@topup/contract';
 import { openDatabase } from '../server/src/db/open';
 import type { DatabaseLocation } from '../server/src/db/open';
 import type { Database } from '../server/src/db/database';
-import { SetupError } from '../server/src/errors';
+import { SetupError } from '../server/src/util/errors';
 
 /** An empty setting is an unset one. */
 export function setting(name: string): string | undefined {

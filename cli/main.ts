@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { SetupError } from '../server/src/errors';
+import { SetupError } from '../server/src/util/errors';
 import { auditCommand } from './auditCommand';
 import { catalogueCommand } from './catalogueCommand';
 import { sandboxCommand } from './sandboxCommand';

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { startSandbox } from '../sandbox/src/sandbox';
-import { createLog } from '../server/src/log';
+import { createLog } from '../server/src/util/log';
 import {
   browserDir,
   databaseLocation,

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { readLiveSettings } from '../server/src/live/liveSettings';
 import { startLive } from '../server/src/live/startLive';
-import { bufferedStdout, createLog } from '../server/src/log';
+import { bufferedStdout, createLog } from '../server/src/util/log';
 import { browserDir } from './environment';
 import { stopOnSignal } from './stopOnSignal';
 

@@ -1,12 +1,12 @@
 import { Command } from 'commander';
-import { SetupError } from '../server/src/errors';
+import { SetupError } from '../server/src/util/errors';
 import {
   addStaff,
   disableStaff,
   listStaff,
   newPassword,
   resetStaff,
-} from '../server/src/office/staff/accounts';
+} from '../server/src/staff/accounts';
 import { withDatabase } from './environment';
 
 function showPassword(username: string, password: string): void {

@@ -9,7 +9,7 @@ import {
 } from '../sandbox/src/testing/client';
 import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
 import { connectPostgres } from '../server/src/db/database';
-import { settleFreeOrders } from '../server/src/orders/settleOrder';
+import { settleFreeOrders } from '../server/src/fulfilment/settle';
 import { query } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Database } from '../../server/src/db/database';
 import { lockName } from '../../server/src/db/lockName';
-import { hashPassword } from '../../server/src/office/staff/accounts';
+import { hashPassword } from '../../server/src/staff/accounts';
 import { loadDemoCatalogue } from './catalogue/demoCatalogue';
 import { DEMO_STAFF } from './demoSettings';
 

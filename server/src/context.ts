@@ -2,9 +2,9 @@ import type { Logger } from 'pino';
 import type { PinHasher } from './accounts/pinHasher';
 import type { SessionReader } from './accounts/sessionReader';
 import type { Database } from './db/database';
-import type { Settler } from './orders/settler';
+import type { Settler } from './fulfilment/settler';
 import type { Settings } from './settings';
-import type { Supplier } from './supplier/client';
+import type { Supplier } from './suppliers/transport';
 import type { Turns } from './util/turns';
 
 /** The only source of time, in SQL too, so that a sandbox can move it. */

@@ -1,5 +1,5 @@
 import { strict as assert } from 'node:assert';
-import { auditMoney } from '../../server/src/ledger/audit';
+import { auditMoney } from '../../server/src/books/audit';
 import type { World } from './world';
 
 const STATUS_AFTER = { success: 'success', failed: 'refunded' };

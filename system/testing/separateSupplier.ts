@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { openStore } from '../../sandbox/src/store';
 import { startSupplierStandIn } from '../../sandbox/src/supplier/supplierStandIn';
 import { openDatabase } from '../../server/src/db/open';
-import type { Credentials } from '../../server/src/supplier/signature';
+import type { Credentials } from '../../server/src/suppliers/h2h/encode';
 
 /** The stand-in supplier with a memory of its own, so that a live server meets it only over HTTP. */
 export async function startSeparateSupplier(

@@ -1,8 +1,8 @@
 import { DAY_MS, SECOND_MS, startOfJakartaDayMs } from '@topup/contract';
 import { request } from 'undici';
 import type { Clock } from '../../../server/src/context';
-import { signBalance, signOrder } from '../../../server/src/supplier/signature';
-import type { Credentials } from '../../../server/src/supplier/signature';
+import { signBalance, signOrder } from '../../../server/src/suppliers/h2h/encode';
+import type { Credentials } from '../../../server/src/suppliers/h2h/encode';
 import { later } from '../../../server/src/util/time';
 import { QUESTION_PREFIX } from '../catalogue/otherProducts';
 import { serveLocally } from '../serveLocally';

@@ -1,4 +1,4 @@
-import { createLog } from '../../../server/src/log';
+import { createLog } from '../../../server/src/util/log';
 import { createDatabase } from '../../../system/testing/postgres';
 import { startSandbox } from '../sandbox';
 import type { Sandbox, SandboxOptions } from '../sandbox';

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect } from 'vitest';
-import { auditMoney } from '../../../server/src/ledger/audit';
+import { auditMoney } from '../../../server/src/books/audit';
 import type { SandboxOptions } from '../sandbox';
 import { startTestSandbox } from './startTestSandbox';
 import type { TestSandbox } from './startTestSandbox';

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 import { commitWithPin, NO_WRONG_GUESSES } from './pinGate';
 import { endSessions } from './sessions';

@@ -1,7 +1,7 @@
 import type { Trx } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 
 /** What decisions about a user's money and PIN rest on. */
 export type Standing = Pick<

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS, PIN_TRIES } from '@topup/contract';
 import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 import { lockUser } from './lockUser';
 import type { Standing } from './lockUser';

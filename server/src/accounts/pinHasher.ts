@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS } from '@topup/contract';
 import { LRUCache } from 'lru-cache';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { hashToken, newToken } from '../util/secrets';
 
 /** The library's default algorithm is argon2id. */

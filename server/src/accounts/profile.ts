@@ -1,6 +1,6 @@
 import type { AccountChanges, ProfileRequest, User } from '@topup/contract';
 import type { Context } from '../context';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { instantOrNull } from '../util/time';
 import { pinResetState } from './changePin';
 import type { Session } from './sessions';

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 
 export interface RateLimit {

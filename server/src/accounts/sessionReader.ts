@@ -4,7 +4,7 @@ import type { Clock } from '../context';
 import { orBusy } from '../db/commit';
 import type { Database } from '../db/database';
 import { list, prepared } from '../db/prepared';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { gather } from '../util/gather';
 import { later } from '../util/time';
 import { SESSION_IDLE_MS } from './sessions';

@@ -9,7 +9,7 @@ import {
 import type { Context } from '../context';
 import { commit, orBusy } from '../db/commit';
 import type { Trx } from '../db/database';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import type { Settings } from '../settings';
 import { sendSms } from '../sms/sendSms';
 import { keyedHash, randomDigits, secretsMatch } from '../util/secrets';

@@ -1,8 +1,8 @@
 import { startOfJakartaDayMs } from '@topup/contract';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
-import { splitPeriods } from './readBill';
+import { Refusal } from '../util/errors';
+import { splitPeriods } from '../suppliers/text/readBill';
 
 type Quote = Pick<
   Row<'inquiries'>,

@@ -10,10 +10,10 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
-import { invalidField, notFound, Refusal } from '../errors';
-import { askSupplier } from '../supplier/askSupplier';
+import { invalidField, notFound, Refusal } from '../util/errors';
+import { askSupplier } from './questions';
 import { refuseIfPaid } from './earlierPayment';
-import { readBill } from './readBill';
+import { readBill } from '../suppliers/text/readBill';
 
 export function toInquiry(row: Row<'inquiries'>): BillInquiry {
   return {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readBill } from './readBill';
+import { readBill } from '../suppliers/text/readBill';
 
 test('reads a PLN bill', () => {
   expect(

@@ -3,7 +3,7 @@ import type { DestinationRule } from '@topup/contract';
 import type { Database } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal } from '../util/errors';
 
 type CategoryRules = Pick<
   Row<'categories'>,

@@ -1,7 +1,7 @@
 import type { Catalogue, Product } from '@topup/contract';
 import type { Context } from '../context';
 import { offeredMethods } from '../deposits/methods';
-import { notFound } from '../errors';
+import { notFound } from '../util/errors';
 import { hashToken } from '../util/secrets';
 
 function sellerDetails({ settings }: Context) {

@@ -1,6 +1,6 @@
 import type { Rupiah, SavedPrice } from '@topup/contract';
 import type { Context } from '../context';
-import { notFound } from '../errors';
+import { notFound } from '../util/errors';
 import { findOffer } from './offers';
 
 function selectSaved({ db }: Context, userId: string) {

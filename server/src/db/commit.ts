@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import type { Database, Trx } from './database';
 
 /**

@@ -5,7 +5,7 @@ import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 
 const IS_WINDOWS = process.platform === 'win32';
 

@@ -1,8 +1,8 @@
 import type { Mode } from '@topup/contract';
 import { Migrator, sql } from 'kysely';
 import type { Migration } from 'kysely';
-import { STANDARD_CATEGORIES } from '../catalogue/standardCategories';
-import { SetupError } from '../errors';
+import { STANDARD_CATEGORIES } from './standardCategories';
+import { SetupError } from '../util/errors';
 import type { Database } from './database';
 import { accounts } from './migrations/001-accounts';
 import { catalogue } from './migrations/002-catalogue';

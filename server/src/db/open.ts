@@ -1,5 +1,5 @@
 import type { Mode } from '@topup/contract';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 import { connectPostgres } from './database';
 import type { OpenDatabase } from './database';
 import { migrate } from './migrate';

@@ -3,9 +3,9 @@ import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { depositStatus, findDeposit, waitingDeposits } from './readDeposits';
-import { holdAfterClosing } from './reservedAmounts';
+import { holdAfterClosing } from '../payments/reservedAmounts';
 
 async function markCancelled(trx: Trx, deposit: Row<'deposits'>, now: Date) {
   await holdAfterClosing(trx, deposit, now);

@@ -11,11 +11,11 @@ import { spendTry } from '../accounts/rateLimit';
 import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 import { methodRules } from './methods';
 import { depositsOf, waitingDeposits } from './readDeposits';
-import { reserveAmount } from './reservedAmounts';
+import { reserveAmount } from '../payments/reservedAmounts';
 
 /** A cancelled deposit keeps its amount for days, so one user could use them all up. */
 const DEPOSITS_PER_DAY = 100;

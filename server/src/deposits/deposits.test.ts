@@ -3,7 +3,7 @@ import { HOOK_SECRET } from '../../../sandbox/src/demoSettings';
 import { postPayment } from '../../../sandbox/src/paymentListener';
 import { withKey } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { creditPayment } from './creditPayment';
+import { creditPayment } from '../payments/creditPayment';
 
 const HOUR = 3600;
 const sandbox = useSandbox();

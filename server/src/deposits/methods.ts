@@ -10,7 +10,7 @@ import type { PayInstructions } from '../db/tables';
 import type { DepositSettings } from '../settings';
 import { newReference, randomDigits } from '../util/secrets';
 import { dynamicQris, qrisMerchantName } from './qris';
-import { UNIQUE_CODE_MAX } from './reservedAmounts';
+import { UNIQUE_CODE_MAX } from '../payments/reservedAmounts';
 
 export interface MethodRules {
   lifetimeMs: number;

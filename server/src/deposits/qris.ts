@@ -1,5 +1,5 @@
 import type { Rupiah } from '@topup/contract';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 
 type Tags = Map<string, string>;
 

@@ -2,7 +2,7 @@ import type { Deposit, DepositStatus, Page } from '@topup/contract';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { notFound } from '../errors';
+import { notFound } from '../util/errors';
 import { toPage } from '../util/paging';
 import type { PageRequest } from '../util/paging';
 import { instantOrNull } from '../util/time';

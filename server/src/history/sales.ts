@@ -1,7 +1,7 @@
 import type { Rupiah } from '@topup/contract';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal } from '../util/errors';
 
 /** One transaction, or every serial of a batch. */
 export type Sale = { userId: string } & ({ id: string } | { batchId: string });

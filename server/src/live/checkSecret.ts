@@ -1,5 +1,5 @@
 import type { Database } from '../db/database';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 import { keyedHash } from '../util/secrets';
 
 /** Under another secret every right PIN would count as wrong, and lock its owner out. */

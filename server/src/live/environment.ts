@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { parseRupiah } from '@topup/contract';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 
 /** Reads one setting's text, and throws an Error that completes "NAME …". */
 export type Parser<Value> = (text: string) => Value;

@@ -2,7 +2,7 @@ import { isAscii } from 'node:buffer';
 import { createSecureContext } from 'node:tls';
 import { BANK_METHODS, SECOND_MS } from '@topup/contract';
 import { checkMethods, offeredMethods } from '../deposits/methods';
-import { SetupError } from '../errors';
+import { SetupError } from '../util/errors';
 import type {
   DepositSettings,
   Settings,

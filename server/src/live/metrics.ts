@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@topup/contract';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from '../context';
-import { notFound } from '../errors';
-import type { Api } from '../http/api';
-import { countWorkload } from '../office/workload';
+import { notFound } from '../util/errors';
+import type { Api } from '../api/api';
+import { countWorkload } from '../books/workload';
 import { secretsMatch } from '../util/secrets';
 
 /** Gauges of the shared database, which every process reports alike. Returns their refresher. */

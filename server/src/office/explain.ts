@@ -6,7 +6,7 @@ import {
   fileTooLarge,
   PriceListError,
 } from '../catalogue/priceList/problems';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { FormProblem } from './page';
 import { bullets } from './view/parts';
 import type { Content } from './view/parts';

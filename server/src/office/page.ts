@@ -1,6 +1,6 @@
 import type { SafeHtml } from '@remix-run/html-template';
 import type { Context } from '../context';
-import type { StaffSession } from './staff/sessions';
+import type { StaffSession } from '../staff/sessions';
 
 export type Texts = Partial<Record<string, string>>;
 

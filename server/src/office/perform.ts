@@ -1,8 +1,8 @@
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
 import { lockName } from '../db/lockName';
-import { recordAudit } from './auditLog';
-import type { AuditEntry } from './auditLog';
+import { recordAudit } from '../staff/auditLog';
+import type { AuditEntry } from '../staff/auditLog';
 import { FormProblem } from './page';
 import type { Visit } from './page';
 import { isUuid, readText } from './readForm';

@@ -1,6 +1,6 @@
 import { parseRupiah, SELL_PRICE_MAX, tidyLine } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
-import { notFound } from '../errors';
+import { notFound } from '../util/errors';
 import { FormProblem } from './page';
 import type { Texts } from './page';
 import { rupiah } from './view/format';

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal } from '../util/errors';
 import { explain, unwrap } from './explain';
 import type { Page, Visit } from './page';
 import { AlreadyDone } from './perform';

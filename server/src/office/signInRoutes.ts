@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { textsOf } from './readForm';
 import { sendPage } from './sendPage';
-import { signInStaff } from './staff/sessions';
+import { signInStaff } from '../staff/sessions';
 import { field } from './view/forms';
 import { message } from './view/parts';
 import type { Content } from './view/parts';

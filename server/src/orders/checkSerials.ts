@@ -2,7 +2,7 @@ import { sortSerials } from '@topup/contract';
 import type { SerialProblem } from '@topup/contract';
 import type { Offer } from '../catalogue/offers';
 import type { Database } from '../db/database';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 
 /** Each serial that is malformed, repeated, or already activated or pending for this user. */
 export async function checkSerials(

@@ -1,6 +1,6 @@
 import type { Standing } from '../accounts/lockUser';
 import type { Database } from '../db/database';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal } from '../util/errors';
 import { draftOrder } from './draftOrder';
 import type { Draft } from './draftOrder';
 import type { Order } from './order';

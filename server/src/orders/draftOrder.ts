@@ -5,7 +5,7 @@ import { requireDestination, requireOnSale } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { requireFreshSerials } from './checkSerials';
 import type { Order } from './order';
 import { zoneOf } from './readSituations';

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import type { Order } from './order';
 
 function orderedWith(db: Database, userId: string, key: string) {

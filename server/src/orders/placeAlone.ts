@@ -3,13 +3,13 @@ import { judgePin } from '../accounts/pinGate';
 import type { Context } from '../context';
 import { commit } from '../db/commit';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { decideOrder } from './decideOrder';
 import type { Order } from './order';
 import { replayOrder } from './orderKeys';
 import { readSituations } from './readSituations';
 import type { KnownOffers } from './readSituations';
-import { writeOrders } from './writeOrders';
+import { writeOrders } from './writeSales';
 
 /** Locks the user's row first, so it can give any order its final answer. */
 export function placeAlone(

@@ -2,14 +2,14 @@ import { acceptUncounted } from '../accounts/pinGate';
 import type { Context } from '../context';
 import { commitStatement } from '../db/commit';
 import type { Row } from '../db/tables';
-import { Refusal } from '../errors';
+import { Refusal } from '../util/errors';
 import { gather } from '../util/gather';
 import { decideOrder } from './decideOrder';
 import type { Draft } from './draftOrder';
 import type { Order } from './order';
 import { readSituations } from './readSituations';
 import type { KnownOffers } from './readSituations';
-import { writeOrders } from './writeOrders';
+import { writeOrders } from './writeSales';
 
 const GROUP_SIZE = 64;
 

@@ -2,8 +2,8 @@ import { FLAG_AFTER_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
 import type { Row } from '../db/tables';
 import { later } from '../util/time';
-import { readToken } from './readMeter';
-import { shownSn } from './shownSn';
+import { readToken } from '../suppliers/text/readMeter';
+import { shownSn } from '../fulfilment/sn';
 
 /** What a user may see of an order: never the seller's cost or the supplier's words. */
 export function toTransaction(

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from './errors';
 
 const LINE_MAX = 256;
 

@@ -1,8 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
-import { eraseAccounts } from '../accounts/eraseAccounts';
+import { eraseAccounts } from '../deletion/eraseAccounts';
 import type { Context } from '../context';
-import { checkSupplierHealth } from '../supplier/checkHealth';
+import { checkSupplierHealth } from '../suppliers/health';
 import { sweepExpired } from './sweepExpired';
 
 export interface Job {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@topup/contract';
 import type { Context } from '../context';
 import type { Lane } from '../db/tables';
-import { claimDueOrders, dispatchOrder } from '../orders/dispatchOrder';
+import { claimDueOrders, dispatchOrder } from '../fulfilment/dispatch';
 import { claimDueJobs, JOBS } from './jobs';
 import { Pump } from './pump';
 

@@ -1,4 +1,4 @@
-import { SetupError } from '../../errors';
+import { SetupError } from '../../util/errors';
 import { FILE_MAX_MEGABYTES, PROBLEMS_SHOWN } from './limits';
 
 /** One row's or cell's fault. Whoever knows the line adds it. */

@@ -1,7 +1,7 @@
 import { zipSync, strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { STANDARD_CATEGORIES } from '../standardCategories';
+import { STANDARD_CATEGORIES } from '../../db/standardCategories';
 import { FILE_MAX_BYTES, PRODUCTS_MAX, UNPACKED_MAX_BYTES } from './limits';
 import { parseMarkup } from './markup';
 import { planChanges } from './planChanges';

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { STANDARD_CATEGORIES } from '../standardCategories';
+import { STANDARD_CATEGORIES } from '../../db/standardCategories';
 import { planChanges } from './planChanges';
 import { readPriceList } from './readPriceList';
 import { writePriceList } from './writePriceList';

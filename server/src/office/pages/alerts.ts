@@ -7,7 +7,7 @@ import { parseSerial } from '../readForm';
 import { jakartaTime } from '../view/format';
 import { actionForm } from '../view/forms';
 import { facts, hint, orderLink, paged, section } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 
 const CLOSED = 'alert closed';
 

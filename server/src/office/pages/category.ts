@@ -1,6 +1,6 @@
 import { lockCatalogue } from '../../catalogue/priceList/storedCatalogue';
 import { wordKey } from '../../catalogue/priceList/vocabulary';
-import { notFound } from '../../errors';
+import { notFound } from '../../util/errors';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';

@@ -1,10 +1,10 @@
 import { html } from '@remix-run/html-template';
 import { FAIL_REASONS } from '@topup/contract';
 import type { Database } from '../../db/database';
-import { notFound } from '../../errors';
-import { readToken } from '../../orders/readMeter';
-import { settleOrder } from '../../orders/settleOrder';
-import type { Report } from '../../supplier/readReply';
+import { notFound } from '../../util/errors';
+import { readToken } from '../../suppliers/text/readMeter';
+import { settleOrder } from '../../fulfilment/settle';
+import type { Report } from '../../suppliers/h2h/readReport';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
@@ -20,7 +20,7 @@ import {
   table,
   userLink,
 } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 import { alertActions, alertSection } from './alerts';
 import { isFlagged, orderBadge } from './orders';
 

@@ -15,7 +15,7 @@ import {
   section,
   table,
 } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 
 type Order = Row<'transactions'>;
 

@@ -1,10 +1,10 @@
 import { html } from '@remix-run/html-template';
 import { parseMobile, toE164, withoutSeparators } from '@topup/contract';
 import type { Database } from '../../db/database';
-import { creditPayment } from '../../deposits/creditPayment';
-import type { Beneficiary } from '../../deposits/creditPayment';
+import { creditPayment } from '../../payments/creditPayment';
+import type { Beneficiary } from '../../payments/creditPayment';
 import { depositStatus } from '../../deposits/readDeposits';
-import { notFound } from '../../errors';
+import { notFound } from '../../util/errors';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';

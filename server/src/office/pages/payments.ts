@@ -3,7 +3,7 @@ import { DAY_MS, DEPOSIT_METHODS, withoutSeparators } from '@topup/contract';
 import type { Database } from '../../db/database';
 import { lockName } from '../../db/lockName';
 import type { Row, UnmatchedReason } from '../../db/tables';
-import { receivePayment } from '../../deposits/receivePayment';
+import { receivePayment } from '../../payments/receivePayment';
 import { later } from '../../util/time';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
@@ -17,7 +17,7 @@ import {
 } from '../view/format';
 import { actionForm } from '../view/forms';
 import { badge, hint, link, paged, section, table } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 
 type Payment = Row<'payments'>;
 

@@ -1,5 +1,5 @@
 import { html } from '@remix-run/html-template';
-import { payoutDueAt } from '../../accounts/deleteAccount';
+import { payoutDueAt } from '../../deletion/deleteAccount';
 import { FormProblem } from '../page';
 import type { Page } from '../page';
 import { perform } from '../perform';
@@ -14,7 +14,7 @@ import {
   section,
   userLink,
 } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 
 const PAID = 'payout marked as paid';
 

@@ -8,7 +8,7 @@ import {
   applyPlan,
   lockCatalogue,
 } from '../../catalogue/priceList/storedCatalogue';
-import { notFound } from '../../errors';
+import { notFound } from '../../util/errors';
 import { FormProblem } from '../page';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';

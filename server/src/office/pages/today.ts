@@ -10,7 +10,7 @@ import {
 } from '../view/format';
 import { filterForm } from '../view/forms';
 import { badge, facts, hint, message, section, table } from '../view/parts';
-import { countWorkload } from '../workload';
+import { countWorkload } from '../../books/workload';
 
 async function tiles(visit: Visit) {
   const waiting = await countWorkload(visit);

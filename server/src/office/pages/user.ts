@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import { pinResetState } from '../../accounts/changePin';
 import { depositStatus } from '../../deposits/readDeposits';
-import { notFound } from '../../errors';
+import { notFound } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { requireUuid } from '../readForm';
 import { jakartaTime, methodName, rupiah, sentence } from '../view/format';

@@ -19,7 +19,7 @@ import {
   table,
   userLink,
 } from '../view/parts';
-import { queues } from '../workload';
+import { queues } from '../../books/workload';
 
 export function accountBadge(user: Row<'users'>) {
   if (user.erasedAt) return badge('Erased', 'bad');

@@ -1,0 +1,77 @@
+import { DEPOSIT_METHODS } from '@topup/contract';
+import { Webhook } from 'standardwebhooks';
+import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
+import type { Context } from '../context';
+import { commit } from '../db/commit';
+import { Refusal } from '../util/errors';
+import type { Api } from './api';
+import { date, rupiah, text } from './fields';
+import { answers } from './models';
+import { receivePayment } from '../payments/receivePayment';
+
+const NOTE_MAX_LENGTH = 200;
+
+/** Free text from a bank statement is never a reason to turn money away. */
+const note = z
+  .string()
+  .transform((value) =>
+    value.replaceAll('\0', '').slice(0, NOTE_MAX_LENGTH).toWellFormed()
+  )
+  .nullish();
+
+const notice = z.object({
+  id: text(200).min(1),
+  method: z.enum(DEPOSIT_METHODS),
+  amount: rupiah.min(1).max(1e12),
+  paidAt: date,
+  reference: note,
+  payer: note,
+});
+
+const receipt = z.object({
+  status: z.enum(['credited', 'unmatched', 'dismissed']),
+});
+
+/** Needs a scope of its own, because it replaces the body parser. */
+export function paymentHook(hook: Api, { db, now, settings }: Context): void {
+  const webhook = new Webhook(settings.deposits.hookSecret);
+
+  // The signature covers the exact bytes, so it is checked before they are parsed.
+  hook.removeAllContentTypeParsers();
+  hook.addContentTypeParser(
+    '*',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, body)
+  );
+  hook.addHook('preValidation', async (request) => {
+    try {
+      const headers = request.headers as Record<string, string>;
+      request.body = webhook.verify(String(request.body ?? ''), headers);
+    } catch (error) {
+      // Signed, but not JSON: validation refuses it by name.
+      if (!(error instanceof SyntaxError))
+        throw new Refusal('signature_invalid');
+    }
+  });
+
+  hook.post(
+    '/hooks/payments',
+    {
+      schema: { body: notice, response: answers(receipt) },
+      attachValidation: true,
+    },
+    async ({ body, headers, validationError }) => {
+      if (validationError) {
+        // Money may have moved, so staff hear of it even though it is refused.
+        const detail = `webhook-id ${String(headers['webhook-id']).slice(0, NOTE_MAX_LENGTH)}`;
+        await raiseAlert(db, { kind: 'payment_unreadable', detail }, now());
+        throw validationError;
+      }
+      const { status } = await commit(db, (trx) =>
+        receivePayment(trx, body, now())
+      );
+      return { status };
+    }
+  );
+}

@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { accountRoutes, signInRoutes } from './accountRoutes';
+import { billRoutes } from './billRoutes';
+import { catalogueRoutes } from './catalogueRoutes';
+import type { Context } from '../context';
+import { paymentHook } from './paymentHook';
+import { depositRoutes } from './depositRoutes';
+import { historyRoutes } from './historyRoutes';
+import { orderRoutes } from './orderRoutes';
+import { supplierHook } from './supplierHook';
+import type { Workers } from '../workers/startWorkers';
+import type { Api } from './api';
+import { answers } from './models';
+import { requireSession } from './signedIn';
+
+const health = z.object({
+  status: z.literal('ok'),
+  mode: z.enum(['sandbox', 'live']),
+});
+
+export function addRoutes(app: Api, context: Context, workers: Workers): void {
+  app.get('/openapi.json', async () => app.swagger());
+  app.get('/health', { schema: { response: answers(health) } }, async () => {
+    await sql`select 1`.execute(context.db);
+    return { status: 'ok' as const, mode: context.settings.mode };
+  });
+  signInRoutes(app, context);
+  supplierHook(app, context);
+  app.register(async (hook: Api) => paymentHook(hook, context));
+
+  app.register(async (api: Api) => {
+    requireSession(api, context);
+    accountRoutes(api, context);
+    catalogueRoutes(api, context);
+    billRoutes(api, context);
+    orderRoutes(api, context, workers);
+    historyRoutes(api, context);
+    depositRoutes(api, context);
+  });
+}
