@@ -2,6 +2,7 @@ import { fixupConfigRules } from '@eslint/compat';
 import js from '@eslint/js';
 import reactNative from '@react-native/eslint-config/flat';
 import prettier from 'eslint-config-prettier';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
@@ -21,6 +22,35 @@ function forbidImports(files, regex, message, ignores = []) {
     },
   };
 }
+
+/** From the top. Each imports only from the floors below its own, types included. */
+const SERVER_FLOORS = [
+  ['live'],
+  ['server.ts'],
+  ['api', 'office'],
+  ['workers'],
+  ['context.ts'],
+  ['settings.ts'],
+  ['books', 'deletion'],
+  ['history'],
+  ['orders', 'deposits'],
+  ['bills'],
+  ['fulfilment', 'payments', 'staff'],
+  ['accounts', 'catalogue'],
+  ['ledger', 'alerts'],
+  ['db'],
+  ['suppliers', 'sms'],
+  ['util'],
+];
+
+const FLOOR_ZONES = SERVER_FLOORS.flatMap((floor, level) =>
+  floor.map((name) => ({
+    target: `server/src/${name}`,
+    from: 'server/src',
+    except: [name, ...SERVER_FLOORS.slice(level + 1).flat()],
+    message: `${name} may import only from the floors below it.`,
+  }))
+);
 
 const NATIVE_SERVICES =
   '^(axios|react-native-(keychain|share|uuid)|@react-native-(async-storage|clipboard|firebase)/|@react-native-community/netinfo)';
@@ -67,6 +97,41 @@ export default defineConfig([
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: ['{server,sandbox,cli}/**/*.ts'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts'] })],
+    },
+    rules: {
+      'import-x/no-cycle': [
+        'error',
+        { ignoreExternal: true, includeTypes: true },
+      ],
+      'import-x/no-restricted-paths': ['error', { zones: FLOOR_ZONES }],
+    },
+  },
+  {
+    files: ['server/src/{api,office}/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'selectFrom',
+          'insertInto',
+          'updateTable',
+          'deleteFrom',
+          'where',
+        ].map((property) => ({
+          property,
+          message: 'A way in calls a use case, and holds no query.',
+        })),
+      ],
+    },
   },
   forbidImports(
     ['contract/**/*.ts'],

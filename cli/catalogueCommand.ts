@@ -19,10 +19,10 @@ import {
   lockCatalogue,
 } from '../server/src/catalogue/priceList/storedCatalogue';
 import { writePriceList } from '../server/src/catalogue/priceList/writePriceList';
-import { STANDARD_CATEGORIES } from '../server/src/db/standardCategories';
 import type { Database } from '../server/src/db/database';
-import { SetupError } from '../server/src/util/errors';
+import { STANDARD_CATEGORIES } from '../server/src/db/standardCategories';
 import { COMMAND_LINE, recordAudit } from '../server/src/staff/auditLog';
+import { SetupError } from '../server/src/util/errors';
 import { hasDatabase, withDatabase } from './environment';
 
 interface ImportOptions {

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Mode } from '@topup/contract';
+import type { Database } from '../server/src/db/database';
 import { openDatabase } from '../server/src/db/open';
 import type { DatabaseLocation } from '../server/src/db/open';
-import type { Database } from '../server/src/db/database';
 import { SetupError } from '../server/src/util/errors';
 
 /** An empty setting is an unset one. */

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { SetupError } from '../server/src/util/errors';
 import { auditCommand } from './auditCommand';
+import { booksCommand } from './booksCommand';
 import { catalogueCommand } from './catalogueCommand';
 import { sandboxCommand } from './sandboxCommand';
 import { serveCommand } from './serveCommand';
@@ -14,6 +15,7 @@ try {
     .addCommand(serveCommand)
     .addCommand(catalogueCommand)
     .addCommand(staffCommand)
+    .addCommand(booksCommand)
     .addCommand(auditCommand)
     .parseAsync();
 } catch (error) {

@@ -1,5 +1,4 @@
 import { Command } from 'commander';
-import { SetupError } from '../server/src/util/errors';
 import {
   addStaff,
   disableStaff,
@@ -7,6 +6,7 @@ import {
   newPassword,
   resetStaff,
 } from '../server/src/staff/accounts';
+import { SetupError } from '../server/src/util/errors';
 import { withDatabase } from './environment';
 
 function showPassword(username: string, password: string): void {

@@ -83,11 +83,11 @@ test('a connection lost during the commit is unknown, and a database that is dow
   await sql(`
     create function hang_up() returns trigger language plpgsql as
       $$ begin perform pg_terminate_backend(pg_backend_pid()); return null; end $$;
-    create constraint trigger at_commit after insert on transactions
+    create constraint trigger at_commit after insert on sales
       initially deferred for each row execute function hang_up()
   `);
   expect((await user.order({}, 'key')).code).toBe('outcome_unknown');
-  await sql('drop trigger at_commit on transactions');
+  await sql('drop trigger at_commit on sales');
 
   postgres.crash();
   expect((await user.order()).code).toBe('service_busy');
@@ -184,12 +184,12 @@ test(
     await eventually(async () => {
       await servers[0].advance(61);
       const unsettled =
-        await sql(`select 1 from transactions t left join sandbox_purchases p using (reference)
+        await sql(`select 1 from sales t left join sandbox_purchases p using (reference)
       where t.status = 'pending' and (p.id is not null or t.attempts = 0)`);
       return unsettled.length === 0;
     }, 120_000);
 
-    const rows = await sql('select id, order_key, status from transactions');
+    const rows = await sql('select id, order_key, status from sales');
     expect(
       Math.min(ordered.size, credited.length, failures.order)
     ).toBeGreaterThan(0);

@@ -12,6 +12,7 @@ import {
   httpClient,
   PIN,
 } from '../sandbox/src/testing/client';
+import { runProgram, startProgram } from '../sandbox/src/testing/programs';
 import {
   postSignIn,
   signInToOffice,
@@ -20,7 +21,6 @@ import { appScriptAt } from './testing/appScript';
 import { goLiveBlock } from './testing/goLivePage';
 import { startKannel } from './testing/kannel';
 import { freePort, postgresProgram, startPostgres } from './testing/postgres';
-import { runProgram, startProgram } from '../sandbox/src/testing/programs';
 import { startSeparateSupplier } from './testing/separateSupplier';
 
 const PHONE = '081273645501';
@@ -220,7 +220,7 @@ describe('following the go-live page', () => {
     expect(fresh.status).toBe('success');
     expect(Number(fresh.reference)).toBeGreaterThan(Number(lost.reference));
     await eventually(async () => {
-      const attempts = `select attempts from transactions where id = '${unsent.id}'`;
+      const attempts = `select attempts from sales where id = '${unsent.id}'`;
       return Number(await shell(`psql -At topup -c "${attempts}"`)) === 2;
     });
     expect((await supplier.purchases()).map(({ sends }) => sends)).toEqual([

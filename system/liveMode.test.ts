@@ -1,5 +1,5 @@
-import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import pg from 'pg';
+import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
 import { eventually, httpClient } from '../sandbox/src/testing/client';
 import {
   launchSandbox,

@@ -254,7 +254,7 @@ test('a shared settlement passes over an order that is locked', async () => {
     );
   }
   const holder = await openTransaction();
-  await holder.query('select from transactions where id = $1 for update', [
+  await holder.query('select from sales where id = $1 for update', [
     orders[0].id,
   ]);
 

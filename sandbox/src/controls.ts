@@ -3,16 +3,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, DEPOSIT_METHODS, SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Context } from '../../server/src/context';
-import { notFound, Refusal } from '../../server/src/util/errors';
 import type { Api } from '../../server/src/api/api';
 import { id, instant, phone, rupiah, text } from '../../server/src/api/fields';
-import { checkSupplierHealth } from '../../server/src/suppliers/health';
+import type { Context } from '../../server/src/context';
+import { recordSupplierState } from '../../server/src/fulfilment/presence';
+import { notFound, Refusal } from '../../server/src/util/errors';
 import type { Workers } from '../../server/src/workers/startWorkers';
 import { HOOK_SECRET } from './demoSettings';
 import type { OutsideWorld } from './outsideWorld';
 import { postPayment } from './paymentListener';
-import { SUPPLIER_MODES } from './store';
+import { SUPPLIER_MODES } from './supplier/badDays';
+import { findPurchase, forgetOldDetails } from './supplier/orderBook';
+import { WORDING_NAMES } from './supplier/wordings';
 
 const ARRIVAL_WAIT_MS = 10 * SECOND_MS;
 const ARRIVAL_POLL_MS = 20;
@@ -27,10 +29,23 @@ const payment = z.object({
   paidAt: instant.optional(),
 });
 
+const supplierChanges = z
+  .strictObject({
+    mode: z.enum(SUPPLIER_MODES),
+    wording: z.enum(WORDING_NAMES),
+    balance: rupiah.min(0).max(1e12),
+  })
+  .partial()
+  .refine(
+    (changes) => Object.keys(changes).length > 0,
+    'must change something'
+  );
+
 const result = z.object({
   transactionId: id,
   status: z.enum(['success', 'failed']),
   sn: text(500).optional(),
+  cost: rupiah.min(0).optional(),
   notify: z.boolean().optional(),
 });
 
@@ -40,16 +55,16 @@ async function awaitPurchase(
   transactionId: string
 ) {
   const { reference } = await db
-    .selectFrom('transactions')
+    .selectFrom('attempts')
     .select('reference')
-    .where('id', '=', transactionId)
+    .where('saleId', '=', transactionId)
     .executeTakeFirstOrThrow(notFound);
   for (
     let waitedMs = 0;
     waitedMs < ARRIVAL_WAIT_MS;
     waitedMs += ARRIVAL_POLL_MS
   ) {
-    const purchase = await world.supplier.find(reference);
+    const purchase = await findPurchase(world.store, reference);
     if (purchase) return purchase;
     await sleep(ARRIVAL_POLL_MS);
   }
@@ -86,14 +101,18 @@ export function addControls(
 
   app.post(
     '/sandbox/supplier',
-    { schema: { body: z.object({ mode: z.enum(SUPPLIER_MODES) }) } },
+    { schema: { body: supplierChanges } },
     async ({ body }) => {
+      const { mode: supplierMode, ...account } = body;
       await world.store
         .updateTable('sandboxState')
-        .set({ supplierMode: body.mode })
+        .set({ supplierMode, ...account })
         .execute();
       await world.sync();
-      await checkSupplierHealth(context);
+      await context.supplier.review();
+      // The first may have met a connection that was still closing.
+      if (supplierMode === 'down') await context.supplier.review();
+      await recordSupplierState(context, context.supplier);
       return body;
     }
   );
@@ -110,9 +129,9 @@ export function addControls(
 
   app.get('/sandbox/supplier/orders', async () => {
     const { rows } = await sql`
-      select t.id as transaction_id, p.reference::text, p.product as product_code,
-        p.destination, p.status, p.sn, p.sends
-      from sandbox_purchases p left join transactions t using (reference)
+      select a.sale_id as transaction_id, p.reference::text, p.product as product_code,
+        p.destination, p.status, p.sn, p.sends, p.cost
+      from sandbox_purchases p left join attempts a using (reference)
       order by p.id desc
     `.execute(context.db);
     return { items: rows };
@@ -132,7 +151,7 @@ export function addControls(
       await workers.runDue();
       await world.clock.advance(Math.round(body.advanceSeconds * SECOND_MS));
       await workers.runDue();
-      await world.supplier.forgetOldDetails();
+      await forgetOldDetails(world.store, context.now());
       return { now: context.now() };
     }
   );

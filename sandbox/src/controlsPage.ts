@@ -1,7 +1,8 @@
 import { DEPOSIT_METHODS } from '@topup/contract';
 import { DEMO_STAFF } from './demoSettings';
-import { SUPPLIER_MODES } from './store';
+import { SUPPLIER_MODES } from './supplier/badDays';
 import { SCRIPTS } from './supplier/scripts';
+import { WORDING_NAMES } from './supplier/wordings';
 
 function input(label: string, name: string, attributes = 'required'): string {
   return `<label>${label}<input name="${name}" ${attributes}></label>`;
@@ -44,7 +45,9 @@ const CONTROLS = [
     'Supplier',
     'POST /sandbox/supplier',
     'Set the mode',
-    select('Mode', 'mode', SUPPLIER_MODES)
+    select('Mode', 'mode', SUPPLIER_MODES),
+    select('Wording', 'wording', WORDING_NAMES),
+    input('Your deposit there (optional)', 'balance', 'type="number" min="0"')
   ),
   control(
     'Purchases at the supplier',

@@ -1,5 +1,6 @@
-import { BANK_METHODS, SECOND_MS } from '@topup/contract';
+import { BANK_METHODS } from '@topup/contract';
 import type { Settings } from '../../server/src/settings';
+import { SUPPLIER_DEFAULTS } from '../../server/src/suppliers/settings';
 import { LOOPBACK } from './serveLocally';
 
 // These guard only play money on loopback. They are fixed so that any process
@@ -36,14 +37,12 @@ export function demoSettings(standIns: {
     sellerName: 'Toko Contoh',
     supportContact: 'bantuan@toko.example',
     supplier: {
+      ...SUPPLIER_DEFAULTS,
       ...SUPPLIER_CREDENTIALS,
       url: standIns.supplierUrl,
-      balanceSignature: 'empty_fields',
-      zoneSeparator: '',
-      timeoutMs: 20 * SECOND_MS,
+      repeatField: 'counter',
       callbackSecret: CALLBACK_SECRET,
       callbackAddresses: [LOOPBACK],
-      lowBalance: 1_000_000,
     },
     sms: {
       url: `${standIns.smsUrl}/cgi-bin/sendsms`,

@@ -31,6 +31,7 @@ export async function startOutsideWorld(
   async function sync() {
     const state = await readState(store);
     clock.follow(state);
+    if (state.supplierMode !== 'hang') supplier.cutHungCalls();
     await supplier.setOpen(state.supplierMode !== 'down');
     return state;
   }

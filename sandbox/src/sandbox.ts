@@ -4,7 +4,7 @@ import type { DatabaseLocation } from '../../server/src/db/open';
 import { startServer } from '../../server/src/server';
 import type { Server } from '../../server/src/server';
 import type { Settings } from '../../server/src/settings';
-import { Pump } from '../../server/src/workers/pump';
+import { repeating } from '../../server/src/workers/pump';
 import { addControls } from './controls';
 import { CONTROLS_PAGE } from './controlsPage';
 import { demoSettings } from './demoSettings';
@@ -57,15 +57,7 @@ export async function startSandbox({
   });
   url = server.url;
 
-  const ticker = new Pump<never>(
-    {
-      capacity: 1,
-      pollMs: TICK_MS,
-      claim: () => world.tick().then(() => []),
-      run: async () => {},
-    },
-    log
-  );
+  const ticker = repeating(world.tick, TICK_MS, log);
   ticker.wake();
 
   return {
@@ -73,6 +65,7 @@ export async function startSandbox({
     world,
     async stop() {
       await ticker.stop();
+      world.supplier.cutHungCalls();
       await server.stop();
       await stopWorld();
     },

@@ -1,21 +1,30 @@
+import type { Rupiah } from '@topup/contract';
 import { sql } from 'kysely';
 import type { Generated, Kysely, Selectable } from 'kysely';
-import type { Database } from '../../server/src/db/database';
+import type { Database, Trx } from '../../server/src/db/database';
 import { lockName } from '../../server/src/db/lockName';
 import { hashPassword } from '../../server/src/staff/accounts';
 import { loadDemoCatalogue } from './catalogue/demoCatalogue';
 import { DEMO_STAFF } from './demoSettings';
-
-export const SUPPLIER_MODES = ['auto', 'hold', 'down'] as const;
-export type SupplierMode = (typeof SUPPLIER_MODES)[number];
+import type { SupplierMode } from './supplier/badDays';
+import type { WordingName } from './supplier/wordings';
 
 type SandboxTables = {
-  sandboxState: { clockOffsetMs: number; supplierMode: SupplierMode };
+  sandboxState: {
+    clockOffsetMs: number;
+    supplierMode: SupplierMode;
+    wording: WordingName;
+    /** The seller's deposit at the supplier. */
+    balance: Rupiah;
+  };
   sandboxPurchases: {
     id: Generated<number>;
     reference: number;
     product: string;
     destination: string;
+    /** Which of the day's repeats it is. */
+    counter: number;
+    cost: Rupiah;
     status: 'pending' | 'success' | 'failed';
     sn: string | null;
     /** How often it was sent as an order rather than asked about. */
@@ -26,6 +35,7 @@ type SandboxTables = {
   };
 };
 
+export type SandboxState = SandboxTables['sandboxState'];
 export type Purchase = Selectable<SandboxTables['sandboxPurchases']>;
 
 /** The stand-ins' memory. It shares the database, so it outlives a restart and spans processes. */
@@ -55,25 +65,43 @@ create index sandbox_purchases_kept on sandbox_purchases (bought_at)
   where destination <> '';
 `;
 
+const BAD_DAYS = `
+alter table sandbox_state
+  add column wording text not null default 'text',
+  add column balance bigint not null default 1000000000;
+alter table sandbox_purchases
+  add column counter integer not null default 1,
+  add column cost bigint not null default 0;
+create index sandbox_purchases_by_destination on sandbox_purchases (destination);
+`;
+
+async function create(trx: Trx): Promise<void> {
+  await sql
+    .raw(`${TABLES} insert into sandbox_state default values`)
+    .execute(trx);
+  await loadDemoCatalogue(trx);
+  const { username, password } = DEMO_STAFF;
+  const passwordHash = await hashPassword(password);
+  await trx
+    .insertInto('staff')
+    .values({ username, passwordHash, createdAt: new Date() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+async function lacks(trx: Trx, relation: string): Promise<boolean> {
+  const missing = sql`select 1 where to_regclass(${relation}) is null`;
+  return (await missing.execute(trx)).rows.length > 0;
+}
+
 /** On first use, also fills the catalogue and adds a member of staff. */
 export async function openStore(db: Database): Promise<Store> {
   await db.transaction().execute(async (trx) => {
     await lockName(trx, 'sandbox');
-    const { rows } = await sql<{ isNew: boolean }>`
-      select to_regclass('sandbox_state') is null as is_new
-    `.execute(trx);
-    if (!rows[0]?.isNew) return;
-    await sql
-      .raw(`${TABLES} insert into sandbox_state default values`)
-      .execute(trx);
-    await loadDemoCatalogue(trx);
-    const { username, password } = DEMO_STAFF;
-    const passwordHash = await hashPassword(password);
-    await trx
-      .insertInto('staff')
-      .values({ username, passwordHash, createdAt: new Date() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    if (await lacks(trx, 'sandbox_state')) await create(trx);
+    if (await lacks(trx, 'sandbox_purchases_by_destination')) {
+      await sql.raw(BAD_DAYS).execute(trx);
+    }
   });
   return db as unknown as Store;
 }

@@ -1,25 +1,15 @@
 import type { Logger } from 'pino';
-import type { PinHasher } from './accounts/pinHasher';
+import type { PinKeeping } from './accounts/pinGate';
 import type { SessionReader } from './accounts/sessionReader';
-import type { Database } from './db/database';
-import type { Settler } from './fulfilment/settler';
+import type { Asking } from './bills/questions';
+import type { Admission } from './fulfilment/admission';
+import type { Dispatcher } from './fulfilment/dispatch';
 import type { Settings } from './settings';
-import type { Supplier } from './suppliers/transport';
-import type { Turns } from './util/turns';
 
-/** The only source of time, in SQL too, so that a sandbox can move it. */
-export type Clock = () => Date;
-
-/** What a use case is handed. */
-export interface Context {
-  db: Database;
-  now: Clock;
+/** What the ways in are handed. Each use case names only the parts that it needs. */
+export interface Context extends PinKeeping, Dispatcher, Asking {
   settings: Settings;
   log: Logger;
-  pins: PinHasher;
   sessions: SessionReader;
-  settle: Settler;
-  /** Puts one user's PIN requests in line, so no guess overtakes an earlier one. */
-  turns: Turns;
-  supplier: Supplier;
+  admission: Admission;
 }

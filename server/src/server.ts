@@ -1,18 +1,24 @@
+import { randomUUID } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { PinHasher } from './accounts/pinHasher';
 import { sessionReader } from './accounts/sessionReader';
-import type { Clock, Context } from './context';
-import type { OpenDatabase } from './db/database';
-import { checkMethods } from './deposits/methods';
-import { SetupError } from './util/errors';
 import type { Api } from './api/api';
 import { buildApp } from './api/buildApp';
 import { addRoutes } from './api/routes';
-import { addOffice } from './office/routes';
+import { Questioner } from './bills/questioner';
+import type { Context } from './context';
+import type { OpenDatabase } from './db/database';
+import { checkMethods } from './deposits/methods';
+import { Admission } from './fulfilment/admission';
+import { skipLostReceiptNumbers } from './fulfilment/receiptNumbers';
+import { registerSupplier } from './fulfilment/registerSupplier';
 import { settler } from './fulfilment/settler';
+import { addOffice } from './office/routes';
 import type { Settings } from './settings';
-import { Supplier } from './suppliers/transport';
+import { Supplier } from './suppliers/supplier';
+import { SetupError } from './util/errors';
+import type { Clock } from './util/time';
 import { Turns } from './util/turns';
 import { NO_WORKERS, startWorkers } from './workers/startWorkers';
 import type { Workers } from './workers/startWorkers';
@@ -58,25 +64,34 @@ export async function startServer({
   extend,
 }: ServerParts): Promise<Server> {
   checkMethods(settings.deposits);
+  const { db } = database;
+  await skipLostReceiptNumbers(db);
+  const supplier = new Supplier(
+    await registerSupplier(db, settings.supplier.name),
+    settings.supplier
+  );
+  const workerId = settings.runsWorkers ? randomUUID() : null;
   const context: Context = {
-    db: database.db,
+    db,
     now,
     settings,
     log,
     pins: new PinHasher(settings.secret),
-    sessions: sessionReader(database.db, now),
-    settle: settler(database.db, now, log),
+    sessions: sessionReader(db, now),
     turns: new Turns(),
-    supplier: new Supplier(settings.supplier),
+    supplier,
+    settle: settler({ db, now }, log),
+    admission: new Admission(db, supplier, workerId),
+    questioner: new Questioner({ db, now }, supplier, log),
   };
   const app = await buildApp(context);
-  const workers = settings.runsWorkers
-    ? startWorkers(context, !database.isEmbedded)
+  const workers = workerId
+    ? await startWorkers(context, workerId, !database.isEmbedded)
     : NO_WORKERS;
 
   async function stop(): Promise<void> {
     await Promise.all([app.close(), workers.stop()]);
-    await context.supplier.close();
+    await Promise.all([context.questioner.stop(), supplier.close()]);
   }
 
   try {

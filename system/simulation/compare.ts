@@ -16,15 +16,15 @@ export async function compareEverything({
   }
 
   const rows = await db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .select(['id', 'reference', 'status', 'price'])
     .execute();
   const alerts = await db
     .selectFrom('alerts')
-    .select('transactionId')
+    .select('saleId')
     .where('kind', '=', 'contradiction')
     .execute();
-  const raised = new Set(alerts.map(({ transactionId }) => transactionId));
+  const raised = new Set(alerts.map(({ saleId }) => saleId));
   const purchases = await server.purchases();
   const bought = new Map(
     purchases.map((purchase) => [purchase.transactionId, purchase])

@@ -1,7 +1,7 @@
 import { customerClient } from '../../sandbox/src/testing/client';
 import type { Customer } from '../../sandbox/src/testing/client';
-import { startSupplierLink } from '../../sandbox/src/testing/supplierLink';
 import { startTestSandbox } from '../../sandbox/src/testing/startTestSandbox';
+import { startSupplierLink } from '../../sandbox/src/testing/supplierLink';
 import { dice } from './dice';
 import { Account, Model } from './model';
 import type { Verdict } from './model';

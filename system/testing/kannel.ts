@@ -3,9 +3,9 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { eventually } from '../../sandbox/src/testing/client';
+import { startProgram } from '../../sandbox/src/testing/programs';
 import { goLiveBlock } from './goLivePage';
 import { freePort } from './postgres';
-import { startProgram } from '../../sandbox/src/testing/programs';
 
 const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
 

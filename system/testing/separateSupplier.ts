@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openStore } from '../../sandbox/src/store';
+import type { SandboxState } from '../../sandbox/src/store';
 import { startSupplierStandIn } from '../../sandbox/src/supplier/supplierStandIn';
+import type { Credentials } from '../../sandbox/src/supplier/supplierStandIn';
 import { openDatabase } from '../../server/src/db/open';
-import type { Credentials } from '../../server/src/suppliers/h2h/encode';
 
 /** The stand-in supplier with a memory of its own, so that a live server meets it only over HTTP. */
 export async function startSeparateSupplier(
@@ -24,6 +25,8 @@ export async function startSeparateSupplier(
   })();
   return {
     url: standIn.url,
+    set: (changes: Partial<SandboxState>) =>
+      store.updateTable('sandboxState').set(changes).execute(),
     purchases: () =>
       store.selectFrom('sandboxPurchases').selectAll().orderBy('id').execute(),
     async stop() {

@@ -40,6 +40,8 @@ export const orderStrings = defineStrings({
       product_closed: 'The product is closed at this hour.',
       out_of_area: 'This product is not sold in that number’s area.',
       bill_already_paid: 'The bill had already been paid.',
+      repeat_refused:
+        'The provider takes this product only once a day for the same destination.',
       unavailable: 'The product is unavailable right now.',
       rejected: 'The provider turned the order down.',
     },
@@ -93,6 +95,8 @@ export const orderStrings = defineStrings({
       product_closed: 'Produk sedang tutup pada jam ini.',
       out_of_area: 'Produk ini tidak dijual di wilayah nomor tersebut.',
       bill_already_paid: 'Tagihan sudah dibayar sebelumnya.',
+      repeat_refused:
+        'Penyedia hanya menerima produk ini sekali sehari untuk tujuan yang sama.',
       unavailable: 'Produk sedang tidak tersedia.',
       rejected: 'Pesanan ditolak oleh penyedia.',
     },

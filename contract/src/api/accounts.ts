@@ -32,6 +32,8 @@ export interface User {
   name: string;
   hasProfile: boolean;
   balance: Rupiah;
+  /** For sales that were refunded and then found delivered. Taken from the next credits. */
+  owed: Rupiah;
   /** Rises with each ledger row, so an older balance can be told from a newer one. */
   balanceVersion: number;
   pinLockedUntil: Instant | null;

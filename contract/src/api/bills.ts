@@ -1,6 +1,6 @@
 import type { Instant, Rupiah } from './common';
 
-/** POST /inquiries. Refuses with customer_unknown, no_bill or bill_already_paid. */
+/** POST /inquiries. Refuses with customer_unknown, no_bill, bill_already_paid or bill_payment_pending. */
 export interface InquiryRequest {
   billerCode: string;
   customerId: string;

@@ -29,3 +29,11 @@ export interface Health {
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+/** As the Prefer header of POST /inquiries or /lookups. */
+export const RESPOND_ASYNC = 'respond-async';
+
+/** Their answer then, with 202, while the supplier is still being asked. Repeat the request. */
+export interface StillAsking {
+  status: 'asking';
+}

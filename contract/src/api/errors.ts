@@ -29,6 +29,7 @@ export const ERROR_STATUS = {
   customer_unknown: 422,
   no_bill: 422,
   bill_already_paid: 422,
+  bill_payment_pending: 422,
   key_reused: 422,
   key_abandoned: 422,
   not_editable: 422,
@@ -56,7 +57,7 @@ export interface ErrorDetails {
   minutesLeft?: number;
   /** rate_limited */
   retryAfterSeconds?: number;
-  /** duplicate_order; bill_already_paid when the earlier payment is the user's own */
+  /** duplicate_order; bill_already_paid and bill_payment_pending when the payment is the user's own */
   transactionId?: string;
   /** price_changed: the price now */
   price?: Rupiah;

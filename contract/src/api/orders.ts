@@ -57,6 +57,7 @@ export const FAIL_REASONS = [
   'product_closed',
   'out_of_area',
   'bill_already_paid',
+  'repeat_refused',
   'unavailable',
   'rejected',
 ] as const;
@@ -98,8 +99,10 @@ export interface Transaction {
   inquiryId: string | null;
   bill: Bill | null;
   batchId: string | null;
-  /** Set once the order has been pending for 30 minutes. */
+  /** Set while staff have it: after 30 minutes pending, or successful without its token or voucher code. */
   flaggedAt: Instant | null;
+  /** When staff last changed its result or SN. */
+  correctedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
 }

@@ -15,6 +15,8 @@ export interface Overview {
   user: User;
   /** The last three sales. A batch counts as one. */
   recent: RecentSale[];
+  /** The latest that staff corrected in the last 30 days, at most 20. */
+  corrected: Transaction[];
   pendingCount: number;
   waitingDeposits: Deposit[];
 }

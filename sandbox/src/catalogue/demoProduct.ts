@@ -21,6 +21,7 @@ export function demoProduct(outline: Outline): DemoProduct {
     closedHours: null,
     callPackage: null,
     inquiryCode: null,
+    rpIncludesFee: null,
     ...outline,
   };
 }

@@ -1,11 +1,15 @@
 import { hash } from 'node:crypto';
 import { DAY_MS, groupInFours, HOUR_MS } from '@topup/contract';
+import type { Rupiah } from '@topup/contract';
 import { randomDigits } from '../../../server/src/util/secrets';
 import { DEMO_PRODUCTS } from '../catalogue/demoCatalogue';
+import type { Purchase } from '../store';
 import { scriptFor } from './scripts';
+import type { BillLabels } from './wordings';
 
 const CUSTOMERS = ['SITI CONTOH', 'BUDI CONTOH', 'DEWI CONTOH', 'AGUS CONTOH'];
 const ADMIN_FEE = 3000;
+const COMMISSION = 1500;
 const RUPIAH_PER_KWH = 1400;
 
 const PRODUCTS = new Map(
@@ -39,37 +43,49 @@ function monthsBefore(now: Date, count: number): string[] {
   );
 }
 
-export function describeBill(
-  billerCode: string,
-  customerId: string,
-  now: Date
-): string {
+function billOf(customerId: string) {
   const months = scriptFor(customerId) === 'arrears' ? 3 : 1;
   const penalty = (months - 1) * 3000;
   const billed = months * (60_000 + (numberFrom(customerId) % 400) * 100);
-  const fields = {
-    TAG: billed,
-    ...(penalty > 0 && { DENDA: penalty }),
-    ADMIN: months * ADMIN_FEE,
-    TTAG: billed + penalty + months * ADMIN_FEE,
-    JMLBLN: months,
-    PERIODE: monthsBefore(now, months).join(','),
-    ...(billerCode.startsWith('PLN') && {
-      TARIF: 'R1',
-      DAYA: 900,
-      MET: `10100-${10_100 + 80 * months}`,
-    }),
-    ...(billerCode.startsWith('BPJS') && { PST: 2 }),
-  };
-  const labelled = Object.entries(fields).map((field) => field.join(':'));
-  return [customerName(customerId), ...labelled].join('/');
+  const fee = months * ADMIN_FEE;
+  return { months, penalty, billed, fee, total: billed + penalty + fee };
+}
+
+/** A bill costs its total less a commission. Of a product that it does not know, it tells no cost. */
+export function costOf(productCode: string, destination: string): Rupiah {
+  const product = PRODUCTS.get(productCode);
+  return product?.categoryCode === 'bills'
+    ? billOf(destination).total - COMMISSION
+    : (product?.cost ?? 0);
+}
+
+export function describeBill(
+  billerCode: string,
+  customerId: string,
+  labels: BillLabels,
+  now: Date
+): string {
+  const { months, penalty, billed, fee, total } = billOf(customerId);
+  const isBpjs = billerCode.startsWith('BPJS');
+  return [
+    labels.name + customerName(customerId),
+    labels.billed + billed,
+    ...(penalty > 0 ? [`DENDA:${penalty}`] : []),
+    labels.fee + fee,
+    labels.total + total,
+    labels.months + months,
+    labels.period + (isBpjs ? months : monthsBefore(now, months).join(',')),
+    ...(isBpjs ? ['PST:2'] : []),
+    ...(billerCode.startsWith('PLN')
+      ? ['TARIF:R1', 'DAYA:900', `${labels.meter}10100-${10_100 + 80 * months}`]
+      : []),
+  ].join('/');
 }
 
 /** An SN of the shape that real suppliers send for this kind of product. */
 export function inventSn(
-  productCode: string,
-  destination: string,
-  now: Date
+  { product: productCode, destination, boughtAt }: Purchase,
+  labels: BillLabels
 ): string {
   const product = PRODUCTS.get(productCode);
   switch (product?.categoryCode) {
@@ -79,7 +95,7 @@ export function inventSn(
       return `${token}/${describeMeter(destination)}/${kwh}KWH`;
     }
     case 'bills':
-      return `${describeBill(productCode, destination, now)}/REF:${randomDigits(16)}`;
+      return `${describeBill(productCode, destination, labels, boughtAt)}/REF:${randomDigits(16)}`;
     case 'e_wallet':
       return `${customerName(destination)}/${randomDigits(16)}`;
     case 'internet_voucher':

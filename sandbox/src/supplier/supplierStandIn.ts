@@ -1,24 +1,23 @@
-import { DAY_MS, SECOND_MS, startOfJakartaDayMs } from '@topup/contract';
-import { request } from 'undici';
-import type { Clock } from '../../../server/src/context';
-import { signBalance, signOrder } from '../../../server/src/suppliers/h2h/encode';
-import type { Credentials } from '../../../server/src/suppliers/h2h/encode';
-import { later } from '../../../server/src/util/time';
-import { QUESTION_PREFIX } from '../catalogue/otherProducts';
+import { hash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@topup/contract';
+import type { Clock } from '../../../server/src/util/time';
 import { serveLocally } from '../serveLocally';
 import type { Answer } from '../serveLocally';
 import { readState } from '../store';
-import type { Purchase, Store } from '../store';
-import { inventSn } from './inventSn';
+import type { Purchase, SandboxState, Store } from '../store';
+import { badDays } from './badDays';
+import { callBack } from './callBack';
+import { claimDueSteps, conclude, nextStep, takeOrder } from './orderBook';
+import type { Call, Result } from './orderBook';
+import { answerQuestion, isQuestion } from './questions';
 import { scriptFor } from './scripts';
-import { answerQuestion, BALANCE, reportAgainOn, reportOn } from './wording';
-import type { Call } from './wording';
+import { wordingOf } from './wordings';
 
-export interface Result {
-  status: 'success' | 'failed';
-  /** Invented when absent; empty for a success without one. */
-  sn?: string;
-  notify?: boolean;
+export interface Credentials {
+  memberId: string;
+  pin: string;
+  password: string;
 }
 
 interface StandInParts {
@@ -28,123 +27,84 @@ interface StandInParts {
   callbackUrl(): string;
 }
 
-const STEP_MS = 1.2 * SECOND_MS;
-const STEPS_PER_TICK = 100;
+type Fields = Partial<Record<string, string>>;
 
-/** Like a real supplier's records, and shorter than the wait for erasure. */
-const DETAILS_KEPT_MS = 7 * DAY_MS;
+const SLOW_ANSWER_MS = 12 * SECOND_MS;
 
-const STATUS_CODES = { pending: '2', success: '20', failed: '40' };
-const REFUSED = { text: 'R#0 GAGAL. Pin Salah' };
+/** Checked from the protocol's description, with none of the server's code. */
+function isMember({ memberId, pin, password }: Credentials, fields: Fields) {
+  const { memberID = '', product = '', dest = '', refID = '', sign } = fields;
+  const member = memberId.toUpperCase();
+  if (memberID.toUpperCase() !== member) return false;
+  if (!sign) return fields.pin === pin && fields.password === password;
+  const signed = `OtomaX|${member}|${product.toUpperCase()}|${dest}|${refID}|${pin}|${password}`;
+  return sign === hash('sha1', signed, 'base64url');
+}
 
 /** An H2H supplier on loopback. Call `tick` a few times a second to move orders on. */
 export async function startSupplierStandIn(parts: StandInParts) {
   const { store, now, credentials } = parts;
-  const nextStep = () => later(new Date(), STEP_MS);
+  const illness = badDays();
+  const slowly = () => sleep(SLOW_ANSWER_MS, undefined, { ref: false });
 
-  function find(reference: number): Promise<Purchase | undefined> {
-    return store
-      .selectFrom('sandboxPurchases')
-      .selectAll()
-      .where('reference', '=', reference)
-      .orderBy('id', 'desc')
-      .executeTakeFirst();
-  }
-
-  function change({ id }: Purchase, changes: Partial<Omit<Purchase, 'id'>>) {
-    return store
-      .updateTable('sandboxPurchases')
-      .set(changes)
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  }
-
-  async function buy(
-    call: Call,
-    isCheck: boolean,
-    isAuto: boolean
-  ): Promise<string> {
-    const known = await find(call.reference);
-    if (!known && isCheck) return 'TIDAK ADA transaksi. Tidak ada data.';
-    // Like the worst real ones, it takes yesterday's reference for a new order.
-    if (
-      known &&
-      known.boughtAt.getTime() >= startOfJakartaDayMs(now().getTime())
-    ) {
-      if (!isCheck) await change(known, { sends: known.sends + 1 });
-      return reportAgainOn(known);
-    }
-    const movesOn = isAuto && scriptFor(call.destination) !== 'stall';
-    const purchase = await store
-      .insertInto('sandboxPurchases')
-      .values({
-        ...call,
-        status: 'pending',
-        sends: 1,
-        boughtAt: now(),
-        nextStepAt: movesOn ? nextStep() : null,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return reportOn(purchase);
+  async function answer(call: Call, state: SandboxState): Promise<string> {
+    const wording = wordingOf(state);
+    const told = {
+      ...answerQuestion(call, wording.bill, now()),
+      balance: state.balance,
+    };
+    const script = scriptFor(call.destination);
+    if (script === 'slowReply') await slowly();
+    if (script !== 'slowCallback') return wording.reply(told);
+    slowly()
+      .then(() => callBack(parts.callbackUrl(), wording.callback(told)))
+      // Like a real one, it does not call twice.
+      .catch(() => {});
+    return wording.reply({ ...told, status: 'pending', code: 2 });
   }
 
   async function handle({
     pathname,
     searchParams,
   }: URL): Promise<Answer | undefined> {
-    const { supplierMode } = await readState(store);
-    if (supplierMode === 'down') return undefined;
-    const {
-      product = '',
-      dest = '',
-      refID = '',
-      sign,
-      check,
-    } = Object.fromEntries(searchParams);
-    if (pathname === '/balance') {
-      return sign === signBalance(credentials, 'empty_fields')
-        ? { text: BALANCE }
-        : REFUSED;
+    const state = await readState(store);
+    const { supplierMode: mode } = state;
+    const wording = wordingOf(state);
+    const fields: Fields = Object.fromEntries(searchParams);
+    if (mode === 'down') return undefined;
+    if (!['/trx', '/balance'].includes(pathname))
+      return { status: 404, text: '' };
+    const trouble = pathname === '/trx' && illness.meet(mode);
+    if (trouble) return trouble;
+    if (mode === 'refuse_login' || !isMember(credentials, fields)) {
+      return { text: wording.notice('R#0 GAGAL. Pin Salah', 49) };
     }
-    if (pathname !== '/trx') return { status: 404, text: '' };
-    if (sign !== signOrder(credentials, { product, dest, refID }))
-      return REFUSED;
-    const call = { reference: Number(refID), product, destination: dest };
-    const text = product.startsWith(QUESTION_PREFIX)
-      ? answerQuestion(call, now())
-      : await buy(call, check === '1', supplierMode === 'auto');
-    return { text };
-  }
+    if (pathname === '/balance')
+      return { text: wording.balance(state.balance) };
 
-  async function callBack(purchase: Purchase): Promise<void> {
-    const query = new URLSearchParams({
-      refid: String(purchase.reference),
-      status: STATUS_CODES[purchase.status],
-      message: reportOn(purchase),
-    });
-    const { statusCode, body } = await request(
-      `${parts.callbackUrl()}?${query}`
-    );
-    await body.dump();
-    if (statusCode !== 200) throw new Error(`The callback got ${statusCode}`);
+    const { product, dest: destination, refID, counter = '1', check } = fields;
+    if (!product || !destination || !refID) {
+      return { text: wording.notice('R#0 GAGAL. Format salah', 42) };
+    }
+    const call = {
+      reference: Number(refID),
+      product,
+      destination,
+      counter: Number(counter),
+    };
+    if (isQuestion(call)) return { text: await answer(call, state) };
+    const told = await takeOrder(store, call, check === '1', now());
+    const notFound = `TIDAK ADA transaksi Tujuan ${destination}. Tidak ada data.`;
+    return { text: told ? wording.reply(told) : wording.notice(notFound, 99) };
   }
 
   async function finish(
     purchase: Purchase,
-    { status, sn, notify = true }: Result,
+    result: Result,
     nextStepAt: Date | null = null
   ): Promise<void> {
-    const { product, destination, boughtAt } = purchase;
-    const serial =
-      sn ?? purchase.sn ?? inventSn(product, destination, boughtAt);
-    const finished = await change(purchase, {
-      status,
-      sn: status === 'success' ? serial || null : null,
-      nextStepAt,
-    });
-    if (notify) await callBack(finished);
+    const callback = await conclude(store, purchase, result, nextStepAt);
+    if (result.notify ?? true) await callBack(parts.callbackUrl(), callback);
   }
 
   function step(purchase: Purchase): Promise<void> {
@@ -156,39 +116,10 @@ export async function startSupplierStandIn(parts: StandInParts) {
     return finish(purchase, { status: fails ? 'failed' : 'success' });
   }
 
-  async function forgetOldDetails(): Promise<void> {
-    await store
-      .updateTable('sandboxPurchases')
-      .set({ destination: '', sn: null })
-      .where('destination', '<>', '')
-      .where('boughtAt', '<', later(now(), -DETAILS_KEPT_MS))
-      .execute();
-  }
-
   async function tick(): Promise<void> {
-    // A step that a crash cuts short is taken again when its time comes round.
-    const due = await store
-      .updateTable('sandboxPurchases')
-      .set({ nextStepAt: later(new Date(), 4 * STEP_MS) })
-      .where('id', 'in', (eb) =>
-        eb
-          .selectFrom('sandboxPurchases')
-          .select('id')
-          .where('nextStepAt', '<=', new Date())
-          .limit(STEPS_PER_TICK)
-          .forUpdate()
-          .skipLocked()
-      )
-      .returningAll()
-      .execute();
-    for (const purchase of due) await step(purchase);
+    for (const purchase of await claimDueSteps(store)) await step(purchase);
   }
 
-  return {
-    ...(await serveLocally(handle)),
-    find,
-    finish,
-    tick,
-    forgetOldDetails,
-  };
+  const { cutHungCalls } = illness;
+  return { ...(await serveLocally(handle)), finish, tick, cutHungCalls };
 }

@@ -9,6 +9,7 @@ import {
   SERVER_TIME_HEADER,
 } from '@topup/contract';
 import type * as Api from '@topup/contract';
+import type { SupplierMode } from '../supplier/badDays';
 
 export const PIN = '482913';
 
@@ -192,12 +193,14 @@ export function sandboxClient(url: string) {
         reference,
         ...changes,
       }),
-    setSupplier: (mode: 'auto' | 'hold' | 'down') =>
-      call('POST', '/sandbox/supplier', { mode }),
+    setSupplier: (
+      mode: SupplierMode,
+      more: { wording?: string; balance?: number } = {}
+    ) => call('POST', '/sandbox/supplier', { mode, ...more }),
     sendResult: (
       transactionId: string,
       status: 'success' | 'failed',
-      more: { sn?: string; notify?: boolean } = {}
+      more: { sn?: string; cost?: number; notify?: boolean } = {}
     ) =>
       call('POST', '/sandbox/supplier/results', {
         transactionId,

@@ -2,17 +2,23 @@ import { request } from 'undici';
 import type { Settings } from '../../../server/src/settings';
 import { CALLBACK_SECRET } from '../demoSettings';
 import { serveLocally } from '../serveLocally';
+import type { Answer } from '../serveLocally';
 
-/** Decides the fate of one order or check. No text cuts the connection. */
+/** Nothing cuts the connection. */
+type Fate = string | Answer | undefined;
+
+/** Decides the fate of one order, check or probe. */
 export type Meddler = (
   call: Record<string, string>,
   deliver: () => Promise<string>
-) => Promise<string | undefined> | string | undefined;
+) => Promise<Fate> | Fate;
 
 export const FAITHFUL: Meddler = (_, deliver) => deliver();
 
 /** A line between the server and the stand-in supplier, on which a test causes faults. */
-export async function startSupplierLink() {
+export async function startSupplierLink(
+  changes: Partial<Settings['supplier']> = {}
+) {
   let supplierUrl = '';
   const link = {
     meddle: FAITHFUL,
@@ -22,7 +28,7 @@ export async function startSupplierLink() {
       supplierUrl = settings.supplier.url;
       return {
         ...settings,
-        supplier: { ...settings.supplier, url: server.url },
+        supplier: { ...settings.supplier, ...changes, url: server.url },
       };
     },
     setOpen: (isOpen: boolean) => server.setOpen(isOpen),
@@ -34,8 +40,8 @@ export async function startSupplierLink() {
       if (pathname !== '/trx') return { text: await deliver() };
       const call = Object.fromEntries(searchParams);
       link.calls.push(call);
-      const text = await link.meddle(call, deliver);
-      return text === undefined ? undefined : { text };
+      const fate = await link.meddle(call, deliver);
+      return typeof fate === 'string' ? { text: fate } : fate;
     }
   );
   return link;

@@ -1,15 +1,16 @@
 import { DAY_MS } from '@topup/contract';
 import type { PinChangeRequest, PinResetRequest, User } from '@topup/contract';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
-import type { Trx } from '../db/database';
+import type { DbAndClock, Trx } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../util/errors';
+import { Refusal, StaffProblem } from '../util/errors';
 import { later } from '../util/time';
 import { commitWithPin, NO_WRONG_GUESSES } from './pinGate';
+import type { PinKeeping } from './pinGate';
 import { endSessions } from './sessions';
 import type { Session } from './sessions';
 import { redeemCode } from './signInCodes';
+import type { CodeKeeping } from './signInCodes';
 
 const APPROVAL_LIFETIME_MS = DAY_MS;
 
@@ -32,7 +33,7 @@ export function pinResetState(
 }
 
 async function replacePin(
-  { pins }: Context,
+  { pins }: PinKeeping,
   trx: Trx,
   session: Session,
   newPin: string
@@ -50,14 +51,14 @@ async function replacePin(
 }
 
 export function changePin(
-  context: Context,
+  parts: PinKeeping,
   session: Session,
   { currentPin, newPin }: PinChangeRequest
 ): Promise<void> {
-  return commitWithPin(context, session, currentPin, async (trx) =>
+  return commitWithPin(parts, session, currentPin, async (trx) =>
     newPin === currentPin
       ? new Refusal('pin_unchanged')
-      : replacePin(context, trx, session, newPin)
+      : replacePin(parts, trx, session, newPin)
   );
 }
 
@@ -70,7 +71,7 @@ function lockForReset(trx: Trx, userId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export function requestPinReset({ db, now }: Context, userId: string) {
+export function requestPinReset({ db, now }: DbAndClock, userId: string) {
   return commit(db, async (trx) => {
     const state = pinResetState(await lockForReset(trx, userId), now());
     if (state === 'requested' || state === 'approved') return;
@@ -82,23 +83,45 @@ export function requestPinReset({ db, now }: Context, userId: string) {
   });
 }
 
+export function answerPinReset(
+  trx: Trx,
+  userId: string,
+  answer: 'approved' | 'declined',
+  now: Date
+) {
+  return trx
+    .updateTable('users')
+    .set(
+      answer === 'approved'
+        ? { pinResetApprovedAt: now }
+        : { pinResetRequestedAt: null, pinResetDeclinedAt: now }
+    )
+    .where('id', '=', userId)
+    .where('pinResetRequestedAt', 'is not', null)
+    .where('pinResetApprovedAt', 'is', null)
+    .returning('id as userId')
+    .executeTakeFirstOrThrow(
+      () => new StaffProblem('This user is not waiting for a PIN reset.')
+    );
+}
+
 /** Needs both staff approval and the phone itself, so staff never learn the PIN. */
 export function completePinReset(
-  context: Context,
+  parts: PinKeeping & CodeKeeping,
   session: Session,
   { code, newPin }: PinResetRequest
 ): Promise<void> {
-  return commit<void>(context.db, async (trx) => {
+  return commit<void>(parts.db, async (trx) => {
     const user = await lockForReset(trx, session.userId);
-    if (!user.pinHash || pinResetState(user, context.now()) !== 'approved') {
+    if (!user.pinHash || pinResetState(user, parts.now()) !== 'approved') {
       return new Refusal('pin_reset_not_approved');
     }
-    const refusal = await redeemCode(context, trx, user.phone, code);
+    const refusal = await redeemCode(parts, trx, user.phone, code);
     if (refusal) return refusal;
     // Thrown, so that the rollback leaves the code good for another PIN.
-    if ((await context.pins.verify(user.pinHash, newPin)).isRight) {
+    if ((await parts.pins.verify(user.pinHash, newPin)).isRight) {
       throw new Refusal('pin_unchanged');
     }
-    return replacePin(context, trx, session, newPin);
+    return replacePin(parts, trx, session, newPin);
   });
 }

@@ -1,13 +1,19 @@
 import { DAY_MS, MINUTE_MS, PIN_TRIES } from '@topup/contract';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
-import type { Trx } from '../db/database';
+import type { DbAndClock, Trx } from '../db/database';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
+import type { Turns } from '../util/turns';
 import { lockUser } from './lockUser';
 import type { Standing } from './lockUser';
-import type { PinVerdict } from './pinHasher';
+import type { PinHasher, PinVerdict } from './pinHasher';
 import type { Session } from './sessions';
+
+export interface PinKeeping extends DbAndClock {
+  pins: PinHasher;
+  /** Puts one user's PIN requests in line, so no guess overtakes an earlier one. */
+  turns: Turns;
+}
 
 const FIRST_LOCK_MS = 15 * MINUTE_MS;
 const LONGEST_LOCK_MS = DAY_MS;
@@ -43,7 +49,7 @@ function afterWrongGuess(user: Standing, now: Date) {
  * There is no verdict when the PIN already looks locked.
  */
 export async function verifyPin(
-  { now, pins }: Context,
+  { now, pins }: PinKeeping,
   { pinHash, pinLockedUntil }: Session,
   pin: string
 ): Promise<PinVerdict | undefined> {
@@ -95,16 +101,16 @@ export async function judgePin(
 
 /** Runs `work` under the user's row lock, if the PIN is right. */
 export function commitWithPin<Result>(
-  context: Context,
+  parts: PinKeeping,
   session: Session,
   pin: string,
   work: (trx: Trx, user: Standing) => Promise<Result | Refusal>
 ): Promise<Result> {
-  return context.turns.take(session.userId, async () => {
-    const verdict = await verifyPin(context, session, pin);
-    return commit<Result>(context.db, async (trx) => {
+  return parts.turns.take(session.userId, async () => {
+    const verdict = await verifyPin(parts, session, pin);
+    return commit<Result>(parts.db, async (trx) => {
       const user = await lockUser(trx, session.userId);
-      const refusal = await judgePin(trx, user, verdict, context.now());
+      const refusal = await judgePin(trx, user, verdict, parts.now());
       return refusal ?? work(trx, user);
     });
   });

@@ -1,17 +1,17 @@
 import type { AccountChanges, ProfileRequest, User } from '@topup/contract';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
+import { usersWithDebts } from '../ledger/debts';
 import { Refusal } from '../util/errors';
 import { instantOrNull } from '../util/time';
 import { pinResetState } from './changePin';
+import type { PinKeeping } from './pinGate';
 import type { Session } from './sessions';
 
 export async function readUser(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string
 ): Promise<User> {
-  const row = await db
-    .selectFrom('users')
-    .selectAll()
+  const row = await usersWithDebts(db)
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const isLocked = row.pinLockedUntil !== null && row.pinLockedUntil > now();
@@ -21,6 +21,7 @@ export async function readUser(
     name: row.name,
     hasProfile: row.pinHash !== null,
     balance: row.balance,
+    owed: row.owed,
     balanceVersion: row.balanceVersion,
     pinLockedUntil: isLocked ? instantOrNull(row.pinLockedUntil) : null,
     pinReset: pinResetState(row, now()),
@@ -31,7 +32,7 @@ export async function readUser(
 }
 
 export async function createProfile(
-  { db, pins }: Context,
+  { db, pins }: PinKeeping,
   session: Session,
   { name, pin }: ProfileRequest
 ): Promise<void> {
@@ -46,7 +47,7 @@ export async function createProfile(
 }
 
 export async function changeAccount(
-  { db }: Context,
+  { db }: DbAndClock,
   userId: string,
   changes: AccountChanges
 ): Promise<void> {

@@ -1,12 +1,12 @@
 import { HOUR_MS } from '@topup/contract';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../context';
 import { orBusy } from '../db/commit';
 import type { Database } from '../db/database';
 import { list, prepared } from '../db/prepared';
 import { Refusal } from '../util/errors';
 import { gather } from '../util/gather';
 import { later } from '../util/time';
+import type { Clock } from '../util/time';
 import { SESSION_IDLE_MS } from './sessions';
 import type { Session } from './sessions';
 

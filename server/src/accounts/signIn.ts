@@ -1,20 +1,20 @@
 import type { SignIn } from '@topup/contract';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
 import { startSession } from './sessions';
 import { redeemCode } from './signInCodes';
+import type { CodeKeeping } from './signInCodes';
 
 export function signIn(
-  context: Context,
+  parts: CodeKeeping,
   phone: string,
   code: string
 ): Promise<SignIn> {
-  return commit(context.db, async (trx) => {
-    const refusal = await redeemCode(context, trx, phone, code);
+  return commit(parts.db, async (trx) => {
+    const refusal = await redeemCode(parts, trx, phone, code);
     if (refusal) return refusal;
     const user = await trx
       .insertInto('users')
-      .values({ phone, createdAt: context.now() })
+      .values({ phone, createdAt: parts.now() })
       .onConflict((conflict) =>
         conflict
           .column('phone')
@@ -23,7 +23,7 @@ export function signIn(
       )
       .returning(['id', 'pinHash'])
       .executeTakeFirstOrThrow();
-    const token = await startSession(trx, user.id, context.now());
+    const token = await startSession(trx, user.id, parts.now());
     return { token, isNewUser: user.pinHash === null };
   });
 }

@@ -6,16 +6,25 @@ import {
   SIGN_IN_CODE_LIFETIME_MS,
   SIGN_IN_RESEND_SECONDS,
 } from '@topup/contract';
-import type { Context } from '../context';
 import { commit, orBusy } from '../db/commit';
-import type { Trx } from '../db/database';
-import { Refusal } from '../util/errors';
-import type { Settings } from '../settings';
+import type { DbAndClock, Trx } from '../db/database';
 import { sendSms } from '../sms/sendSms';
+import type { SmsSettings } from '../sms/sendSms';
+import { Refusal } from '../util/errors';
 import { keyedHash, randomDigits, secretsMatch } from '../util/secrets';
 import { later } from '../util/time';
 import { returnTry, spendTry } from './rateLimit';
 import type { RateLimit } from './rateLimit';
+
+interface Settings {
+  secret: string;
+  sellerName: string;
+  sms: SmsSettings;
+}
+
+export interface CodeKeeping extends DbAndClock {
+  settings: Settings;
+}
 
 const GUESSES = 5;
 
@@ -42,7 +51,11 @@ function sendLimits(settings: Settings, phone: string, address: string) {
   );
 }
 
-function keepCode({ db, now, settings }: Context, phone: string, code: string) {
+function keepCode(
+  { db, now, settings }: CodeKeeping,
+  phone: string,
+  code: string
+) {
   const fresh = {
     codeHash: hashCode(settings, phone, code),
     guessesLeft: GUESSES,
@@ -60,11 +73,11 @@ function keepCode({ db, now, settings }: Context, phone: string, code: string) {
  * A code that was surely not sent uses no quota, so it must bring no new guesses.
  */
 export async function sendCode(
-  context: Context,
+  parts: CodeKeeping,
   phone: string,
   address: string
 ): Promise<void> {
-  const { db, now, settings } = context;
+  const { db, now, settings } = parts;
   const limits = sendLimits(settings, phone, address);
   await commit(db, async (trx) => {
     for (const limit of limits) await spendTry(trx, limit, now());
@@ -76,13 +89,13 @@ export async function sendCode(
     for (const limit of limits) await orBusy(returnTry(db, limit));
     throw new Refusal('service_busy', {}, { cause: fault.cause });
   }
-  await orBusy(keepCode(context, phone, code));
+  await orBusy(keepCode(parts, phone, code));
   if (fault) throw new Refusal('outcome_unknown', {}, { cause: fault.cause });
 }
 
 /** Returns a refusal rather than throwing it, so that the guess is committed. */
 export async function redeemCode(
-  { now, settings }: Context,
+  { now, settings }: CodeKeeping,
   trx: Trx,
   phone: string,
   code: string

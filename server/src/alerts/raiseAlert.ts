@@ -1,10 +1,11 @@
 import type { Database } from '../db/database';
-import type { AlertKind } from '../db/tables';
+import type { AlertKind, Claim } from '../db/tables';
 
 export interface Alert {
   kind: AlertKind;
-  transactionId?: string;
+  saleId?: string;
   detail?: string;
+  claim?: Claim;
 }
 
 /** Puts something before staff, once for as long as it stays open. */

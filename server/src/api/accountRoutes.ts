@@ -5,7 +5,17 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '@topup/contract';
 import { z } from 'zod';
+import {
+  changePin,
+  completePinReset,
+  requestPinReset,
+} from '../accounts/changePin';
+import { changeAccount, createProfile, readUser } from '../accounts/profile';
+import { endSession } from '../accounts/sessions';
+import { signIn } from '../accounts/signIn';
+import { sendCode } from '../accounts/signInCodes';
 import type { Context } from '../context';
+import { deleteAccount } from '../deletion/deleteAccount';
 import type { Api } from './api';
 import {
   digits,
@@ -18,12 +28,6 @@ import {
 } from './fields';
 import { answers, user } from './models';
 import { customerOf } from './signedIn';
-import { changePin, completePinReset, requestPinReset } from '../accounts/changePin';
-import { deleteAccount } from '../deletion/deleteAccount';
-import { changeAccount, createProfile, readUser } from '../accounts/profile';
-import { endSession } from '../accounts/sessions';
-import { signIn } from '../accounts/signIn';
-import { sendCode } from '../accounts/signInCodes';
 
 const pin = digits(PIN_LENGTH);
 const code = digits(SIGN_IN_CODE_LENGTH);

@@ -1,3 +1,4 @@
+import { deepStrictEqual } from 'node:assert';
 import compress from '@fastify/compress';
 import serveFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -9,6 +10,7 @@ import {
   jsonSchemaTransformObject,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { Context } from '../context';
 import { notFound } from '../util/errors';
 import { answerError } from './answerErrors';
@@ -76,12 +78,27 @@ function addHeadersAndLog(app: Api, { now, settings }: Context): void {
   });
 }
 
+/** Too slow for live mode. Every test runs in a sandbox, so each checks the schemas that it meets. */
+function strictJson(schema: ZodType) {
+  return (answer: unknown) => {
+    const json = JSON.stringify(answer);
+    const sent: unknown = JSON.parse(json);
+    deepStrictEqual(
+      sent,
+      schema.parse(sent),
+      'An answer has a field that its schema lacks'
+    );
+    return json;
+  };
+}
+
 /** The HTTP server with all that its routes share, and the browser app. */
 export async function buildApp(context: Context): Promise<Api> {
   const app = createServer(context);
   app.setValidatorCompiler(validatorCompiler);
-  // Answers are checked against their schemas by the compiler, not on each request.
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setSerializerCompiler<ZodType>(({ schema }) =>
+    context.settings.mode === 'sandbox' ? strictJson(schema) : JSON.stringify
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
   allowEmptyJson(app);

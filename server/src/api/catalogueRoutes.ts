@@ -1,7 +1,18 @@
 import { DEPOSIT_METHODS } from '@topup/contract';
 import { z } from 'zod';
+import { lookUpOwner } from '../bills/lookUpOwner';
+import {
+  catalogueTag,
+  readCatalogue,
+  readProducts,
+} from '../catalogue/readCatalogue';
+import {
+  listSavedPrices,
+  removeSavedPrice,
+  savePrice,
+} from '../catalogue/savedPrices';
 import type { Context } from '../context';
-import { orBusy } from '../db/commit';
+import { offeredMethods } from '../deposits/methods';
 import type { Api } from './api';
 import {
   code,
@@ -13,9 +24,7 @@ import {
 } from './fields';
 import { answers, category, product, savedPrice } from './models';
 import { customerOf } from './signedIn';
-import { lookUpOwner } from '../bills/lookUpOwner';
-import { catalogueTag, readCatalogue, readProducts } from '../catalogue/readCatalogue';
-import { listSavedPrices, removeSavedPrice, savePrice } from '../catalogue/savedPrices';
+import { slowAnswers, whenAnswered } from './slowAnswers';
 
 const catalogue = z.object({
   categories: z.array(category),
@@ -31,6 +40,13 @@ const lookup = z.object({
 });
 
 export function catalogueRoutes(api: Api, context: Context): void {
+  const { db, settings } = context;
+  const seller = () => ({
+    depositMethods: offeredMethods(settings.deposits),
+    sellerName: settings.sellerName,
+    supportContact: settings.supportContact,
+  });
+
   api.get(
     '/catalogue',
     {
@@ -45,13 +61,13 @@ export function catalogueRoutes(api: Api, context: Context): void {
       },
     },
     async ({ query, headers }, reply) => {
-      const tag = await catalogueTag(context);
+      const tag = await catalogueTag(db, seller());
       if (headers['if-none-match'] === tag) {
         return reply.header('etag', tag).status(304).send();
       }
       const answer = query.category
-        ? { products: await readProducts(context, query.category) }
-        : await readCatalogue(context);
+        ? { products: await readProducts(db, query.category) }
+        : await readCatalogue(db, seller());
       return reply.header('etag', tag).send(answer);
     }
   );
@@ -61,10 +77,13 @@ export function catalogueRoutes(api: Api, context: Context): void {
     {
       schema: {
         body: z.object({ categoryCode: code, destination }),
-        response: answers(lookup),
+        response: slowAnswers(lookup),
       },
     },
-    (request) => orBusy(lookUpOwner(context, customerOf(request), request.body))
+    (request, reply) =>
+      whenAnswered(reply, (waitMs) =>
+        lookUpOwner(context, customerOf(request), request.body, waitMs)
+      )
   );
 
   api.get(

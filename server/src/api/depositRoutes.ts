@@ -2,19 +2,13 @@ import { DEPOSIT_METHODS, IDEMPOTENCY_HEADER } from '@topup/contract';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
-import type { Api } from './api';
-import {
-  idParams,
-  keyHeaders,
-  pageOf,
-  pageQuery,
-  rupiah,
-} from './fields';
-import { answers, deposit } from './models';
-import { customerOf } from './signedIn';
 import { cancelDeposit } from '../deposits/cancelDeposit';
 import { createDeposit } from '../deposits/createDeposit';
 import { findDeposit, listDeposits, toDeposit } from '../deposits/readDeposits';
+import type { Api } from './api';
+import { idParams, keyHeaders, pageOf, pageQuery, rupiah } from './fields';
+import { answers, deposit } from './models';
+import { customerOf } from './signedIn';
 
 export function depositRoutes(api: Api, context: Context): void {
   const response = answers(deposit);

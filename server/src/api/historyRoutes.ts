@@ -5,17 +5,17 @@ import {
 } from '@topup/contract';
 import { z } from 'zod';
 import type { Context } from '../context';
-import type { Api } from './api';
-import * as field from './fields';
-import * as model from './models';
-import { listEntries } from '../history/statement';
-import { toTransaction } from '../orders/toTransaction';
 import { listTransactions } from '../history/listTransactions';
 import { readOverview } from '../history/overview';
 import { recentDestinations } from '../history/recentDestinations';
 import { findSale, setSellPrice } from '../history/sales';
 import type { SaleRows } from '../history/sales';
 import { salesReport } from '../history/salesReport';
+import { listEntries } from '../history/statement';
+import { toTransaction } from '../orders/toTransaction';
+import type { Api } from './api';
+import * as field from './fields';
+import * as model from './models';
 
 const { filter } = field;
 const { answers } = model;

@@ -31,6 +31,7 @@ export const user = model<Api.User>(
     name: string,
     hasProfile: boolean,
     balance: rupiah,
+    owed: rupiah,
     balanceVersion: count,
     pinLockedUntil: instant.nullable(),
     pinReset: z.enum(PIN_RESET_STATES),
@@ -158,6 +159,7 @@ export const transaction = model<Api.Transaction>(
     bill: bill.nullable(),
     batchId: id.nullable(),
     flaggedAt: instant.nullable(),
+    correctedAt: instant.nullable(),
     createdAt: instant,
     updatedAt: instant,
   })
@@ -241,6 +243,7 @@ export const overview = model<Api.Overview>(
         batch: z.record(z.enum(TRANSACTION_STATUSES), count).nullable(),
       })
     ),
+    corrected: z.array(transaction),
     pendingCount: count,
     waitingDeposits: z.array(deposit),
   })

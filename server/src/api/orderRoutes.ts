@@ -10,6 +10,12 @@ import { z } from 'zod';
 import { findOffer } from '../catalogue/offers';
 import type { Context } from '../context';
 import { orBusy } from '../db/commit';
+import { laneOf } from '../fulfilment/lanes';
+import { checkSerials } from '../orders/checkSerials';
+import { orderDesk } from '../orders/orderDesk';
+import { resolveKey } from '../orders/orderKeys';
+import { toTransaction } from '../orders/toTransaction';
+import type { Workers } from '../workers/startWorkers';
 import type { Api } from './api';
 import {
   code,
@@ -20,17 +26,7 @@ import {
   optional,
   rupiah,
 } from './fields';
-import {
-  answers,
-  serialProblem,
-  transaction,
-  transactionList,
-} from './models';
-import type { Workers } from '../workers/startWorkers';
-import { checkSerials } from '../orders/checkSerials';
-import { orderDesk } from '../orders/orderDesk';
-import { resolveKey } from '../orders/orderKeys';
-import { toTransaction } from '../orders/toTransaction';
+import { answers, serialProblem, transaction, transactionList } from './models';
 
 /** An order not decided by then is refused, well inside the app's 10 s. */
 const PATIENCE_MS = 5 * SECOND_MS;
@@ -55,7 +51,7 @@ export function orderRoutes(
   context: Context,
   workers: Workers
 ): void {
-  const takePurchase = orderDesk(context);
+  const takeOrder = orderDesk(context);
 
   async function buy(
     reply: FastifyReply,
@@ -65,7 +61,7 @@ export function orderRoutes(
   ): Promise<Transaction[]> {
     const { session } = reply.request;
     const isBatch = Array.isArray(typed);
-    const rows = await takePurchase(session, body.pin, {
+    const rows = await takeOrder(session, body.pin, {
       userId: session.userId,
       tokenHash: session.tokenHash,
       key,
@@ -78,7 +74,7 @@ export function orderRoutes(
       repeatOf: body.repeatOf,
       deadlineMs: performance.now() - reply.elapsedTime + PATIENCE_MS,
     });
-    if (rows[0]) workers.wake(rows[0].lane);
+    workers.wake(laneOf(rows.length));
     const now = context.now();
     return rows.map((row) => toTransaction(row, now));
   }

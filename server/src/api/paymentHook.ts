@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { raiseAlert } from '../alerts/raiseAlert';
 import type { Context } from '../context';
 import { commit } from '../db/commit';
+import { receivePayment } from '../payments/receivePayment';
 import { Refusal } from '../util/errors';
 import type { Api } from './api';
 import { date, rupiah, text } from './fields';
 import { answers } from './models';
-import { receivePayment } from '../payments/receivePayment';
+import { takeBodiesAsText } from './takeBodiesAsText';
 
 const NOTE_MAX_LENGTH = 200;
 
@@ -33,17 +34,11 @@ const receipt = z.object({
   status: z.enum(['credited', 'unmatched', 'dismissed']),
 });
 
-/** Needs a scope of its own, because it replaces the body parser. */
 export function paymentHook(hook: Api, { db, now, settings }: Context): void {
   const webhook = new Webhook(settings.deposits.hookSecret);
 
   // The signature covers the exact bytes, so it is checked before they are parsed.
-  hook.removeAllContentTypeParsers();
-  hook.addContentTypeParser(
-    '*',
-    { parseAs: 'string' },
-    (_request, body, done) => done(null, body)
-  );
+  takeBodiesAsText(hook);
   hook.addHook('preValidation', async (request) => {
     try {
       const headers = request.headers as Record<string, string>;

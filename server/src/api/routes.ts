@@ -1,18 +1,18 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import type { Context } from '../context';
+import type { Workers } from '../workers/startWorkers';
 import { accountRoutes, signInRoutes } from './accountRoutes';
+import type { Api } from './api';
 import { billRoutes } from './billRoutes';
 import { catalogueRoutes } from './catalogueRoutes';
-import type { Context } from '../context';
-import { paymentHook } from './paymentHook';
 import { depositRoutes } from './depositRoutes';
 import { historyRoutes } from './historyRoutes';
-import { orderRoutes } from './orderRoutes';
-import { supplierHook } from './supplierHook';
-import type { Workers } from '../workers/startWorkers';
-import type { Api } from './api';
 import { answers } from './models';
+import { orderRoutes } from './orderRoutes';
+import { paymentHook } from './paymentHook';
 import { requireSession } from './signedIn';
+import { supplierHook } from './supplierHook';
 
 const health = z.object({
   status: z.literal('ok'),
@@ -26,7 +26,7 @@ export function addRoutes(app: Api, context: Context, workers: Workers): void {
     return { status: 'ok' as const, mode: context.settings.mode };
   });
   signInRoutes(app, context);
-  supplierHook(app, context);
+  app.register(async (hook: Api) => supplierHook(hook, context));
   app.register(async (hook: Api) => paymentHook(hook, context));
 
   app.register(async (api: Api) => {

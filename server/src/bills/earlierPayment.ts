@@ -1,44 +1,54 @@
 import { startOfJakartaDayMs } from '@topup/contract';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
-import { Refusal } from '../util/errors';
 import { splitPeriods } from '../suppliers/text/readBill';
+import { Refusal } from '../util/errors';
 
-type Quote = Pick<
-  Row<'inquiries'>,
-  'userId' | 'billerCode' | 'customerId' | 'bill'
->;
+type Customer = Pick<Row<'inquiries'>, 'userId' | 'billerCode' | 'customerId'>;
 
-/** Refuses a bill when any user's pending or successful payment covers one of its periods. */
+/** Any user's payments for this customer that have not been refunded. */
+function paymentsFor(db: Database, { billerCode, customerId }: Customer) {
+  return db
+    .selectFrom('sales')
+    .select(['id', 'userId', 'bill', 'status', 'createdAt'])
+    .where('productCode', '=', billerCode)
+    .where('destination', '=', customerId)
+    .where('inquiryId', 'is not', null)
+    .where('status', '<>', 'refunded');
+}
+
+function refuse(
+  { userId }: Customer,
+  payment: Pick<Row<'sales'>, 'id' | 'userId' | 'status'> | undefined
+): void {
+  if (!payment) return;
+  throw new Refusal(
+    payment.status === 'pending' ? 'bill_payment_pending' : 'bill_already_paid',
+    payment.userId === userId ? { transactionId: payment.id } : {}
+  );
+}
+
+/** A payment names no period, so one that is pending may pay whatever is due. */
+export async function refuseIfBeingPaid(db: Database, customer: Customer) {
+  const pending = paymentsFor(db, customer).where('status', '=', 'pending');
+  refuse(customer, await pending.executeTakeFirst());
+}
+
+/** Also refuses a bill when a successful payment covers one of its periods. */
 export async function refuseIfPaid(
   db: Database,
-  quote: Quote,
+  quote: Customer & Pick<Row<'inquiries'>, 'bill'>,
   now: Date
 ): Promise<void> {
-  const payments = await db
-    .selectFrom('transactions')
-    .select(['id', 'userId', 'bill', 'status', 'createdAt'])
-    .where('productCode', '=', quote.billerCode)
-    .where('destination', '=', quote.customerId)
-    .where('inquiryId', 'is not', null)
-    .where('status', '<>', 'refunded')
-    .execute();
   const periods = splitPeriods(quote.bill.period);
+  const payments = await paymentsFor(db, quote).orderBy('status').execute();
   const earlier = payments.find(({ bill, status, createdAt }) => {
+    if (status === 'pending') return true;
     const paid = splitPeriods(bill?.period ?? '');
-    if (paid.length > 0 && periods.length > 0) {
-      return paid.some((period) => periods.includes(period));
-    }
-    // Some billers name no period; a payment still open or made today is the same bill.
-    return (
-      status === 'pending' ||
-      createdAt.getTime() >= startOfJakartaDayMs(now.getTime())
-    );
+    // Where no month is named, only a payment made today is surely the same bill.
+    return paid.length > 0 && periods.length > 0
+      ? paid.some((period) => periods.includes(period))
+      : createdAt.getTime() >= startOfJakartaDayMs(now.getTime());
   });
-  if (!earlier) return;
-  const isOwn = earlier.userId === quote.userId;
-  throw new Refusal(
-    'bill_already_paid',
-    isOwn ? { transactionId: earlier.id } : {}
-  );
+  refuse(quote, earlier);
 }

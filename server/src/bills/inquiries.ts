@@ -1,19 +1,21 @@
 import { INQUIRY_LIFETIME_MS, nextJakartaMidnightMs } from '@topup/contract';
 import type { BillInquiry, InquiryRequest } from '@topup/contract';
 import { Transaction } from 'kysely';
+import { raiseAlert } from '../alerts/raiseAlert';
 import {
   findOffer,
   requireDestination,
   requireOnSale,
 } from '../catalogue/offers';
-import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
+import type { Admission } from '../fulfilment/admission';
 import { invalidField, notFound, Refusal } from '../util/errors';
+import { refuseIfBeingPaid, refuseIfPaid } from './earlierPayment';
+import { priceBill } from './priceBill';
 import { askSupplier } from './questions';
-import { refuseIfPaid } from './earlierPayment';
-import { readBill } from '../suppliers/text/readBill';
+import type { Asking } from './questions';
 
 export function toInquiry(row: Row<'inquiries'>): BillInquiry {
   return {
@@ -35,14 +37,21 @@ export function findInquiry(db: Database, userId: string, id: string) {
     .executeTakeFirstOrThrow(notFound);
 }
 
+/** Nothing while the supplier is still being asked. */
 export async function createInquiry(
-  context: Context,
+  parts: Asking & { admission: Admission },
   userId: string,
-  request: InquiryRequest
-): Promise<Row<'inquiries'>> {
-  const { db, now } = context;
+  request: InquiryRequest,
+  waitMs: number
+): Promise<BillInquiry | undefined> {
+  const { db, now } = parts;
   const offer = await findOffer(db, request.billerCode);
-  const { code, basePrice: sellerFee, inquiryCode } = offer.product;
+  const {
+    code,
+    basePrice: sellerFee,
+    inquiryCode,
+    rpIncludesFee,
+  } = offer.product;
   if (!offer.category.needsInquiry) {
     throw invalidField('billerCode', 'this product is not a biller');
   }
@@ -50,16 +59,24 @@ export async function createInquiry(
   requireOnSale(offer, createdAt);
   const customerId = requireDestination(offer, request.customerId);
   if (!inquiryCode) throw new Refusal('out_of_stock');
+  if (!(await parts.admission.isOpen())) throw new Refusal('service_busy');
+  // Asked now, the supplier could well say that it is paid.
+  await refuseIfBeingPaid(db, { userId, billerCode: code, customerId });
 
-  const quoted = readBill(
-    await askSupplier(context, {
+  const answer = await askSupplier(
+    parts,
+    {
       userId,
       productCode: inquiryCode,
       destination: customerId,
-    })
+      expects: 'bill',
+    },
+    waitMs
   );
+  if (!answer) return undefined;
+  const quoted = answer.bill && priceBill(answer.bill, rpIncludesFee);
   if (!quoted) {
-    context.log.warn({ billerCode: code }, 'unreadable bill');
+    await raiseAlert(db, { kind: 'bill_unreadable', detail: code }, createdAt);
     throw new Refusal('service_busy');
   }
   const bill = {
@@ -73,14 +90,15 @@ export async function createInquiry(
   const expiresAt = new Date(
     Math.min(
       createdAt.getTime() + INQUIRY_LIFETIME_MS,
-      nextJakartaMidnightMs(createdAt.getTime())
+      nextJakartaMidnightMs(answer.askedAt.getTime())
     )
   );
   return db
     .insertInto('inquiries')
     .values({ ...quote, supplierTotal: quoted.total, createdAt, expiresAt })
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .then(toInquiry);
 }
 
 /** The inquiry that an order may pay. Until the commit, nobody else can pay that bill. */
@@ -103,7 +121,7 @@ export async function claimInquiry(
   await lockName(db, `bill:${inquiry.billerCode}:${customerId}`);
   await refuseIfPaid(db, inquiry, now);
   const spent = await db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .select('id')
     .where('inquiryId', '=', inquiry.id)
     .executeTakeFirst();

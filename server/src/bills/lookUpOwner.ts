@@ -1,30 +1,31 @@
 import { destinationRule } from '@topup/contract';
 import type { Lookup, LookupRequest } from '@topup/contract';
-import type { Context } from '../context';
-import { notFound, Refusal } from '../util/errors';
-import { readMeter } from '../suppliers/text/readMeter';
-import { askSupplier } from './questions';
+import { findCategory } from '../catalogue/categories';
 import { requireDestination } from '../catalogue/offers';
+import { notFound, Refusal } from '../util/errors';
+import { askSupplier } from './questions';
+import type { Asking } from './questions';
 
+/** Nothing while the supplier is still being asked. */
 export async function lookUpOwner(
-  context: Context,
+  parts: Asking,
   userId: string,
-  request: LookupRequest
-): Promise<Lookup> {
-  const category = await context.db
-    .selectFrom('categories')
-    .selectAll()
-    .where('code', '=', request.categoryCode)
-    .executeTakeFirst();
-  if (!category?.lookupCode) throw notFound();
+  request: LookupRequest,
+  waitMs: number
+): Promise<Lookup | undefined> {
+  const category = await findCategory(parts.db, request.categoryCode);
+  if (!category.lookupCode) throw notFound();
   const rule = destinationRule(category);
-  const { name, tariff, power } = readMeter(
-    await askSupplier(context, {
+  const answer = await askSupplier(
+    parts,
+    {
       userId,
       productCode: category.lookupCode,
       destination: requireDestination({ rule }, request.destination),
-    })
+      expects: 'owner',
+    },
+    waitMs
   );
-  if (!name) throw new Refusal('service_busy');
-  return { customerName: name, tariff, power };
+  if (answer && !answer.owner) throw new Refusal('service_busy');
+  return answer?.owner;
 }

@@ -1,135 +1,103 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { MINUTE_MS, SECOND_MS } from '@topup/contract';
+import { MINUTE_MS, QUESTION_PATIENCE_MS, SECOND_MS } from '@topup/contract';
+import type { ErrorCode } from '@topup/contract';
+import { sql } from 'kysely';
 import { spendTry } from '../accounts/rateLimit';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
+import type { Row } from '../db/tables';
+import type { Report } from '../suppliers/port';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
-import { readReply } from '../suppliers/h2h/readReport';
-import type { Report } from '../suppliers/h2h/readReport';
+import type { Questioner } from './questioner';
 
-interface Question {
-  userId: string;
-  productCode: string;
-  destination: string;
+/** Something that buys nothing: a bill, or whose a destination is. */
+type Question = Pick<
+  Row<'supplierQuestions'>,
+  'userId' | 'productCode' | 'destination' | 'expects'
+>;
+
+export interface Asking extends DbAndClock {
+  questioner: Questioner;
 }
 
-/** Inside the app's 10 s. */
-const PATIENCE_MS = 8 * SECOND_MS;
-const CHECK_AFTER_MS = 3 * SECOND_MS;
 const POLL_MS = 200;
-
-/** A slow answer is picked up when the user tries again within this time. */
-const REUSE_MS = 2 * MINUTE_MS;
 const QUESTIONS_PER_MINUTE = 60;
 
-async function findOrRecord({ db, now }: Context, question: Question) {
-  const earlier = await db
-    .selectFrom('supplierQuestions')
-    .select('reference')
-    .where((eb) => eb.and(question))
-    .where('askedAt', '>', later(now(), -REUSE_MS))
-    .executeTakeFirst();
-  if (earlier) return { ...earlier, isNew: false };
-  const recorded = await db
-    .insertInto('supplierQuestions')
-    .values({ ...question, askedAt: now() })
-    .returning('reference')
-    .executeTakeFirstOrThrow();
-  return { ...recorded, isNew: true };
-}
+/** An answer that came after its user stopped waiting is picked up within this time. */
+const REUSE_MS = 2 * MINUTE_MS;
 
-const UNREACHABLE: Report = {
-  outcome: 'failed',
-  reason: 'unavailable',
-  text: '',
+/** Whoever comes later than this after the end was not still waiting, and asks anew. */
+const LAST_POLL_MS = 15 * SECOND_MS;
+
+const REFUSALS: Partial<Record<NonNullable<Report['reason']>, ErrorCode>> = {
+  no_bill: 'no_bill',
+  wrong_destination: 'customer_unknown',
+  bill_already_paid: 'bill_already_paid',
+  product_closed: 'product_closed',
 };
 
-/** Waits for a final report, by reply, callback or one check, for as long as the user will. */
-async function awaitReport(
-  { db, supplier }: Context,
-  question: Question,
-  { reference, isNew }: { reference: number; isNew: boolean }
-): Promise<Report | undefined> {
-  const startMs = performance.now();
-  const elapsedMs = () => performance.now() - startMs;
-
-  async function ask(source: 'send' | 'check'): Promise<Report | undefined> {
-    const exchange = await supplier.call(
-      { ...question, reference, isCheck: source === 'check' },
-      Math.max(Math.ceil(PATIENCE_MS - elapsedMs()), 1)
-    );
-    if (exchange.kind !== 'answered') return UNREACHABLE;
-    const report = readReply(exchange.body, source, reference);
-    return report.outcome === 'pending' ? undefined : report;
-  }
-
-  async function calledBack(): Promise<Report | undefined> {
-    const row = await db
-      .selectFrom('supplierQuestions')
-      .select('answer')
-      .where('reference', '=', reference)
-      .executeTakeFirst();
-    return row?.answer
-      ? readReply(row.answer, 'callback', reference)
-      : undefined;
-  }
-
-  let report = isNew ? await ask('send') : await calledBack();
-  let hasChecked = false;
-  while (!report && elapsedMs() < PATIENCE_MS) {
-    await sleep(POLL_MS);
-    report = await calledBack();
-    if (!report && !hasChecked && elapsedMs() > CHECK_AFTER_MS) {
-      hasChecked = true;
-      report = await ask('check');
-    }
-  }
-  return report;
-}
-
-/** Asks something that costs nothing, such as a bill or a meter's owner, and returns the SN. */
-export async function askSupplier(
-  context: Context,
-  question: Question
-): Promise<string> {
-  const { db, now } = context;
-  const key = `question:${question.userId}`;
-  await spendTry(
-    db,
-    { key, allowed: QUESTIONS_PER_MINUTE, windowMs: MINUTE_MS },
-    now()
-  );
-  const asked = await findOrRecord(context, question);
-  const report = await awaitReport(context, question, asked);
-  if (!report) throw new Refusal('service_busy');
-  await db
-    .deleteFrom('supplierQuestions')
-    .where('reference', '=', asked.reference)
-    .execute();
-  if (report.outcome === 'success' && report.sn) return report.sn;
-  throw refusalFor(report);
-}
-
-const NO_BILL =
-  /\b(belum|blm|tidak|tdk) ada tagihan|\btagihan\b.{0,20}\b(belum|blm|tidak|tdk) (ada|tersedia|terbit)/i;
-
-function refusalFor({ reason, text }: Report): Refusal {
-  if (NO_BILL.test(text)) return new Refusal('no_bill');
-  if (reason === 'wrong_destination') return new Refusal('customer_unknown');
-  const isUsersToKnow =
-    reason === 'bill_already_paid' || reason === 'product_closed';
-  return new Refusal(isUsersToKnow ? reason : 'service_busy');
-}
-
-/** Keeps a callback for whichever process is waiting on it. */
-export async function recordAnswer(
-  { db }: Context,
-  reference: number,
-  answer: string
-): Promise<void> {
+async function close({ db }: Asking, reference: number): Promise<void> {
   await db
     .updateTable('supplierQuestions')
-    .set({ answer })
+    .set({ isOpen: false })
     .where('reference', '=', reference)
     .execute();
+}
+
+/** A repeated request joins the question that is being asked, in whichever process. */
+async function findOrAsk(asking: Asking, question: Question) {
+  const { db, now, questioner } = asking;
+  const open = db
+    .selectFrom('supplierQuestions')
+    .selectAll()
+    .where((eb) => eb.and({ ...question, isOpen: true }));
+  const earlier = await open.executeTakeFirst();
+  if (earlier) {
+    const lastsMs = earlier.answer
+      ? REUSE_MS
+      : QUESTION_PATIENCE_MS + LAST_POLL_MS;
+    if (later(earlier.askedAt, lastsMs) > now()) return { asked: earlier };
+    await close(asking, earlier.reference);
+  }
+  const key = `question:${question.userId}`;
+  const limit = { key, allowed: QUESTIONS_PER_MINUTE, windowMs: MINUTE_MS };
+  await spendTry(db, limit, now());
+  const reference = sql<number>`new_reference(${now()})`;
+  const fresh = await db
+    .insertInto('supplierQuestions')
+    .values({ ...question, reference, askedAt: now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return fresh
+    ? { asked: fresh, answered: questioner.pursue(fresh) }
+    : { asked: await open.executeTakeFirstOrThrow() };
+}
+
+/** The supplier's answer, or nothing while it is still being asked after `waitMs`. */
+export async function askSupplier(
+  asking: Asking,
+  question: Question,
+  waitMs: number
+): Promise<(Report & { askedAt: Date }) | undefined> {
+  const endMs = performance.now() + waitMs;
+  let { asked, answered } = await findOrAsk(asking, question);
+  const { reference } = asked;
+  const givenUpAt = later(asked.askedAt, QUESTION_PATIENCE_MS);
+  while (!asked.answer && asking.now() < givenUpAt) {
+    if (performance.now() >= endMs) return undefined;
+    await Promise.race([sleep(POLL_MS), ...(answered ? [answered] : [])]);
+    answered = undefined;
+    asked = await asking.db
+      .selectFrom('supplierQuestions')
+      .selectAll()
+      .where('reference', '=', reference)
+      .executeTakeFirstOrThrow();
+  }
+  await close(asking, reference);
+  const { answer, askedAt } = asked;
+  if (answer?.verdict === 'success') return { ...answer, askedAt };
+  throw new Refusal(
+    (answer?.reason && REFUSALS[answer.reason]) ?? 'service_busy'
+  );
 }

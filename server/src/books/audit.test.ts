@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
 import { auditMoney } from './audit';
 
@@ -12,12 +12,17 @@ beforeAll(async () => {
 
 test.each([
   ['update users set balance = balance + 1', /balance equals/],
-  ['update transactions set price = price + 1', /one debit of its price/],
+  ['update sales set price = price + 1', /taken or owed/],
   [
-    "update transactions set status = 'refunded', fail_reason = 'rejected'",
-    /one refund/,
+    "update sales set status = 'refunded', fail_reason = 'rejected'",
+    /taken or owed/,
   ],
   ["update payments set status = 'unmatched', credit_ref = null", /one credit/],
+  [
+    "insert into debts (user_id, sale_id, kind, amount, created_at) select user_id, id, 'incurred', 1, now() from sales",
+    /owes anything/,
+  ],
+  ["update attempts set status = 'failed'", /one attempt/],
   ['update deposits set credited_amount = 1', /paid deposit/],
   ["insert into payouts select id, id, 'P', 1, now() from users", /payout/],
   [
@@ -26,15 +31,20 @@ test.each([
   ],
 ])('the audit notices: %s', async (damage, rule) => {
   const trx = await sandbox.context.db.startTransaction().execute();
+  onTestFinished(() => trx.rollback().execute());
   await sql.raw(damage).execute(trx);
   const findings = await auditMoney(trx);
-  await trx.rollback().execute();
   expect(findings.find((finding) => rule.test(finding.rule)).breaches).toBe(1);
 });
 
 test.each([
   ['update ledger_entries set amount = 1', /only ever added/],
   ['delete from ledger_entries', /only ever added/],
+  ['delete from debts', /only ever added/],
+  [
+    "insert into attempts (reference, sale_id, supplier_id, lineage, lane, turn, expires_at) select 1, id, 1, 1, 'single', 1, now() from sales",
+    /unique/,
+  ],
   ['truncate ledger_entries', /only ever added/],
   ['update users set balance = -1', /check constraint/],
   [

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { ADJUSTED } from '../accounts/adjustBalance';
 import type { Database } from '../db/database';
+import { COUNT_PERIOD } from '../suppliers/text/readBill';
 
 export interface Finding {
   rule: string;
@@ -30,14 +32,25 @@ const RULES: Record<string, string> = {
         sum(amount) over (partition by user_id order by position) as running
       from ledger_entries
     ) e where balance_after <> running`,
-  'Each order has one debit of its price': unpaired(
-    'purchase',
-    'select id, user_id, -price from transactions'
-  ),
-  'Each refunded order, and no other, has one refund of its price': unpaired(
-    'refund',
-    "select id, user_id, price from transactions where status = 'refunded'"
-  ),
+  "A sale's price is taken or owed, unless it is refunded": `
+    select id from (
+      select id, user_id, case when status = 'refunded' then 0 else price end from sales
+      union all
+      select ref_id, user_id, amount from ledger_entries where type in ('purchase', 'refund')
+      union all
+      select sale_id, user_id, -amount from debts where kind <> 'written_off'
+    ) parts (id, user_id, amount)
+    group by id, user_id having sum(amount) <> 0`,
+  'Only an open account with no balance owes anything': `
+    select u.id from debts d join users u on u.id = user_id
+    group by u.id, sale_id
+    having sum(amount) < 0
+      or sum(amount) > 0 and (balance > 0 or deletion_requested_at is not null)`,
+  "A sale's status is that of its one attempt that has not failed": `
+    select s.id from sales s left join attempts a on a.sale_id = s.id and a.status <> 'failed'
+    where s.status <> case
+      when a.status is null then 'refunded' when a.status = 'success' then 'success' else 'pending'
+    end`,
   'Each credited payment, and no other, has one credit of its amount': unpaired(
     'deposit',
     "select credit_ref, user_id, amount from payments where status = 'credited'"
@@ -49,15 +62,16 @@ const RULES: Record<string, string> = {
   'Each adjustment has its row in the audit log': unpaired(
     'adjustment',
     `select subject::uuid, user_id, (detail->>'amount')::bigint
-    from audit_log where action = 'balance adjusted'`
+    from audit_log where action = '${ADJUSTED}'`
   ),
   'Each paid deposit has its payment': `
     select d.id from deposits d left join payments p on p.credit_ref = d.id
     where d.credited_amount is distinct from p.amount`,
-  'No bill period is paid twice': `
+  'No bill period is paid twice, unless staff found that it was': `
     select min(id::text) as id
-    from transactions, unnest(string_to_array(bill->>'period', ',')) period
-    where inquiry_id is not null and status <> 'refunded'
+    from sales, unnest(string_to_array(bill->>'period', ',')) period
+    where inquiry_id is not null and status <> 'refunded' and corrected_at is null
+      and bill->>'period' !~ '${COUNT_PERIOD}'
     group by product_code, destination, upper(trim(period)) having count(distinct id) > 1`,
 };
 

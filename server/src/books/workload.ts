@@ -1,44 +1,72 @@
-import { FLAG_AFTER_MS } from '@topup/contract';
-import type { Context } from '../context';
-import { later } from '../util/time';
+import { sql } from 'kysely';
+import type { Database, DbAndClock } from '../db/database';
+import { flaggedSales } from '../fulfilment/flags';
 
-/** The rows that wait for staff. Each caller chooses what to select. */
-export function queues({ db, now }: Pick<Context, 'db' | 'now'>) {
+export function openAlerts(db: Database) {
+  return db
+    .selectFrom('alerts')
+    .leftJoin('sales', 'sales.id', 'saleId')
+    .selectAll('alerts')
+    .select('reference')
+    .where('resolvedAt', 'is', null)
+    .orderBy('alerts.id');
+}
+
+/** The rows that wait for staff, oldest first. */
+export function queues({ db, now }: DbAndClock) {
   return {
-    flaggedOrders: db
-      .selectFrom('transactions')
-      // Every pending order is due, and that column has a small index.
-      .where('dueAt', 'is not', null)
-      .where('status', '=', 'pending')
-      .where('transactions.createdAt', '<=', later(now(), -FLAG_AFTER_MS)),
+    flaggedOrders: flaggedSales(db, now())
+      .selectAll()
+      .select((eb) =>
+        eb
+          .selectFrom('attempts')
+          .select(({ fn }) => fn.max('attempts.reference').as('latest'))
+          .whereRef('saleId', '=', 'sales.id')
+          .as('attemptReference')
+      )
+      .orderBy('flagAt')
+      .orderBy('reference'),
     unmatchedPayments: db
       .selectFrom('payments')
-      .where('status', '=', 'unmatched'),
-    openAlerts: db.selectFrom('alerts').where('resolvedAt', 'is', null),
+      .selectAll()
+      .where('status', '=', 'unmatched')
+      .orderBy('receivedAt'),
+    openAlerts: openAlerts(db),
     pinResets: db
       .selectFrom('users')
+      .selectAll()
       .where('pinResetRequestedAt', 'is not', null)
-      .where('pinResetApprovedAt', 'is', null),
-    unpaidPayouts: db.selectFrom('payouts').where('paidAt', 'is', null),
+      .where('pinResetApprovedAt', 'is', null)
+      .orderBy('pinResetRequestedAt'),
+    unpaidPayouts: db
+      .selectFrom('payouts')
+      .innerJoin('users', 'users.id', 'userId')
+      .selectAll('payouts')
+      .select(['name', 'phone'])
+      .where('paidAt', 'is', null)
+      .orderBy('payouts.createdAt'),
   };
 }
 
 export type Workload = Record<keyof ReturnType<typeof queues>, number>;
 
-export function countWorkload(
-  context: Pick<Context, 'db' | 'now'>
-): Promise<Workload> {
-  const { db } = context;
-  const waiting = queues(context);
-  const count = db.fn.countAll<number>().as('count');
-  return db
-    .selectNoFrom([
-      waiting.flaggedOrders.select(count).as('flaggedOrders'),
-      waiting.unmatchedPayments.select(count).as('unmatchedPayments'),
-      waiting.openAlerts.select(count).as('openAlerts'),
-      waiting.pinResets.select(count).as('pinResets'),
-      waiting.unpaidPayouts.select(count).as('unpaidPayouts'),
-    ])
+export function countWorkload(parts: DbAndClock): Promise<Workload> {
+  const counts = Object.entries(queues(parts)).map(([name, rows]) =>
+    sql`(select count(*) from ${rows.clearOrderBy()} waiting)`.as(name)
+  );
+  return parts.db
+    .selectNoFrom(counts)
     .$castTo<Workload>()
     .executeTakeFirstOrThrow();
+}
+
+export async function countPendingSales(db: Database): Promise<number> {
+  const { count } = await db
+    .selectFrom('sales')
+    .select(db.fn.countAll<number>().as('count'))
+    // Every pending sale has this time, and that column has a small index.
+    .where('flagAt', 'is not', null)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return count;
 }

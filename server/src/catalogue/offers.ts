@@ -15,21 +15,18 @@ export interface Offer {
   product: Row<'products'>;
   category: CategoryRules;
   rule: DestinationRule;
-  isSupplierDown: boolean;
   /** The value of OFFERS_VERSION when it was read. */
   version: string;
 }
 
 /** SQL whose value changes whenever any offer does. */
-export const OFFERS_VERSION =
-  '(select tag::text from catalogue_state) || (select is_down from supplier_state)';
+export const OFFERS_VERSION = '(select tag::text from catalogue_state)';
 
 const selectOffers = prepared<
   [string[]],
-  Row<'products'> & Pick<Offer, 'category' | 'isSupplierDown' | 'version'>
+  Row<'products'> & Pick<Offer, 'category' | 'version'>
 >(`
-  select p.*, (select is_down from supplier_state) as is_supplier_down,
-    ${OFFERS_VERSION} as version,
+  select p.*, ${OFFERS_VERSION} as version,
     json_build_object(
       'needsInquiry', c.needs_inquiry, 'snKind', c.sn_kind,
       'destinationKind', c.destination_kind, 'destinationPattern', c.destination_pattern
@@ -44,12 +41,11 @@ export async function findOffers(
 ): Promise<Map<string, Offer>> {
   const rows = await selectOffers(db, [...new Set(codes)]);
   return new Map(
-    rows.map(({ category, isSupplierDown, version, ...product }) => [
+    rows.map(({ category, version, ...product }) => [
       product.code,
       {
         product,
         category,
-        isSupplierDown,
         version,
         rule: destinationRule(category, product),
       },
@@ -63,12 +59,11 @@ export async function findOffer(db: Database, code: string): Promise<Offer> {
   return offer;
 }
 
-export function requireOnSale({ product, isSupplierDown }: Offer, now: Date) {
+export function requireOnSale({ product }: Offer, now: Date) {
   if (!product.active || !product.inStock) throw new Refusal('out_of_stock');
   if (isClosedAt(product.closedHours, now.getTime())) {
     throw new Refusal('product_closed');
   }
-  if (isSupplierDown) throw new Refusal('service_busy');
 }
 
 export function requireDestination(

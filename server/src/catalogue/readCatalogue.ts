@@ -1,28 +1,27 @@
 import type { Catalogue, Product } from '@topup/contract';
-import type { Context } from '../context';
-import { offeredMethods } from '../deposits/methods';
+import type { Database } from '../db/database';
 import { notFound } from '../util/errors';
 import { hashToken } from '../util/secrets';
 
-function sellerDetails({ settings }: Context) {
-  return {
-    depositMethods: offeredMethods(settings.deposits),
-    sellerName: settings.sellerName,
-    supportContact: settings.supportContact,
-  };
-}
+type SellerDetails = Omit<Catalogue, 'categories'>;
 
 /** Changes whenever either catalogue route's answer does. */
-export async function catalogueTag(context: Context): Promise<string> {
-  const { tag } = await context.db
+export async function catalogueTag(
+  db: Database,
+  seller: SellerDetails
+): Promise<string> {
+  const { tag } = await db
     .selectFrom('catalogueState')
     .select('tag')
     .executeTakeFirstOrThrow();
-  return `W/"${hashToken(tag + JSON.stringify(sellerDetails(context)))}"`;
+  return `W/"${hashToken(tag + JSON.stringify(seller))}"`;
 }
 
-export async function readCatalogue(context: Context): Promise<Catalogue> {
-  const categories = await context.db
+export async function readCatalogue(
+  db: Database,
+  seller: SellerDetails
+): Promise<Catalogue> {
+  const categories = await db
     .selectFrom('categories')
     .select((eb) => [
       'code',
@@ -40,11 +39,11 @@ export async function readCatalogue(context: Context): Promise<Catalogue> {
     .orderBy('position')
     .orderBy('code')
     .execute();
-  return { categories, ...sellerDetails(context) };
+  return { categories, ...seller };
 }
 
 export async function readProducts(
-  { db }: Context,
+  db: Database,
   categoryCode: string
 ): Promise<Product[]> {
   await db

@@ -1,9 +1,9 @@
 import type { Rupiah, SavedPrice } from '@topup/contract';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
 import { notFound } from '../util/errors';
 import { findOffer } from './offers';
 
-function selectSaved({ db }: Context, userId: string) {
+function selectSaved({ db }: DbAndClock, userId: string) {
   return db
     .selectFrom('savedPrices')
     .innerJoin('products', 'products.code', 'productCode')
@@ -20,36 +20,36 @@ function selectSaved({ db }: Context, userId: string) {
 }
 
 export function listSavedPrices(
-  context: Context,
+  parts: DbAndClock,
   userId: string
 ): Promise<SavedPrice[]> {
-  return selectSaved(context, userId)
+  return selectSaved(parts, userId)
     .orderBy('categories.position')
     .orderBy('products.name')
     .execute();
 }
 
 export async function savePrice(
-  context: Context,
+  parts: DbAndClock,
   userId: string,
   productCode: string,
   sellPrice: Rupiah
 ): Promise<SavedPrice> {
-  await findOffer(context.db, productCode);
-  await context.db
+  await findOffer(parts.db, productCode);
+  await parts.db
     .insertInto('savedPrices')
     .values({ userId, productCode, sellPrice })
     .onConflict((conflict) =>
       conflict.columns(['userId', 'productCode']).doUpdateSet({ sellPrice })
     )
     .execute();
-  return selectSaved(context, userId)
+  return selectSaved(parts, userId)
     .where('productCode', '=', productCode)
     .executeTakeFirstOrThrow(notFound);
 }
 
 export async function removeSavedPrice(
-  { db }: Context,
+  { db }: DbAndClock,
   userId: string,
   productCode: string
 ): Promise<void> {

@@ -1,11 +1,18 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Transaction } from 'kysely';
 import pg from 'pg';
+import type { Clock } from '../util/time';
 import { withPreparedStatements } from './prepared';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 export type Trx = Transaction<Tables>;
+
+/** What most use cases need. */
+export interface DbAndClock {
+  db: Database;
+  now: Clock;
+}
 
 export interface OpenDatabase {
   db: Database;

@@ -1,7 +1,6 @@
 import type { Mode } from '@topup/contract';
 import { Migrator, sql } from 'kysely';
 import type { Migration } from 'kysely';
-import { STANDARD_CATEGORIES } from './standardCategories';
 import { SetupError } from '../util/errors';
 import type { Database } from './database';
 import { accounts } from './migrations/001-accounts';
@@ -10,6 +9,8 @@ import { orders } from './migrations/003-orders';
 import { deposits } from './migrations/004-deposits';
 import { office } from './migrations/005-office';
 import { answersToUsers } from './migrations/006-answers-to-users';
+import { attempts } from './migrations/007-attempts';
+import { STANDARD_CATEGORIES } from './standardCategories';
 
 function script(text: string): Migration {
   return { up: async (db) => void (await sql.raw(text).execute(db)) };
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-deposits': script(deposits),
   '005-office': script(office),
   '006-answers-to-users': script(answersToUsers),
+  '007-attempts': script(attempts),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

@@ -12,21 +12,35 @@ import type {
   TransactionStatus,
 } from '@topup/contract';
 import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { Fault, Report, Verdict } from '../suppliers/port';
 
 export type SnKind = 'plain' | 'token' | 'redeemable';
 
-/** Each lane has its own share of calls to the supplier, so none waits behind another. */
-export type Lane = 'single' | 'batch' | 'check';
+export type Lane = 'single' | 'batch';
 
-export type MessageSource = 'send' | 'check' | 'callback' | 'staff';
+export type MessageSource =
+  'send' | 'resend' | 'check' | 'callback' | 'expiry' | 'staff';
 
 export type AlertKind =
   | 'contradiction'
-  | 'reference_reused'
+  | 'duplicate_notice'
+  | 'partly_delivered'
+  | 'sn_repeated'
+  | 'cost_above_price'
   | 'bill_amount_differs'
+  | 'bill_unreadable'
+  | 'debt_written_off'
   | 'supplier_balance_empty'
   | 'supplier_refused'
   | 'payment_unreadable';
+
+/** How somebody says that a sale ended. */
+export interface Claim {
+  verdict: 'success' | 'failed';
+  sn?: string;
+  cost?: Rupiah;
+  reason?: FailReason;
+}
 
 export type UnmatchedReason =
   | 'no_deposit'
@@ -81,7 +95,17 @@ export interface Tables {
     type: LedgerType;
     amount: Rupiah;
     refId: string;
+    repeat: Generated<number>;
     balanceAfter: Rupiah;
+    createdAt: Date;
+  };
+  /** Only ever added to. A user owes the sum of their rows. */
+  debts: {
+    id: Generated<number>;
+    userId: string;
+    saleId: string;
+    kind: 'incurred' | 'collected' | 'cancelled' | 'written_off';
+    amount: Rupiah;
     createdAt: Date;
   };
   adjustmentExplanations: { refId: string; userId: string; text: string };
@@ -104,17 +128,23 @@ export interface Tables {
     cost: Rupiah;
     /** A biller's paired inquiry product at the supplier. */
     inquiryCode: string | null;
+    /** Whether a biller's lone RP figure holds its admin fee. Null while unknown. */
+    rpIncludesFee: boolean | null;
   };
   catalogueState: { tag: string };
   savedPrices: { userId: string; productCode: string; sellPrice: Rupiah };
   supplierQuestions: {
-    reference: Generated<number>;
+    reference: number;
     userId: string;
     productCode: string;
     destination: string;
-    answer: string | null;
+    expects: 'bill' | 'owner';
+    answer: Report | null;
+    /** Until its user has been answered. */
+    isOpen: Generated<boolean>;
     askedAt: Date;
   };
+  questionFees: { reference: number; cost: Rupiah; createdAt: Date };
   inquiries: {
     id: Generated<string>;
     userId: string;
@@ -126,9 +156,11 @@ export interface Tables {
     createdAt: Date;
     expiresAt: Date;
   };
-  transactions: {
+  /** What a user bought. The API calls it a transaction. */
+  sales: {
     id: string;
     userId: string;
+    /** The receipt's number. */
     reference: Generated<number>;
     orderKey: string;
     /** Within its batch; 0 for a single order. */
@@ -146,36 +178,74 @@ export interface Tables {
     inquiryId: string | null;
     bill: Bill | null;
     price: Rupiah;
-    cost: Rupiah;
+    /** The product's cost or the bill's quote. An attempt has what was charged. */
+    listedCost: Rupiah;
     sellPrice: Rupiah;
     status: TransactionStatus;
     sn: string | null;
     supplierRef: string | null;
     failReason: FailReason | null;
     searchText: string;
-    lane: Lane;
-    /** When to call the supplier next. Never null while pending. */
-    dueAt: Date | null;
-    attempts: number;
-    firstSentAt: Date | null;
+    /** When it goes to staff, unless what it waits for comes first. */
+    flagAt: Date | null;
     createdAt: Date;
     updatedAt: Date;
     settledAt: Date | null;
+    correctedAt: Date | null;
   };
+  /** One try at delivering a sale, at one supplier. */
+  attempts: {
+    /** What the supplier knows it by. */
+    reference: number;
+    saleId: string;
+    supplierId: number;
+    /** It is "sent" from the moment that a send may have reached the supplier. */
+    status: 'unsent' | 'sent' | 'success' | 'failed';
+    lane: Lane;
+    /** Its place in its lane. */
+    turn: number;
+    /** The next call, and when it is due. */
+    step: 'send' | 'check';
+    dueAt: Date | null;
+    /** When it is refunded if it is still unsent. */
+    expiresAt: Date;
+    calls: number;
+    /** Of the calls, the checks that were answered. */
+    checks: number;
+    resends: number;
+    repeatNumber: number | null;
+    isAcknowledged: boolean;
+    drewDuplicate: boolean;
+    cost: Rupiah | null;
+    firstSentAt: Date | null;
+  };
+  snOwners: { fingerprint: number; saleId: string };
   abandonedKeys: { userId: string; orderKey: string; createdAt: Date };
   supplierMessages: {
     id: Generated<number>;
-    userId: string;
-    transactionId: string;
+    saleId: string;
+    /** The attempt's. */
+    reference: number;
     source: MessageSource;
     text: string;
-    outcome: 'pending' | 'success' | 'failed';
+    verdict: Verdict;
     createdAt: Date;
   };
-  supplierState: {
-    isDown: boolean;
+  suppliers: {
+    id: Generated<number>;
+    /** Null until a server first starts. */
+    name: string | null;
+    /** Set while its orders are refused. */
+    fault: Fault | null;
     balance: Rupiah | null;
     checkedAt: Date | null;
+  };
+  workers: {
+    id: string;
+    supplierId: number;
+    singleRoom: number;
+    batchRoom: number;
+    seenAt: Date;
   };
   jobs: { name: string; dueAt: Date };
   deposits: {
@@ -239,9 +309,11 @@ export interface Tables {
   alerts: {
     id: Generated<number>;
     kind: AlertKind;
-    transactionId: string | null;
+    saleId: string | null;
     /** Never personal. */
     detail: Generated<string>;
+    /** Of a contradiction. Kept once rejected, so that it is not raised again. */
+    claim: Claim | null;
     createdAt: Date;
     resolvedAt: Date | null;
   };

@@ -137,7 +137,8 @@ test('by day 28 no table holds anything personal, and the ledger stays', async (
   await sandbox.sendResult(orders[0].id, 'success', { sn: 'SNRAHASIA/2' });
   const kept = await db
     .selectFrom('supplierMessages')
-    .selectAll()
+    .innerJoin('sales', 'sales.id', 'saleId')
+    .select('text')
     .where('userId', '=', id)
     .execute();
   expect(kept).toEqual([]);

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@topup/contract';
-import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { sql } from 'kysely';
+import type { Database, DbAndClock } from '../db/database';
+import { codeOf } from '../fulfilment/sn';
 import { later } from '../util/time';
 
 /** Leaves time for a payout, and still ends by day 28. */
@@ -18,10 +19,21 @@ const PERSONAL_TABLES = [
   'adjustmentExplanations',
 ] as const;
 
-async function eraseSomeOrders(db: Database, userId: string): Promise<number> {
+/** Gives the time to go on from, or nothing once all are erased. */
+function eraseSomeSales(db: Database, userId: string, from: Date) {
   return db.transaction().execute(async (trx) => {
-    const erased = await trx
-      .updateTable('transactions')
+    const sales = await trx
+      .selectFrom('sales')
+      .select(['id', 'sn', 'snKind', 'createdAt'])
+      .where('userId', '=', userId)
+      .where('createdAt', '>=', from)
+      .where('destination', '<>', '')
+      .orderBy('createdAt')
+      .limit(ROWS_PER_STEP)
+      .execute();
+    const anyId = sql<string>`any(${sales.map(({ id }) => id)}::uuid[])`;
+    await trx
+      .updateTable('sales')
       .set((eb) => ({
         destination: '',
         zoneId: null,
@@ -30,30 +42,36 @@ async function eraseSomeOrders(db: Database, userId: string): Promise<number> {
         searchText: '',
         // The key was the user's own text.
         orderKey: eb.cast('id', 'text'),
-        dueAt: null,
+        flagAt: null,
       }))
-      .where('id', 'in', (eb) =>
-        eb
-          .selectFrom('transactions')
-          .select('id')
-          .where('userId', '=', userId)
-          .where('destination', '>', '')
-          .limit(ROWS_PER_STEP)
-      )
-      .returning('id')
+      .where('id', '=', anyId)
       .execute();
-    const ids = erased.map(({ id }) => id);
     await trx
       .deleteFrom('supplierMessages')
-      .where((eb) => eb('transactionId', '=', eb.fn.any(eb.val(ids))))
+      .where('saleId', '=', anyId)
       .execute();
-    return erased.length;
+    await trx
+      .updateTable('alerts')
+      .set({ claim: sql`claim - 'sn'` })
+      .where('saleId', '=', anyId)
+      .execute();
+    await trx
+      .deleteFrom('snOwners')
+      .where(
+        'fingerprint',
+        'in',
+        sql<number>`(select sn_fingerprint(unnest(${sales.map(codeOf)}::text[])))`
+      )
+      .where('saleId', '=', anyId)
+      .execute();
+    return sales.at(-1)?.createdAt;
   });
 }
 
 /** Each step can be run again, and the mark comes last. Ledger rows stay. */
 async function eraseAccount(db: Database, userId: string, now: Date) {
-  while ((await eraseSomeOrders(db, userId)) > 0);
+  let from: Date | undefined = new Date(0);
+  while (from) from = await eraseSomeSales(db, userId, from);
   for (const table of PERSONAL_TABLES) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
@@ -91,7 +109,7 @@ async function eraseStaffNotes(db: Database): Promise<void> {
     .execute();
 }
 
-export async function eraseAccounts({ db, now }: Context): Promise<void> {
+export async function eraseAccounts({ db, now }: DbAndClock): Promise<void> {
   const due = await db
     .selectFrom('users')
     .select('id')

@@ -1,11 +1,10 @@
 import { lockUser } from '../accounts/lockUser';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
-import type { Trx } from '../db/database';
+import type { DbAndClock, Trx } from '../db/database';
 import type { Row } from '../db/tables';
+import { holdAfterClosing } from '../payments/reservedAmounts';
 import { Refusal } from '../util/errors';
 import { depositStatus, findDeposit, waitingDeposits } from './readDeposits';
-import { holdAfterClosing } from '../payments/reservedAmounts';
 
 async function markCancelled(trx: Trx, deposit: Row<'deposits'>, now: Date) {
   await holdAfterClosing(trx, deposit, now);
@@ -18,7 +17,7 @@ async function markCancelled(trx: Trx, deposit: Row<'deposits'>, now: Date) {
 }
 
 export function cancelDeposit(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   id: string
 ): Promise<Row<'deposits'>> {

@@ -8,20 +8,21 @@ import {
 import type { DepositRequest } from '@topup/contract';
 import { lockUser } from '../accounts/lockUser';
 import { spendTry } from '../accounts/rateLimit';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
+import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
+import { reserveAmount } from '../payments/reservedAmounts';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 import { methodRules } from './methods';
+import type { DepositSettings } from './methods';
 import { depositsOf, waitingDeposits } from './readDeposits';
-import { reserveAmount } from '../payments/reservedAmounts';
 
 /** A cancelled deposit keeps its amount for days, so one user could use them all up. */
 const DEPOSITS_PER_DAY = 100;
 
 export async function createDeposit(
-  context: Context,
+  parts: DbAndClock & { settings: { deposits: DepositSettings } },
   userId: string,
   requestKey: string,
   { amount, method }: DepositRequest
@@ -29,9 +30,9 @@ export async function createDeposit(
   if (amount < DEPOSIT_MIN || amount > DEPOSIT_MAX) {
     throw new Refusal('amount_out_of_range');
   }
-  return commit(context.db, async (trx) => {
+  return commit(parts.db, async (trx) => {
     await lockUser(trx, userId);
-    const now = context.now();
+    const now = parts.now();
     const earlier = await depositsOf(trx, userId)
       .where('requestKey', '=', requestKey)
       .executeTakeFirst();
@@ -41,7 +42,7 @@ export async function createDeposit(
       return isSame ? earlier : new Refusal('key_reused');
     }
 
-    const rules = methodRules(context.settings.deposits, method);
+    const rules = methodRules(parts.settings.deposits, method);
     if (!rules) throw new Refusal('method_unavailable');
     const waiting = await waitingDeposits(trx, userId, now);
     if (waiting.length >= WAITING_DEPOSITS_MAX) {

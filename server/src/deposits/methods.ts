@@ -5,12 +5,22 @@ import {
   isBankMethod,
   MINUTE_MS,
 } from '@topup/contract';
-import type { DepositMethod, Rupiah } from '@topup/contract';
+import type { BankMethod, DepositMethod, Rupiah } from '@topup/contract';
 import type { PayInstructions } from '../db/tables';
-import type { DepositSettings } from '../settings';
+import { UNIQUE_CODE_MAX } from '../payments/reservedAmounts';
 import { newReference, randomDigits } from '../util/secrets';
 import { dynamicQris, qrisMerchantName } from './qris';
-import { UNIQUE_CODE_MAX } from '../payments/reservedAmounts';
+
+export interface DepositSettings {
+  banks: Partial<
+    Record<BankMethod, { accountNumber: string; accountHolder: string }>
+  >;
+  /** `uniqueAmounts` is for acquirers that do not pass a reference on. */
+  qris?: { staticCode: string; uniqueAmounts: boolean };
+  store?: { chain: string; codePrefix: string };
+  /** A Standard Webhooks secret: whsec_ and base64. */
+  hookSecret: string;
+}
 
 export interface MethodRules {
   lifetimeMs: number;

@@ -1,6 +1,5 @@
 import type { Deposit, DepositStatus, Page } from '@topup/contract';
-import type { Context } from '../context';
-import type { Database } from '../db/database';
+import type { Database, DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import { notFound } from '../util/errors';
 import { toPage } from '../util/paging';
@@ -58,7 +57,7 @@ export function waitingDeposits(db: Database, userId: string, now: Date) {
 }
 
 export async function listDeposits(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   { cursor, limit }: PageRequest
 ): Promise<Page<Deposit>> {

@@ -1,94 +1,101 @@
 import { startOfJakartaDayMs } from '@topup/contract';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
 import { prepared } from '../db/prepared';
-import type { Lane, Row } from '../db/tables';
-import { recordSupplierState } from '../suppliers/health';
-import { readReply } from '../suppliers/h2h/readReport';
-import type { Report } from '../suppliers/h2h/readReport';
-import { later } from '../util/time';
-import { FIRST_CHECK_MS, mayCheck, nextCheckAt } from './schedule';
+import type { Lane } from '../db/tables';
+import type { Reading } from '../suppliers/port';
+import type { Supplier } from '../suppliers/supplier';
+import { IS_INHERITED } from './caseFile';
+import { checkTime, FIRST_CHECK_MS, mayCheck, mayResend } from './schedule';
+import type { Settler } from './settler';
+import { twinsOf } from './twins';
 
-type DueOrder = Pick<
-  Row<'transactions'>,
-  | 'id'
-  | 'reference'
-  | 'productCode'
-  | 'destination'
-  | 'zoneId'
-  | 'bill'
-  | 'status'
-  | 'attempts'
-  | 'dueAt'
-  | 'createdAt'
-  | 'firstSentAt'
->;
+export interface Dispatcher extends DbAndClock {
+  supplier: Supplier;
+  settle: Settler;
+}
 
-const claim = prepared<[Lane, Date, number, Date], DueOrder>(`
-  update transactions
-  set lane = 'check', attempts = attempts + 1, due_at = $4,
-    first_sent_at = coalesce(first_sent_at, $2)
-  where id = any(array(
-    select id from transactions where lane = $1 and due_at <= $2
-    order by due_at limit $3 for no key update skip locked
-  ))
-  returning id, reference, product_code, destination, zone_id, bill,
-    status, attempts, due_at, created_at, first_sent_at
-`);
+/** Each has its own share of the calls to a supplier, so none waits behind another. */
+export type Queue = Lane | 'check';
+
+interface DueAttempt extends Omit<Reading, 'expects'> {
+  isBill: boolean;
+  calls: number;
+  isInherited: boolean;
+  createdAt: Date;
+  firstSentAt: Date;
+  expiresAt: Date;
+}
+
+const SENDABLE = `step = 'send' and (status <> 'unsent' or expires_at > $2 or ${IS_INHERITED})`;
+
+function claimStatement(which: string, order: string) {
+  return prepared<[number, Date, number, Date, Date | null], DueAttempt>(`
+    with claimed as (
+      update attempts a
+      set step = 'check', calls = calls + 1, due_at = $4,
+        status = case status when 'unsent' then 'sent' else status end,
+        first_sent_at = coalesce(first_sent_at, case
+          when ${IS_INHERITED} then (select created_at from sales where id = sale_id) else $2
+        end),
+        repeat_number = case when calls > 0 or $5::timestamptz is null then repeat_number else (
+          select count(*) + 1 from sales s, ${twinsOf('s', '$1', '$5')}
+            and s.id = a.sale_id and e.reference < s.reference
+        ) end
+      where reference = any(array(
+        select reference from attempts where supplier_id = $1 and due_at <= $2 and ${which}
+        order by ${order} limit $3 for no key update skip locked
+      ))
+      returning reference, sale_id, turn, calls, repeat_number, first_sent_at, expires_at,
+        ${IS_INHERITED} as is_inherited
+    )
+    select * from claimed, lateral (
+      select product_code, destination, zone_id, bill is not null as is_bill, created_at
+      from sales where id = sale_id limit 1
+    ) sale
+    order by ${order}
+  `);
+}
+
+const CLAIMS: Record<Queue, ReturnType<typeof claimStatement>> = {
+  single: claimStatement(`lane = 'single' and ${SENDABLE}`, 'turn'),
+  batch: claimStatement(`lane = 'batch' and ${SENDABLE}`, 'turn'),
+  // Newest first: somebody is still waiting for those.
+  check: claimStatement("step = 'check'", 'reference desc'),
+};
 
 /**
- * The attempt is committed before the supplier is called, so whatever happens to
- * this process, the order is only ever asked about afterwards, never sent again.
+ * A call is committed before it is made, so whatever happens to this process,
+ * the attempt is asked about before it is ever sent again.
  */
-export function claimDueOrders(
-  { db, now }: Context,
-  lane: Lane,
+export function claimDue(
+  { db, now, supplier }: Dispatcher,
+  queue: Queue,
   limit: number
-): Promise<DueOrder[]> {
-  return claim(db, lane, now(), limit, later(now(), FIRST_CHECK_MS));
+): Promise<DueAttempt[]> {
+  const at = now();
+  const numberedFrom = supplier.dialect.takesRepeatNumber
+    ? new Date(startOfJakartaDayMs(at.getTime()))
+    : null;
+  const checkAt = checkTime(at, FIRST_CHECK_MS);
+  return CLAIMS[queue](db, supplier.id, at, limit, checkAt, numberedFrom);
 }
 
-async function send(context: Context, order: DueOrder): Promise<Report> {
-  const unsent = { outcome: 'failed', reason: 'unavailable' } as const;
-  const checkedAt = context.now();
-  const today = startOfJakartaDayMs(checkedAt.getTime());
-  if (order.bill && order.createdAt.getTime() < today) {
-    return { ...unsent, text: 'Not sent: the date of its inquiry has passed' };
-  }
-  const exchange = await context.supplier.call({ isCheck: false, ...order });
-  if (exchange.kind === 'answered') {
-    return readReply(exchange.body, 'send', order.reference);
-  }
-  if (exchange.kind === 'unanswered') {
-    return { outcome: 'pending', text: 'Sent, with no answer' };
-  }
-  await recordSupplierState(context, { isDown: true, checkedAt });
-  return { ...unsent, text: 'Not sent: no connection to the supplier' };
-}
-
-async function check(
-  { db, now, supplier }: Context,
-  order: DueOrder
-): Promise<Report | undefined> {
-  await db
-    .updateTable('transactions')
-    .set({ dueAt: nextCheckAt(order, now()) })
-    .where('id', '=', order.id)
-    .where('status', '=', order.status)
-    .where('dueAt', '=', order.dueAt)
-    .execute();
-  if (!mayCheck(order, now())) return undefined;
-  const exchange = await supplier.call({ isCheck: true, ...order });
-  return exchange.kind === 'answered'
-    ? readReply(exchange.body, 'check', order.reference)
-    : undefined;
-}
-
-export async function dispatchOrder(
-  context: Context,
-  order: DueOrder
+export async function dispatch(
+  { now, supplier, settle }: Dispatcher,
+  queue: Queue,
+  due: DueAttempt
 ): Promise<void> {
-  const source = order.attempts === 1 ? 'send' : 'check';
-  const report = await (source === 'send' ? send : check)(context, order);
-  if (report)
-    await context.settle({ reference: order.reference, report, source });
+  const { reference, calls, createdAt, firstSentAt, expiresAt } = due;
+  const isCheck = queue === 'check' || due.isInherited;
+  const source = isCheck ? 'check' : calls === 1 ? 'send' : 'resend';
+  const isStillWanted = {
+    send: () => now() < expiresAt,
+    resend: () => mayResend(createdAt, firstSentAt, now()),
+    check: () => mayCheck(firstSentAt, now()),
+  }[source];
+  const subject: Reading = { ...due, expects: due.isBill ? 'bill' : undefined };
+  const report = await (isCheck
+    ? supplier.ask('check', subject, { isStillWanted })
+    : supplier.buy(subject, { isStillWanted }));
+  await settle({ reference, source, call: calls, read: () => report });
 }

@@ -1,90 +1,154 @@
-import { readBill } from '../suppliers/text/readBill';
-import type { AlertKind, MessageSource, Row } from '../db/tables';
-import type { Report } from '../suppliers/h2h/readReport';
-import { NEVER } from './schedule';
+import { formatRupiah } from '@topup/contract';
+import type { FailReason } from '@topup/contract';
+import type { Alert } from '../alerts/raiseAlert';
+import type { AlertKind, Claim } from '../db/tables';
+import type { Fault } from '../suppliers/port';
+import type {
+  AttemptChanges,
+  CaseFile,
+  CaseUpdate,
+  SaleChanges,
+} from './caseFile';
+import { nextStep } from './schedule';
+import { codeOf, isSameSn } from './sn';
+import { weigh } from './weigh';
+import type { Finding, Hearing } from './weigh';
 
-type Progress = Pick<
-  Row<'transactions'>,
-  'status' | 'sn' | 'supplierRef' | 'failReason' | 'dueAt' | 'settledAt'
->;
-
-export type JudgedOrder = Progress &
-  Pick<Row<'transactions'>, 'attempts' | 'bill' | 'cost'>;
-
-/** Drops the finality of a report that cannot be trusted to describe this order. */
-function asTrusted(
-  order: JudgedOrder,
-  report: Report,
-  source: MessageSource
-): Report {
-  const doubted = { text: report.text, outcome: 'pending' } as const;
-  if (source === 'callback' && order.attempts === 0) {
-    return { ...doubted, alert: 'reference_reused' };
-  }
-  // A later check may have reached the supplier as a resend.
-  const isOvertaken =
-    source === 'send' && report.outcome === 'failed' && order.attempts > 1;
-  return isOvertaken ? doubted : report;
+export interface Ruling extends CaseUpdate {
+  alerts: Alert[];
+  /** The supplier's word against a settled sale. It moves no money by itself. */
+  contradiction?: Claim;
+  isSoldAtLoss: boolean;
 }
 
-function progressOf(order: JudgedOrder, report: Report, now: Date) {
-  const { outcome, sn = null } = report;
-  const supplierRef = report.supplierRef ?? order.supplierRef;
-  if (order.status === 'success' && outcome === 'success' && !order.sn && sn) {
-    return { sn, dueAt: null } satisfies Partial<Progress>;
-  }
-  if (order.status !== 'pending') return undefined;
-  if (outcome === 'pending') {
-    // Asking again would only bring back the earlier order's result.
-    const isReused = report.alert === 'reference_reused' && order.attempts > 0;
-    return isReused ? { dueAt: NEVER } : undefined;
-  }
-  const settled = { supplierRef, settledAt: now, dueAt: null };
-  if (outcome === 'failed') {
-    const failReason = report.reason ?? 'rejected';
-    return {
-      ...settled,
-      status: 'refunded',
-      failReason,
-    } satisfies Partial<Progress>;
-  }
-  // An order that was sent stays due until its SN has come.
-  const awaitsSn = !sn && order.attempts > 0;
-  const dueAt = awaitsSn ? order.dueAt : null;
-  return {
-    ...settled,
-    status: 'success',
-    sn,
-    dueAt,
-  } satisfies Partial<Progress>;
+/** About the seller's account, whichever order revealed them. */
+const ACCOUNT_ALERTS: Partial<Record<Fault, AlertKind>> = {
+  deposit_empty: 'supplier_balance_empty',
+  login_refused: 'supplier_refused',
+};
+
+export function contradicts(
+  sale: Pick<CaseFile['sale'], 'status' | 'sn' | 'snKind'>,
+  { verdict, sn = null }: Omit<Claim, 'sn'> & { sn?: string | null }
+): boolean {
+  if (sale.status === 'pending') return false;
+  if (verdict === 'failed') return sale.status === 'success';
+  if (sale.status === 'refunded') return true;
+  const [held, claimed] = [codeOf(sale), codeOf({ ...sale, sn })];
+  return Boolean(held && claimed && !isSameSn(sale.snKind, held, claimed));
 }
 
-function alertFor(order: JudgedOrder, report: Report): AlertKind | undefined {
-  const { outcome, sn } = report;
-  const contradicts =
-    order.status === 'refunded'
-      ? outcome === 'success'
-      : order.status === 'success' &&
-        (outcome === 'failed' || Boolean(sn && order.sn && sn !== order.sn));
-  if (contradicts) return 'contradiction';
-  // A bill's payment carries no amount, so the supplier may charge other than it quoted.
-  const charged =
-    order.bill && !order.sn && sn ? readBill(sn)?.total : undefined;
-  if (charged && charged !== order.cost) return 'bill_amount_differs';
-  return report.alert;
+function claimOf({ report }: Hearing, finding: Finding): Claim | undefined {
+  const { verdict, drewDuplicate } = finding;
+  const { sn, cost, reason: cause = 'rejected' } = report;
+  if (verdict === 'success') return { verdict, sn, cost: cost || undefined };
+  const reason: FailReason = cause === 'no_bill' ? 'rejected' : cause;
+  return verdict === 'failed'
+    ? { verdict, reason: drewDuplicate ? 'repeat_refused' : reason }
+    : undefined;
 }
 
-/** What a report changes in an order, and what staff must hear of it. */
-export function judgeReport(
-  order: JudgedOrder,
-  received: Report,
-  source: MessageSource,
+/** What a sale and its attempt become when this is how they ended. */
+export function endedAs(claim: Claim, now: Date) {
+  const sale: SaleChanges = {
+    status: claim.verdict === 'success' ? 'success' : 'refunded',
+    sn: claim.sn ?? null,
+    failReason:
+      claim.verdict === 'failed' ? (claim.reason ?? 'rejected') : null,
+    settledAt: now,
+  };
+  const attempt: AttemptChanges = { status: claim.verdict };
+  if (claim.verdict === 'failed') attempt.cost = null;
+  return { sale, attempt };
+}
+
+function progressOf(
+  { sale, report }: Hearing,
+  claim: Claim | undefined,
   now: Date
-) {
-  const report = asTrusted(order, received, source);
+): Pick<CaseUpdate, 'sale' | 'attempt'> {
+  if (claim && sale.status === 'pending') {
+    const ended = endedAs(claim, now);
+    ended.sale.supplierRef = report.supplierRef ?? null;
+    return ended;
+  }
+  const bringsSn = sale.status === 'success' && claim?.sn && !codeOf(sale);
+  return { sale: bringsSn ? { sn: claim.sn } : undefined, attempt: {} };
+}
+
+function chargedCost({ sale, report }: Hearing, { verdict }: Finding) {
+  const isOwn =
+    verdict === 'success' ||
+    (verdict === 'pending' && report.evidence === 'status');
+  // What was held for a pending order may be reported after what it came to.
+  const isCurrent = sale.status === 'pending' || sale.status === verdict;
+  return isOwn && isCurrent && report.cost ? report.cost : undefined;
+}
+
+/** A bill's payment carries no amount, so the supplier may charge other than it quoted. */
+function isBillChanged({ sale, report }: Hearing, changes?: SaleChanges) {
+  const total = report.bill?.total;
+  return Boolean(changes?.sn && total && total !== sale.listedCost);
+}
+
+/** A call that met no words is worth keeping only when it was the order itself. */
+function isWorthKeeping({ report, source }: Hearing, { verdict }: Finding) {
+  if (report.evidence === 'never_sent') return verdict === 'failed';
+  const isWordless =
+    report.evidence === 'throttled' || report.fault === 'no_answer';
+  return !isWordless || source === 'send';
+}
+
+/** The one place that decides what a report may do. It reads and writes nothing. */
+export function judge(hearing: Hearing, now: Date): Ruling {
+  const { sale, attempt, report, source } = hearing;
+  const finding = weigh(hearing);
+  const { verdict } = finding;
+  const claim = claimOf(hearing, finding);
+  const contradiction = claim && contradicts(sale, claim) ? claim : undefined;
+  const progress = progressOf(hearing, claim, now);
+  const cost = contradiction ? undefined : chargedCost(hearing, finding);
+
+  const learnt: AttemptChanges = {
+    cost: cost ?? attempt.cost,
+    drewDuplicate: attempt.drewDuplicate || finding.drewDuplicate === true,
+    isAcknowledged:
+      attempt.isAcknowledged ||
+      (report.evidence === 'status' && verdict !== 'unknown'),
+    ...progress.attempt,
+  };
+  const after = {
+    ...hearing,
+    sale: { ...sale, ...progress.sale },
+    attempt: { ...attempt, ...learnt },
+  };
+
+  const saleId = sale.id;
+  const alerts: Alert[] = finding.alert
+    ? [{ kind: finding.alert, saleId }]
+    : [];
+  const accountAlert = report.fault && ACCOUNT_ALERTS[report.fault];
+  if (accountAlert) alerts.push({ kind: accountAlert });
+  if (isBillChanged(hearing, progress.sale)) {
+    alerts.push({ kind: 'bill_amount_differs', saleId });
+  }
+  const isSoldAtLoss =
+    cost !== undefined && cost !== attempt.cost && cost > sale.price;
+  if (isSoldAtLoss) {
+    const [paid, got] = [cost, sale.price].map((it) => formatRupiah(it, 'en'));
+    const detail = `${sale.productCode} cost ${paid} and sold for ${got}`;
+    alerts.push({ kind: 'cost_above_price', detail });
+  }
+
   return {
-    report,
-    alert: alertFor(order, report),
-    progress: progressOf(order, report, now),
+    file: hearing,
+    sale: progress.sale,
+    attempt: { ...learnt, ...nextStep(after, now) },
+    message: isWorthKeeping(hearing, finding)
+      ? { source, text: report.text, verdict }
+      : undefined,
+    alerts,
+    contradiction,
+    isSoldAtLoss,
   };
 }

@@ -9,6 +9,12 @@ async function twoSentOrders() {
   const user = await sandbox.signUp({ balance: 100_000 });
   const orders = [await user.buy(), await user.buy()];
   await sandbox.workers.runDue();
+  for (const order of orders) {
+    const purchases = await sandbox.purchases();
+    order.reference = purchases.find(
+      (it) => it.transactionId === order.id
+    ).reference;
+  }
   const read = () => Promise.all(orders.map(({ id }) => user.transaction(id)));
   return { user, orders, read };
 }
@@ -20,7 +26,12 @@ function succeedTogether(...news) {
       sandbox.context
         .settle({
           reference: Number(reference),
-          report: { outcome: 'success', text: sn, sn },
+          read: () => ({
+            verdict: 'success',
+            evidence: 'status',
+            text: sn,
+            sn,
+          }),
           source: 'callback',
         })
         .catch(({ code }) => code)
@@ -45,7 +56,7 @@ test('each order in a group gets its own SN, and a second report on one is still
   expect(await read()).toMatchObject([{ sn: 'A\\1' }, { sn: 'B "2"' }]);
   const alerts = sandbox.context.db.selectFrom('alerts').selectAll();
   expect(await alerts.execute()).toMatchObject([
-    { kind: 'contradiction', transactionId: first.id },
+    { kind: 'contradiction', saleId: first.id },
   ]);
 });
 
@@ -56,11 +67,11 @@ test("a fault in one order's settlement stops only that order", async () => {
     orders: [first, second],
     read,
   } = await twoSentOrders();
-  await sql`alter table transactions add constraint faulty check (sn <> 'faulty')`.execute(
+  await sql`alter table sales add constraint faulty check (sn <> 'faulty')`.execute(
     db
   );
   onTestFinished(() =>
-    sql`alter table transactions drop constraint faulty`.execute(db)
+    sql`alter table sales drop constraint faulty`.execute(db)
   );
 
   expect(await succeedTogether([first, 'faulty'], [second, 'sound'])).toEqual([

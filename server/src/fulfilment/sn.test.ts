@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 import { shownSn } from './sn';
 
-const payment = { bill: {}, supplierRef: '9001', reference: 700001 };
+const payment = {
+  bill: {},
+  destination: '410000000604',
+  supplierRef: '9001',
+  reference: 700001,
+};
 
 test.each([
   ['SITI/TAG:85200/ADMIN:3000/TTAG:88200/MET:10100-10180', '9001'],
@@ -10,6 +15,7 @@ test.each([
   ['ABDURRAHMAN/TAG:85200/ADM:3000', '9001'],
   ['SITI/TTAG:88200/REF:0PLN210Z88AB12', '0PLN210Z88AB12'],
   ['SITI / No Ref = 7788990011223 / 88200', '7788990011223'],
+  ['SITI/TAG:88200/Ref:410000000604/No Resi:800000605', '800000605'],
   ['0PLN210Z88AB12', '0PLN210Z88AB12'],
   ['R270106.1015', 'R270106.1015'],
   [null, null],

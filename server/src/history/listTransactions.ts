@@ -2,8 +2,7 @@ import { searchTerms } from '@topup/contract';
 import type { Page, Transaction, TransactionQuery } from '@topup/contract';
 import { sql } from 'kysely';
 import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
-import type { Context } from '../context';
-import type { Database } from '../db/database';
+import type { Database, DbAndClock } from '../db/database';
 import type { Row, Tables } from '../db/tables';
 import { toTransaction } from '../orders/toTransaction';
 import { toPage } from '../util/paging';
@@ -23,7 +22,7 @@ type Filters = PageRequest &
 /** Reading this many rows in order is cheaper than the index for a common term. */
 const RECENT_ROWS = 2000;
 
-type Query = SelectQueryBuilder<Tables, 'transactions', object>;
+type Query = SelectQueryBuilder<Tables, 'sales', object>;
 
 function within(source: Query, userId: string, { from, to }: Days): Query {
   let query = source.where('userId', '=', userId);
@@ -32,8 +31,8 @@ function within(source: Query, userId: string, { from, to }: Days): Query {
   return query;
 }
 
-export function transactionsIn(db: Database, userId: string, days: Days) {
-  return within(db.selectFrom('transactions'), userId, days);
+export function salesOf(db: Database, userId: string, days: Days) {
+  return within(db.selectFrom('sales'), userId, days);
 }
 
 function filtered(source: Query, userId: string, filters: Filters): Query {
@@ -74,7 +73,7 @@ async function search(
   userId: string,
   filters: Filters,
   terms: string[]
-): Promise<Row<'transactions'>[]> {
+): Promise<Row<'sales'>[]> {
   if (terms.length === 0) return [];
   const wanted = filters.limit + 1;
   const holdsTerm = sql<SqlBool>`(${sql.join(
@@ -85,24 +84,22 @@ async function search(
   const among = (rows: Expression<unknown>) =>
     db
       .selectFrom(
-        sql<Row<'transactions'>>`(select * from (${rows}) chosen offset 0)`.as(
-          'transactions'
-        )
+        sql<Row<'sales'>>`(select * from (${rows}) chosen offset 0)`.as('sales')
       )
       .where(holdsTerm) as unknown as Query;
 
   const newest = newestFirst(
-    filtered(db.selectFrom('transactions'), userId, filters),
+    filtered(db.selectFrom('sales'), userId, filters),
     RECENT_ROWS
   );
   const recent = await newestFirst(among(newest), wanted).execute();
   if (recent.length === wanted) return recent;
 
   const candidates = sql`
-    select * from transactions where status <> 'pending'
+    select * from sales where status <> 'pending'
       and search_grams(user_id, search_text) @@ ${gramQuery(userId, terms)}::tsquery
     union all
-    select * from transactions where status = 'pending' and user_id = ${userId}`;
+    select * from sales where status = 'pending' and user_id = ${userId}`;
   return newestFirst(
     filtered(among(candidates), userId, filters),
     wanted
@@ -110,7 +107,7 @@ async function search(
 }
 
 export async function listTransactions(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   filters: Filters
 ): Promise<Page<Transaction>> {
@@ -118,7 +115,7 @@ export async function listTransactions(
   const rows = filters.q?.trim()
     ? await search(db, userId, { ...filters, limit }, searchTerms(filters.q))
     : await newestFirst(
-        filtered(db.selectFrom('transactions'), userId, filters),
+        filtered(db.selectFrom('sales'), userId, filters),
         limit + 1
       ).execute();
   return toPage(

@@ -1,18 +1,21 @@
-import { RECENT_SALES } from '@topup/contract';
+import { DAY_MS, RECENT_SALES } from '@topup/contract';
 import type { Overview, RecentSale } from '@topup/contract';
 import { sql } from 'kysely';
 import { readUser } from '../accounts/profile';
-import type { Context } from '../context';
-import type { Database } from '../db/database';
+import type { Database, DbAndClock } from '../db/database';
 import { toDeposit, waitingDeposits } from '../deposits/readDeposits';
 import { toTransaction } from '../orders/toTransaction';
-import { newestFirst, transactionsIn } from './listTransactions';
+import { later } from '../util/time';
+import { newestFirst, salesOf } from './listTransactions';
+
+const CORRECTIONS_SHOWN_MS = 30 * DAY_MS;
+const CORRECTIONS_MAX = 20;
 
 export async function countPending(
   db: Database,
   userId: string
 ): Promise<number> {
-  const { count } = await transactionsIn(db, userId, {})
+  const { count } = await salesOf(db, userId, {})
     .where('status', '=', 'pending')
     .select(sql<number>`count(*)`.as('count'))
     .executeTakeFirstOrThrow();
@@ -23,14 +26,14 @@ function countBatch(db: Database, batchId: string) {
   const count = <Status extends string>(status: Status) =>
     sql<number>`count(*) filter (where status = ${status})`.as(status);
   return db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .where('batchId', '=', batchId)
     .select([count('pending'), count('success'), count('refunded')])
     .executeTakeFirstOrThrow();
 }
 
-async function recentSales({ db, now }: Context, userId: string) {
-  const rows = await newestFirst(transactionsIn(db, userId, {}), RECENT_SALES)
+async function recentSales({ db, now }: DbAndClock, userId: string) {
+  const rows = await newestFirst(salesOf(db, userId, {}), RECENT_SALES)
     .where('position', '=', 0)
     .execute();
   return Promise.all(
@@ -41,21 +44,33 @@ async function recentSales({ db, now }: Context, userId: string) {
   );
 }
 
+async function correctedSales({ db, now }: DbAndClock, userId: string) {
+  const rows = await salesOf(db, userId, {})
+    .selectAll()
+    .where('correctedAt', '>', later(now(), -CORRECTIONS_SHOWN_MS))
+    .orderBy('correctedAt', 'desc')
+    .limit(CORRECTIONS_MAX)
+    .execute();
+  return rows.map((row) => toTransaction(row, now()));
+}
+
 export async function readOverview(
-  context: Context,
+  parts: DbAndClock,
   userId: string
 ): Promise<Overview> {
-  const { db, now } = context;
+  const { db, now } = parts;
   // Counted first: the app stops polling at zero, so the rest must not be older.
   const pendingCount = await countPending(db, userId);
-  const [recent, deposits] = await Promise.all([
-    recentSales(context, userId),
+  const [recent, corrected, deposits] = await Promise.all([
+    recentSales(parts, userId),
+    correctedSales(parts, userId),
     waitingDeposits(db, userId, now()),
   ]);
   return {
     recent,
+    corrected,
     pendingCount,
     waitingDeposits: deposits.map((row) => toDeposit(row, now())),
-    user: await readUser(context, userId),
+    user: await readUser(parts, userId),
   };
 }

@@ -1,17 +1,17 @@
 import type { RecentDestination } from '@topup/contract';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
 import { toTransaction } from '../orders/toTransaction';
-import { newestFirst, transactionsIn } from './listTransactions';
+import { newestFirst, salesOf } from './listTransactions';
 
 const ROWS_READ = 60;
 const DESTINATIONS_SHOWN = 10;
 
 export async function recentDestinations(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   { category, product }: { category: string; product?: string }
 ): Promise<RecentDestination[]> {
-  let sales = newestFirst(transactionsIn(db, userId, {}), ROWS_READ)
+  let sales = newestFirst(salesOf(db, userId, {}), ROWS_READ)
     .where('categoryCode', '=', category)
     .where('status', '<>', 'refunded');
   if (product) sales = sales.where('productCode', '=', product);

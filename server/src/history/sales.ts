@@ -6,11 +6,11 @@ import { notFound, Refusal } from '../util/errors';
 /** One transaction, or every serial of a batch. */
 export type Sale = { userId: string } & ({ id: string } | { batchId: string });
 
-export type SaleRows = [Row<'transactions'>, ...Row<'transactions'>[]];
+export type SaleRows = [Row<'sales'>, ...Row<'sales'>[]];
 
 export async function findSale(db: Database, sale: Sale): Promise<SaleRows> {
   const [first, ...rest] = await db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .selectAll()
     .where((eb) => eb.and(sale))
     .orderBy('position')
@@ -27,7 +27,7 @@ export async function setSellPrice(
   now: Date
 ): Promise<SaleRows> {
   const { numUpdatedRows } = await db
-    .updateTable('transactions')
+    .updateTable('sales')
     .set({ sellPrice, updatedAt: now })
     .where((eb) => eb.and(sale))
     .where('status', '=', 'success')

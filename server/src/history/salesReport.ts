@@ -1,15 +1,15 @@
 import type { SalesReport } from '@topup/contract';
 import { sql } from 'kysely';
-import type { Context } from '../context';
-import { transactionsIn } from './listTransactions';
+import type { DbAndClock } from '../db/database';
+import { salesOf } from './listTransactions';
 import type { Days } from './listTransactions';
 
 export async function salesReport(
-  { db }: Context,
+  { db }: DbAndClock,
   userId: string,
   days: Days
 ): Promise<SalesReport> {
-  const totals = await transactionsIn(db, userId, days)
+  const totals = await salesOf(db, userId, days)
     .where('status', '=', 'success')
     .select([
       sql<number>`count(*)`.as('count'),

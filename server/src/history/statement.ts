@@ -1,16 +1,16 @@
 import type { LedgerEntry, Page } from '@topup/contract';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
 import { toPage } from '../util/paging';
 import type { PageRequest } from '../util/paging';
 
 export async function listEntries(
-  { db }: Context,
+  { db }: DbAndClock,
   userId: string,
   { cursor, limit }: PageRequest
 ): Promise<Page<LedgerEntry>> {
   const rows = await db
     .selectFrom('ledgerEntries')
-    .leftJoin('transactions', 'transactions.id', 'ledgerEntries.refId')
+    .leftJoin('sales', 'sales.id', 'ledgerEntries.refId')
     .leftJoin('deposits', 'deposits.id', 'ledgerEntries.refId')
     .leftJoin(
       'adjustmentExplanations as why',

@@ -7,18 +7,20 @@ export interface Posting {
   type: LedgerType;
   /** Signed. */
   amount: Rupiah;
-  /** The database takes one row for each refId and type. */
+  /** The database takes one row for each refId, type and repeat. */
   refId: string;
+  /** Above 0 only when a sale has been corrected. */
+  repeat?: number;
 }
 
 /**
  * The only writer of balances and ledger rows, as WITH clauses so that a cause and
- * its entries can be one statement. `source` selects user_id, type, amount, ref_id
- * and a turn that orders them. An overdraft fails the transaction.
+ * its entries can be one statement. `source` selects user_id, type, amount, ref_id,
+ * repeat and a turn that orders them. An overdraft fails the transaction.
  */
 export function postingClauses(source: string, at: string): string {
   return `
-    posting (user_id, type, amount, ref_id, turn) as (${source}),
+    posting (user_id, type, amount, ref_id, repeat, turn) as (${source}),
     moved as (
       update users
       set balance = balance + total, balance_version = balance_version + entries
@@ -30,8 +32,8 @@ export function postingClauses(source: string, at: string): string {
       returning id, balance - total as old_balance, balance_version - entries as old_version
     ),
     entered as (
-      insert into ledger_entries (user_id, position, type, amount, ref_id, balance_after, created_at)
-      select user_id, old_version + row_number() over own, type, amount, ref_id,
+      insert into ledger_entries (user_id, position, type, amount, ref_id, repeat, balance_after, created_at)
+      select user_id, old_version + row_number() over own, type, amount, ref_id, repeat,
         old_balance + sum(amount) over own, ${at}
       from posting left join moved on moved.id = user_id
       window own as (partition by user_id order by turn)
@@ -39,10 +41,10 @@ export function postingClauses(source: string, at: string): string {
 }
 
 const LISTED =
-  'select * from unnest($1::uuid[], $2::text[], $3::bigint[], $4::uuid[]) with ordinality';
+  'select * from unnest($1::uuid[], $2::text[], $3::bigint[], $4::uuid[], $5::integer[]) with ordinality';
 
-const post = prepared<[string[], string[], number[], string[], Date]>(
-  `with ${postingClauses(LISTED, '$5')} select`
+const post = prepared<[string[], string[], number[], string[], number[], Date]>(
+  `with ${postingClauses(LISTED, '$6')} select`
 );
 
 export async function postToLedger(
@@ -56,6 +58,7 @@ export async function postToLedger(
     postings.map((posting) => posting.type),
     postings.map((posting) => posting.amount),
     postings.map((posting) => posting.refId),
+    postings.map((posting) => posting.repeat ?? 0),
     at
   );
 }

@@ -1,14 +1,11 @@
 import { isAscii } from 'node:buffer';
 import { createSecureContext } from 'node:tls';
-import { BANK_METHODS, SECOND_MS } from '@topup/contract';
+import { BANK_METHODS } from '@topup/contract';
 import { checkMethods, offeredMethods } from '../deposits/methods';
+import type { DepositSettings } from '../deposits/methods';
+import type { Settings } from '../settings';
+import type { SmsSettings } from '../sms/sendSms';
 import { SetupError } from '../util/errors';
-import type {
-  DepositSettings,
-  Settings,
-  SmsSettings,
-  SupplierSettings,
-} from '../settings';
 import {
   addressList,
   Environment,
@@ -23,6 +20,7 @@ import {
   text,
   wholeNumber,
 } from './environment';
+import { readSupplier } from './supplierSettings';
 
 export interface LiveSettings {
   settings: Settings;
@@ -30,11 +28,6 @@ export interface LiveSettings {
   logLevel: string;
   /** Without one, there is no /metrics. */
   metricsToken?: string;
-}
-
-function callbackSecret(value: string): string {
-  const inPath = matching(/^[\w-]{0,200}$/, 'letters, digits, - and _ only');
-  return inPath(secret(value));
 }
 
 function hookSecret(value: string): string {
@@ -47,25 +40,6 @@ function hookSecret(value: string): string {
     : refuse(
         'must be whsec_ and 24 or more random bytes: whsec_$(openssl rand -base64 32)'
       );
-}
-
-function readSupplier(env: Environment): SupplierSettings {
-  const signatures = oneOf('empty_fields', 'check_balance');
-  const timeout = env.optional('SUPPLIER_TIMEOUT_SECONDS', wholeNumber(1, 50));
-  return {
-    url: env.required('SUPPLIER_URL', outsideUrl),
-    memberId: env.required('SUPPLIER_MEMBER_ID', text),
-    pin: env.required('SUPPLIER_PIN', text),
-    password: env.required('SUPPLIER_PASSWORD', text),
-    callbackSecret: env.required('SUPPLIER_CALLBACK_SECRET', callbackSecret),
-    callbackAddresses: env.required('SUPPLIER_CALLBACK_ADDRESSES', addressList),
-    balanceSignature:
-      env.optional('SUPPLIER_BALANCE_SIGNATURE', signatures) ?? 'empty_fields',
-    zoneSeparator: env.optional('SUPPLIER_ZONE_SEPARATOR', text) ?? '',
-    timeoutMs: (timeout ?? 20) * SECOND_MS,
-    lowBalance:
-      env.optional('SUPPLIER_LOW_BALANCE', wholeNumber(0, 1e12)) ?? 1_000_000,
-  };
 }
 
 function readSms(env: Environment): SmsSettings {

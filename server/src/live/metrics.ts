@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@topup/contract';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { Api } from '../api/api';
+import { readSupplierState } from '../books/supplierState';
+import { countPendingSales, countWorkload } from '../books/workload';
 import type { Context } from '../context';
 import { notFound } from '../util/errors';
-import type { Api } from '../api/api';
-import { countWorkload } from '../books/workload';
 import { secretsMatch } from '../util/secrets';
 
 /** Gauges of the shared database, which every process reports alike. Returns their refresher. */
@@ -11,27 +12,18 @@ function databaseGauges(registry: Registry, context: Context) {
   const gauge = (name: string, help: string, labelNames: string[] = []) =>
     new Gauge({ name, help, labelNames, registers: [registry] });
   const databaseUp = gauge('topup_database_up', '1 if the database answers');
-  const supplierUp = gauge('topup_supplier_up', '1 if the supplier answers');
+  const supplierUp = gauge('topup_supplier_up', '1 if it takes orders');
+  const workers = gauge('topup_workers', 'Processes that are sending orders');
   const balance = gauge('topup_supplier_balance_rupiah', 'NaN while unknown');
   const pending = gauge('topup_pending_orders', 'Orders with no result yet');
   const waiting = gauge('topup_waiting_for_staff', 'Work for staff', ['queue']);
 
   async function read() {
-    const state = await context.db
-      .selectFrom('supplierState')
-      .selectAll()
-      .select((eb) =>
-        eb
-          .selectFrom('transactions')
-          .select(eb.fn.countAll<number>().as('count'))
-          .where('dueAt', 'is not', null)
-          .where('status', '=', 'pending')
-          .as('pending')
-      )
-      .executeTakeFirstOrThrow();
-    supplierUp.set(state.isDown ? 0 : 1);
+    const state = await readSupplierState(context.db, context.supplier.id);
+    supplierUp.set(state.fault ? 0 : 1);
     balance.set(state.balance ?? NaN);
-    pending.set(state.pending ?? 0);
+    workers.set(state.workers);
+    pending.set(await countPendingSales(context.db));
     for (const [queue, count] of Object.entries(await countWorkload(context))) {
       waiting.set({ queue }, count);
     }

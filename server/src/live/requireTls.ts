@@ -1,5 +1,5 @@
-import { Refusal } from '../util/errors';
 import type { Api } from '../api/api';
+import { Refusal } from '../util/errors';
 
 /** A load balancer and a scraper call these directly. They carry nothing of a user's. */
 const DIRECT_ROUTES = ['/health', '/metrics'];

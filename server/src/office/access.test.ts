@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { DEMO_STAFF } from '../../../sandbox/src/demoSettings';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { PAGES } from './pages';
 import { addStaff, disableStaff, resetStaff } from '../staff/accounts';
+import { PAGES } from './pages';
 import { postSignIn, signInToOffice } from './testing/staffClient';
 
 const sandbox = useSandbox();

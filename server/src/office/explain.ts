@@ -6,8 +6,7 @@ import {
   fileTooLarge,
   PriceListError,
 } from '../catalogue/priceList/problems';
-import { Refusal } from '../util/errors';
-import { FormProblem } from './page';
+import { Refusal, StaffProblem } from '../util/errors';
 import { bullets } from './view/parts';
 import type { Content } from './view/parts';
 
@@ -41,7 +40,7 @@ function explainRefusal({ code, details, message }: Refusal): string {
 
 export function explain(thrown: unknown, log: Logger): Explanation {
   const error = unwrap(thrown);
-  if (error instanceof FormProblem || error instanceof Fault) {
+  if (error instanceof StaffProblem || error instanceof Fault) {
     return { status: 422, text: error.message };
   }
   if (error instanceof PriceListError) {

@@ -32,6 +32,3 @@ export interface Page {
   hasPreview?: boolean;
   bodyLimitBytes?: number;
 }
-
-/** Staff can put this right. Nothing has changed. */
-export class FormProblem extends Error {}

@@ -1,7 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
+import { jakartaTime } from '../util/time';
 import { signInToOffice } from './testing/staffClient';
-import { jakartaTime, rupiah } from './view/format';
+import { rupiah } from './view/format';
 
 const sandbox = useSandbox();
 let office;

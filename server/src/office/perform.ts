@@ -1,11 +1,15 @@
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
 import { lockName } from '../db/lockName';
-import { recordAudit } from '../staff/auditLog';
+import type { Row } from '../db/tables';
+import type { StaffAct } from '../fulfilment/byHand';
+import { actionOfForm, recordAudit } from '../staff/auditLog';
 import type { AuditEntry } from '../staff/auditLog';
-import { FormProblem } from './page';
+import { StaffProblem } from '../util/errors';
+import { isUuid, parseSerial } from '../util/identifiers';
 import type { Visit } from './page';
-import { isUuid, readText } from './readForm';
+import { readText } from './readForm';
+import { sentence } from './view/format';
 
 const REASON_MAX_LENGTH = 300;
 
@@ -14,23 +18,46 @@ export class AlreadyDone extends Error {}
 
 type Effect = Pick<AuditEntry, 'userId' | 'subject' | 'detail'>;
 
-/** Every action runs here: once for its form, with a reason, in one commit with its audit row. */
+/** Every action runs here: once for its form, with a reason, in one commit with its audit rows. */
 export async function perform(
   { db, now, form, staff }: Visit,
-  work: (trx: Trx) => Promise<Effect>
+  work: (trx: Trx) => Promise<Effect | Effect[]>
 ): Promise<void> {
   const { formId = '', action = '' } = form;
-  if (!isUuid(formId)) throw new FormProblem('Send the form again.');
+  if (!isUuid(formId)) throw new StaffProblem('Send the form again.');
   const reason = readText(form.reason, 'a reason', REASON_MAX_LENGTH);
   await commit(db, async (trx) => {
     await lockName(trx, `form:${formId}`);
-    const earlier = await trx
-      .selectFrom('auditLog')
-      .select('id')
-      .where('formId', '=', formId)
-      .executeTakeFirst();
-    if (earlier) throw new AlreadyDone();
-    const entry = { ...(await work(trx)), action, reason, formId };
-    await recordAudit(trx, { ...entry, actor: staff.username }, now());
+    if (await actionOfForm(trx, formId)) throw new AlreadyDone();
+    const done = { action, reason, actor: staff.username };
+    for (const [at, effect] of [await work(trx)].flat().entries()) {
+      const once = at === 0 ? formId : null;
+      await recordAudit(trx, { ...effect, ...done, formId: once }, now());
+    }
   });
+}
+
+type Sale = Pick<Row<'sales'>, 'userId' | 'reference' | 'price'>;
+
+export function actOn(visit: Visit, trx: Trx, receiptNumber: string): StaffAct {
+  return {
+    trx,
+    receiptNumber: parseSerial(receiptNumber) ?? 0,
+    note: `${sentence(visit.form.action ?? '')} by ${visit.staff.username}`,
+    now: visit.now(),
+  };
+}
+
+export function effectOn({ userId, reference, price }: Sale): Effect {
+  return { userId, subject: String(reference), detail: { price } };
+}
+
+/** For an action on one sale, by default that of the page. */
+export function performOnSale(
+  visit: Visit,
+  work: (act: StaffAct) => Promise<Sale>
+) {
+  return perform(visit, (trx) =>
+    work(actOn(visit, trx, visit.id)).then(effectOn)
+  );
 }

@@ -1,7 +1,7 @@
 import { parseRupiah, SELL_PRICE_MAX, tidyLine } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
-import { notFound } from '../util/errors';
-import { FormProblem } from './page';
+import { notFound, StaffProblem } from '../util/errors';
+import { isUuid } from '../util/identifiers';
 import type { Texts } from './page';
 import { rupiah } from './view/format';
 
@@ -14,18 +14,9 @@ export function textsOf(values: unknown): Texts {
   );
 }
 
-export function isUuid(text: string): boolean {
-  return /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text);
-}
-
 export function requireUuid(text = ''): string {
   if (!isUuid(text)) throw notFound();
   return text;
-}
-
-/** A row's number, a page's number or an order's reference. */
-export function parseSerial(text = ''): number | null {
-  return /^\d{1,15}$/.test(text) ? Number(text) : null;
 }
 
 export function readOptionalText(
@@ -35,7 +26,7 @@ export function readOptionalText(
 ): string {
   const text = tidyLine(typed ?? '');
   if (text.length > maxLength) {
-    throw new FormProblem(`Give ${what} of at most ${maxLength} characters.`);
+    throw new StaffProblem(`Give ${what} of at most ${maxLength} characters.`);
   }
   return text;
 }
@@ -46,14 +37,14 @@ export function readText(
   maxLength: number
 ): string {
   const text = readOptionalText(typed, what, maxLength);
-  if (!text) throw new FormProblem(`Give ${what}.`);
+  if (!text) throw new StaffProblem(`Give ${what}.`);
   return text;
 }
 
 export function readAmount(typed = ''): Rupiah {
   const amount = parseRupiah(typed);
   if (amount && amount <= SELL_PRICE_MAX) return amount;
-  throw new FormProblem(
+  throw new StaffProblem(
     `Give a whole amount from Rp1 to ${rupiah(SELL_PRICE_MAX)}, such as 50.000.`
   );
 }
@@ -64,11 +55,6 @@ export function readChoice<Choice extends string>(
   what: string
 ): Choice {
   const choice = choices.find((each) => each === typed);
-  if (choice === undefined) throw new FormProblem(`Choose ${what}.`);
+  if (choice === undefined) throw new StaffProblem(`Choose ${what}.`);
   return choice;
-}
-
-/** A LIKE pattern in which the typed text stays text. */
-export function containing(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }

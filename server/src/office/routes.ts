@@ -7,6 +7,7 @@ import { fileTooLarge } from '../catalogue/priceList/problems';
 import { loadCatalogue } from '../catalogue/priceList/storedCatalogue';
 import { writePriceList } from '../catalogue/priceList/writePriceList';
 import type { Context } from '../context';
+import { findStaffSession, signOutStaff } from '../staff/sessions';
 import { notFound } from '../util/errors';
 import { secretsMatch } from '../util/secrets';
 import { explain } from './explain';
@@ -16,7 +17,6 @@ import { textsOf } from './readForm';
 import { sendProblem } from './sendPage';
 import { servePage } from './servePage';
 import { addSignInRoutes, SESSION_COOKIE } from './signInRoutes';
-import { findStaffSession, signOutStaff } from '../staff/sessions';
 import { STYLESHEET } from './view/stylesheet';
 
 const NOT_OUR_FORM = {

@@ -1,9 +1,9 @@
 import { html } from '@remix-run/html-template';
 import type { FastifyReply } from 'fastify';
 import type { Settings } from '../settings';
+import type { StaffSession } from '../staff/sessions';
 import type { Explanation } from './explain';
 import type { View } from './page';
-import type { StaffSession } from '../staff/sessions';
 import { layout } from './view/layout';
 import { link, message } from './view/parts';
 import type { Content } from './view/parts';

@@ -1,10 +1,12 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { actionOfForm } from '../staff/auditLog';
 import { notFound, Refusal } from '../util/errors';
+import { isUuid } from '../util/identifiers';
 import { explain, unwrap } from './explain';
 import type { Page, Visit } from './page';
 import { AlreadyDone } from './perform';
-import { isUuid, textsOf } from './readForm';
+import { textsOf } from './readForm';
 import { sendPage } from './sendPage';
 import { sentence } from './view/format';
 import { message } from './view/parts';
@@ -25,18 +27,14 @@ function visitOf(context: Context, request: FastifyRequest): Visit {
 /** Read from the audit log, so that "done" is only ever said of what was done. */
 async function doneNotice({ db, query: { done = '', again } }: Visit) {
   if (!isUuid(done)) return null;
-  const entry = await db
-    .selectFrom('auditLog')
-    .select('action')
-    .where('formId', '=', done)
-    .executeTakeFirst();
-  if (!entry) return null;
+  const action = await actionOfForm(db, done);
+  if (!action) return null;
   return again
     ? message(
         'waiting',
-        `That form had already been sent (${entry.action}). Nothing more was done.`
+        `That form had already been sent (${action}). Nothing more was done.`
       )
-    : message('good', `${sentence(entry.action)}.`);
+    : message('good', `${sentence(action)}.`);
 }
 
 function goOn(reply: FastifyReply, address: string, outcome: object) {

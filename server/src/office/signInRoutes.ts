@@ -1,9 +1,9 @@
 import { html } from '@remix-run/html-template';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Context } from '../context';
+import { signInStaff } from '../staff/sessions';
 import { textsOf } from './readForm';
 import { sendPage } from './sendPage';
-import { signInStaff } from '../staff/sessions';
 import { field } from './view/forms';
 import { message } from './view/parts';
 import type { Content } from './view/parts';

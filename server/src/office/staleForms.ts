@@ -1,5 +1,5 @@
+import { StaffProblem } from '../util/errors';
 import { hashToken } from '../util/secrets';
-import { FormProblem } from './page';
 import type { Visit } from './page';
 
 /** Goes into a form as `seen`. */
@@ -10,7 +10,7 @@ export function fingerprint(shown: unknown): string {
 /** Saving a stale form would quietly undo what somebody else has changed. */
 export function requireUnchanged({ form }: Visit, now: unknown, what: string) {
   if (form.seen === fingerprint(now)) return;
-  throw new FormProblem(
+  throw new StaffProblem(
     `The ${what} changed after you opened this page, so nothing was saved. Open it again to see what it holds now.`
   );
 }

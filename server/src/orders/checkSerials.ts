@@ -14,7 +14,7 @@ export async function checkSerials(
   if (rule.kind !== 'serial') throw new Refusal('batch_not_allowed');
   const { valid: serials, problems } = sortSerials(typed, rule);
   const used = await db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .select(['destination', 'status'])
     .where('userId', '=', userId)
     .where((eb) => eb('destination', '=', eb.fn.any(eb.val(serials))))

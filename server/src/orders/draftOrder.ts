@@ -5,16 +5,20 @@ import { requireDestination, requireOnSale } from '../catalogue/offers';
 import type { Offer } from '../catalogue/offers';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
+import { flagTimeOf } from '../fulfilment/flags';
+import { firstTurn, laneOf } from '../fulfilment/lanes';
+import { expiryOf } from '../fulfilment/schedule';
 import { Refusal } from '../util/errors';
 import { requireFreshSerials } from './checkSerials';
 import type { Order } from './order';
 import { zoneOf } from './readSituations';
 import type { Facts, Situation } from './readSituations';
 
-export interface Draft extends Omit<
-  Row<'transactions'>,
-  'reference' | 'dueAt' | 'createdAt' | 'updatedAt'
-> {
+/** A sale with its first attempt. */
+export interface Draft
+  extends
+    Omit<Row<'sales'>, 'reference'>,
+    Pick<Row<'attempts'>, 'supplierId' | 'lane' | 'turn' | 'expiresAt'> {
   /** It is written only if its user's row has not changed since. */
   userVersion: string;
 }
@@ -58,6 +62,8 @@ export async function draftOrder(
   const { balance, savedPrice, userVersion } = situation.facts;
   const { product, category } = offer;
   requireOnSale(offer, now);
+  const { supplierId } = order;
+  if (supplierId === undefined) throw new Refusal('service_busy');
   const zoneId = zoneOf(order, offer);
   if (product.zonePattern && !zoneId) throw new Refusal('zone_invalid');
   const { destinations, inquiry } = await checkDestinations(
@@ -77,6 +83,15 @@ export async function draftOrder(
 
   const sellPrice = inquiry ? price + (savedPrice ?? 0) : (savedPrice ?? price);
   const batchId = order.isBatch ? randomUUID() : null;
+  const lane = laneOf(destinations.length);
+  const turn = await firstTurn(db, lane, order.userId, now);
+  const pending = {
+    status: 'pending',
+    sn: null,
+    snKind: category.snKind,
+    createdAt: now,
+    settledAt: null,
+  } as const;
   return destinations.map((destination, position) => ({
     id: randomUUID(),
     userId: order.userId,
@@ -90,22 +105,23 @@ export async function draftOrder(
     categoryCode: product.categoryCode,
     operator: product.operator,
     callPackage: product.callPackage,
-    snKind: category.snKind,
     destination,
     zoneId,
     inquiryId: inquiry?.id ?? null,
     bill: inquiry?.bill ?? null,
     price,
-    cost: inquiry?.supplierTotal ?? product.cost,
+    listedCost: inquiry?.supplierTotal ?? product.cost,
     sellPrice: Math.min(sellPrice, Math.max(SELL_PRICE_MAX, price)),
-    status: 'pending',
-    sn: null,
     supplierRef: null,
     failReason: null,
     searchText: searchText(destination, null),
-    lane: destinations.length > 1 ? 'batch' : 'single',
-    attempts: 0,
-    firstSentAt: null,
-    settledAt: null,
+    flagAt: flagTimeOf(pending),
+    updatedAt: now,
+    correctedAt: null,
+    supplierId,
+    lane,
+    turn: turn + position,
+    expiresAt: expiryOf(lane, inquiry !== undefined, now),
+    ...pending,
   }));
 }

@@ -15,6 +15,8 @@ export interface Order {
   expectedPrice?: Rupiah;
   repeatOf?: string;
   verdict: PinVerdict | undefined;
+  /** Who can take it soon. Without one, it is refused. */
+  supplierId: number | undefined;
   /** On performance.now(). Past it the app is about to stop waiting. */
   deadlineMs: number;
 }

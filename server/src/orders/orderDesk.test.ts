@@ -118,11 +118,11 @@ test("a fault in one order's write stops only that order", async () => {
   const { db } = sandbox.context;
   const users = await Promise.all([funded(), funded(), funded()]);
   await Promise.all(users.map((user) => user.order({ productCode: 'NOPE' })));
-  await sql`alter table transactions add constraint faulty check (order_key <> 'faulty')`.execute(
+  await sql`alter table sales add constraint faulty check (order_key <> 'faulty')`.execute(
     db
   );
   onTestFinished(() =>
-    sql`alter table transactions drop constraint faulty`.execute(db)
+    sql`alter table sales drop constraint faulty`.execute(db)
   );
 
   const answers = await Promise.all(

@@ -1,41 +1,53 @@
 import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
 import { verifyPin } from '../accounts/pinGate';
+import type { PinKeeping } from '../accounts/pinGate';
+import type { SessionReader } from '../accounts/sessionReader';
 import type { Session } from '../accounts/sessions';
-import type { Context } from '../context';
 import type { Row } from '../db/tables';
+import type { Admission } from '../fulfilment/admission';
+import { laneOf } from '../fulfilment/lanes';
 import type { Order } from './order';
 import { placeAlone } from './placeAlone';
 import type { KnownOffers } from './readSituations';
 import { sharedPlacer } from './sharedPlacer';
 
+interface DeskParts extends PinKeeping {
+  log: Logger;
+  sessions: SessionReader;
+  admission: Admission;
+}
+
 const OFFERS_KEPT = 5000;
 
-export type Purchase = Omit<Order, 'verdict'>;
+type Request = Omit<Order, 'verdict' | 'supplierId'>;
 
-/** Takes purchases, each user's in turn. The session may be a recalled one. */
-export function orderDesk(context: Context) {
+/** Takes orders, each user's in turn. The session may be a recalled one. */
+export function orderDesk(parts: DeskParts) {
   const offers: KnownOffers = new LRUCache({ max: OFFERS_KEPT });
-  const placeWithOthers = sharedPlacer(context, offers);
+  const placeWithOthers = sharedPlacer(parts, offers);
 
   async function place(
     session: Session,
     pin: string,
-    purchase: Purchase
-  ): Promise<Row<'transactions'>[]> {
-    const verdict = await verifyPin(context, session, pin);
-    const order = Object.assign(purchase, { verdict });
+    request: Request
+  ): Promise<Row<'sales'>[]> {
+    const verdict = await verifyPin(parts, session, pin);
+    const count = request.destinations.length;
+    const supplierId = await parts.admission.admit(laneOf(count), count);
+    const order = Object.assign(request, { verdict, supplierId });
     // A bill's guard spans users, and a batch would hold up its companions.
     const canShare = !order.isBatch && order.inquiryId === undefined;
     const row = canShare && (await placeWithOthers(order));
     if (row) return [row];
 
-    const current = await context.sessions.confirm(session);
+    const current = await parts.sessions.confirm(session);
     if (current.pinHash !== verdict?.pinHash) {
-      order.verdict = await verifyPin(context, current, pin);
+      order.verdict = await verifyPin(parts, current, pin);
     }
-    return placeAlone(context, offers, order);
+    return placeAlone(parts, offers, order);
   }
 
-  return (session: Session, pin: string, purchase: Purchase) =>
-    context.turns.take(session.userId, () => place(session, pin, purchase));
+  return (session: Session, pin: string, request: Request) =>
+    parts.turns.take(session.userId, () => place(session, pin, request));
 }

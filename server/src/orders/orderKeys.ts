@@ -1,15 +1,14 @@
 import { DESTINATION_KINDS, normaliseDestination } from '@topup/contract';
 import { lockUser } from '../accounts/lockUser';
-import type { Context } from '../context';
 import { commit } from '../db/commit';
-import type { Database } from '../db/database';
+import type { Database, DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import { Refusal } from '../util/errors';
 import type { Order } from './order';
 
 function orderedWith(db: Database, userId: string, key: string) {
   return db
-    .selectFrom('transactions')
+    .selectFrom('sales')
     .selectAll()
     .where('userId', '=', userId)
     .where('orderKey', '=', key)
@@ -46,10 +45,10 @@ export async function replayOrder(db: Database, order: Order) {
 
 /** What the key ordered. If nothing, it is killed, so that the answer stays true. */
 export async function resolveKey(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   userId: string,
   orderKey: string
-): Promise<Row<'transactions'>[]> {
+): Promise<Row<'sales'>[]> {
   return commit(db, async (trx) => {
     await lockUser(trx, userId);
     const rows = await orderedWith(trx, userId, orderKey);

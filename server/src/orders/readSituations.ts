@@ -46,7 +46,7 @@ const selectFacts = prepared<
   Facts
 >(`
   select ${STANDING_COLUMNS}, user_version,
-    (select 1 from transactions t
+    (select 1 from sales t
       where t.user_id = o.user_id and t.order_key = o.key and t.position = 0
     ) is not null as is_key_used,
     (select 1 from abandoned_keys a
@@ -55,7 +55,7 @@ const selectFacts = prepared<
     (select sell_price from saved_prices s
       where s.user_id = o.user_id and s.product_code = o.product_code
     ) as saved_price,
-    (select (array_agg(id order by reference desc))[1] from transactions t
+    (select (array_agg(id order by reference desc))[1] from sales t
       where t.user_id = o.user_id and t.destination = o.destination
         and t.product_code = o.product_code and t.zone_id is not distinct from o.zone_id
         and case status when 'pending' then true when 'success' then created_at > $6 end

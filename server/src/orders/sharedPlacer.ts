@@ -1,6 +1,7 @@
+import type { Logger } from 'pino';
 import { acceptUncounted } from '../accounts/pinGate';
-import type { Context } from '../context';
 import { commitStatement } from '../db/commit';
+import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import { Refusal } from '../util/errors';
 import { gather } from '../util/gather';
@@ -9,7 +10,7 @@ import type { Draft } from './draftOrder';
 import type { Order } from './order';
 import { readSituations } from './readSituations';
 import type { KnownOffers } from './readSituations';
-import { writeOrders } from './writeSales';
+import { writeSales } from './writeSales';
 
 const GROUP_SIZE = 64;
 
@@ -18,7 +19,10 @@ const GROUP_SIZE = 64;
  * one reads, and one writes if the user's row is still as it was read. It refuses
  * nothing: an order that it gives no row for is unwritten, and left to `placeAlone`.
  */
-export function sharedPlacer({ db, now, log }: Context, known: KnownOffers) {
+export function sharedPlacer(
+  { db, now, log }: DbAndClock & { log: Logger },
+  known: KnownOffers
+) {
   const read = gather(
     { groupSize: GROUP_SIZE, groupsAtOnce: 1 },
     (orders: Order[]) => readSituations(db, orders, known, now())
@@ -26,12 +30,12 @@ export function sharedPlacer({ db, now, log }: Context, known: KnownOffers) {
   const write = gather(
     { groupSize: GROUP_SIZE, groupsAtOnce: 2 },
     async (drafts: Draft[]) => {
-      const rows = await commitStatement(writeOrders(db, drafts, now()));
+      const rows = await commitStatement(writeSales(db, drafts, now()));
       return drafts.map(({ id }) => rows.find((row) => row.id === id));
     }
   );
 
-  return async (order: Order): Promise<Row<'transactions'> | undefined> => {
+  return async (order: Order): Promise<Row<'sales'> | undefined> => {
     try {
       const decision = await decideOrder(
         db,

@@ -1,18 +1,14 @@
-import { FLAG_AFTER_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
 import type { Row } from '../db/tables';
-import { later } from '../util/time';
-import { readToken } from '../suppliers/text/readMeter';
+import { isFlagged } from '../fulfilment/flags';
 import { shownSn } from '../fulfilment/sn';
+import { readToken } from '../suppliers/text/readMeter';
+import { instantOrNull } from '../util/time';
 
-/** What a user may see of an order: never the seller's cost or the supplier's words. */
-export function toTransaction(
-  row: Row<'transactions'>,
-  now: Date
-): Transaction {
+/** What a user may see of a sale: never the seller's cost or the supplier's words. */
+export function toTransaction(row: Row<'sales'>, now: Date): Transaction {
   const electricity =
     row.snKind === 'token' && row.sn ? readToken(row.sn) : null;
-  const flagAt = later(row.createdAt, FLAG_AFTER_MS);
   return {
     id: row.id,
     userId: row.userId,
@@ -37,7 +33,8 @@ export function toTransaction(
     inquiryId: row.inquiryId,
     bill: row.bill,
     batchId: row.batchId,
-    flaggedAt: flagAt <= (row.settledAt ?? now) ? flagAt.toISOString() : null,
+    flaggedAt: isFlagged(row, now) ? instantOrNull(row.flagAt) : null,
+    correctedAt: instantOrNull(row.correctedAt),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

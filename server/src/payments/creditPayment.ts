@@ -1,6 +1,6 @@
 import { lockUserIfOpen } from '../accounts/lockUser';
 import type { Trx } from '../db/database';
-import { postToLedger } from '../ledger/post';
+import { credit } from '../ledger/credit';
 import { holdAfterClosing } from './reservedAmounts';
 
 export interface Beneficiary {
@@ -52,6 +52,6 @@ export async function creditPayment(
     })
     .where('id', '=', paymentId)
     .execute();
-  await postToLedger(trx, [{ userId, type: 'deposit', amount, refId }], now);
+  await credit(trx, { userId, type: 'deposit', amount, refId }, now);
   return 'credited';
 }

@@ -5,7 +5,6 @@ import type { Trx } from '../db/database';
 import type { Row, UnmatchedReason } from '../db/tables';
 import { later } from '../util/time';
 import { creditPayment } from './creditPayment';
-import { findDeposit } from '../deposits/readDeposits';
 
 export interface PaymentNotice {
   /** The listener's own, and the same in every repeat. */
@@ -67,8 +66,13 @@ async function wasCreditedByStaff(
 async function mismatch(
   trx: Trx,
   { amount, paidAt }: Payment,
-  deposit: Row<'deposits'>
+  depositId: string
 ): Promise<UnmatchedReason | undefined> {
+  const deposit = await trx
+    .selectFrom('deposits')
+    .selectAll()
+    .where('id', '=', depositId)
+    .executeTakeFirstOrThrow();
   if (deposit.paidAt) return 'already_paid';
   if (amount !== deposit.payAmount) return 'wrong_amount';
   if (deposit.cancelledAt && paidAt >= deposit.cancelledAt) return 'cancelled';
@@ -82,7 +86,7 @@ async function match(trx: Trx, payment: Payment, now: Date): Promise<void> {
   const beneficiary = { userId: likely.userId, depositId: likely.id };
   const user = await lockUserIfOpen(trx, likely.userId);
   const unmatchedReason = user
-    ? await mismatch(trx, payment, await findDeposit(trx, user.id, likely.id))
+    ? await mismatch(trx, payment, likely.id)
     : 'account_closed';
   await trx
     .updateTable('payments')

@@ -1,6 +1,16 @@
 import { SECOND_MS } from '@topup/contract';
 import { Agent, request } from 'undici';
-import type { SmsSettings } from '../settings';
+
+export interface SmsSettings {
+  /** Kannel's /cgi-bin/sendsms. */
+  url: string;
+  username: string;
+  password: string;
+  sender?: string;
+  /** Null turns the limit off. */
+  dailyBudget: number | null;
+  hourlyPerAddress: number | null;
+}
 
 const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 const TIMEOUT_MS = 6 * SECOND_MS;

@@ -17,3 +17,18 @@ export async function recordAudit(
     .values({ ...entry, createdAt: at })
     .execute();
 }
+
+/** What a form did, if it has taken effect. */
+export async function actionOfForm(db: Database, formId: string) {
+  const entry = await db
+    .selectFrom('auditLog')
+    .select('action')
+    .where('formId', '=', formId)
+    .executeTakeFirst();
+  return entry?.action;
+}
+
+export function auditEntries(db: Database, userId?: string) {
+  const entries = db.selectFrom('auditLog').selectAll().orderBy('id', 'desc');
+  return userId ? entries.where('userId', '=', userId) : entries;
+}

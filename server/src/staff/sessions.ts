@@ -1,7 +1,7 @@
 import { verify } from '@node-rs/argon2';
 import { HOUR_MS, MINUTE_MS } from '@topup/contract';
 import { spendTry } from '../accounts/rateLimit';
-import type { Context } from '../context';
+import type { DbAndClock } from '../db/database';
 import { hashToken, keyedHash, newToken } from '../util/secrets';
 import { later } from '../util/time';
 import { hashPassword, newPassword, normaliseUsername } from './accounts';
@@ -19,7 +19,11 @@ export interface StaffSession {
 }
 
 /** Both limits include the address, so a stranger cannot lock a member out. */
-function guessLimits({ settings }: Context, username: string, address: string) {
+interface Keyed {
+  settings: { secret: string };
+}
+
+function guessLimits({ settings }: Keyed, username: string, address: string) {
   const limit = (allowed: number, ...parts: string[]) => ({
     key: `staff:${keyedHash(settings.secret, ...parts)}`,
     allowed,
@@ -35,13 +39,13 @@ let decoyHash: Promise<string> | undefined;
 
 /** The session's token, or null for a wrong name or password. */
 export async function signInStaff(
-  context: Context,
+  parts: DbAndClock & Keyed,
   typed: { username: string; password: string },
   address: string
 ): Promise<string | null> {
-  const { db, now } = context;
+  const { db, now } = parts;
   const username = normaliseUsername(typed.username);
-  const limits = guessLimits(context, username, address);
+  const limits = guessLimits(parts, username, address);
   for (const limit of limits) await spendTry(db, limit, now());
 
   const member = await db
@@ -77,7 +81,7 @@ export async function signInStaff(
 }
 
 export async function findStaffSession(
-  { db, now }: Context,
+  { db, now }: DbAndClock,
   token: string
 ): Promise<StaffSession | undefined> {
   const found = await db
@@ -91,7 +95,7 @@ export async function findStaffSession(
   return found && { ...found, csrfToken: keyedHash(token, 'csrf') };
 }
 
-export async function signOutStaff({ db }: Context, session: StaffSession) {
+export async function signOutStaff({ db }: DbAndClock, session: StaffSession) {
   await db
     .deleteFrom('staffSessions')
     .where('tokenHash', '=', session.tokenHash)

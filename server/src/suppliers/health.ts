@@ -1,38 +1,86 @@
-import { parseRupiah } from '@topup/contract';
-import type { Rupiah } from '@topup/contract';
-import type { Context } from '../context';
+import { MINUTE_MS, SECOND_MS } from '@topup/contract';
+import {
+  BrokenCircuitError,
+  circuitBreaker,
+  CircuitState,
+  ConsecutiveBreaker,
+  handleWhenResult,
+} from 'cockatiel';
+import type { Fault, Report } from './port';
 
-export function readBalance(body: string): Rupiah | null {
-  const figure =
-    /\b(?:saldo|sal|stok|balance)\b[^\d-]{0,20}(\d(?:[\d.,]*\d)?)/i;
-  return parseRupiah(figure.exec(body)?.[1] ?? '');
-}
+export const FAULTS_TO_OPEN = 5;
 
-/** A finding that began earlier never overwrites a later one. */
-export async function recordSupplierState(
-  { db }: Context,
-  state: { isDown: boolean; balance?: Rupiah | null; checkedAt: Date }
-): Promise<void> {
-  await db
-    .updateTable('supplierState')
-    .set(state)
-    .where((eb) =>
-      eb.or([
-        eb('checkedAt', 'is', null),
-        eb('checkedAt', '<=', state.checkedAt),
-      ])
-    )
-    .execute();
-}
+const TRIAL_EVERY_MS = 5 * SECOND_MS;
 
-/** While the supplier is known to be down, orders are refused before any debit. */
-export async function checkSupplierHealth(context: Context): Promise<void> {
-  const checkedAt = context.now();
-  const exchange = await context.supplier.balance();
-  await recordSupplierState(
-    context,
-    exchange.kind === 'answered'
-      ? { isDown: false, balance: readBalance(exchange.body), checkedAt }
-      : { isDown: true, checkedAt }
+/** A trial puts a customer's order in doubt, so it is rare while a probe sees the fault. */
+const DOUBTED_TRIAL_EVERY_MS = 5 * MINUTE_MS;
+
+const HELD_BACK: Report = {
+  verdict: 'unknown',
+  evidence: 'never_sent',
+  text: 'Held back: the supplier is failing',
+};
+
+/** A breaker over what orders meet. A probe or a trickle of orders closes it. */
+export class Health {
+  readonly #breaker = circuitBreaker(
+    handleWhenResult((report) => (report as Report).fault !== undefined),
+    {
+      halfOpenAfter: TRIAL_EVERY_MS,
+      breaker: new ConsecutiveBreaker(FAULTS_TO_OPEN),
+    }
   );
+  #openedAtMs = 0;
+  #isSeenByProbe = false;
+
+  /** What the latest order met, whether or not the breaker is open. */
+  fault: Fault | undefined;
+
+  constructor() {
+    this.#breaker.onBreak(() => (this.#openedAtMs = Date.now()));
+    this.#breaker.onReset(() => (this.#isSeenByProbe = false));
+  }
+
+  get isSound(): boolean {
+    return this.#breaker.state === CircuitState.Closed;
+  }
+
+  /** One order may go, to see whether the supplier is back. */
+  get isTrialDue(): boolean {
+    const gapMs = this.#isSeenByProbe ? DOUBTED_TRIAL_EVERY_MS : TRIAL_EVERY_MS;
+    return (
+      this.#breaker.state === CircuitState.Open &&
+      Date.now() - this.#openedAtMs >= gapMs
+    );
+  }
+
+  /** Makes the call unless the breaker is open, and counts what it meets. */
+  async guard(call: () => Promise<Report>): Promise<Report> {
+    // The library would hold it until the trial ends, which may be too late for it.
+    if (this.#breaker.state === CircuitState.HalfOpen) return HELD_BACK;
+    try {
+      const report = await this.#breaker.execute(call);
+      if (report.fault || this.isSound) this.fault = report.fault;
+      return report;
+    } catch (error) {
+      if (error instanceof BrokenCircuitError) return HELD_BACK;
+      throw error;
+    }
+  }
+
+  /** A sound probe proves a cure only where it can see the fault. */
+  noteProbe(isFaulty: boolean): void {
+    if (this.isSound) return;
+    if (isFaulty) {
+      this.#isSeenByProbe = true;
+    } else if (this.#isSeenByProbe || this.fault === 'no_connection') {
+      this.close();
+    }
+  }
+
+  close(): void {
+    // The library's way to close a circuit by hand.
+    this.#breaker.isolate().dispose();
+    this.fault = undefined;
+  }
 }

@@ -1,31 +1,55 @@
 import { SECOND_MS } from '@topup/contract';
 import { Agent, request } from 'undici';
-import type { SupplierSettings } from '../settings';
-import { signBalance, signOrder } from './h2h/encode';
-
-export interface SupplierCall {
-  productCode: string;
-  destination: string;
-  zoneId?: string | null;
-  reference: number;
-  /** Asks about an earlier call under the same reference. */
-  isCheck: boolean;
-}
-
-export type Exchange =
-  | { kind: 'answered'; body: string }
-  /** The request may have arrived. */
-  | { kind: 'unanswered' }
-  /** No connection was made, so it cannot have. */
-  | { kind: 'never_sent' };
+import type { Fault, HttpCall, Report } from './port';
+import { storable } from './text/storable';
 
 const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
-const BALANCE_TIMEOUT_MS = 8 * SECOND_MS;
 const REPLY_MAX_BYTES = 64 * 1024;
+const PAGE_TEXT_KEPT = 200;
 
-/** Speaks H2H, the plain HTTP protocol that Indonesian top-up servers share. */
-export class Supplier {
-  readonly #settings: SupplierSettings;
+const TOO_MANY_REQUESTS = 429;
+const UNAVAILABLE = 503;
+
+/** Suppliers turn a request away under these, with words that say why. */
+const REFUSING_STATUSES: Partial<Record<number, Fault | null>> = {
+  400: null,
+  401: 'login_refused',
+  403: 'login_refused',
+  422: null,
+};
+
+const PAGE = /^\s*<|<\/(?:html|body|h1|title)>/i;
+
+function noVerdict(text: string, more: Partial<Report>): Report {
+  return { verdict: 'unknown', evidence: 'none', text, ...more };
+}
+
+function readAnswer(
+  status: number,
+  body: string,
+  read: (body: string) => Report
+): Report {
+  const isWords = !PAGE.test(body);
+  if (isWords && status >= 200 && status < 300) return read(body);
+
+  const text = storable(`HTTP ${status} ${body.slice(0, PAGE_TEXT_KEPT)}`);
+  if (status === TOO_MANY_REQUESTS) {
+    return noVerdict(text, { evidence: 'throttled', isOverloaded: true });
+  }
+  const report = isWords && status < 500 ? read(body) : undefined;
+  if (report?.evidence === 'refusal' || report?.evidence === 'not_found') {
+    return report;
+  }
+  const fault = isWords ? REFUSING_STATUSES[status] : undefined;
+  return noVerdict(text, {
+    fault: fault === null ? undefined : (fault ?? 'error_page'),
+    isOverloaded: status === UNAVAILABLE,
+  });
+}
+
+/** HTTP to one supplier. Whatever goes wrong comes back as a report. */
+export class Transport {
+  readonly #url: string;
   readonly #connectFaults = new WeakSet<object>();
   readonly #agent = new Agent({
     connect: { timeout: CONNECT_TIMEOUT_MS },
@@ -37,68 +61,39 @@ export class Supplier {
     this.#connectFaults.add(error);
   });
 
-  constructor(settings: SupplierSettings) {
-    this.#settings = settings;
+  constructor(url: string) {
+    this.#url = url.replace(/\/+$/, '');
   }
 
-  call(
-    { productCode, destination, zoneId, reference, isCheck }: SupplierCall,
-    timeoutMs = this.#settings.timeoutMs
-  ): Promise<Exchange> {
-    const order = {
-      product: productCode,
-      dest: zoneId
-        ? destination + this.#settings.zoneSeparator + zoneId
-        : destination,
-      refID: String(reference),
-    };
-    return this.#get('trx', timeoutMs, {
-      qty: '1',
-      ...order,
-      sign: signOrder(this.#settings, order),
-      ...(isCheck && { check: '1' }),
-    });
-  }
-
-  balance(): Promise<Exchange> {
-    return this.#get('balance', BALANCE_TIMEOUT_MS, {
-      sign: signBalance(this.#settings, this.#settings.balanceSignature),
-    });
-  }
-
-  close(): Promise<void> {
-    return this.#agent.destroy();
-  }
-
-  async #get(
-    path: string,
+  async exchange(
+    { path }: HttpCall,
     timeoutMs: number,
-    fields: Record<string, string>
-  ): Promise<Exchange> {
-    const { url, memberId } = this.#settings;
-    const query = new URLSearchParams({ memberID: memberId, ...fields });
+    read: (body: string) => Report
+  ): Promise<Report> {
     // AbortSignal.timeout would keep each call's timer alive long after its answer.
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeoutMs);
     try {
-      const { statusCode, body } = await request(
-        `${url.replace(/\/+$/, '')}/${path}?${query}`,
-        {
-          dispatcher: this.#agent,
-          // This GET buys something, so the library must never repeat it.
-          idempotent: false,
-          signal: deadline.signal,
-        }
-      );
-      const text = await body.text();
-      return statusCode === 200
-        ? { kind: 'answered', body: text }
-        : { kind: 'unanswered' };
+      const { statusCode, body } = await request(this.#url + path, {
+        dispatcher: this.#agent,
+        // This GET buys something, so the library must never repeat it.
+        idempotent: false,
+        signal: deadline.signal,
+      });
+      return readAnswer(statusCode, await body.text(), read);
     } catch (error) {
-      const neverConnected = this.#connectFaults.has(error as object);
-      return { kind: neverConnected ? 'never_sent' : 'unanswered' };
+      return this.#connectFaults.has(error as object)
+        ? noVerdict('No connection to the supplier', {
+            evidence: 'never_sent',
+            fault: 'no_connection',
+          })
+        : noVerdict('Sent, with no answer', { fault: 'no_answer' });
     } finally {
       clearTimeout(timer);
     }
+  }
+
+  close(): Promise<void> {
+    return this.#agent.destroy();
   }
 }

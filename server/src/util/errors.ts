@@ -28,7 +28,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   inquiry_expired: 'The inquiry has expired; make a new one',
   customer_unknown: 'The customer ID is not known',
   no_bill: 'There is no bill for this customer',
-  bill_already_paid: 'This bill is already paid or being paid',
+  bill_already_paid: 'This bill is already paid',
+  bill_payment_pending: 'This bill is being paid',
   key_reused: 'This key was used for a different request',
   key_abandoned: 'This key was given up; order again with a new one',
   not_editable: 'Only a successful transaction has a selling price to edit',
@@ -66,3 +67,6 @@ export function notFound(): Refusal {
 
 /** Something the operator must put right. Commands print its message and no stack. */
 export class SetupError extends Error {}
+
+/** Staff can put this right. Nothing has changed. */
+export class StaffProblem extends Error {}

@@ -8,8 +8,8 @@ import {
 import { postPayment } from '../../../sandbox/src/paymentListener';
 import { httpClient, PIN } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { createLog } from './log';
 import { postSignIn, signInToOffice } from '../office/testing/staffClient';
+import { createLog } from './log';
 
 const PHONE = '081273645501';
 const STRANGER = '081273645502';
@@ -80,7 +80,7 @@ async function misuseHooksAndAddresses(user) {
 /** PostgreSQL's errors quote the rows that they are about. */
 async function breakTheDatabase(user, office) {
   const run = (text) => sql.raw(text).execute(sandbox.context.db);
-  const tables = ['transactions', 'users', 'audit_log'];
+  const tables = ['sales', 'users', 'audit_log'];
   const path = `/users/${(await user.me()).id}`;
   for (const table of tables) {
     await run(

@@ -1,8 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
-import { eraseAccounts } from '../deletion/eraseAccounts';
 import type { Context } from '../context';
-import { checkSupplierHealth } from '../suppliers/health';
+import { eraseAccounts } from '../deletion/eraseAccounts';
+import { skipLostReceiptNumbers } from '../fulfilment/receiptNumbers';
 import { sweepExpired } from './sweepExpired';
 
 export interface Job {
@@ -13,9 +13,9 @@ export interface Job {
 
 export const JOBS: Job[] = [
   {
-    name: 'supplier-health',
-    everyMs: 15 * SECOND_MS,
-    run: checkSupplierHealth,
+    name: 'skip-lost-receipts',
+    everyMs: 5 * SECOND_MS,
+    run: ({ db }) => skipLostReceiptNumbers(db),
   },
   { name: 'erase-accounts', everyMs: HOUR_MS, run: eraseAccounts },
   { name: 'sweep-expired', everyMs: HOUR_MS, run: sweepExpired },

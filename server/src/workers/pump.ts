@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 export interface PumpPlan<Item> {
   /** How many items may be under way at once. */
-  capacity: number;
+  capacity(): number;
   /** How often to look for work that another process wrote. */
   pollMs: number;
   claim(limit: number): Promise<Item[]>;
@@ -55,14 +55,14 @@ export class Pump<Item> {
         // Lets wakes that come together share a claim, and timers run in between.
         await new Promise(setImmediate);
         this.#isWoken = false;
-        const free = this.plan.capacity - this.#running.size;
+        const free = Math.max(this.plan.capacity() - this.#running.size, 0);
         if (this.#isStopped) break;
         const items = free > 0 ? await this.plan.claim(free) : [];
         this.#mayHaveMore = items.length === free;
         for (const item of items) this.#start(item);
         // A slot may have come free during the claim.
         this.#isWoken ||=
-          this.#mayHaveMore && this.#running.size < this.plan.capacity;
+          this.#mayHaveMore && this.#running.size < this.plan.capacity();
       }
     } catch (err) {
       this.log.error({ err }, 'could not claim background work');
@@ -84,4 +84,17 @@ export class Pump<Item> {
       });
     this.#running.add(work);
   }
+}
+
+/** Does `work` again and again, with a pause after each run. */
+export function repeating(
+  work: () => Promise<void>,
+  pollMs: number,
+  log: Logger
+): Pump<never> {
+  const claim = () => work().then(() => []);
+  return new Pump(
+    { capacity: () => 1, pollMs, claim, run: async () => {} },
+    log
+  );
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@topup/contract';
+import { sql } from 'kysely';
 import { SESSION_IDLE_MS } from '../accounts/sessions';
 import type { Context } from '../context';
 import { later } from '../util/time';
@@ -11,6 +12,9 @@ export async function sweepExpired({ db, now }: Context): Promise<void> {
     db.deleteFrom('signInCodes').where('expiresAt', '<', now()),
     db.deleteFrom('staffSessions').where('expiresAt', '<', now()),
     db.deleteFrom('supplierQuestions').where('askedAt', '<', dayAgo),
+    db
+      .deleteFrom('workers')
+      .where('seenAt', '<', sql<Date>`now() - interval '1 hour'`),
     db.deleteFrom('reservedAmounts').where('reservedUntil', '<', dayAgo),
     db
       .deleteFrom('sessions')

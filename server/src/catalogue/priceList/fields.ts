@@ -30,6 +30,7 @@ export const HEADINGS: Record<Field, string> = {
   smsCount: 'sms_count',
   validityDays: 'validity_days',
   inquiryCode: 'inquiry_code',
+  rpIncludesFee: 'rp_includes_fee',
 };
 export const FIELDS = Object.keys(HEADINGS) as Field[];
 

@@ -49,6 +49,7 @@ const NEW_PRODUCT_DEFAULTS = {
   smsCount: null,
   validityDays: null,
   inquiryCode: null,
+  rpIncludesFee: null,
 };
 
 function newFields(values: ListedRow['values']): Fields {

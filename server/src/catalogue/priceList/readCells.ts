@@ -160,4 +160,5 @@ export const CELL_READERS: {
   smsCount: optional(count),
   validityDays: optional(count),
   inquiryCode: optional(code),
+  rpIncludesFee: optional(flag),
 };

@@ -24,6 +24,7 @@ const product = fc
       cost: fc.integer({ min: 0, max: 5000 }),
       basePrice: fc.integer({ min: 5000, max: 100_000_000 }),
       inStock: fc.boolean(),
+      rpIncludesFee: fc.constantFrom(null, true, false),
       active: fc.boolean(),
       destinationKind: fc.constantFrom(null, 'serial'),
       destinationPattern: fc.constantFrom(null, '^\\d{10,20}$', '@[a-z"]+'),

@@ -1,32 +1,61 @@
 import { html } from '@remix-run/html-template';
-import type { AlertKind, Row } from '../../db/tables';
-import { FormProblem } from '../page';
-import type { Page, Visit } from '../page';
-import { perform } from '../perform';
-import { parseSerial } from '../readForm';
-import { jakartaTime } from '../view/format';
-import { actionForm } from '../view/forms';
-import { facts, hint, orderLink, paged, section } from '../view/parts';
+import { closeAlert } from '../../alerts/closeAlert';
 import { queues } from '../../books/workload';
+import type { AlertKind, Claim, Row } from '../../db/tables';
+import { acceptContradiction } from '../../fulfilment/byHand';
+import { parseSerial } from '../../util/identifiers';
+import { jakartaTime } from '../../util/time';
+import type { Page, Visit } from '../page';
+import { perform, performOnSale } from '../perform';
+import { actionForm } from '../view/forms';
+import {
+  facts,
+  hint,
+  identifier,
+  orderLink,
+  paged,
+  section,
+} from '../view/parts';
 
 const CLOSED = 'alert closed';
+const ACCEPTED = 'later report accepted';
 
 const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
   contradiction: [
     'The supplier contradicted a settled order',
-    'No money moved. Ask the supplier which report is true, and if need be adjust the balance on the user’s page.',
+    'No money has moved. Ask the supplier which report is true. Accepting the later one corrects the order and the user’s balance together; once rejected, it is not raised again.',
   ],
-  reference_reused: [
-    'The supplier has seen this reference before',
-    'Its answer is about an earlier order, which happens after a restore. Ask the supplier whether this order was delivered.',
+  duplicate_notice: [
+    'The supplier took this order for a repeat',
+    'Its answer may be about an earlier order, so no check will settle this one. Ask the supplier whether it was delivered.',
+  ],
+  partly_delivered: [
+    'Only part of an order was delivered',
+    'Ask the supplier to complete or cancel it, and settle the order once it is flagged.',
+  ],
+  sn_repeated: [
+    'Two orders got one SN',
+    'One of them may not have been delivered. Ask the supplier, then reverse it or replace its SN.',
+  ],
+  cost_above_price: [
+    'A product cost more than its price',
+    'It is paused, as out of stock. Correct its cost and price under Products, and put it back in stock.',
   ],
   bill_amount_differs: [
     'A bill cost other than its quote',
     'The user paid the quote. Compare the SN with the order’s cost.',
   ],
+  bill_unreadable: [
+    'A biller’s total could not be told',
+    'Its bills are refused. If they give only RP, ask the supplier whether that holds the admin fee, and say so on the product’s page.',
+  ],
+  debt_written_off: [
+    'A deleted account owed money',
+    'It is booked as your loss.',
+  ],
   supplier_balance_empty: [
     'The balance at the supplier ran out',
-    'Orders fail and are refunded until it is topped up.',
+    'Orders are refunded or refused until it is topped up, and then resume by themselves.',
   ],
   supplier_refused: [
     'The supplier refused our credentials',
@@ -38,60 +67,56 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
   ],
 };
 
+function claimText({ verdict, sn }: Claim) {
+  if (verdict === 'failed') return 'It failed';
+  return sn
+    ? html`It succeeded, with the SN ${identifier(sn)}`
+    : 'It succeeded';
+}
+
 export function alertSection(
   visit: Visit,
-  alert: Row<'alerts'> & { reference?: number | null }
+  alert: Row<'alerts'> & { reference: number | null }
 ) {
+  const { claim } = alert;
   const [heading, advice] = ADVICE[alert.kind];
+  const form = (action: string, button: string) =>
+    actionForm(visit, { action, button, target: String(alert.id) });
   return section(
     heading,
     hint(advice),
     facts({
-      Raised: jakartaTime(alert.createdAt),
-      Order: alert.reference ? orderLink(alert.reference) : null,
-      Detail: alert.detail,
+      'Raised': jakartaTime(alert.createdAt),
+      'Order': alert.reference ? orderLink(alert.reference) : null,
+      'Detail': alert.detail,
+      'The later report': claim && claimText(claim),
     }),
-    actionForm(visit, {
-      action: CLOSED,
-      button: 'Close alert',
-      target: String(alert.id),
-    })
+    claim && form(ACCEPTED, 'Accept the report'),
+    form(CLOSED, claim ? 'Reject the report' : 'Close alert')
   );
 }
 
+const alertIdOf = ({ form }: Visit) => parseSerial(form.target) ?? 0;
+
 export const alertActions: Page['actions'] = {
+  [ACCEPTED]: (visit) =>
+    performOnSale(visit, (act) => acceptContradiction(act, alertIdOf(visit))),
   [CLOSED]: (visit) =>
     perform(visit, async (trx) => {
-      const { kind, transactionId } = await trx
-        .updateTable('alerts')
-        .set({ resolvedAt: visit.now() })
-        .where('id', '=', parseSerial(visit.form.target) ?? 0)
-        .where('resolvedAt', 'is', null)
-        .returning(['kind', 'transactionId'])
-        .executeTakeFirstOrThrow(
-          () => new FormProblem('That alert has already been closed.')
-        );
-      const order = await trx
-        .selectFrom('transactions')
-        .select(['userId', 'reference'])
-        .where('id', '=', transactionId)
-        .executeTakeFirst();
-      const subject = order && String(order.reference);
-      return { userId: order?.userId, subject, detail: { kind } };
+      const { kind, sale } = await closeAlert(
+        trx,
+        alertIdOf(visit),
+        visit.now()
+      );
+      const subject = sale && String(sale.reference);
+      return { userId: sale?.userId, subject, detail: { kind } };
     }),
 };
 
 export const alertsPage: Page = {
   path: '/alerts',
   async render(visit) {
-    const { items, pager } = await paged(
-      visit,
-      queues(visit)
-        .openAlerts.leftJoin('transactions', 'transactions.id', 'transactionId')
-        .selectAll('alerts')
-        .select('reference')
-        .orderBy('alerts.id')
-    );
+    const { items, pager } = await paged(visit, queues(visit).openAlerts);
     const alerts = items.map((alert) => alertSection(visit, alert));
     return {
       title: 'Alerts',

@@ -1,8 +1,10 @@
 import { html } from '@remix-run/html-template';
 import type { Row } from '../../db/tables';
+import { auditEntries } from '../../staff/auditLog';
+import { jakartaTime } from '../../util/time';
 import type { Page } from '../page';
 import { requireUuid } from '../readForm';
-import { jakartaTime, sentence } from '../view/format';
+import { sentence } from '../view/format';
 import { identifier, link, paged, table } from '../view/parts';
 
 function detailText({ detail }: Row<'auditLog'>): string {
@@ -15,14 +17,8 @@ export const auditPage: Page = {
   path: '/audit',
   async render(visit) {
     const { user } = visit.query;
-    const entries = visit.db
-      .selectFrom('auditLog')
-      .selectAll()
-      .orderBy('id', 'desc');
-    const { items, pager } = await paged(
-      visit,
-      user ? entries.where('userId', '=', requireUuid(user)) : entries
-    );
+    const entries = auditEntries(visit.db, user && requireUuid(user));
+    const { items, pager } = await paged(visit, entries);
     return {
       title: user ? 'Audit log of one user' : 'Audit log',
       body: html`${table(items, 'Staff have done nothing yet.', [

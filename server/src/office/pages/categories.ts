@@ -1,19 +1,12 @@
 import { html } from '@remix-run/html-template';
+import { countProductsByCategory } from '../../catalogue/categories';
 import type { Page } from '../page';
 import { link, table } from '../view/parts';
 
 export const categoriesPage: Page = {
   path: '/categories',
   async render({ db }) {
-    const categories = await db
-      .selectFrom('categories')
-      .leftJoin('products', 'categoryCode', 'categories.code')
-      .selectAll('categories')
-      .select((eb) => eb.fn.count<number>('products.code').as('products'))
-      .groupBy('categories.code')
-      .orderBy('position')
-      .orderBy('categories.code')
-      .execute();
+    const categories = await countProductsByCategory(db);
     return {
       title: 'Categories',
       body: html`<p>${link('/categories/+', 'Add a category')}</p>

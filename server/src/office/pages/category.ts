@@ -1,7 +1,9 @@
-import { lockCatalogue } from '../../catalogue/priceList/storedCatalogue';
-import { wordKey } from '../../catalogue/priceList/vocabulary';
-import { notFound } from '../../util/errors';
-import { FormProblem } from '../page';
+import {
+  addCategory,
+  changeCategory,
+  findCategory,
+} from '../../catalogue/categories';
+import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint, requireUnchanged } from '../staleForms';
@@ -11,43 +13,26 @@ import { categoryInputs, readCategory } from './categoryForm';
 const ADDED = 'category added';
 const SAVED = 'category saved';
 
-async function addCategory(visit: Visit) {
+async function add(visit: Visit) {
   const code = (visit.form.code ?? '').trim().toLowerCase();
   if (!/^[a-z][a-z0-9_]{1,39}$/.test(code)) {
-    throw new FormProblem('A code is 2 to 40 letters, digits or underscores.');
+    throw new StaffProblem('A code is 2 to 40 letters, digits or underscores.');
   }
   const category = { ...readCategory(visit.form), code };
   await perform(visit, async (trx) => {
-    const { categories } = await lockCatalogue(trx);
-    // A price list could not tell e_money from emoney.
-    const twin = categories.find((it) => wordKey(it.code) === wordKey(code));
-    if (twin)
-      throw new FormProblem(`There is already a category ${twin.code}.`);
-    await trx.insertInto('categories').values(category).execute();
+    await addCategory(trx, category);
     return { subject: code };
   });
   return `/categories/${code}`;
 }
 
-function saveCategory(visit: Visit) {
+function save(visit: Visit) {
   const code = visit.id;
   const changes = readCategory(visit.form);
   return perform(visit, async (trx) => {
-    const { categories, products } = await lockCatalogue(trx);
-    const stored = categories.find((category) => category.code === code);
-    if (!stored) throw notFound();
-    requireUnchanged(visit, stored, 'category');
-    const hasProducts = products.some((it) => it.categoryCode === code);
-    if (hasProducts && stored.needsInquiry !== changes.needsInquiry) {
-      throw new FormProblem(
-        'A biller’s price is only a fee, so a category that has products cannot change to or from billers.'
-      );
-    }
-    await trx
-      .updateTable('categories')
-      .set(changes)
-      .where('code', '=', code)
-      .execute();
+    await changeCategory(trx, { ...changes, code }, (stored) =>
+      requireUnchanged(visit, stored, 'category')
+    );
     return { subject: code };
   });
 }
@@ -65,17 +50,13 @@ export const newCategoryPage: Page = {
       ],
     }),
   }),
-  actions: { [ADDED]: addCategory },
+  actions: { [ADDED]: add },
 };
 
 export const categoryPage: Page = {
   path: '/categories/:id',
   async render(visit) {
-    const category = await visit.db
-      .selectFrom('categories')
-      .selectAll()
-      .where('code', '=', visit.id)
-      .executeTakeFirstOrThrow(notFound);
+    const category = await findCategory(visit.db, visit.id);
     return {
       title: `Category ${category.code}`,
       body: actionForm(visit, {
@@ -86,5 +67,5 @@ export const categoryPage: Page = {
       }),
     };
   },
-  actions: { [SAVED]: saveCategory },
+  actions: { [SAVED]: save },
 };

@@ -3,14 +3,10 @@ import type { CategoryText } from '@topup/contract';
 import { fieldText } from '../../catalogue/priceList/fields';
 import { CELL_READERS, readPattern } from '../../catalogue/priceList/readCells';
 import type { Row, SnKind } from '../../db/tables';
-import { FormProblem } from '../page';
+import { StaffProblem } from '../../util/errors';
+import { parseSerial } from '../../util/identifiers';
 import type { Texts } from '../page';
-import {
-  parseSerial,
-  readChoice,
-  readOptionalText,
-  readText,
-} from '../readForm';
+import { readChoice, readOptionalText, readText } from '../readForm';
 import { choicesOf, YES_OR_NO } from '../view/forms';
 import type { Input } from '../view/forms';
 
@@ -106,7 +102,7 @@ function readTexts(form: Texts, prefix: string): CategoryText {
 export function readCategory(form: Texts): Omit<Category, 'code'> {
   const position = parseSerial(form.position?.trim());
   if (position === null || position > POSITION_MAX) {
-    throw new FormProblem(`Give a position from 0 to ${POSITION_MAX}.`);
+    throw new StaffProblem(`Give a position from 0 to ${POSITION_MAX}.`);
   }
   const snKinds = Object.keys(SN_KINDS) as SnKind[];
   return {

@@ -1,11 +1,18 @@
 import { html } from '@remix-run/html-template';
 import { withoutSeparators } from '@topup/contract';
-import type { Row } from '../../db/tables';
-import { toTransaction } from '../../orders/toTransaction';
+import { contradictedSales, salesKnownAs } from '../../books/saleRecords';
+import { queues } from '../../books/workload';
+import type { Claim, Row } from '../../db/tables';
+import { settleFlagged } from '../../fulfilment/byHand';
+import { isFlagged } from '../../fulfilment/flags';
+import { StaffProblem } from '../../util/errors';
+import { parseSerial } from '../../util/identifiers';
+import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
-import { parseSerial } from '../readForm';
-import { jakartaTime, rupiah } from '../view/format';
-import { filterForm } from '../view/forms';
+import { actOn, effectOn, perform } from '../perform';
+import { readChoice } from '../readForm';
+import { rupiah } from '../view/format';
+import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
 import {
   badge,
   hint,
@@ -15,77 +22,163 @@ import {
   section,
   table,
 } from '../view/parts';
-import { queues } from '../../books/workload';
+import type { Column } from '../view/parts';
+import { readOptionalSn } from './orderActions';
 
-type Order = Row<'transactions'>;
+type Sale = Row<'sales'>;
 
-export function isFlagged(order: Order, now: Date): boolean {
-  const { status, flaggedAt } = toTransaction(order, now);
-  return status === 'pending' && flaggedAt !== null;
+const SETTLED = 'flagged orders settled';
+const FLAGGED_PER_PAGE = 200;
+
+export function orderBadge(sale: Sale, now: Date) {
+  if (sale.status === 'refunded') return badge('Failed, refunded', 'bad');
+  if (sale.status === 'pending') {
+    return badge(isFlagged(sale, now) ? 'Flagged' : 'Pending', 'waiting');
+  }
+  return isFlagged(sale, now)
+    ? badge('Success, code missing', 'waiting')
+    : badge('Success', 'good');
 }
 
-export function orderBadge(order: Order, now: Date) {
-  if (order.status === 'success') return badge('Success', 'good');
-  if (order.status === 'refunded') return badge('Failed, refunded', 'bad');
-  return badge(isFlagged(order, now) ? 'Flagged' : 'Pending', 'waiting');
+function orderColumns({ now }: Visit): Column<Sale>[] {
+  return [
+    ['Reference', (sale) => orderLink(sale.reference)],
+    ['Placed', (sale) => jakartaTime(sale.createdAt)],
+    ['Product', (sale) => sale.productName],
+    ['Destination', (sale) => identifier(sale.destination)],
+    ['Price', (sale) => rupiah(sale.price), 'figure'],
+    ['Status', (sale) => orderBadge(sale, now())],
+  ];
 }
 
-export function ordersTable({ now }: Visit, orders: Order[], empty: string) {
-  return table(orders, empty, [
-    ['Reference', (order) => orderLink(order.reference)],
-    ['Placed', (order) => jakartaTime(order.createdAt)],
-    ['Product', (order) => order.productName],
-    ['Destination', (order) => identifier(order.destination)],
-    ['Price', (order) => rupiah(order.price), 'figure'],
-    ['Status', (order) => orderBadge(order, now())],
-  ]);
+export function ordersTable(visit: Visit, sales: Sale[], empty: string) {
+  return table(sales, empty, orderColumns(visit));
 }
 
 async function found(visit: Visit) {
   if (!visit.query.reference) return null;
   const typed = withoutSeparators(visit.query.reference).replace(/^R?#/i, '');
-  const orders = await visit.db
-    .selectFrom('transactions')
-    .selectAll()
-    .where('reference', '=', parseSerial(typed) ?? 0)
-    .execute();
-  return ordersTable(visit, orders, 'No order has that reference.');
+  const sales = await salesKnownAs(visit.db, parseSerial(typed) ?? 0).execute();
+  return ordersTable(visit, sales, 'No order has that reference.');
+}
+
+function snBox({ form }: Visit, { reference }: Sale) {
+  const name = `sn:${reference}`;
+  return html`<input
+    name="${name}"
+    value="${form[name]}"
+    aria-label="SN of ${reference}"
+    autocomplete="off"
+  />`;
+}
+
+async function flaggedSection(visit: Visit) {
+  const { flaggedOrders } = queues(visit);
+  const { items, pager } = await paged(
+    visit,
+    flaggedOrders,
+    'page',
+    FLAGGED_PER_PAGE
+  );
+  const pending = items.filter(({ status }) => status === 'pending');
+  const list = table(items, 'No order is flagged.', [
+    [
+      'Tick',
+      (sale) =>
+        pending.includes(sale) ? tickBox(visit, String(sale.reference)) : null,
+    ],
+    ...orderColumns(visit),
+    ['refID', (sale) => identifier(String(sale.attemptReference))],
+    ['SN', (sale) => (pending.includes(sale) ? snBox(visit, sale) : null)],
+  ]);
+  const form = actionForm(visit, {
+    action: SETTLED,
+    button: 'Settle them',
+    above: [list, pager],
+    hidden: { shown: pending.map(({ reference }) => reference).join(' ') },
+    inputs: [
+      {
+        name: 'which',
+        label: 'Orders',
+        choices: {
+          ticked: 'Those ticked',
+          unticked: 'All pending on this page, except those ticked',
+        },
+      },
+      {
+        name: 'verdict',
+        label: 'The supplier says',
+        choices: {
+          '': 'Choose',
+          'success': 'Delivered: settle as successful',
+          'failed': 'Not delivered: refund',
+        },
+      },
+    ],
+  });
+  return section(
+    'Flagged',
+    hint(
+      'Pending for over 30 minutes, or still without a token or voucher code. Ask the supplier about each refID, then settle.'
+    ),
+    pending.length > 0 ? form : [list, pager]
+  );
+}
+
+/** All or none: if the supplier has settled one meanwhile, staff look again. */
+function settleMany(visit: Visit) {
+  const { form } = visit;
+  const verdict = readChoice(
+    form.verdict,
+    ['success', 'failed'],
+    'what the supplier says'
+  );
+  const ticked = tickedIn(form);
+  const chosen = (form.shown ?? '')
+    .split(' ', FLAGGED_PER_PAGE)
+    .filter(
+      (number) => ticked.includes(number) === (form.which !== 'unticked')
+    );
+  if (chosen.length === 0) throw new StaffProblem('Choose at least one order.');
+  return perform(visit, async (trx) => {
+    const effects = [];
+    for (const number of chosen) {
+      const sn = readOptionalSn(form[`sn:${number}`]);
+      if (sn && verdict === 'failed') {
+        throw new StaffProblem(
+          `Order ${number} has an SN typed in, so it is not one to refund.`
+        );
+      }
+      const claim: Claim = { verdict, sn, reason: 'unavailable' };
+      effects.push(
+        effectOn(await settleFlagged(actOn(visit, trx, number), claim))
+      );
+    }
+    return effects;
+  });
 }
 
 export const ordersPage: Page = {
   path: '/orders',
+  bodyLimitBytes: 256 * 1024,
   async render(visit) {
-    const { flaggedOrders, openAlerts } = queues(visit);
-    const flagged = await paged(
-      visit,
-      flaggedOrders.selectAll().orderBy('reference')
-    );
     const contradicted = await paged(
       visit,
-      visit.db
-        .selectFrom('transactions')
-        .selectAll()
-        .where(
-          'id',
-          'in',
-          openAlerts.select('transactionId').where('kind', '=', 'contradiction')
-        )
-        .orderBy('reference'),
+      contradictedSales(visit.db),
       'contradicted'
     );
     return {
       title: 'Orders',
       body: html`${[
         filterForm(visit, 'Find', [
-          { name: 'reference', label: 'Order reference', type: 'search' },
+          {
+            name: 'reference',
+            label: 'Order reference or refID',
+            type: 'search',
+          },
         ]),
         await found(visit),
-        section(
-          'Flagged',
-          hint('Pending for over 30 minutes. Ask the supplier, then settle.'),
-          ordersTable(visit, flagged.items, 'No order is flagged.'),
-          flagged.pager
-        ),
+        await flaggedSection(visit),
         section(
           'Contradicted',
           hint('Settled, and then the supplier reported otherwise.'),
@@ -95,4 +188,5 @@ export const ordersPage: Page = {
       ]}`,
     };
   },
+  actions: { [SETTLED]: settleMany },
 };

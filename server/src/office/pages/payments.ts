@@ -1,28 +1,20 @@
 import { html } from '@remix-run/html-template';
-import { DAY_MS, DEPOSIT_METHODS, withoutSeparators } from '@topup/contract';
-import type { Database } from '../../db/database';
-import { lockName } from '../../db/lockName';
+import { DEPOSIT_METHODS, withoutSeparators } from '@topup/contract';
+import { queues } from '../../books/workload';
 import type { Row, UnmatchedReason } from '../../db/tables';
-import { receivePayment } from '../../payments/receivePayment';
-import { later } from '../../util/time';
-import { FormProblem } from '../page';
+import { recordByHand } from '../../payments/byHand';
+import { StaffProblem } from '../../util/errors';
+import { jakartaTime, parseJakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { readAmount, readChoice, readOptionalText } from '../readForm';
-import {
-  jakartaTime,
-  methodName,
-  parseJakartaTime,
-  rupiah,
-} from '../view/format';
+import { methodName, rupiah } from '../view/format';
 import { actionForm } from '../view/forms';
 import { badge, hint, link, paged, section, table } from '../view/parts';
-import { queues } from '../../books/workload';
 
 type Payment = Row<'payments'>;
 
 const RECORDED = 'payment recorded';
-const LOOK_ALIKE_WITHIN_MS = DAY_MS;
 
 const UNMATCHED: Record<UnmatchedReason, string> = {
   no_deposit: 'No deposit matches',
@@ -54,31 +46,18 @@ export function paymentsTable(payments: Payment[], whenEmpty: string) {
   ]);
 }
 
-/** The same money can be reported twice: by the listener, and by hand. */
-export function lookAlikes(
-  db: Database,
-  { method, amount, paidAt }: Pick<Payment, 'method' | 'amount' | 'paidAt'>
-) {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where('method', '=', method)
-    .where('amount', '=', amount)
-    .where('paidAt', '>', later(paidAt, -LOOK_ALIKE_WITHIN_MS))
-    .where('paidAt', '<', later(paidAt, LOOK_ALIKE_WITHIN_MS))
-    .orderBy('paidAt');
-}
-
 function readNotice({ form, now }: Visit) {
   const method = readChoice(form.method, DEPOSIT_METHODS, 'a method');
   const amount = readAmount(form.amount);
   const paidAt = parseJakartaTime(form.paidAt ?? '');
   if (!paidAt || paidAt > now()) {
-    throw new FormProblem('Give the time it was paid, in WIB and in the past.');
+    throw new StaffProblem(
+      'Give the time it was paid, in WIB and in the past.'
+    );
   }
   const statementId = withoutSeparators(form.statementId ?? '').toUpperCase();
   if (!/^[!-~]{3,80}$/.test(statementId)) {
-    throw new FormProblem('Give the statement’s id: 3 to 80 characters.');
+    throw new StaffProblem('Give the statement’s id: 3 to 80 characters.');
   }
   return {
     id: `by hand: ${method} ${statementId}`,
@@ -94,22 +73,11 @@ async function recordPayment(visit: Visit) {
   const notice = readNotice(visit);
   let paymentId = '';
   await perform(visit, async (trx) => {
-    await lockName(trx, 'payments by hand');
-    const known = await trx
-      .selectFrom('payments')
-      .select('id')
-      .where('listenerId', '=', notice.id)
-      .executeTakeFirst();
-    if (known) throw new FormProblem('That statement id is already recorded.');
-    const twin = await lookAlikes(trx, notice).limit(1).executeTakeFirst();
-    if (twin && visit.form.lookAlike !== 'record') {
-      throw new FormProblem(
-        `A ${methodName(twin.method)} payment of ${rupiah(twin.amount)} at ${jakartaTime(twin.paidAt)} is already recorded (${twin.status}). If the statement shows both, choose “Record it too”.`
-      );
-    }
-    const { id, userId, amount, status } = await receivePayment(
+    const mayHaveTwin = visit.form.lookAlike === 'record';
+    const { id, userId, amount, status } = await recordByHand(
       trx,
       notice,
+      { mayHaveTwin },
       visit.now()
     );
     paymentId = id;
@@ -157,7 +125,7 @@ export const paymentsPage: Page = {
   async render(visit) {
     const { items, pager } = await paged(
       visit,
-      queues(visit).unmatchedPayments.selectAll().orderBy('receivedAt')
+      queues(visit).unmatchedPayments
     );
     return {
       title: 'Payments',

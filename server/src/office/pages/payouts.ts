@@ -1,9 +1,10 @@
 import { html } from '@remix-run/html-template';
-import { payoutDueAt } from '../../deletion/deleteAccount';
-import { FormProblem } from '../page';
+import { markPayoutPaid, payoutDueAt } from '../../accounts/payouts';
+import { queues } from '../../books/workload';
+import { jakartaTime } from '../../util/time';
 import type { Page } from '../page';
 import { perform } from '../perform';
-import { jakartaTime, rupiah } from '../view/format';
+import { rupiah } from '../view/format';
 import { actionForm } from '../view/forms';
 import {
   badge,
@@ -14,7 +15,6 @@ import {
   section,
   userLink,
 } from '../view/parts';
-import { queues } from '../../books/workload';
 
 const PAID = 'payout marked as paid';
 
@@ -26,14 +26,7 @@ function deadline(dueAt: Date, now: Date) {
 export const payoutsPage: Page = {
   path: '/payouts',
   async render(visit) {
-    const { items, pager } = await paged(
-      visit,
-      queues(visit)
-        .unpaidPayouts.innerJoin('users', 'users.id', 'userId')
-        .selectAll('payouts')
-        .select(['name', 'phone'])
-        .orderBy('payouts.createdAt')
-    );
+    const { items, pager } = await paged(visit, queues(visit).unpaidPayouts);
     const payouts = items.map((payout) =>
       section(
         `${payout.reference}: ${rupiah(payout.amount)}`,
@@ -65,15 +58,11 @@ export const payoutsPage: Page = {
   actions: {
     [PAID]: (visit) =>
       perform(visit, async (trx) => {
-        const { userId, reference, amount } = await trx
-          .updateTable('payouts')
-          .set({ paidAt: visit.now() })
-          .where('reference', '=', visit.form.target ?? '')
-          .where('paidAt', 'is', null)
-          .returningAll()
-          .executeTakeFirstOrThrow(
-            () => new FormProblem('That payout is already marked as paid.')
-          );
+        const { userId, reference, amount } = await markPayoutPaid(
+          trx,
+          visit.form.target ?? '',
+          visit.now()
+        );
         return { userId, subject: reference, detail: { amount } };
       }),
   },

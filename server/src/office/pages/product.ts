@@ -8,8 +8,8 @@ import {
   applyPlan,
   lockCatalogue,
 } from '../../catalogue/priceList/storedCatalogue';
-import { notFound } from '../../util/errors';
-import { FormProblem } from '../page';
+import { findProduct } from '../../catalogue/products';
+import { notFound, StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint, requireUnchanged } from '../staleForms';
@@ -49,6 +49,13 @@ const INPUTS: Record<Field, Omit<Input, 'name'>> = {
   smsCount: optional('SMS'),
   validityDays: optional('Days of validity', 'For a call or SMS package.'),
   inquiryCode: optional('Inquiry code', 'A biller’s code for inquiries.'),
+  rpIncludesFee: {
+    ...optional(
+      'RP includes the fee',
+      'For a biller whose bills give only RP. Ask the supplier.'
+    ),
+    choices: { '': 'Not known', ...YES_OR_NO },
+  },
 };
 
 async function productForm(visit: Visit, product?: ListedProduct) {
@@ -87,7 +94,7 @@ async function saveProduct(visit: Visit) {
     if (!change) throw notFound();
     const { code } = change.product;
     if (isNew && change.outcome !== 'added') {
-      throw new FormProblem(`There is already a product ${code}.`);
+      throw new StaffProblem(`There is already a product ${code}.`);
     }
     if (!isNew) {
       const stored = current.products.find((each) => each.code === code);
@@ -112,11 +119,7 @@ export const newProductPage: Page = {
 export const productPage: Page = {
   path: '/products/:id',
   async render(visit) {
-    const product = await visit.db
-      .selectFrom('products')
-      .selectAll()
-      .where('code', '=', visit.id)
-      .executeTakeFirstOrThrow(notFound);
+    const product = await findProduct(visit.db, visit.id);
     const body = await productForm(visit, product);
     return { title: `Product ${product.code}`, body };
   },

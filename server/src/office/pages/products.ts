@@ -1,41 +1,21 @@
 import { html } from '@remix-run/html-template';
 import { tidyLine } from '@topup/contract';
 import { loadCategories } from '../../catalogue/priceList/storedCatalogue';
-import { lockName } from '../../db/lockName';
+import { matchingProducts, setStock } from '../../catalogue/products';
 import type { Row } from '../../db/tables';
-import { FormProblem } from '../page';
+import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
-import { containing, readChoice } from '../readForm';
+import { readChoice } from '../readForm';
 import { rupiah } from '../view/format';
-import { actionForm, filterForm } from '../view/forms';
+import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
 import { badge, link, paged, table } from '../view/parts';
 
 const STOCK_CHANGED = 'stock changed';
-const TICKED = 'ticked:';
 
 export async function categoryChoices({ db }: Visit) {
   const categories = await loadCategories(db);
   return Object.fromEntries(categories.map(({ code, name }) => [code, name]));
-}
-
-function matchingProducts({ db, query: { q, category } }: Visit) {
-  const pattern = containing(tidyLine(q ?? ''));
-  const products = db
-    .selectFrom('products')
-    .selectAll()
-    .where((eb) =>
-      eb.or(
-        (['code', 'name', 'operator'] as const).map((column) =>
-          eb(column, 'ilike', pattern)
-        )
-      )
-    )
-    .orderBy('categoryCode')
-    .orderBy('operator')
-    .orderBy('basePrice')
-    .orderBy('code');
-  return category ? products.where('categoryCode', '=', category) : products;
 }
 
 function saleBadge({ active, inStock }: Row<'products'>) {
@@ -45,18 +25,11 @@ function saleBadge({ active, inStock }: Row<'products'>) {
 
 function changeStock(visit: Visit) {
   const { form } = visit;
-  const codes = Object.keys(form)
-    .filter((name) => name.startsWith(TICKED))
-    .map((name) => name.slice(TICKED.length));
-  if (codes.length === 0) throw new FormProblem('Tick at least one product.');
+  const codes = tickedIn(form);
+  if (codes.length === 0) throw new StaffProblem('Tick at least one product.');
   const inStock = readChoice(form.stock, ['in', 'out'], 'a state') === 'in';
   return perform(visit, async (trx) => {
-    await lockName(trx, 'catalogue');
-    await trx
-      .updateTable('products')
-      .set({ inStock })
-      .where('code', 'in', codes)
-      .execute();
+    await setStock(trx, codes, inStock);
     return { subject: codes.join(' '), detail: { inStock } };
   });
 }
@@ -65,16 +38,11 @@ export const productsPage: Page = {
   path: '/products',
   async render(visit) {
     const categories = await categoryChoices(visit);
-    const { items, pager } = await paged(visit, matchingProducts(visit));
-    const tickBox = ({ code }: Row<'products'>) =>
-      html`<input
-        type="checkbox"
-        name="${TICKED}${code}"
-        aria-label="Tick ${code}"
-        ${visit.form[TICKED + code] ? 'checked' : null}
-      />`;
+    const { q = '', category } = visit.query;
+    const products = matchingProducts(visit.db, tidyLine(q), category);
+    const { items, pager } = await paged(visit, products);
     const list = table(items, 'No product matches. Load a price list.', [
-      ['Tick', tickBox],
+      ['Tick', (row) => tickBox(visit, row.code)],
       ['Code', (row) => link(`/products/${row.code}`, row.code)],
       ['Name', (row) => row.name],
       ['Category', (row) => categories[row.categoryCode]],

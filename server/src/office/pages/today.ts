@@ -1,16 +1,19 @@
 import { html } from '@remix-run/html-template';
-import { DAY_MS, startOfJakartaDayMs } from '@topup/contract';
-import { later } from '../../util/time';
-import type { Page, Visit } from '../page';
+import { DAY_MS } from '@topup/contract';
+import { readBooks } from '../../books/readBooks';
+import { readSupplierState } from '../../books/supplierState';
+import { countWorkload } from '../../books/workload';
+import type { Fault } from '../../suppliers/port';
 import {
   jakartaDate,
   jakartaTime,
-  parseJakartaTime,
-  rupiah,
-} from '../view/format';
+  later,
+  parseJakartaDay,
+} from '../../util/time';
+import type { Page, Visit } from '../page';
+import { rupiah } from '../view/format';
 import { filterForm } from '../view/forms';
 import { badge, facts, hint, message, section, table } from '../view/parts';
-import { countWorkload } from '../../books/workload';
 
 async function tiles(visit: Visit) {
   const waiting = await countWorkload(visit);
@@ -27,21 +30,31 @@ async function tiles(visit: Visit) {
   </div>`;
 }
 
-async function supplier({ db, settings }: Visit) {
-  const { isDown, balance, checkedAt } = await db
-    .selectFrom('supplierState')
-    .selectAll()
-    .executeTakeFirstOrThrow();
+const FAULTS: Record<Fault, string> = {
+  no_connection: 'Unreachable',
+  no_answer: 'Not answering orders',
+  error_page: 'Answering with an error page',
+  login_refused: 'Refusing our login',
+  deposit_empty: 'Out of deposit',
+};
+
+async function supplier({ db, settings, supplier: { id } }: Visit) {
+  const { name, fault, balance, checkedAt, workers } = await readSupplierState(
+    db,
+    id
+  );
   const { lowBalance } = settings.supplier;
   const warning = `The balance at the supplier is low: under ${rupiah(lowBalance)}. Top it up, or orders will fail.`;
-  const state = isDown
-    ? badge('Unreachable: orders are refused', 'bad')
-    : badge('Answering', 'good');
+  const trouble =
+    workers === 0 ? 'No worker is running' : fault && FAULTS[fault];
   return section(
     'Supplier',
     balance !== null && balance < lowBalance ? message('bad', warning) : null,
     facts({
-      'State': checkedAt ? state : 'Not checked yet',
+      'Name': name,
+      'State': trouble
+        ? badge(`${trouble}: orders are refused`, 'bad')
+        : badge('Answering', 'good'),
       'Balance': balance === null ? 'Not known' : rupiah(balance),
       'Last checked': checkedAt && jakartaTime(checkedAt),
     })
@@ -49,10 +62,7 @@ async function supplier({ db, settings }: Visit) {
 }
 
 async function sales(visit: Visit) {
-  const typed = visit.query.day;
-  const from = typed
-    ? parseJakartaTime(`${typed}T00:00`)
-    : new Date(startOfJakartaDayMs(visit.now().getTime()));
+  const from = parseJakartaDay(visit.query.day || jakartaDate(visit.now()));
   const picker = filterForm(visit, 'Show', [
     {
       name: 'day',
@@ -64,39 +74,21 @@ async function sales(visit: Visit) {
   if (!from) {
     return section('Sales', picker, message('bad', 'Choose a real date.'));
   }
-  const rows = await visit.db
-    .selectFrom('transactions')
-    .leftJoin('categories', 'categories.code', 'categoryCode')
-    .select(({ fn }) => [
-      fn.coalesce('categories.name', 'categoryCode').as('name'),
-      fn.countAll<number>().as('orders'),
-      fn.sum<number>('price').as('sales'),
-      fn.sum<number>('cost').as('cost'),
-    ])
-    .where('status', '=', 'success')
-    .where('createdAt', '>=', from)
-    .where('createdAt', '<', later(from, DAY_MS))
-    .groupBy(['categories.name', 'categoryCode'])
-    .orderBy('sales', 'desc')
-    .execute();
-  const sum = (figure: 'orders' | 'sales' | 'cost') =>
-    rows.reduce((total, row) => total + row[figure], 0);
-  const total = {
-    name: html`<strong>Total</strong>`,
-    orders: sum('orders'),
-    sales: sum('sales'),
-    cost: sum('cost'),
-  };
+  const books = await readBooks(visit.db, { from, to: later(from, DAY_MS) });
+  const rows = books.categories;
+  const total = { ...books, name: html`<strong>Total</strong>` };
   return section(
     'Sales',
-    hint('Successful orders, by the day in Jakarta on which they were placed.'),
+    hint(
+      'Successful orders, by the day in Jakarta on which they were placed, at the cost that the supplier charged.'
+    ),
     picker,
     table(rows.length > 0 ? [...rows, total] : [], 'No sales on this day.', [
       ['Category', (row) => row.name],
       ['Orders', (row) => row.orders, 'figure'],
       ['Sales', (row) => rupiah(row.sales), 'figure'],
       ['Cost', (row) => rupiah(row.cost), 'figure'],
-      ['Margin', (row) => rupiah(row.sales - row.cost), 'figure'],
+      ['Margin', (row) => rupiah(row.margin), 'figure'],
     ])
   );
 }

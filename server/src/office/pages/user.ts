@@ -1,25 +1,19 @@
 import { html } from '@remix-run/html-template';
 import { pinResetState } from '../../accounts/changePin';
+import { readUserRecord } from '../../books/userRecords';
+import type { UserRecord } from '../../books/userRecords';
 import { depositStatus } from '../../deposits/readDeposits';
-import { notFound } from '../../util/errors';
+import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { requireUuid } from '../readForm';
-import { jakartaTime, methodName, rupiah, sentence } from '../view/format';
+import { methodName, rupiah, sentence } from '../view/format';
 import { facts, identifier, link, paged, section, table } from '../view/parts';
 import { ordersTable } from './orders';
 import { adjustmentSection, pinResetSection, userActions } from './userActions';
 import { accountBadge } from './users';
 
-async function ledger(visit: Visit) {
-  const { items, pager } = await paged(
-    visit,
-    visit.db
-      .selectFrom('ledgerEntries')
-      .selectAll()
-      .where('userId', '=', visit.id)
-      .orderBy('position', 'desc'),
-    'ledger'
-  );
+async function ledger(visit: Visit, record: UserRecord) {
+  const { items, pager } = await paged(visit, record.entries, 'ledger');
   return section(
     'Ledger',
     table(items, 'No money has moved.', [
@@ -32,30 +26,13 @@ async function ledger(visit: Visit) {
   );
 }
 
-async function orders(visit: Visit) {
-  const { items, pager } = await paged(
-    visit,
-    visit.db
-      .selectFrom('transactions')
-      .selectAll()
-      .where('userId', '=', visit.id)
-      .orderBy('createdAt', 'desc')
-      .orderBy('reference', 'desc'),
-    'orders'
-  );
+async function orders(visit: Visit, record: UserRecord) {
+  const { items, pager } = await paged(visit, record.sales, 'orders');
   return section('Orders', ordersTable(visit, items, 'No orders.'), pager);
 }
 
-async function deposits(visit: Visit) {
-  const { items, pager } = await paged(
-    visit,
-    visit.db
-      .selectFrom('deposits')
-      .selectAll()
-      .where('userId', '=', visit.id)
-      .orderBy('serial', 'desc'),
-    'deposits'
-  );
+async function deposits(visit: Visit, record: UserRecord) {
+  const { items, pager } = await paged(visit, record.deposits, 'deposits');
   return section(
     'Deposits',
     table(items, 'No deposits.', [
@@ -72,11 +49,8 @@ async function deposits(visit: Visit) {
 export const userPage: Page = {
   path: '/users/:id',
   async render(visit) {
-    const user = await visit.db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', requireUuid(visit.id))
-      .executeTakeFirstOrThrow(notFound);
+    const record = await readUserRecord(visit.db, requireUuid(visit.id));
+    const { user } = record;
     const { pinLockedUntil: lockedUntil, deletionRequestedAt: deletedAt } =
       user;
     const isLocked = lockedUntil && lockedUntil > visit.now();
@@ -89,6 +63,7 @@ export const userPage: Page = {
           'Phone': identifier(user.phone),
           'Shop': user.shopName,
           'Balance': rupiah(user.balance),
+          'Owes': user.owed > 0 ? rupiah(user.owed) : null,
           'Joined': jakartaTime(user.createdAt),
           'Deleted': deletedAt && jakartaTime(deletedAt),
           'PIN locked until': isLocked ? jakartaTime(lockedUntil) : null,
@@ -97,9 +72,9 @@ export const userPage: Page = {
         }),
         reset === 'requested' ? pinResetSection(visit) : null,
         deletedAt ? null : await adjustmentSection(visit),
-        await ledger(visit),
-        await orders(visit),
-        await deposits(visit),
+        await ledger(visit, record),
+        await orders(visit, record),
+        await deposits(visit, record),
       ]}`,
     };
   },

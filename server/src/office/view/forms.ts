@@ -56,6 +56,23 @@ export function hiddenFields(values: Texts): SafeHtml[] {
   );
 }
 
+const TICKED = 'ticked:';
+
+export function tickBox({ form }: Visit, key: string): SafeHtml {
+  return html`<input
+    type="checkbox"
+    name="${TICKED}${key}"
+    aria-label="Tick ${key}"
+    ${form[TICKED + key] ? 'checked' : null}
+  />`;
+}
+
+export function tickedIn(form: Texts): string[] {
+  return Object.keys(form)
+    .filter((name) => name.startsWith(TICKED))
+    .map((name) => name.slice(TICKED.length));
+}
+
 interface ActionForm {
   action: string;
   button: string;

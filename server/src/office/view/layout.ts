@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import type { Settings } from '../../settings';
-import type { View } from '../page';
 import type { StaffSession } from '../../staff/sessions';
+import type { View } from '../page';
 import { hiddenFields } from './forms';
 import type { Content } from './parts';
 

@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import type { SafeHtml } from '@remix-run/html-template';
+import { parseSerial } from '../../util/identifiers';
 import type { Visit } from '../page';
-import { parseSerial } from '../readForm';
 
 export type Content = SafeHtml | string | number | null | undefined | Content[];
 
@@ -59,7 +59,11 @@ export function facts(entries: Record<string, Content>): SafeHtml {
   </dl>`;
 }
 
-type Column<Item> = [heading: string, cell: (item: Item) => Content, 'figure'?];
+export type Column<Item> = [
+  heading: string,
+  cell: (item: Item) => Content,
+  'figure'?,
+];
 
 export function table<Item>(
   items: readonly Item[],
@@ -81,7 +85,7 @@ export function table<Item>(
   </table></div>`;
 }
 
-export const ROWS_PER_PAGE = 50;
+const ROWS_PER_PAGE = 50;
 
 interface Pageable<Item> {
   limit(rows: number): { offset(rows: number): { execute(): Promise<Item[]> } };
@@ -91,12 +95,13 @@ interface Pageable<Item> {
 export async function paged<Item>(
   { query }: Visit,
   rows: Pageable<Item>,
-  parameter = 'page'
+  parameter = 'page',
+  size = ROWS_PER_PAGE
 ): Promise<{ items: Item[]; pager: SafeHtml }> {
   const page = parseSerial(query[parameter]) || 1;
   const found = await rows
-    .limit(ROWS_PER_PAGE + 1)
-    .offset((page - 1) * ROWS_PER_PAGE)
+    .limit(size + 1)
+    .offset((page - 1) * size)
     .execute();
   const to = (number: number, text: string) => {
     const search = new URLSearchParams(query as Record<string, string>);
@@ -106,10 +111,10 @@ export async function paged<Item>(
     return html`<a href="?${search.toString()}">${text}</a>`;
   };
   return {
-    items: found.slice(0, ROWS_PER_PAGE),
+    items: found.slice(0, size),
     pager: html`<p class="pager">
       ${page > 1 ? to(page - 1, 'Previous') : null}
-      ${found.length > ROWS_PER_PAGE ? to(page + 1, 'Next') : null}
+      ${found.length > size ? to(page + 1, 'Next') : null}
     </p>`,
   };
 }

@@ -1,8 +1,8 @@
 import { groupInFours } from '@topup/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readToken } from './readMeter';
 import { toTransaction } from '../../orders/toTransaction';
+import { readToken } from './readMeter';
 
 test.each([
   [

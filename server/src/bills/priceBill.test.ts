@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readBill } from '../suppliers/text/readBill';
+import { priceBill } from './priceBill';
+
+const billIn = (sn) => priceBill(readBill(sn), null);
 
 test('reads a PLN bill', () => {
   expect(
-    readBill(
+    billIn(
       'SITI CONTOH/TAG:85200/ADMIN:3000/TTAG:88200/TARIF:R1/DAYA:900/JMLBLN:1/PERIODE:202612/MET:10100-10180'
     )
   ).toEqual({
@@ -24,7 +27,7 @@ test('reads a PLN bill', () => {
 
 test('reads the other labels, and slashes inside a value', () => {
   expect(
-    readBill(
+    billIn(
       'NAMA:BUDI / (B)/PTAG:MEI 2026,JUN 2026/TAG:70.000/DENDA:5000/ADM:5000/TTAG:80000/PST:2/SM:1/2'
     )
   ).toMatchObject({
@@ -45,7 +48,7 @@ test.each([
   'SITI/TAG:85200/ADMIN:3000/TTAG:85200',
   'SITI/TAG:85200/DENDA:5000/ADMIN:3000',
 ])('does not guess at %s', (sn) => {
-  expect(readBill(sn)).toBeNull();
+  expect(billIn(sn)).toBeNull();
 });
 
 test('whatever the order of its fields, a bill adds up to the quoted total', () => {
@@ -68,7 +71,7 @@ test('whatever the order of its fields, a bill adds up to the quoted total', () 
           ...fields.slice(turn),
           ...fields.slice(0, turn),
         ].join('/');
-        expect(readBill(sn)).toMatchObject({
+        expect(billIn(sn)).toMatchObject({
           total,
           amount: billed + penalty,
           adminFee: admin,
