@@ -64,6 +64,34 @@ test('a bill is no longer offered once the number is edited', async () => {
   expect(screen.queryByText(/^Pay Rp/)).toBeNull();
 });
 
+test('a bill that is being paid says so at the PIN and at the next check, and leads to the payment', async () => {
+  const bill = { billerCode: 'PLNBILL', customerId: '530000000051' };
+  await sandbox.setSupplier('hold');
+  const customer = await checkBill(bill.customerId);
+  await tap(/^Pay Rp/);
+  const { reference } = await customer.buy({
+    productCode: bill.billerCode,
+    destination: bill.customerId,
+    inquiryId: (await customer.call('POST', '/inquiries', bill)).id,
+  });
+  async function followLink() {
+    await see(/^This bill is being paid/);
+    noPinPad();
+    await tap('See the payment');
+    await see(reference);
+    await tap('Back');
+  }
+
+  await enterPin();
+  await followLink();
+  await tap('Back');
+  await tap('Back');
+  await tap('PLN Pascabayar');
+  await type('Customer ID', bill.customerId);
+  await tap('Check bill');
+  await followLink();
+});
+
 test('a renewed inquiry with another total is accepted before the PIN', async () => {
   const stop = intercept(
     'POST /inquiries',

@@ -44,6 +44,6 @@ export function useResource<Data>(
 }
 
 /** True while the server is not answering about it. Asks the server nothing. */
-export function useIsBehind<Data>({ key }: Resource<Data>): boolean {
+export function useIsBehind({ key }: Pick<Resource<unknown>, 'key'>): boolean {
   return useResources((all) => all[key]?.isBehind ?? false);
 }

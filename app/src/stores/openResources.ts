@@ -24,14 +24,16 @@ export function holdOpen<Data>(resource: Resource<Data>): () => void {
   return () => open.delete(hold);
 }
 
-async function reloadOpen(isWanted: (resource: AnyResource) => boolean) {
+/** It waits for none, so that a slow one holds up no other. */
+function reloadOpen(isWanted: (resource: AnyResource) => boolean) {
   const wanted = [...open].map(({ resource }) => resource).filter(isWanted);
   const byKey = new Map(wanted.map((resource) => [resource.key, resource]));
-  await Promise.all([...byKey.values()].map(loadResource));
+  byKey.forEach((resource) => void loadResource(resource));
 }
 
 function isDue(resource: AnyResource): boolean {
-  const { data, error } = peekResource(resource);
+  const { data, error, isLoading } = peekResource(resource);
+  if (isLoading) return false;
   const gapMs =
     error && PASSING_FAILURES.includes(error.code)
       ? RETRY_AFTER_MS
@@ -40,14 +42,14 @@ function isDue(resource: AnyResource): boolean {
 }
 
 /** A weak signal comes and goes without the phone ever saying so, so failed loads are tried again. */
-export const reloadDueResources = () => reloadOpen(isDue);
+export const reloadDueResources = async () => reloadOpen(isDue);
 
 /** Reloads what is open when the app or the signal comes back, and when money moves. */
 export function reloadOnChanges(): () => void {
   const onMoneyMoved = () =>
-    void reloadOpen(({ followsMoney = false }) => followsMoney);
+    reloadOpen(({ followsMoney = false }) => followsMoney);
   const stops = [
-    onResume(() => void reloadOpen(isStale)),
+    onResume(() => reloadOpen(isStale)),
     useAccount.subscribe(({ user }, { user: before }) => {
       if (user && before && user.balanceVersion !== before.balanceVersion) {
         onMoneyMoved();

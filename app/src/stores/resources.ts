@@ -24,6 +24,8 @@ export interface ResourceState<Data> {
   error?: ApiError;
   /** A load has failed or is overdue, and none has succeeded since. */
   isBehind?: boolean;
+  /** The latest load has not ended. */
+  isLoading?: boolean;
   askedAtMs?: number;
   askedInTurn?: number;
   /** Replies can overtake each other; one to an earlier turn than this is dropped. */
@@ -110,7 +112,11 @@ export async function loadResource<Data>(
   const isSameSession = sameSessionCheck();
   const isNews = () =>
     isSameSession() && turn > (peekResource(resource).turn ?? 0);
-  patch(resource, { askedAtMs: Date.now(), askedInTurn: turn });
+  patch(resource, {
+    askedAtMs: Date.now(),
+    askedInTurn: turn,
+    isLoading: true,
+  });
   await restoreResource(resource);
   const overdue = setTimeout(() => {
     if (isNews()) patch(resource, { isBehind: true });
@@ -123,6 +129,8 @@ export async function loadResource<Data>(
     if (isNews()) patch(resource, { error, isBehind: true });
   } finally {
     clearTimeout(overdue);
+    if (peekResource(resource).askedInTurn === turn)
+      patch(resource, { isLoading: false });
   }
 }
 

@@ -26,6 +26,8 @@ export const billStrings = defineStrings({
     total: 'Total',
     validFor: (timeLeft: string) => `Valid for ${timeLeft}`,
     expired: 'Inquiry expired',
+    stillAsking: 'Still asking the biller',
+    stillAskingHelp: 'This can take up to a minute. Checking costs nothing.',
     seePayment: 'See the payment',
     customerIdInvalid:
       'This biller does not use a number like that. Copy it from an earlier bill.',
@@ -57,6 +59,9 @@ export const billStrings = defineStrings({
     total: 'Total',
     validFor: (timeLeft) => `Berlaku ${timeLeft} lagi`,
     expired: 'Hasil cek kedaluwarsa',
+    stillAsking: 'Masih menunggu penyedia',
+    stillAskingHelp:
+      'Bisa sampai satu menit. Cek tagihan tidak memotong saldo.',
     seePayment: 'Lihat pembayarannya',
     customerIdInvalid:
       'Nomor seperti itu tidak dipakai untuk tagihan ini. Salin dari tagihan sebelumnya.',

@@ -29,6 +29,8 @@ export const productStrings = defineStrings({
     outOfStock: 'Out of stock',
     closedUntil: (time: string) => `Closed until ${time} WIB`,
     checkingOwner: 'Checking the owner’s name…',
+    ownerSlow:
+      'Still asking for the owner’s name. Check the number before buying.',
     ownerUnavailable:
       'We cannot check the owner’s name right now. You can still buy, so check the number carefully.',
   },
@@ -60,6 +62,7 @@ export const productStrings = defineStrings({
     outOfStock: 'Stok habis',
     closedUntil: (time) => `Tutup sampai ${time} WIB`,
     checkingOwner: 'Memeriksa nama pemilik…',
+    ownerSlow: 'Masih menunggu nama pemilik. Periksa nomor sebelum membeli.',
     ownerUnavailable:
       'Nama pemilik belum bisa diperiksa. Anda tetap bisa membeli, jadi periksa nomornya dengan teliti.',
   },

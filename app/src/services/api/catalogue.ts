@@ -5,6 +5,7 @@ import type {
   ProductList,
   RecentDestination,
 } from '@topup/contract';
+import { askSupplier } from './askSupplier';
 import { callApi, revalidate } from './client';
 import type { Tagged } from './client';
 
@@ -21,4 +22,4 @@ export const fetchRecentDestinations = (category: string) =>
   });
 
 export const lookUpOwner = (body: LookupRequest) =>
-  callApi<Lookup>({ method: 'POST', path: '/lookups', body });
+  askSupplier<Lookup>('/lookups', body);

@@ -16,6 +16,7 @@ export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: object;
+  prefer?: string;
   body?: object;
   idempotencyKey?: string;
 }
@@ -52,7 +53,7 @@ function refusalIn(body: unknown): ApiError {
 }
 
 async function exchange<Answer>(
-  { method, path, query, body, idempotencyKey }: ApiRequest,
+  { method, path, query, prefer, body, idempotencyKey }: ApiRequest,
   etag?: string
 ): Promise<AxiosResponse<Answer>> {
   const sentIn = session;
@@ -68,6 +69,7 @@ async function exchange<Answer>(
         'Authorization': sentIn && `Bearer ${sentIn.token}`,
         'Content-Type': body ? 'application/json' : false,
         'If-None-Match': etag,
+        'Prefer': prefer,
         [IDEMPOTENCY_HEADER]: idempotencyKey,
       },
     })

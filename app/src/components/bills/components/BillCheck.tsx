@@ -21,6 +21,7 @@ import { INPUT_MODES, useUnavailability } from '../../products';
 import { useMakeInquiry } from '../hooks/useInquiry';
 import { InquiryCard } from './InquiryCard';
 import { InquiryFailure } from './InquiryFailure';
+import { StillAskingBiller } from './StillAskingBiller';
 
 interface BillCheckProps {
   category: Category;
@@ -57,8 +58,9 @@ export function BillCheck({
   const {
     run: inquire,
     isRunning,
+    isSlow,
     error,
-    clearError,
+    abandon,
   } = useMakeInquiry(setLastInquiry);
 
   useEffect(() => {
@@ -70,7 +72,7 @@ export function BillCheck({
     Keyboard.dismiss();
     setIsAskingAgain(false);
     setLastInquiry(undefined);
-    return inquire({ billerCode: biller.code, customerId });
+    void inquire({ billerCode: biller.code, customerId });
   });
 
   function pay({ id: inquiryId, total }: BillInquiry) {
@@ -121,10 +123,11 @@ export function BillCheck({
         autoCapitalize="none"
         autoComplete="off"
         validate={judge}
-        onChangeText={clearError}
+        onChangeText={abandon}
         onSubmitEditing={() => check()}
       />
       <InquiryFailure error={error} />
+      {isSlow && <StillAskingBiller />}
       {inquiry && <InquiryCard inquiry={inquiry} hasExpired={hasExpired} />}
       <Dialog
         visible={isAskingAgain}

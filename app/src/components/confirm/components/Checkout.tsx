@@ -64,7 +64,7 @@ export function Checkout({ purchase }: CheckoutProps) {
         detected={detectedOperators(purchase)}
         chosen={product.operator}
       />
-      {(owner.state === 'checking' || owner.state === 'unavailable') && (
+      {owner.state !== 'found' && owner.state !== 'unknown' && (
         <OwnerNotice owner={owner} />
       )}
       <BelowCostWarning product={product} />

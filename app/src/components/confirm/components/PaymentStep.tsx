@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { watchlistStrings } from '../../../strings/watchlist';
+import { InquiryFailure } from '../../bills';
 import { Button, Notice, PinPad } from '../../common';
 import { OwnerNotice, useUnavailability } from '../../products';
 import type { Owner } from '../../products';
@@ -91,10 +92,17 @@ export function PaymentStep({
       </>
     );
   }
-  if (owner.state === 'unknown') {
+  const isBillTaken =
+    refusal?.code === 'bill_already_paid' ||
+    refusal?.code === 'bill_payment_pending';
+  if (isBillTaken || owner.state === 'unknown') {
     return (
       <>
-        <OwnerNotice owner={owner} />
+        {isBillTaken ? (
+          <InquiryFailure error={refusal} />
+        ) : (
+          <OwnerNotice owner={owner} />
+        )}
         <Button
           variant="secondary"
           label={common.back}

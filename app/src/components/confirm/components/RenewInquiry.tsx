@@ -4,7 +4,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { billStrings } from '../../../strings/bills';
-import { InquiryFailure, useMakeInquiry } from '../../bills';
+import { InquiryFailure, StillAskingBiller, useMakeInquiry } from '../../bills';
 import { Button, Notice } from '../../common';
 
 interface RenewInquiryProps {
@@ -25,9 +25,9 @@ export function RenewInquiry({
   });
   return (
     <>
-      {renew.error ? (
-        <InquiryFailure error={renew.error} />
-      ) : (
+      <InquiryFailure error={renew.error} />
+      {renew.isSlow && <StillAskingBiller />}
+      {!renew.error && !renew.isSlow && (
         <Notice
           tone="pending"
           icon="clock"

@@ -23,6 +23,8 @@ export function OwnerNotice({ owner }: OwnerNoticeProps) {
           message={strings.checkingOwner}
         />
       );
+    case 'slow':
+      return <Notice tone="pending" icon="clock" message={strings.ownerSlow} />;
     case 'found':
       return (
         <Notice

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@topup/contract';
 import type { Category, Lookup } from '@topup/contract';
-import { useResource } from '../../../hooks/useResource';
+import { useIsBehind, useResource } from '../../../hooks/useResource';
 import { lookUpOwner } from '../../../services/api/catalogue';
 
 export type Owner =
-  | { state: 'notAsked' | 'checking' | 'unknown' | 'unavailable' }
+  | { state: 'notAsked' | 'checking' | 'slow' | 'unknown' | 'unavailable' }
   | ({ state: 'found' } & Lookup);
 
 /** Whose meter a destination is, in the categories that can tell. */
@@ -13,10 +13,12 @@ export function useOwner(
   destination: string | null | undefined
 ): Owner {
   const isAsked = category.hasNameLookup && destination;
+  const key = `owner:${category.code}:${destination}`;
+  const isSlow = useIsBehind({ key });
   const { data, error } = useResource(
     isAsked
       ? {
-          key: `owner:${category.code}:${destination}`,
+          key,
           load: () => lookUpOwner({ categoryCode: category.code, destination }),
           freshForMs: 10 * MINUTE_MS,
         }
@@ -24,7 +26,7 @@ export function useOwner(
   );
   if (!isAsked) return { state: 'notAsked' };
   if (data) return { state: 'found', ...data };
-  if (!error) return { state: 'checking' };
+  if (!error) return { state: isSlow ? 'slow' : 'checking' };
   return {
     state: error.code === 'customer_unknown' ? 'unknown' : 'unavailable',
   };
