@@ -5,7 +5,7 @@ import { useUserName } from '../hooks/useUser';
 import type { ScreenProps } from '../navigation/routes';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
-import { WaitingDeposit } from './deposit';
+import { OwedNotice, WaitingDeposit } from './deposit';
 import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -39,6 +39,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         <Notice tone="pending" message={strings.notRefreshed} />
       )}
       <BalanceCard hasFailed={overview.error !== undefined} />
+      <OwedNotice />
       {overview.data?.waitingDeposits.map((deposit) => (
         <WaitingDeposit key={deposit.id} deposit={deposit} />
       ))}

@@ -14,7 +14,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
 
   return (
     <Screen
-      facesCustomer
+      facesCustomerOf={route.params.transactionId}
       title={strings.title}
       headerActions={
         <IconButton

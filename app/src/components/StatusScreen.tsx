@@ -6,9 +6,11 @@ import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
 import { orderStrings } from '../strings/orders';
 import { categoryText } from '../utils/categories';
+import { isFlagged, standingOf } from '../utils/saleChanges';
 import { Button, NotLoaded, Notice, Screen } from './common';
 import { SellingPriceControl } from './receipt';
 import {
+  CorrectionNotice,
   FlaggedNotice,
   SerialCard,
   StatusActions,
@@ -35,7 +37,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
     );
   }
 
-  const { status, flaggedAt, reference, batchId } = transaction;
+  const { batchId } = transaction;
   const notice = category && categoryText(category, language).notice;
   return (
     <Screen
@@ -45,10 +47,9 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       footer={<StatusActions transaction={transaction} category={category} />}
     >
       <StatusHero transaction={transaction} />
-      {status === 'pending' && flaggedAt && (
-        <FlaggedNotice reference={reference} />
-      )}
-      {status === 'success' && (
+      <CorrectionNotice transaction={transaction} />
+      {isFlagged(transaction) && <FlaggedNotice transaction={transaction} />}
+      {standingOf(transaction) === 'success' && (
         <>
           <SerialCard transaction={transaction} />
           {notice ? <Notice message={notice} /> : null}

@@ -8,7 +8,7 @@ import type { DepositMethod, Rupiah } from '@topup/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useBalance } from '../hooks/useBalance';
+import { useBalance, useOwed } from '../hooks/useBalance';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useFormat } from '../hooks/useFormat';
 import { useIsOffline } from '../hooks/useIsOffline';
@@ -30,6 +30,7 @@ import {
 import {
   DepositRefusal,
   MethodPicker,
+  OwedNotice,
   QUICK_AMOUNTS,
   Shortfall,
   depositCovering,
@@ -44,7 +45,10 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
   const catalogue = useCatalogue();
   const methods = catalogue.data?.depositMethods;
   const balance = useBalance() ?? 0;
-  const shortfall = (route.params?.purchaseTotal ?? 0) - balance;
+  const owed = useOwed();
+  const shortfall = route.params
+    ? route.params.purchaseTotal + owed - balance
+    : 0;
 
   const written = (amount: Rupiah) => groupThousands(amount, format.language);
   const { control, handleSubmit, setValue, watch } = useForm({
@@ -91,6 +95,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
         </>
       }
     >
+      <OwedNotice />
       {route.params && <Shortfall amount={shortfall} />}
       <AmountField
         control={control}

@@ -5,10 +5,12 @@ import {
   chooseData,
   enterPin,
   noPinPad,
+  noStrip,
   openAs,
   restartApp,
   see,
   seeBalance,
+  seeStrip,
   setInForeground,
   tap,
   withSandbox,
@@ -54,14 +56,6 @@ async function sellAndGoHome(customer) {
   return newestSale(customer);
 }
 
-const seeStrip = (title, summary = ORDER) =>
-  waitFor(() =>
-    expect(screen.getByTestId('news')).toHaveTextContent(title + summary, {
-      exact: false,
-    })
-  );
-const noStrip = () => expect(screen.queryByTestId('news')).toBeNull();
-
 test('a sale whose reply was lost is shown before the same can be bought again', async () => {
   const customer = await openShop('auto');
   const mend = await loseReply();
@@ -75,7 +69,7 @@ test('a sale whose reply was lost is shown before the same can be bought again',
   await customer.settled((await newestSale(customer)).id);
   await sandbox.advance(121);
   mend();
-  await seeStrip(PLACED);
+  await seeStrip(PLACED, ORDER);
   await tap(/Internet 4 GB/);
   await see('You have already bought this');
   noPinPad();
@@ -113,7 +107,7 @@ test('"placed" turns into the refund', async () => {
   await sandbox.sendResult((await newestSale(customer)).id, 'failed');
   await seeBalance('Rp200,000');
   await waitFor(() => expect(screen.queryByText(PLACED)).toBeNull());
-  await seeStrip(REFUNDED);
+  await seeStrip(REFUNDED, ORDER);
 });
 
 test('a failure behind later sales is told on every screen, and after a restart, until it is seen', async () => {
@@ -122,17 +116,31 @@ test('a failure behind later sales is told on every screen, and after a restart,
   for (let later = 0; later < 3; later += 1) await customer.buy();
   await tap('Credit');
   await sandbox.sendResult(id, 'failed');
-  await seeStrip(REFUNDED);
+  await seeStrip(REFUNDED, ORDER);
 
   await setOnline(false);
   await restartApp();
-  await seeStrip(REFUNDED);
+  await seeStrip(REFUNDED, ORDER);
   await tap('Profile');
   await tap('See the order');
   await see(/Rp25,000 is back in your balance/);
   noStrip();
   await restartApp();
   noStrip();
+});
+
+test("a receipt says that a failure is another order's, without its number", async () => {
+  const customer = await openShop();
+  const { id } = await sellAndGoHome(customer);
+  const next = await customer.buy();
+  await sandbox.sendResult(next.id, 'success');
+  await restartApp();
+  await tap(new RegExp(next.destination));
+  await tap('Receipt');
+
+  await sandbox.sendResult(id, 'failed');
+  await seeStrip(REFUNDED, 'About another order');
+  expect(screen.queryByText(new RegExp(NUMBER))).toBeNull();
 });
 
 test('a flagged sale is told once, stays listed, and its late success is told too', async () => {
@@ -142,7 +150,7 @@ test('a flagged sale is told once, stays listed, and its late success is told to
   noStrip();
 
   await sandbox.advance(31 * 60);
-  await seeStrip(FLAGGED);
+  await seeStrip(FLAGGED, ORDER);
   await tap('1 order to watch');
   await tap('OK');
   await see(FLAGGED);
@@ -152,7 +160,7 @@ test('a flagged sale is told once, stays listed, and its late success is told to
   await setInForeground(false);
   await sandbox.sendResult(id, 'success');
   await setInForeground(true);
-  await seeStrip('Order succeeded');
+  await seeStrip('Order succeeded', ORDER);
 });
 
 test('an ordinary success leaves the list without a word, but a token waits to be handed over', async () => {

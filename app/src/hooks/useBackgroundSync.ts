@@ -2,6 +2,7 @@ import { SECOND_MS } from '@topup/contract';
 import { useEffect } from 'react';
 import { refreshUser, useAccount } from '../stores/account';
 import { resolveUnknownAttempts, useAttempts } from '../stores/attempts';
+import { useAwaitedCodes } from '../stores/awaitedCodes';
 import { refreshMode, useConnection } from '../stores/connection';
 import {
   holdOpen,
@@ -13,10 +14,11 @@ import { pendingSalesResource } from '../stores/pendingSales';
 import { loadResource } from '../stores/resources';
 import { useSession } from '../stores/session';
 import { useTransactions } from '../stores/transactions';
+import { isFlagged } from '../utils/saleChanges';
 import { usePolling } from './usePolling';
 
 const POLL_GAP_MS = 2 * SECOND_MS;
-const FLAGGED_POLL_GAP_MS = 15 * SECOND_MS;
+const SLOW_POLL_GAP_MS = 15 * SECOND_MS;
 
 /** Keeps what is unsettled or in view up to date, whichever screen is open. */
 export function useBackgroundSync(): void {
@@ -28,11 +30,10 @@ export function useBackgroundSync(): void {
   );
   usePolling(resolveUnknownAttempts, hasUnknownOrder ? POLL_GAP_MS : null);
 
-  const pendingGapMs = useTransactions(({ pending }) => {
-    if (pending.length === 0) return null;
-    return pending.every(({ flaggedAt }) => flaggedAt)
-      ? FLAGGED_POLL_GAP_MS
-      : POLL_GAP_MS;
+  const awaitsCode = useAwaitedCodes(({ ids }) => ids.length > 0);
+  const pendingGapMs = useTransactions(({ open }) => {
+    if (!open.every(isFlagged)) return POLL_GAP_MS;
+    return open.length > 0 || awaitsCode ? SLOW_POLL_GAP_MS : null;
   });
   usePolling(() => loadResource(pendingSalesResource), pendingGapMs);
 

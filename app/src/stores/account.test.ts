@@ -1,7 +1,13 @@
 import { rememberUser, useAccount } from './account';
 import { emptyUserStores } from './userStore';
 
-const siti = { id: 'siti', name: 'Siti', balance: 75_000, balanceVersion: 2 };
+const siti = {
+  id: 'siti',
+  name: 'Siti',
+  balance: 75_000,
+  owed: 0,
+  balanceVersion: 2,
+};
 const shown = () => useAccount.getState().user;
 
 beforeEach(() => {
@@ -10,7 +16,13 @@ beforeEach(() => {
 });
 
 test('a reply that was overtaken keeps the newer balance', () => {
-  rememberUser({ ...siti, name: 'Bu Siti', balance: 1, balanceVersion: 1 });
+  rememberUser({
+    ...siti,
+    name: 'Bu Siti',
+    balance: 0,
+    owed: 1,
+    balanceVersion: 1,
+  });
   expect(shown()).toEqual({ ...siti, name: 'Bu Siti' });
 });
 

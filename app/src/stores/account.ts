@@ -29,6 +29,7 @@ export function rememberUser(incoming: User): void {
       ? {
           ...incoming,
           balance: known.balance,
+          owed: known.owed,
           balanceVersion: known.balanceVersion,
         }
       : incoming;

@@ -76,7 +76,7 @@ function concludeWith(key: string, transactions: Transaction[]): void {
   const attempt = findInDoubt(key);
   if (!attempt) return;
   // The key is dropped last, so that a kill part of the way loses nothing.
-  markUnseen(transactions, 'placed');
+  markUnseen(transactions.map(({ id }) => [id, 'placed']));
   rememberTransactions(transactions);
   rememberBatch(transactions);
   rememberNewSale(transactions);

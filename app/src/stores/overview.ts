@@ -3,6 +3,7 @@ import type { Overview, Transaction } from '@topup/contract';
 import { fetchOverview } from '../services/api/account';
 import { toApiError } from '../services/api/toApiError';
 import { tallyBatch } from '../utils/batchTally';
+import { isPending } from '../utils/saleChanges';
 import { rememberUser } from './account';
 import { findPendingSales } from './pendingSales';
 import { amendResource } from './resources';
@@ -16,27 +17,30 @@ import {
 const IDLE_RECHECK_MS = 30 * SECOND_MS;
 const WAITING_RECHECK_MS = 5 * SECOND_MS;
 
-const knownPendingCount = () => useTransactions.getState().pending.length;
+const knownPendingCount = () =>
+  useTransactions.getState().open.filter(isPending).length;
 
-/** Open for the whole session: it brings what happens without this phone, such as a deposit being paid. */
-export const overviewResource: Resource<Omit<Overview, 'user'>> = {
-  key: 'overview',
-  persist: true,
-  recheckAfterMs: (known) =>
-    known?.waitingDeposits.length === 0 &&
-    known.pendingCount <= knownPendingCount()
-      ? IDLE_RECHECK_MS
-      : WAITING_RECHECK_MS,
-  async load() {
-    const { user, ...activity } = await fetchOverview();
-    rememberUser(user);
-    rememberTransactions(activity.recent.map((sale) => sale.transaction));
-    if (activity.pendingCount > knownPendingCount()) {
-      findPendingSales().catch(toApiError);
-    }
-    return activity;
-  },
-};
+/** Open for the whole session: it brings what happens without this phone, such as a paid deposit or a correction. */
+export const overviewResource: Resource<Omit<Overview, 'user' | 'corrected'>> =
+  {
+    key: 'overview',
+    persist: true,
+    recheckAfterMs: (known) =>
+      known?.waitingDeposits.length === 0 &&
+      known.pendingCount <= knownPendingCount()
+        ? IDLE_RECHECK_MS
+        : WAITING_RECHECK_MS,
+    async load() {
+      const { user, corrected, ...activity } = await fetchOverview();
+      rememberUser(user);
+      rememberTransactions(activity.recent.map((sale) => sale.transaction));
+      rememberTransactions(corrected);
+      if (activity.pendingCount > knownPendingCount()) {
+        findPendingSales().catch(toApiError);
+      }
+      return activity;
+    },
+  };
 
 /** Puts an order that was just placed, with all its serials, among Home's recent sales. */
 export function rememberNewSale(serials: Transaction[]): void {

@@ -1,14 +1,18 @@
 import { PAGE_SIZE_MAX } from '@topup/contract';
 import { fetchBatch, fetchTransactions } from '../services/api/transactions';
+import { useAwaitedCodes } from './awaitedCodes';
 import { setResource } from './resources';
 import type { Resource } from './resources';
 import { rememberTransactions, useTransactions } from './transactions';
 
 /** One request for the single orders, and one for each batch however large. */
 async function refreshPendingSales(): Promise<void> {
-  const { pending } = useTransactions.getState();
-  const batchIds = new Set(pending.flatMap(({ batchId }) => batchId ?? []));
-  const singleIds = pending.flatMap(({ id, batchId }) => (batchId ? [] : id));
+  const { open } = useTransactions.getState();
+  const batchIds = new Set(open.flatMap(({ batchId }) => batchId ?? []));
+  const singleIds = [
+    ...open.flatMap(({ id, batchId }) => (batchId ? [] : id)),
+    ...useAwaitedCodes.getState().ids,
+  ];
 
   const requests = [...batchIds].map(
     async (id) => (await fetchBatch(id)).transactions
@@ -30,9 +34,9 @@ export const pendingSalesResource: Resource<void> = {
   load: refreshPendingSales,
 };
 
-// The next sale does not inherit the trouble of a poll that has stopped.
+// The next sale does not inherit the trouble of an earlier poll.
 useTransactions.subscribe((now, before) => {
-  if (now.pending.length === 0 && before.pending.length > 0) {
+  if (now.open.length > 0 && before.open.length === 0) {
     setResource(pendingSalesResource, undefined);
   }
 });

@@ -1,5 +1,10 @@
 import { sale } from '../testing/sales';
-import { newestFirst } from './transactions';
+import {
+  newestFirst,
+  rememberTransactions,
+  restoreTransactions,
+} from './transactions';
+import { isUnseen, markSeen } from './unseenSales';
 
 test("kept sales are in the server's order, within a batch too", () => {
   const sales = [
@@ -12,4 +17,21 @@ test("kept sales are in the server's order, within a batch too", () => {
     '1000000',
     '999999',
   ]);
+});
+
+test('a correction that was seen is not told again once later sales have filled the phone', async () => {
+  const corrected = sale({
+    reference: '1',
+    correctedAt: new Date().toISOString(),
+  });
+  rememberTransactions([corrected]);
+  expect(isUnseen(corrected)).toBe(true);
+  markSeen([corrected]);
+  rememberTransactions(
+    Array.from({ length: 300 }, (_, n) => sale({ id: `later-${n}` }))
+  );
+
+  await restoreTransactions();
+  rememberTransactions([corrected]);
+  expect(isUnseen(corrected)).toBe(false);
 });

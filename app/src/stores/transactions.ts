@@ -1,16 +1,24 @@
 import { BATCH_MAX } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
+import { serverNowMs } from '../services/serverClock';
 import { userStorage } from '../services/storage';
-import { isNews, isPending, supersedes } from '../utils/saleChanges';
+import {
+  isNewlyCorrected,
+  isOpen,
+  newsOf,
+  supersedes,
+} from '../utils/saleChanges';
 import { noteBalanceChanged } from './account';
+import { noteAwaitedCodes, restoreAwaitedCodes } from './awaitedCodes';
 import { isUnseen, markUnseen, restoreUnseenSales } from './unseenSales';
 import { createUserStore } from './userStore';
 
 /** The latest that is known of each transaction, whichever screen fetched it. */
 interface Transactions {
   byId: ReadonlyMap<string, Transaction>;
-  pending: Transaction[];
-  /** Rises whenever the status of a known sale changes. */
+  /** Pending, or flagged for a code that has not come. */
+  open: Transaction[];
+  /** Rises whenever the status of a sale changes. */
   statusVersion: number;
 }
 
@@ -21,7 +29,7 @@ const BATCH_SERIALS_KEPT = 2 * BATCH_MAX;
 
 export const useTransactions = createUserStore<Transactions>({
   byId: new Map(),
-  pending: [],
+  open: [],
   statusVersion: 0,
 });
 
@@ -31,10 +39,14 @@ export function newestFirst(a: Transaction, b: Transaction): number {
   return Number(b.reference) - Number(a.reference);
 }
 
-/** Batches have room of their own, and a sale on the watchlist is the last to go. */
+/**
+ * Batches have room of their own. A sale on the watchlist is the last to go, and
+ * so is a corrected one, which would be news again if it were forgotten.
+ */
 function keptForOffline(all: Transaction[]): Transaction[] {
+  const nowMs = serverNowMs();
   const watched = (sale: Transaction) =>
-    Number(isPending(sale) || isUnseen(sale));
+    Number(isOpen(sale) || isUnseen(sale) || isNewlyCorrected(sale, nowMs));
   all.sort((a, b) => watched(b) - watched(a) || newestFirst(a, b));
   return [
     ...all.filter(({ batchId }) => !batchId).slice(0, SINGLE_SALES_KEPT),
@@ -42,31 +54,31 @@ function keptForOffline(all: Transaction[]): Transaction[] {
   ];
 }
 
-/** Every transaction that the server sends goes through here. Pending ones are then polled. */
+/** Every transaction that the server sends goes through here. Open ones are then polled. */
 export function rememberTransactions(incoming: readonly Transaction[]): void {
   const { byId: known, statusVersion } = useTransactions.getState();
-  const changes = incoming
-    .map((after) => ({ before: known.get(after.id), after }))
-    .filter(({ before, after }) => !before || supersedes(after, before));
-  if (changes.length === 0) return;
-
+  const heard = incoming.map((sale) => {
+    const before = known.get(sale.id);
+    const after = !before || supersedes(sale, before) ? sale : before;
+    return { before, after, news: newsOf(before, after, serverNowMs()) };
+  });
   // Stored before the sales are, so that a kill between the two loses no news.
+  noteAwaitedCodes(heard.map(({ after }) => after));
   markUnseen(
-    changes.flatMap(({ before, after }) =>
-      before && isNews(before, after) ? after : []
-    ),
-    'changed'
+    heard.flatMap(({ after, news }) => (news ? [[after.id, news]] : []))
   );
 
+  const changes = heard.filter(({ before, after }) => after !== before);
+  if (changes.length === 0) return;
   const byId = new Map(known);
   changes.forEach(({ after }) => byId.set(after.id, after));
   const all = [...byId.values()];
-  const hasNewStatus = changes.some(
-    ({ before, after }) => before && before.status !== after.status
+  const hasNewStatus = changes.some(({ before, after, news }) =>
+    before ? before.status !== after.status : news === 'corrected'
   );
   useTransactions.setState({
     byId,
-    pending: all.filter(isPending),
+    open: all.filter(isOpen),
     statusVersion: statusVersion + Number(hasNewStatus),
   });
 
@@ -81,9 +93,10 @@ export async function restoreTransactions(): Promise<void> {
   const [kept = []] = await Promise.all([
     userStorage.read<Transaction[]>(STORAGE_KEY),
     restoreUnseenSales(),
+    restoreAwaitedCodes(),
   ]);
   useTransactions.setState({
     byId: new Map(kept.map((one) => [one.id, one])),
-    pending: kept.filter(isPending),
+    open: kept.filter(isOpen),
   });
 }

@@ -1,11 +1,10 @@
 import type { Transaction } from '@topup/contract';
 import { userStorage } from '../services/storage';
+import { NEWS } from '../utils/saleChanges';
+import type { News } from '../utils/saleChanges';
 import { createUserStore } from './userStore';
 
-/** What the user has yet to see of a sale: that it exists, or what became of it. */
-export type Unseen = 'placed' | 'changed';
-
-export type UnseenSales = Record<Transaction['id'], Unseen>;
+export type UnseenSales = Record<Transaction['id'], News>;
 
 const STORAGE_KEY = 'unseenSales';
 
@@ -19,13 +18,15 @@ function replaceAll(unseen: UnseenSales): void {
 export const isUnseen = ({ id }: Transaction) =>
   id in useUnseenSales.getState();
 
-/** A sale that is already unseen keeps its first reason. */
-export function markUnseen(sales: readonly Transaction[], what: Unseen): void {
-  if (sales.every(isUnseen)) return;
-  replaceAll({
-    ...Object.fromEntries(sales.map(({ id }) => [id, what])),
-    ...useUnseenSales.getState(),
+/** A sale that is already unseen keeps the weightier news. */
+export function markUnseen(news: [Transaction['id'], News][]): void {
+  const unseen = useUnseenSales.getState();
+  const weightier = news.filter(([id, what]) => {
+    const earlier = unseen[id];
+    return !earlier || NEWS.indexOf(what) > NEWS.indexOf(earlier);
   });
+  if (weightier.length === 0) return;
+  replaceAll({ ...unseen, ...Object.fromEntries(weightier) });
 }
 
 export function markSeen(sales: readonly Transaction[]): void {

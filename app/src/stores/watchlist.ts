@@ -3,14 +3,14 @@ import type { ApiError } from '../services/api/ApiError';
 import { nameOrder } from '../utils/orderNames';
 import type { OrderNames } from '../utils/orderNames';
 import { standingOf } from '../utils/saleChanges';
-import type { Standing } from '../utils/saleChanges';
+import type { News, Standing } from '../utils/saleChanges';
 import { dismissAttempt, isInDoubt } from './attempts';
 import type { Attempt } from './attempts';
 import { newestFirst } from './transactions';
 import { markSeen } from './unseenSales';
 import type { UnseenSales } from './unseenSales';
 
-type SaleKind = Standing | 'placed';
+type SaleKind = Standing | Exclude<News, 'changed'>;
 
 export type WatchKind = Attempt['state'] | SaleKind;
 
@@ -30,7 +30,12 @@ export interface WatchedOrder extends OrderNames {
 
 /** A batch is told by the most urgent of its serials. */
 const URGENCY: Record<SaleKind, number> = {
-  refunded: 4,
+  reversed: 9,
+  refunded: 8,
+  chargedAgain: 7,
+  codeLate: 6,
+  newSn: 5,
+  corrected: 4,
   flagged: 3,
   placed: 2,
   success: 1,
@@ -58,8 +63,9 @@ function watchSales(
 ): WatchedOrder {
   function kindOf(sale: Transaction): SaleKind {
     const standing = standingOf(sale);
-    return unseen[sale.id] === 'placed' && URGENCY.placed > URGENCY[standing]
-      ? 'placed'
+    const what = unseen[sale.id] ?? 'changed';
+    return what !== 'changed' && URGENCY[what] > URGENCY[standing]
+      ? what
       : standing;
   }
   const news = sales.filter((sale) => sale.id in unseen);
@@ -81,11 +87,11 @@ function watchSales(
 /** News first, and the newest first. Worked out from the sales as they are now, so it is never out of date. */
 export function watchlistOf(
   attempts: Attempt[],
-  known: { byId: ReadonlyMap<string, Transaction>; pending: Transaction[] },
+  known: { byId: ReadonlyMap<string, Transaction>; open: Transaction[] },
   unseen: UnseenSales
 ): WatchedOrder[] {
   const watched = new Set([
-    ...known.pending,
+    ...known.open,
     ...Object.keys(unseen).flatMap((id) => known.byId.get(id) ?? []),
   ]);
   const byOrder = new Map<string, Transaction[]>();
@@ -105,7 +111,7 @@ export function watchlistOf(
   ];
 }
 
-/** The user has read its news. A sale that is still pending stays on the list. */
+/** The user has read its news. A sale that is still open stays on the list. */
 export function acknowledge({ id, sales }: WatchedOrder): void {
   if (sales.length > 0) markSeen(sales);
   else dismissAttempt(id);

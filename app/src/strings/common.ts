@@ -34,6 +34,7 @@ export const commonStrings = defineStrings({
       `${count} of ${length} digits entered`,
     hours: (count: number) => `${count}h`,
     minutes: (count: number) => `${count}m`,
+    codeLate: 'Waiting for the code',
     status: {
       pending: 'Pending',
       success: 'Success',
@@ -76,6 +77,7 @@ export const commonStrings = defineStrings({
     digitsEntered: (count, length) => `${count} dari ${length} angka terisi`,
     hours: (count) => `${count} jam`,
     minutes: (count) => `${count} mnt`,
+    codeLate: 'Menunggu kode',
     status: {
       pending: 'Diproses',
       success: 'Berhasil',

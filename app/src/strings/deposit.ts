@@ -6,6 +6,9 @@ export const depositStrings = defineStrings({
     limits: (least: string, most: string) => `From ${least} to ${most}`,
     quickAmounts: 'Quick amounts',
     shortfall: (amount: string) => `You need ${amount} more for this purchase.`,
+    owed: (amount: string) => `You owe ${amount}`,
+    owedHelp:
+      'A refunded order was delivered after all. This is taken from the next money that comes in.',
     covered: 'Your balance now covers this purchase.',
     backToPurchase: 'Back to the purchase',
     payWith: 'Pay with',
@@ -111,6 +114,9 @@ export const depositStrings = defineStrings({
     limits: (least, most) => `Dari ${least} sampai ${most}`,
     quickAmounts: 'Pilihan jumlah',
     shortfall: (amount) => `Saldo Anda kurang ${amount} untuk pembelian ini.`,
+    owed: (amount) => `Kurang bayar ${amount}`,
+    owedHelp:
+      'Pesanan yang saldonya dikembalikan ternyata berhasil. Jumlah ini dipotong dari dana masuk berikutnya.',
     covered: 'Saldo Anda kini cukup untuk pembelian ini.',
     backToPurchase: 'Kembali ke pembelian',
     payWith: 'Bayar dengan',

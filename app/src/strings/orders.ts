@@ -32,6 +32,16 @@ export const orderStrings = defineStrings({
     flaggedTitle: 'This is taking longer than usual',
     flaggedHelp: (reference: string) =>
       `It has been flagged for a manual check. Do not buy it again: it will either succeed or be refunded. Quote reference ${reference}.`,
+    codeLateTitle: 'The code has not come',
+    codeLateHelp: (reference: string) =>
+      `The order is paid, but the provider has sent no token or voucher code. Staff are following it up, so do not buy it again. Quote reference ${reference}.`,
+    correctedOn: (date: string) => `Corrected by staff, ${date}`,
+    corrections: {
+      success:
+        'It was delivered and is charged once, even if it showed as refunded before. Any earlier SN or code is replaced.',
+      refunded:
+        'It was not delivered after all. What you paid for it is refunded, and its receipt is void.',
+    },
     contact: (support: string) => `Contact: ${support}`,
     refunded: (amount: string) => `${amount} is back in your balance.`,
     reasons: {
@@ -87,6 +97,16 @@ export const orderStrings = defineStrings({
     flaggedTitle: 'Lebih lama dari biasanya',
     flaggedHelp: (reference) =>
       `Pesanan ditandai untuk diperiksa manual. Jangan beli lagi: pesanan akan berhasil atau saldo dikembalikan. Sebutkan referensi ${reference}.`,
+    codeLateTitle: 'Kode belum diterima',
+    codeLateHelp: (reference) =>
+      `Pesanan sudah dibayar, tetapi penyedia belum mengirim token atau kode voucher. Petugas sedang menanganinya, jadi jangan beli lagi. Sebutkan referensi ${reference}.`,
+    correctedOn: (date) => `Dikoreksi petugas, ${date}`,
+    corrections: {
+      success:
+        'Pesanan berhasil dan ditagih satu kali, meski saldonya sempat dikembalikan. SN atau kode sebelumnya tidak berlaku.',
+      refunded:
+        'Pesanan ternyata gagal. Yang sudah Anda bayar dikembalikan, dan struknya tidak berlaku.',
+    },
     contact: (support) => `Hubungi: ${support}`,
     refunded: (amount) => `${amount} sudah kembali ke saldo Anda.`,
     reasons: {

@@ -43,6 +43,8 @@ export const receiptStrings = defineStrings({
     shareToPrinterName: 'Print: share as text for a 58 mm printer',
     shareFailed: 'The share sheet did not open. Please try again.',
     snNotYet: 'Waiting for the SN. It will appear here when it arrives.',
+    codeLate:
+      'The token or voucher code has not come. Staff are following it up.',
     codeNotKept:
       'Voucher codes are not kept on this phone. Go online to see and share this one.',
     noReceipt: 'No receipt',
@@ -90,6 +92,8 @@ export const receiptStrings = defineStrings({
     shareToPrinterName: 'Cetak: bagikan teks untuk printer 58 mm',
     shareFailed: 'Menu bagikan tidak terbuka. Silakan coba lagi.',
     snNotYet: 'Menunggu SN. SN akan muncul di sini begitu diterima.',
+    codeLate:
+      'Token atau kode voucher belum diterima. Petugas sedang menanganinya.',
     codeNotKept:
       'Kode voucher tidak disimpan di ponsel ini. Sambungkan internet untuk melihat dan membagikannya.',
     noReceipt: 'Tidak ada struk',

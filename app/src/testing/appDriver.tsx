@@ -112,6 +112,21 @@ export async function chooseData(product = /Internet 4 GB/) {
 export const setInForeground = (isInForeground) =>
   act(async () => useConnection.setState({ isInForeground }));
 
+/** Brings whatever is open up to date, without waiting for its next poll. */
+export async function comeBack() {
+  await setInForeground(false);
+  await setInForeground(true);
+}
+
+export const seeStrip = (title, summary) =>
+  waitFor(() =>
+    expect(screen.getByTestId('news')).toHaveTextContent(title + summary, {
+      exact: false,
+    })
+  );
+
+export const noStrip = () => expect(screen.queryByTestId('news')).toBeNull();
+
 export const noPinPad = () =>
   expect(screen.queryByRole('button', { name: '1' })).toBeNull();
 

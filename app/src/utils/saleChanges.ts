@@ -1,12 +1,42 @@
+import { DAY_MS, FLAG_AFTER_MS, MINUTE_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
+
+export type Standing =
+  Transaction['status'] | 'flagged' | 'codeLate' | 'reversed';
+
+/**
+ * What the user has yet to see of a sale, least weighty first. After `changed`
+ * or a correction, the sale's own standing tells the rest.
+ */
+export const NEWS = [
+  'changed',
+  'placed',
+  'corrected',
+  'newSn',
+  'chargedAgain',
+] as const;
+
+export type News = (typeof NEWS)[number];
+
+/** As long as the overview lists a correction. */
+const CORRECTION_IS_NEWS_MS = 30 * DAY_MS;
 
 export const isPending = ({ status }: Transaction) => status === 'pending';
 
-export function standingOf(sale: Transaction) {
-  return isPending(sale) && sale.flaggedAt ? 'flagged' : sale.status;
-}
+/** A copy stored without `correctedAt` may still carry the flag of a wait that has ended. */
+export const isFlagged = (sale: Transaction) =>
+  sale.flaggedAt !== null &&
+  (isPending(sale) || sale.correctedAt !== undefined);
 
-export type Standing = ReturnType<typeof standingOf>;
+/** It has no result yet, or staff are after its token or voucher code. */
+export const isOpen = (sale: Transaction) => isPending(sale) || isFlagged(sale);
+
+export function standingOf(sale: Transaction): Standing {
+  if (isFlagged(sale)) return isPending(sale) ? 'flagged' : 'codeLate';
+  return sale.status === 'refunded' && sale.correctedAt
+    ? 'reversed'
+    : sale.status;
+}
 
 /** Replies can overtake each other, so a sale's later copy is not always its newer one. */
 export function supersedes(incoming: Transaction, known: Transaction): boolean {
@@ -15,15 +45,45 @@ export function supersedes(incoming: Transaction, known: Transaction): boolean {
     return incoming.updatedAt > known.updatedAt;
   }
   // A flag comes with time alone, and the phone's copy of a sale lacks its voucher code.
-  const losesFlag = known.flaggedAt !== null && incoming.flaggedAt === null;
+  const losesFlag = isFlagged(known) && !isFlagged(incoming);
   return !losesFlag && JSON.stringify(incoming) !== JSON.stringify(known);
 }
+
+/**
+ * For a copy fresh from the server. The phone can't tell a missing token from a
+ * plain SN that never comes, until the server has had the time to flag it.
+ */
+export function mayGetCode(sale: Transaction, nowMs: number): boolean {
+  const isCodeless = sale.batchId !== null && !sale.snIsRedeemable;
+  return (
+    standingOf(sale) === 'success' &&
+    sale.sn === null &&
+    !isCodeless &&
+    nowMs < Date.parse(sale.updatedAt) + FLAG_AFTER_MS + MINUTE_MS
+  );
+}
+
+export const isNewlyCorrected = ({ correctedAt }: Transaction, nowMs: number) =>
+  !!correctedAt && nowMs < Date.parse(correctedAt) + CORRECTION_IS_NEWS_MS;
 
 const hasCodeForCustomer = ({ sn, token, snIsRedeemable }: Transaction) =>
   token !== null || (snIsRedeemable && sn !== null);
 
-/** Whether the user must be told. An ordinary success is what they already expect. */
-export function isNews(before: Transaction, after: Transaction): boolean {
+function correctionOf(before: Transaction, after: Transaction): News {
+  if (after.status === 'refunded' || isPending(before)) return 'corrected';
+  return before.status === 'refunded' ? 'chargedAgain' : 'newSn';
+}
+
+/** What the user must be told, if anything. An ordinary success is what they already expect. */
+export function newsOf(
+  before: Transaction | undefined,
+  after: Transaction,
+  nowMs: number
+): News | undefined {
+  if (!before) return isNewlyCorrected(after, nowMs) ? 'corrected' : undefined;
+  if (after.correctedAt && after.correctedAt !== before.correctedAt) {
+    return correctionOf(before, after);
+  }
   const was = standingOf(before);
   const is = standingOf(after);
   const isExpected = was === is || (was === 'pending' && is === 'success');
@@ -31,5 +91,5 @@ export function isNews(before: Transaction, after: Transaction): boolean {
     after.updatedAt !== before.updatedAt &&
     hasCodeForCustomer(after) &&
     !hasCodeForCustomer(before);
-  return !isExpected || bringsCode;
+  return !isExpected || bringsCode ? 'changed' : undefined;
 }

@@ -40,15 +40,13 @@ export function NewsStrip({ order, namesOrder }: NewsStripProps) {
         >
           {title}
         </Text>
-        {namesOrder && (
-          <Text
-            size="caption"
-            color="secondary"
-            maxFontSizeMultiplier={LARGEST_FONT_SCALE}
-          >
-            {order.summary}
-          </Text>
-        )}
+        <Text
+          size="caption"
+          color="secondary"
+          maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+        >
+          {namesOrder ? order.summary : strings.anotherOrder}
+        </Text>
       </View>
       {action && <Button compact variant="text" {...action} />}
     </View>

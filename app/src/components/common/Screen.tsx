@@ -26,8 +26,8 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** Picks the watched orders that the content tells of, so that they are not told twice. */
   tells?: (order: WatchedOrder) => boolean;
-  /** It is turned towards one customer, so it names no other's number. */
-  facesCustomer?: boolean;
+  /** It is turned towards the customer of the sale with this id, so it names no other's number. */
+  facesCustomerOf?: string;
   children: ReactNode;
 }
 
@@ -38,7 +38,7 @@ export function Screen({
   scroll = true,
   onRefresh,
   tells,
-  facesCustomer = false,
+  facesCustomerOf,
   children,
 }: ScreenProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -64,7 +64,15 @@ export function Screen({
         />
       </View>
       <ConnectionStrips />
-      {news && <NewsStrip order={news} namesOrder={!facesCustomer} />}
+      {news && (
+        <NewsStrip
+          order={news}
+          namesOrder={
+            !facesCustomerOf ||
+            news.sales.some(({ id }) => id === facesCustomerOf)
+          }
+        />
+      )}
       {scroll ? (
         <ScrollView
           tabIndex={0}

@@ -6,6 +6,7 @@ import { useStrings } from '../../hooks/useStrings';
 import { useLiveTransaction } from '../../hooks/useTransaction';
 import { commonStrings } from '../../strings/common';
 import { destinationWithZone } from '../../utils/destinations';
+import { standingOf } from '../../utils/saleChanges';
 import { categoryIcon } from './categoryIcon';
 import { MoneyRow } from './MoneyRow';
 import { StatusBadge } from './StatusBadge';
@@ -28,6 +29,15 @@ function BatchBadge({ pending, refunded }: NonNullable<RecentSale['batch']>) {
     <StatusBadge status="refunded" label={strings.batchRefunded(refunded)} />
   ) : (
     <StatusBadge status="success" />
+  );
+}
+
+function SaleBadge({ sale }: { sale: Transaction }) {
+  const strings = useStrings(commonStrings);
+  return standingOf(sale) === 'codeLate' ? (
+    <StatusBadge status="pending" label={strings.codeLate} />
+  ) : (
+    <StatusBadge status={sale.status} />
   );
 }
 
@@ -62,7 +72,9 @@ export const TransactionRow = memo(function LiveTransactionRow({
         </Text>
       }
       date={format.shortDateTime(transaction.createdAt)}
-      note={batch ? <BatchBadge {...batch} /> : <StatusBadge status={status} />}
+      note={
+        batch ? <BatchBadge {...batch} /> : <SaleBadge sale={transaction} />
+      }
       onPress={open}
     />
   );

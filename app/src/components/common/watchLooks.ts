@@ -11,4 +11,9 @@ export const WATCH_LOOKS: Record<WatchKind, { tone: Tone; icon: IconName }> = {
   refused: { tone: 'failure', icon: 'warning' },
   placed: { tone: 'accent', icon: 'info' },
   flagged: { tone: 'pending', icon: 'warning' },
+  codeLate: { tone: 'pending', icon: 'warning' },
+  reversed: STATUS_LOOKS.refunded,
+  chargedAgain: { tone: 'pending', icon: 'edit' },
+  newSn: { tone: 'pending', icon: 'edit' },
+  corrected: { tone: 'pending', icon: 'edit' },
 };

@@ -6,6 +6,7 @@ export { DepositRefusal } from './components/DepositRefusal';
 export { DepositRow } from './components/DepositRow';
 export { MethodPicker } from './components/MethodPicker';
 export { NoMoneyYet } from './components/NoMoneyYet';
+export { OwedNotice } from './components/OwedNotice';
 export { PaymentInstructions } from './components/PaymentInstructions';
 export { Shortfall } from './components/Shortfall';
 export { StatementRow } from './components/StatementRow';

@@ -1,3 +1,4 @@
+export { CorrectionNotice } from './components/CorrectionNotice';
 export { FlaggedNotice } from './components/FlaggedNotice';
 export { SerialCard } from './components/SerialCard';
 export { StatusActions } from './components/StatusActions';

@@ -47,8 +47,8 @@ export function namesOf({ product, destinations, zoneId }: Purchase) {
 
 /** Whether the user may have paid for this already without knowing it. */
 export function mayRepeat(purchase: Purchase, order: WatchedOrder): boolean {
-  const isChargedUnseen =
-    order.isNews && order.sales.length > 0 && order.kind !== 'refunded';
+  const isRefunded = order.kind === 'refunded' || order.kind === 'reversed';
+  const isChargedUnseen = order.isNews && order.sales.length > 0 && !isRefunded;
   return (
     (order.isInDoubt || isChargedUnseen) &&
     mayBeSameOrder(order, namesOf(purchase))

@@ -6,6 +6,7 @@ import { usePreference } from '../../../hooks/usePreference';
 import { useStrings } from '../../../hooks/useStrings';
 import { receiptStrings } from '../../../strings/receipt';
 import { spacing } from '../../../theme';
+import { isFlagged } from '../../../utils/saleChanges';
 import { Button, Checkbox, Notice } from '../../common';
 import { useReceipt } from '../hooks/useReceipt';
 import { ReceiptPaper } from './ReceiptPaper';
@@ -17,6 +18,12 @@ interface SaleReceiptProps {
   isKeptCopy: boolean;
 }
 
+function whatIsMissing(sale: Transaction, isKeptCopy: boolean) {
+  if (isFlagged(sale)) return 'codeLate';
+  if (sale.sn !== null) return undefined;
+  return sale.snIsRedeemable && isKeptCopy ? 'codeNotKept' : 'snNotYet';
+}
+
 /** The screen is turned towards customers, so the cost shows only inside the price dialog. */
 export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
   const strings = useStrings(receiptStrings);
@@ -24,6 +31,7 @@ export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
   const isOffline = useIsOffline();
   const [isSnLarge, setIsSnLarge] = usePreference('isSnLarge');
   const [isEditing, setIsEditing] = useState(false);
+  const missing = whatIsMissing(sale, isKeptCopy);
   return (
     <>
       <View style={styles.tools}>
@@ -46,16 +54,7 @@ export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
           style={styles.edit}
         />
       </View>
-      {sale.sn === null && (
-        <Notice
-          tone="pending"
-          message={
-            sale.snIsRedeemable && isKeptCopy
-              ? strings.codeNotKept
-              : strings.snNotYet
-          }
-        />
-      )}
+      {missing && <Notice tone="pending" message={strings[missing]} />}
       <ReceiptPaper receipt={receipt} isSnLarge={isSnLarge} />
       {isEditing && (
         <SellingPriceDialog

@@ -7,6 +7,7 @@ import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { colors, radii, spacing, tints } from '../../../theme';
 import { destinationWithZone } from '../../../utils/destinations';
+import { standingOf } from '../../../utils/saleChanges';
 import { CannotRefresh, Icon, STATUS_LOOKS, Text } from '../../common';
 
 interface StatusHeroProps {
@@ -14,13 +15,15 @@ interface StatusHeroProps {
 }
 
 export function StatusHero({ transaction }: StatusHeroProps) {
-  const { status, failReason, flaggedAt, price } = transaction;
+  const { status, failReason, price } = transaction;
+  const standing = standingOf(transaction);
+  const isCodeLate = standing === 'codeLate';
   const common = useStrings(commonStrings);
   const strings = useStrings(orderStrings);
   const format = useFormat();
-  const { tone, icon } = STATUS_LOOKS[status];
+  const { tone, icon } = STATUS_LOOKS[isCodeLate ? 'pending' : status];
   const isBehind = useArePendingSalesBehind() && status === 'pending';
-  const isMoving = status === 'pending' && !flaggedAt && !isBehind;
+  const isMoving = standing === 'pending' && !isBehind;
   return (
     <View role="status" aria-live="polite" style={styles.hero}>
       <View style={[styles.disc, { backgroundColor: tints[tone] }]}>
@@ -31,7 +34,7 @@ export function StatusHero({ transaction }: StatusHeroProps) {
         )}
       </View>
       <Text role="heading" size="title" font="bold" color={tone} align="center">
-        {common.status[status]}
+        {isCodeLate ? common.codeLate : common.status[status]}
       </Text>
       <View style={styles.lines}>
         <Text font="semibold" align="center">
@@ -50,7 +53,8 @@ export function StatusHero({ transaction }: StatusHeroProps) {
       {status === 'refunded' && (
         <Text size="small" color="secondary" align="center">
           {strings.reasons[failReason ?? 'rejected']}{' '}
-          {strings.refunded(format.rupiah(price))}
+          {/* A reversed sale may have been paid only in part. */}
+          {standing === 'refunded' && strings.refunded(format.rupiah(price))}
         </Text>
       )}
     </View>

@@ -4,12 +4,14 @@ import { useStartPurchase } from '../../../hooks/useStartPurchase';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
+import { isFlagged } from '../../../utils/saleChanges';
 
 /** The same product for the same number would only fail again. */
 const LASTING_FAILURES: Transaction['failReason'][] = [
   'wrong_destination',
   'out_of_area',
   'out_of_stock',
+  'repeat_refused',
 ];
 
 /** The order that may follow a settled one, if any. */
@@ -22,7 +24,7 @@ export function useNextOrder(
   const strings = useStrings(orderStrings);
   const common = useStrings(commonStrings);
   const startPurchase = useStartPurchase();
-  if (!category) return undefined;
+  if (!category || isFlagged(sale)) return undefined;
 
   const isSuccess = sale.status === 'success';
   const isBoughtOnce =
