@@ -9,6 +9,10 @@ import {
   withKey,
 } from '../sandbox/src/testing/client';
 import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
+import {
+  officeClient,
+  signInToOffice,
+} from '../server/src/office/testing/staffClient';
 import { query } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
 
@@ -37,14 +41,56 @@ async function connect() {
   return client;
 }
 
+/** Runs this PL/pgSQL whenever a worker claims an attempt, until the result is called. */
+async function onClaim(body) {
+  await sql(`
+    create function meddle() returns trigger language plpgsql as
+      $$ begin ${body}; return new; end $$;
+    create trigger on_claim before update on attempts for each row execute function meddle()
+  `);
+  return () => sql('drop trigger on_claim on attempts');
+}
+
 test('killed between debit and dispatch, the order is sent once by the next process', async () => {
-  const first = await launch({ WORKERS: 'off' });
+  const first = await launch();
   const user = await first.signUp({ balance: 100_000 });
+  const allowClaims = await onClaim('return null');
   const order = await user.buy();
   expect(await first.purchases()).toEqual([]);
   await first.stop('SIGKILL');
+  await allowClaims();
 
   const second = await launch();
+  expect((await via(second, user).settled(order.id)).status).toBe('success');
+  expect(await second.purchases()).toMatchObject([
+    { transactionId: order.id, sends: 1 },
+  ]);
+});
+
+test('killed as it sends, the order is sent again once a check finds nothing', async () => {
+  const first = await launch();
+  const user = await first.signUp({ balance: 100_000 });
+  // The claim commits after its process has died.
+  const holder = await connect();
+  await holder.query('select pg_advisory_lock(1)');
+  const allowClaims = await onClaim(
+    "perform set_config('lock_timeout', '0', true), pg_advisory_xact_lock(1)"
+  );
+  const order = await user.buy();
+  await eventually(
+    async () => (await sql('select from pg_locks where not granted')).length
+  );
+  await first.stop('SIGKILL');
+  await holder.query('select pg_advisory_unlock(1)');
+  await allowClaims();
+  expect(await sql('select status from attempts')).toEqual([
+    { status: 'sent' },
+  ]);
+
+  const second = await launch();
+  await second.advance(30);
+  expect(await second.purchases()).toEqual([]);
+  await second.advance(31);
   expect((await via(second, user).settled(order.id)).status).toBe('success');
   expect(await second.purchases()).toMatchObject([
     { transactionId: order.id, sends: 1 },
@@ -161,6 +207,29 @@ test(
       credited.push(key);
     }
 
+    /** The supplier goes back on a result, and staff accept its new one. */
+    async function correct() {
+      const [sale] = await untilAnswered(() =>
+        sql(`select s.id, s.reference, s.status from sales s
+          join attempts a on sale_id = s.id join sandbox_purchases p on p.reference = a.reference
+          where s.status <> 'pending' and corrected_at is null order by s.reference limit 1`)
+      );
+      if (!sale) return;
+      const result = sale.status === 'success' ? 'failed' : 'success';
+      await untilAnswered((server) => server.sendResult(sale.id, result));
+      await untilAnswered(async ({ url }) => {
+        const office = officeClient(url, cookie);
+        const page = `/orders/${sale.reference}`;
+        await office.act(page, 'later report accepted').catch(() => {});
+        const [now] = await sql(`select * from sales where id = '${sale.id}'`);
+        return now.status !== sale.status;
+      });
+    }
+
+    const { cookie } = await signInToOffice(servers[0].url);
+    const correcting = (async () => {
+      while (isLoading) await correct().then(() => sleep(200));
+    })();
     const load = users.map(async (user) => {
       for (let step = 1; isLoading && step < 5000; step += 1) {
         await (step % 60 === 0 ? deposit(user) : order(user));
@@ -168,8 +237,12 @@ test(
       }
     });
     for (let kill = 0; kill < 20; kill += 1) {
+      // Sends that hang are lost with their process, and must be sent again.
+      const losesSends = kill % 5 === 2;
+      if (losesSends) await servers[0].setSupplier('hang');
       await sleep(200 + Math.random() * 400);
       await servers[kill % 2].stop('SIGKILL');
+      if (losesSends) await servers[1 - (kill % 2)].setSupplier('auto');
       servers[kill % 2] = await launch();
       if (kill === 9) {
         postgres.crash();
@@ -178,20 +251,24 @@ test(
       }
     }
     isLoading = false;
-    await Promise.all(load);
+    await Promise.all([...load, correcting]);
 
-    // Only an order that never reached the supplier may be left pending, for staff.
     await eventually(async () => {
       await servers[0].advance(61);
-      const unsettled =
-        await sql(`select 1 from sales t left join sandbox_purchases p using (reference)
-      where t.status = 'pending' and (p.id is not null or t.attempts = 0)`);
-      return unsettled.length === 0;
+      return (
+        (await sql("select from sales where status = 'pending'")).length === 0
+      );
     }, 120_000);
+    expect(
+      await sql('select kind from alerts where resolved_at is null')
+    ).toEqual([]);
+    const [{ resent, corrected }] = await sql(`select
+      (select count(*)::int from attempts where resends > 0) as resent,
+      (select count(corrected_at)::int from sales) as corrected`);
 
     const rows = await sql('select id, order_key, status from sales');
     expect(
-      Math.min(ordered.size, credited.length, failures.order)
+      Math.min(ordered.size, credited.length, failures.order, resent, corrected)
     ).toBeGreaterThan(0);
     expect(new Set(rows.map(({ id }) => id))).toEqual(ordered);
     expect(rows.filter((row) => notCharged.has(row.order_key))).toEqual([]);
@@ -218,7 +295,7 @@ test(
       await spawnTopup(['audit'], { DATABASE_URL: databaseUrl }).exited
     ).toBe(0);
     console.log(
-      `${ordered.size} orders, ${credited.length} payments, ${failures.order} orders cut off, ${rows.filter(({ status }) => status === 'pending').length} left for staff`
+      `${ordered.size} orders, ${credited.length} payments, ${failures.order} orders cut off, ${resent} sent again, ${corrected} corrected`
     );
   }
 );

@@ -9,7 +9,7 @@ import {
 } from '../sandbox/src/testing/client';
 import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
 import { connectPostgres } from '../server/src/db/database';
-import { settleFreeOrders } from '../server/src/fulfilment/settle';
+import { settleTogether } from '../server/src/fulfilment/settle';
 import { query } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
 
@@ -106,7 +106,7 @@ test('one bill is paid once, whoever tries', async () => {
       inquiryId: inquiries[turn].id,
     })
   );
-  expect(tally(answers)).toEqual({ ok: 1, bill_already_paid: 39 });
+  expect(tally(answers)).toEqual({ ok: 1, bill_payment_pending: 39 });
 });
 
 test.each([
@@ -241,17 +241,18 @@ test('a shared settlement passes over an order that is locked', async () => {
   const user = await signUp(100_000);
   const orders = [await user.buy(), await user.buy()];
   // Once its reply is on record, no worker holds an order.
+  const news = [];
   for (const { id } of orders) {
-    await eventually(
-      async () =>
-        (
-          await query(
-            env.DATABASE_URL,
-            'select from supplier_messages where transaction_id = $1',
-            [id]
-          )
-        ).length
+    const replies =
+      'select reference from supplier_messages where sale_id = $1';
+    const { reference } = await eventually(
+      async () => (await query(env.DATABASE_URL, replies, [id]))[0]
     );
+    news.push({
+      reference: Number(reference),
+      source: 'check',
+      read: () => ({ verdict: 'success', evidence: 'status', text: 'SUKSES' }),
+    });
   }
   const holder = await openTransaction();
   await holder.query('select from sales where id = $1 for update', [
@@ -260,14 +261,9 @@ test('a shared settlement passes over an order that is locked', async () => {
 
   const { db, close } = connectPostgres(env.DATABASE_URL);
   onTestFinished(close);
-  const news = orders.map(({ reference }) => ({
-    reference: Number(reference),
-    report: { outcome: 'success', text: 'SUKSES' },
-    source: 'check',
-  }));
   expect(
     await db
       .transaction()
-      .execute((trx) => settleFreeOrders(trx, news, new Date()))
+      .execute((trx) => settleTogether(trx, news, new Date()))
   ).toEqual([false, true]);
 });

@@ -59,17 +59,20 @@ async function attempt(
     1
   );
 
-  const orders = (placed[0] ?? []).map(
-    ({ id, reference, productCode, destination }) => ({
+  const orders: ModelOrder[] = [];
+  for (const { id, reference, productCode, destination } of placed[0] ?? []) {
+    orders.push({
       id,
-      reference,
+      receiptNumber: reference,
+      reference: await world.referenceOf(id),
       productCode,
       destination,
       account,
       price: plan.price,
       placedAt: world.now(),
-    })
-  );
+      sends: 0,
+    });
+  }
   for (const order of orders) model.place(order);
   await world.settle();
   return orders;
@@ -131,8 +134,7 @@ export async function payBill(world: World, actor: Actor): Promise<void> {
     { billerCode: 'PLNBILL', customerId }
   );
   const month = new Date(world.now() + 7 * 3_600_000).toISOString().slice(0, 7);
-  const bill = `${customerId} ${month}`;
-  assert.equal(code, model.isBillPaid(bill) ? 'bill_already_paid' : 'ok');
+  assert.equal(code, model.refuseBill(customerId, month) ?? 'ok');
   if (code !== 'ok') return;
 
   const endsAt = inquiryEnd(world.now());
@@ -146,11 +148,12 @@ export async function payBill(world: World, actor: Actor): Promise<void> {
         inquiryId: inquiry.id,
       },
       price: inquiry.total,
-      refusal: model.isBillPaid(bill)
-        ? 'bill_already_paid'
-        : (expired ?? actor.account.refuseCost(inquiry.total)),
+      refusal:
+        model.refuseBill(customerId, month) ??
+        expired ??
+        actor.account.refuseCost(inquiry.total),
     });
-    if (payment) model.billPayments.set(bill, payment);
+    if (payment) model.billPayments.push({ payment, month });
   };
   if (dice.chance(40)) world.delayed.push(pay);
   else await pay();

@@ -1,8 +1,16 @@
 import { strict as assert } from 'node:assert';
 import { auditMoney } from '../../server/src/books/audit';
-import type { World } from './world';
+import type { Actor, World } from './world';
 
 const STATUS_AFTER = { success: 'success', failed: 'refunded' };
+
+export async function compareAccount({ account, clients }: Actor) {
+  const { balance, owed } = await clients[0].me();
+  assert.deepEqual(
+    { balance, owed },
+    { balance: account.balance, owed: account.owed }
+  );
+}
 
 /** Holds the database against the model and against the supplier's own record. */
 export async function compareEverything({
@@ -11,19 +19,22 @@ export async function compareEverything({
   servers: [server],
 }: World) {
   const { db } = server.context;
-  for (const { account, clients } of actors) {
-    assert.equal(await clients[0].balance(), account.balance);
-  }
+  for (const actor of actors) await compareAccount(actor);
 
   const rows = await db
     .selectFrom('sales')
-    .select(['id', 'reference', 'status', 'price'])
+    .innerJoin('attempts', 'saleId', 'id')
+    .select(['id', 'attempts.reference', 'sales.status', 'price'])
     .execute();
   const alerts = await db
     .selectFrom('alerts')
-    .select('saleId')
-    .where('kind', '=', 'contradiction')
+    .select(['saleId', 'kind'])
+    .where('resolvedAt', 'is', null)
     .execute();
+  assert.deepEqual(
+    alerts.filter(({ kind }) => kind !== 'contradiction'),
+    []
+  );
   const raised = new Set(alerts.map(({ saleId }) => saleId));
   const purchases = await server.purchases();
   const bought = new Map(
@@ -41,7 +52,7 @@ export async function compareEverything({
         reference,
         status: order?.verdict ? STATUS_AFTER[order.verdict] : 'pending',
         price: order?.price,
-        isRaised: order?.isContradicted ?? false,
+        isRaised: order?.contradiction === 'open',
       }
     );
     const purchase = bought.get(id);
@@ -72,12 +83,18 @@ export async function compareEverything({
 
   const counted = (status: string) =>
     [...rows, ...payments].filter((row) => row.status === status).length;
+  const orders = [...model.orders.values()];
+  const corrected = orders.filter(({ isCorrected }) => isCorrected);
   return {
     succeeded: counted('success'),
     refunded: counted('refunded'),
     pending: counted('pending'),
     reversed,
-    contradictionsRaised: raised.size,
+    sentAgain: orders.filter(({ sends }) => sends > 1).length,
+    successesReversed: corrected.filter((it) => it.verdict === 'failed').length,
+    lateSuccesses: corrected.filter((it) => it.verdict === 'success').length,
+    reportsRejected: orders.filter((it) => it.contradiction === 'rejected')
+      .length,
     paymentsCredited: counted('credited'),
     paymentsUnmatched: counted('unmatched'),
     totalBalance: actors.reduce((sum, { account }) => sum + account.balance, 0),

@@ -1,5 +1,6 @@
 import { strict as assert } from 'node:assert';
 import { sendCallback } from '../../sandbox/src/testing/supplierLink';
+import { nextMidnight } from './model';
 import type { ModelOrder, Verdict } from './model';
 import type { World } from './world';
 
@@ -7,37 +8,41 @@ function takeOne<Item>({ dice }: World, items: Item[]): Item | undefined {
   return items.splice(dice.below(Math.max(items.length, 1)), 1)[0];
 }
 
-/** The supplier's own record changes. Its callback may be lost, late or repeated. */
-async function conclude(world: World, reference: string, verdict: Verdict) {
-  const { dice, model, servers, delayed } = world;
-  const order = model.orders.get(reference) as ModelOrder;
-  order.isReversed = world.results.has(reference);
-  const sn = `SN${reference}`;
-  await servers[0].sendResult(order.id, verdict, { sn, notify: false });
-  world.results.set(reference, verdict);
+/** The supplier's own record changes, and nobody is told. */
+async function record(world: World, order: ModelOrder, verdict: Verdict) {
+  order.isReversed = world.results.has(order.reference);
+  const sn = `SN${order.reference}`;
+  await world.servers[0].sendResult(order.id, verdict, { sn, notify: false });
+  world.results.set(order.reference, verdict);
+  return sn;
+}
 
+/** Its callback may be lost, late or repeated. */
+async function conclude(world: World, order: ModelOrder, verdict: Verdict) {
+  const { dice, model, servers, delayed } = world;
+  const sn = await record(world, order, verdict);
   const message =
     verdict === 'success' ? `SUKSES. SN: ${sn}` : 'GAGAL. Timeout';
   const callBack = async () => {
     const targets = dice.chance(20) ? servers : [dice.pick(servers)];
     const sent = targets.map(({ url }) =>
-      sendCallback(url, { refid: reference, message })
+      sendCallback(url, { refid: order.reference, message })
     );
     for (const status of await Promise.all(sent)) assert.equal(status, 200);
-    model.hear(reference, verdict);
+    model.hear(order, verdict);
   };
   if (dice.chance(65)) await callBack();
   if (dice.chance(20)) delayed.push(callBack);
 }
 
 export async function supplierFinishes(world: World): Promise<void> {
-  const reference = takeOne(world, world.waiting);
-  if (!reference) return;
+  const order = takeOne(world, world.waiting);
+  if (!order) return;
   const succeeds = world.dice.chance(75);
-  await conclude(world, reference, succeeds ? 'success' : 'failed');
-  if (world.dice.chance(3)) {
+  await conclude(world, order, succeeds ? 'success' : 'failed');
+  if (world.dice.chance(12)) {
     world.delayed.push(() =>
-      conclude(world, reference, succeeds ? 'failed' : 'success')
+      conclude(world, order, succeeds ? 'failed' : 'success')
     );
   }
 }
@@ -47,11 +52,60 @@ export async function somethingArrives(world: World): Promise<void> {
 }
 
 export async function timePasses(world: World): Promise<void> {
-  const { dice, servers } = world;
+  const { dice } = world;
   const longest = dice.chance(1)
     ? 100_000
     : dice.pick([30, 30, 130, 130, 1900]);
-  await servers[0].advance(1 + dice.below(longest));
-  await servers[1].world.sync();
+  await advance(world, 1 + dice.below(longest));
+}
+
+async function advance(world: World, seconds: number): Promise<void> {
+  await world.servers[0].advance(seconds);
+  await world.servers[1].world.sync();
   await world.settle();
+}
+
+export async function staffDecide(world: World): Promise<void> {
+  const { dice, model } = world;
+  const order = [...model.orders.values()].find(
+    ({ contradiction }) => contradiction === 'open'
+  );
+  if (!order) return;
+  const accepts = dice.chance(75);
+  const { status } = await (
+    await world.office()
+  ).act(
+    `/orders/${order.receiptNumber}`,
+    accepts ? 'later report accepted' : 'alert closed'
+  );
+  assert.equal(status, 200);
+  if (accepts) model.acceptContradiction(order);
+  else order.contradiction = 'rejected';
+}
+
+/**
+ * The line mends, and the supplier finishes every order without a callback.
+ * Checks alone must then settle all that it took today. Gives their number.
+ */
+export async function windDown(world: World): Promise<number> {
+  world.line.isMended = true;
+  const pending = [...world.model.orders.values()].filter((it) => !it.verdict);
+  for (let round = 0; round < 2; round += 1) {
+    for (const order of world.waiting.splice(0)) {
+      await record(world, order, 'success');
+    }
+    await advance(world, 601);
+  }
+  const answerable = pending.filter(
+    ({ reference, placedAt }) =>
+      world.results.has(reference) &&
+      world.now() + 60_000 < nextMidnight(placedAt)
+  );
+  const left = answerable.filter(({ verdict }) => !verdict);
+  assert.deepEqual(
+    left.map(({ reference }) => reference),
+    [],
+    'left for staff'
+  );
+  return answerable.length;
 }

@@ -8,15 +8,22 @@ export type Verdict = 'success' | 'failed';
 
 export interface ModelOrder {
   id: string;
+  receiptNumber: string;
+  /** What the supplier knows it by. */
   reference: string;
   account: Account;
   productCode: string;
   destination: string;
   price: number;
   placedAt: number;
-  /** The first result that reached the server. */
+  sends: number;
+  /** A check has found nothing, in time for it to be sent again. */
+  isResendDue?: boolean;
+  /** The first result that reached the server, until staff correct it. */
   verdict?: Verdict;
-  isContradicted?: boolean;
+  /** A later report of the other result. */
+  contradiction?: 'open' | 'rejected';
+  isCorrected?: boolean;
   /** The supplier changed its result, whether or not the server heard. */
   isReversed?: boolean;
 }
@@ -33,9 +40,35 @@ export class Account {
   balance = 0;
   deposits: ModelDeposit[] = [];
   readonly ordersTo = new Map<string, ModelOrder[]>();
+  /** Oldest first. */
+  readonly #debts = new Map<ModelOrder, number>();
   #wrongPins = 0;
   #locks = 0;
   #lockedUntil = 0;
+
+  get owed(): number {
+    return [...this.#debts.values()].reduce((sum, debt) => sum + debt, 0);
+  }
+
+  credit(amount: number): void {
+    this.balance += amount;
+    for (const [order, debt] of this.#debts) {
+      const taken = Math.min(debt, this.balance);
+      this.balance -= taken;
+      this.#debts.set(order, debt - taken);
+    }
+  }
+
+  chargeAgain(order: ModelOrder): void {
+    this.#debts.set(order, order.price);
+    this.credit(0);
+  }
+
+  refund(order: ModelOrder): void {
+    const debt = this.#debts.get(order) ?? 0;
+    if (debt > 0) this.#debts.set(order, 0);
+    this.credit(order.price - debt);
+  }
 
   enterPin(isRight: boolean, now: number) {
     if (now < this.#lockedUntil) return 'pin_locked';
@@ -76,15 +109,18 @@ export function isWaiting(deposit: ModelDeposit, now: number): boolean {
   );
 }
 
+export function nextMidnight(at: number): number {
+  return Math.floor((at + WIB) / DAY + 1) * DAY - WIB;
+}
+
 export function inquiryEnd(askedAt: number): number {
-  const midnight = Math.floor((askedAt + WIB) / DAY + 1) * DAY - WIB;
-  return Math.min(askedAt + 10 * MINUTE, midnight);
+  return Math.min(askedAt + 10 * MINUTE, nextMidnight(askedAt));
 }
 
 export class Model {
   readonly orders = new Map<string, ModelOrder>();
   readonly payments = new Map<string, 'credited' | 'unmatched'>();
-  readonly billPayments = new Map<string, ModelOrder>();
+  readonly billPayments: { payment: ModelOrder; month: string }[] = [];
 
   place(order: ModelOrder): void {
     const { account, destination } = order;
@@ -96,19 +132,39 @@ export class Model {
     account.balance -= order.price;
   }
 
-  hear(reference: string, verdict: Verdict): void {
-    const order = this.orders.get(reference) as ModelOrder;
+  hear(order: ModelOrder, verdict: Verdict): void {
     if (order.verdict) {
-      order.isContradicted ||= order.verdict !== verdict;
+      if (order.verdict !== verdict) order.contradiction ??= 'open';
       return;
     }
     order.verdict = verdict;
-    if (verdict === 'failed') order.account.balance += order.price;
+    if (verdict === 'failed') order.account.refund(order);
   }
 
-  isBillPaid(bill: string): boolean {
-    const payment = this.billPayments.get(bill);
-    return payment !== undefined && payment.verdict !== 'failed';
+  hearNotFound(order: ModelOrder, now: number): void {
+    order.isResendDue = order.sends < 3 && now - order.placedAt < 30 * MINUTE;
+  }
+
+  acceptContradiction(order: ModelOrder): void {
+    order.verdict = order.verdict === 'failed' ? 'success' : 'failed';
+    order.contradiction = undefined;
+    order.isCorrected = true;
+    if (order.verdict === 'failed') order.account.refund(order);
+    else order.account.chargeAgain(order);
+  }
+
+  refuseBill(customerId: string, billMonth: string) {
+    const earlier = this.billPayments.filter(
+      ({ payment }) => payment.destination === customerId
+    );
+    if (earlier.some(({ payment }) => !payment.verdict)) {
+      return 'bill_payment_pending';
+    }
+    const isPaid = earlier.some(
+      ({ payment, month }) =>
+        payment.verdict === 'success' && month === billMonth
+    );
+    return isPaid ? 'bill_already_paid' : undefined;
   }
 
   receive(id: string, deposit: ModelDeposit, amount: number, paidAt: number) {
@@ -120,7 +176,7 @@ export class Model {
         paidAt < (deposit.cancelledAt ?? Infinity);
       this.payments.set(id, matches ? 'credited' : 'unmatched');
       deposit.isPaid ||= matches;
-      if (matches) deposit.account.balance += amount;
+      if (matches) deposit.account.credit(amount);
     }
     return this.payments.get(id);
   }

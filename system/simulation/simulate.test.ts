@@ -51,13 +51,19 @@ test.each([
   ],
   [
     'the refund',
-    'orders/settleOrder.ts',
-    "next.status === 'refunded'",
+    'fulfilment/settle.ts',
+    "ruling.sale?.status === 'refunded'",
     'false',
   ],
   [
+    'the resend',
+    'fulfilment/schedule.ts',
+    'RESENDS_MAX = 2',
+    'RESENDS_MAX = 0',
+  ],
+  [
     'payment de-duplication',
-    'deposits/paymentHook.ts',
+    'api/paymentHook.ts',
     'receivePayment(trx, body,',
     'receivePayment(trx, { ...body, id: crypto.randomUUID() },',
   ],

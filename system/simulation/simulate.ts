@@ -1,8 +1,13 @@
-import { strict as assert } from 'node:assert';
 import { activateSerials, buyTopUp, payBill } from './buying';
-import { compareEverything } from './compare';
+import { compareAccount, compareEverything } from './compare';
 import { deposit } from './depositing';
-import { somethingArrives, supplierFinishes, timePasses } from './happenings';
+import {
+  somethingArrives,
+  staffDecide,
+  supplierFinishes,
+  timePasses,
+  windDown,
+} from './happenings';
 import { startWorld } from './world';
 import type { Actor, World } from './world';
 
@@ -16,6 +21,7 @@ const WEIGHTS: [Operation, number][] = [
   [supplierFinishes, 35],
   [somethingArrives, 20],
   [timePasses, 6],
+  [staffDecide, 3],
 ];
 const OPERATIONS = WEIGHTS.flatMap(([operation, weight]) =>
   Array<Operation>(weight).fill(operation)
@@ -35,14 +41,11 @@ export async function simulate(
       const actor = world.dice.pick(world.actors);
       at = `step ${step} (${operation.name})`;
       await operation(world, actor);
-      assert.equal(
-        await actor.clients[0].balance(),
-        actor.account.balance,
-        'the balance'
-      );
+      await compareAccount(actor);
     }
-    at = 'the final comparison';
-    return await compareEverything(world);
+    at = 'the end';
+    const settledByLastChecks = await windDown(world);
+    return { settledByLastChecks, ...(await compareEverything(world)) };
   } catch (cause) {
     throw new Error(`Seed ${seed} left the model at ${at}`, { cause });
   } finally {

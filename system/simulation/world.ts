@@ -1,10 +1,13 @@
+import { strict as assert } from 'node:assert';
 import { customerClient } from '../../sandbox/src/testing/client';
 import type { Customer } from '../../sandbox/src/testing/client';
 import { startTestSandbox } from '../../sandbox/src/testing/startTestSandbox';
 import { startSupplierLink } from '../../sandbox/src/testing/supplierLink';
+import { signInToOffice } from '../../server/src/office/testing/staffClient';
 import { dice } from './dice';
+import { faultyLine } from './faultyLine';
 import { Account, Model } from './model';
-import type { Verdict } from './model';
+import type { ModelOrder, Verdict } from './model';
 
 const USERS = 24;
 const START_MS = Date.parse('2027-01-04T01:00:00Z');
@@ -26,32 +29,16 @@ export async function startWorld(url: string, seed: string) {
     ...shared,
     adjust: (settings) => ({ ...settings, runsWorkers: false }),
   });
-  await first.setSupplier('hold');
+  await first.setSupplier('hold', { balance: 1e12 });
+  // The breaker runs on the real clock, so a run that opened it could not be replayed.
+  first.context.supplier.health.guard = (call) => call();
+  const now = () => first.context.now().getTime();
 
   const model = new Model();
   /** What the supplier now says of each reference that it has finished. */
   const results = new Map<string, Verdict>();
-  const heard: [string, Verdict][] = [];
-  const arrived: string[] = [];
-
-  link.meddle = async ({ refID = '', product = '', check }, deliver) => {
-    if (product.startsWith('CEK')) return deliver();
-    // Calls overlap, so each one's fate comes from dice of its own.
-    const fate = dice(
-      `${seed}:${refID}:${first.context.now().getTime()}`
-    ).below(100);
-    if (fate < 2) return undefined;
-    if (fate < 8 && !check) {
-      heard.push([refID, 'failed']);
-      return `R#${refID} GAGAL. Stok sedang kosong. Saldo 900.000`;
-    }
-    const reply = await deliver();
-    if (!check) arrived.push(refID);
-    if (fate >= 80) return fate >= 90 ? undefined : '<h1>502 Bad Gateway</h1>';
-    const result = results.get(refID);
-    if (result) heard.push([refID, result]);
-    return reply;
-  };
+  const line = faultyLine(seed, now, results);
+  link.meddle = line.meddle;
 
   const actors: Actor[] = [];
   while (actors.length < USERS) {
@@ -66,7 +53,7 @@ export async function startWorld(url: string, seed: string) {
   }
 
   /** At the supplier, and not yet finished. */
-  const waiting: string[] = [];
+  const waiting: ModelOrder[] = [];
 
   return {
     model,
@@ -75,14 +62,46 @@ export async function startWorld(url: string, seed: string) {
     waiting,
     servers: [first, second] as const,
     dice: dice(seed),
-    now: () => first.context.now().getTime(),
+    line,
+    now,
+    /** A session lasts 12 hours, which one step can pass. */
+    office: () => signInToOffice(first.url),
+    async referenceOf(saleId: string): Promise<string> {
+      const { reference } = await first.context.db
+        .selectFrom('attempts')
+        .select('reference')
+        .where('saleId', '=', saleId)
+        .executeTakeFirstOrThrow();
+      return String(reference);
+    },
     /** Things that are on their way and arrive in some later step. */
     delayed: [] as (() => Promise<void>)[],
     /** Lets the workers finish, and tells the model what reached the server meanwhile. */
     async settle(): Promise<void> {
       await first.workers.runDue();
-      for (const result of heard.splice(0)) model.hear(...result);
-      waiting.push(...arrived.splice(0).sort());
+      const log = line.log.splice(0).sort(([a], [b]) => a.localeCompare(b));
+      const orderOf = (reference: string) =>
+        model.orders.get(reference) as ModelOrder;
+      for (const [reference, passage] of log) {
+        const order = orderOf(reference);
+        if (passage === 'arrived') waiting.push(order);
+        else if (passage === 'notFound') model.hearNotFound(order, now());
+        else if (passage !== 'sent') model.hear(order, passage);
+        else {
+          assert(
+            order.sends === 0 || order.isResendDue,
+            `${reference} was sent again without cause`
+          );
+          order.sends += 1;
+          order.isResendDue = false;
+        }
+      }
+      for (const [reference] of log) {
+        assert(
+          !orderOf(reference).isResendDue,
+          `${reference} was not sent again`
+        );
+      }
       link.calls.length = 0;
     },
     async stop(): Promise<void> {

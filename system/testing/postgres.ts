@@ -7,6 +7,7 @@ import {
   mkdtempSync,
   readdirSync,
   rmSync,
+  writeFileSync,
 } from 'node:fs';
 import { createServer } from 'node:net';
 import type { AddressInfo } from 'node:net';
@@ -64,8 +65,14 @@ export async function createDatabase(serverUrl: string): Promise<string> {
 
 export type Postgres = Awaited<ReturnType<typeof startPostgres>>;
 
-/** A throwaway PostgreSQL server on loopback, with its default durability. */
-export async function startPostgres(settings: Record<string, string> = {}) {
+/**
+ * A throwaway PostgreSQL server on loopback, with its default durability.
+ * With `primaryUrl` it is a standby that receives nothing after its base backup.
+ */
+export async function startPostgres(
+  settings: Record<string, string> = {},
+  primaryUrl?: string
+) {
   const folder = mkdtempSync(join(tmpdir(), 'topup-postgres-'));
   const account = serverAccount();
   if (account) chownSync(folder, account.uid, account.gid);
@@ -93,17 +100,15 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   // Skips the shutdown checkpoint, so the next start has to recover.
   const crash = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
 
-  run(
-    'initdb',
-    '-U',
-    'postgres',
-    '-A',
-    'trust',
-    '-E',
-    'UTF8',
-    '--no-locale',
-    '--no-sync'
-  );
+  if (primaryUrl) {
+    run('pg_basebackup', '-d', primaryUrl, '--checkpoint=fast', '--no-sync');
+    writeFileSync(join(folder, 'data', 'standby.signal'), '');
+  } else {
+    run(
+      'initdb',
+      ...'-U postgres -A trust -E UTF8 --no-locale --no-sync'.split(' ')
+    );
+  }
   start();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {
@@ -111,6 +116,7 @@ export async function startPostgres(settings: Record<string, string> = {}) {
     createDatabase: () => createDatabase(url),
     start,
     crash,
+    promote: () => run('pg_ctl', 'promote', '-w'),
     stop() {
       crash();
       rmSync(folder, { recursive: true });

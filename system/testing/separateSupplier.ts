@@ -25,6 +25,7 @@ export async function startSeparateSupplier(
   })();
   return {
     url: standIn.url,
+    setOpen: standIn.setOpen,
     set: (changes: Partial<SandboxState>) =>
       store.updateTable('sandboxState').set(changes).execute(),
     purchases: () =>

@@ -11,13 +11,17 @@ export function projectRoot(): string {
   return root;
 }
 
-/** Runs `topup` from source. Settings of the machine itself never reach it. */
-export function spawnTopup(args: string[], env: Environment = {}) {
+/** Runs `topup` from the source in `cwd`. Settings of the machine itself never reach it. */
+export function spawnTopup(
+  args: string[],
+  env: Environment = {},
+  cwd = projectRoot()
+) {
   const program = startProgram(
     process.execPath,
     ['--import', 'tsx', 'cli/main.ts', ...args],
     {
-      cwd: projectRoot(),
+      cwd,
       env: {
         ...process.env,
         DATABASE_URL: '',
@@ -33,8 +37,12 @@ export function spawnTopup(args: string[], env: Environment = {}) {
 }
 
 /** Starts a `topup` server as a child process, and waits for its address. */
-export async function launchServer(args: string[], env?: Environment) {
-  const { child, exited, output, stop } = spawnTopup(args, env);
+export async function launchServer(
+  args: string[],
+  env?: Environment,
+  cwd?: string
+) {
+  const { child, exited, output, stop } = spawnTopup(args, env, cwd);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', function findAddress() {
       const address = /https?:\/\/[\d.]+:\d+(?=\D)/.exec(output())?.[0];
@@ -59,11 +67,15 @@ export async function launchServer(args: string[], env?: Environment) {
 export type LaunchedSandbox = Awaited<ReturnType<typeof launchSandbox>>;
 
 /** A sandbox in its own process: in memory unless DATA_DIR or DATABASE_URL is given. */
-export async function launchSandbox({ env = {} }: { env?: Environment } = {}) {
+export async function launchSandbox({
+  env = {},
+  cwd,
+}: { env?: Environment; cwd?: string } = {}) {
   const isStored = env.DATA_DIR ?? env.DATABASE_URL;
   const server = await launchServer(
     isStored ? ['sandbox'] : ['sandbox', '--memory'],
-    env
+    env,
+    cwd
   );
   const client = sandboxClient(server.url);
   await client.avoidMidnight();

@@ -3,7 +3,8 @@ import { eventually } from '../../../sandbox/src/testing/client';
 import { startTestSandbox } from '../../../sandbox/src/testing/startTestSandbox';
 import { FAITHFUL } from '../../../sandbox/src/testing/supplierLink';
 import { signInToOffice } from '../office/testing/staffClient';
-import { activate, held, useShop } from './testing/useShop';
+import { activate } from './testing/activate';
+import { held, useShop } from './testing/useShop';
 
 const { link, sandbox, user, sent, stateOf, callsFor, alertsFor } =
   await useShop({ maxCalls: 2 });

@@ -3,7 +3,8 @@ import { PIN } from '../../../sandbox/src/testing/client';
 import { readBooks } from '../books/readBooks';
 import { signInToOffice } from '../office/testing/staffClient';
 import { later } from '../util/time';
-import { activate, useShop } from './testing/useShop';
+import { activate } from './testing/activate';
+import { useShop } from './testing/useShop';
 
 const { sandbox, user, sent, stateOf, alertsFor } = await useShop();
 

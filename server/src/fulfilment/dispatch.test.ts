@@ -5,7 +5,8 @@ import {
   FAITHFUL,
   sendCallback,
 } from '../../../sandbox/src/testing/supplierLink';
-import { activate, held, useShop } from './testing/useShop';
+import { activate } from './testing/activate';
+import { held, useShop } from './testing/useShop';
 
 const { link, sandbox, user, sent, stateOf, callsFor, alertsFor } =
   await useShop();

@@ -1,6 +1,5 @@
 import type { OrderRequest, Transaction } from '@topup/contract';
 import { afterAll, beforeEach } from 'vitest';
-import { PIN, withKey } from '../../../../sandbox/src/testing/client';
 import type { Customer } from '../../../../sandbox/src/testing/client';
 import {
   FAITHFUL,
@@ -8,20 +7,6 @@ import {
 } from '../../../../sandbox/src/testing/supplierLink';
 import { useSandbox } from '../../../../sandbox/src/testing/useSandbox';
 import type { SupplierSettings } from '../../suppliers/settings';
-
-let serialsUsed = 100_000_000_000;
-
-export async function activate(
-  shop: Customer,
-  count: number
-): Promise<Transaction[]> {
-  const destinations = Array.from({ length: count }, () =>
-    String((serialsUsed += 1))
-  );
-  const batch = { productCode: 'TSELVOUCHER', destinations, pin: PIN };
-  return (await shop.call('POST', '/orders/batch', batch, withKey()))
-    .transactions;
-}
 
 export function held() {
   let release = () => {};

@@ -42,12 +42,15 @@ export async function signInToOffice(url: string, credentials = DEMO_STAFF) {
   const signIn = await postSignIn(url, credentials);
   const cookie = signIn.headers.get('set-cookie')?.split(';')[0];
   if (!cookie) throw new Error(`Staff sign-in answered ${signIn.status}`);
+  return officeClient(url, cookie);
+}
 
+export function officeClient(url: string, cookie: string) {
   async function send(path: string, body?: RequestInit['body'], headers = {}) {
     const response = await fetch(`${url}/office${path}`, {
       method: body ? 'POST' : 'GET',
       body,
-      headers: { cookie: cookie as string, ...headers },
+      headers: { cookie, ...headers },
     });
     const markup = await response.text();
     const main = /<main.*<\/main>/s.exec(markup)?.[0] ?? '';

@@ -1,0 +1,44 @@
+import type { Meddler } from '../../sandbox/src/testing/supplierLink';
+import { dice } from './dice';
+import type { Verdict } from './model';
+
+/** What passed between the server and the supplier about one order. */
+export type Passage = 'sent' | 'arrived' | 'notFound' | Verdict;
+
+/** Loses and garbles calls to the supplier, and keeps a log of what got through. */
+export function faultyLine(
+  seed: string,
+  now: () => number,
+  results: Map<string, Verdict>
+) {
+  const line = {
+    isMended: false,
+    log: [] as [reference: string, Passage][],
+    meddle,
+  };
+
+  async function meddle(...[call, deliver]: Parameters<Meddler>) {
+    const { refID = '', product = '', dest, counter, check } = call;
+    if (product.startsWith('CEK')) return deliver();
+    const note = (passage: Passage) => line.log.push([refID, passage]);
+    // Calls overlap, so each one's fate comes from dice of its own.
+    const own = dice([seed, product, dest, counter, check, now()].join());
+    const fate = line.isMended ? 50 : own.below(100);
+    if (!check) note('sent');
+    if (fate < 8) return undefined;
+    if (fate < 14 && !check) {
+      note('failed');
+      return `R#${refID} GAGAL. Stok sedang kosong. Saldo 900.000`;
+    }
+    const reply = await deliver();
+    if (!check) note('arrived');
+    if (fate >= 80) return fate >= 90 ? undefined : '<h1>502 Bad Gateway</h1>';
+    const result = reply.includes('TIDAK ADA')
+      ? 'notFound'
+      : results.get(refID);
+    if (result) note(result);
+    return reply;
+  }
+
+  return line;
+}
