@@ -45,13 +45,16 @@ async function close({ db }: Asking, reference: number): Promise<void> {
 }
 
 /** A repeated request joins the question that is being asked, in whichever process. */
-async function findOrAsk(asking: Asking, question: Question) {
+async function findOrAsk(
+  asking: Asking,
+  question: Question
+): Promise<{ asked: Row<'supplierQuestions'>; answered?: Promise<void> }> {
   const { db, now, questioner } = asking;
-  const open = db
+  const earlier = await db
     .selectFrom('supplierQuestions')
     .selectAll()
-    .where((eb) => eb.and({ ...question, isOpen: true }));
-  const earlier = await open.executeTakeFirst();
+    .where((eb) => eb.and({ ...question, isOpen: true }))
+    .executeTakeFirst();
   if (earlier) {
     const lastsMs = earlier.answer
       ? REUSE_MS
@@ -69,9 +72,9 @@ async function findOrAsk(asking: Asking, question: Question) {
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
-  return fresh
-    ? { asked: fresh, answered: questioner.pursue(fresh) }
-    : { asked: await open.executeTakeFirstOrThrow() };
+  // Another request got in first, and may already have closed it. The rate limit bounds this.
+  if (!fresh) return findOrAsk(asking, question);
+  return { asked: fresh, answered: questioner.pursue(fresh) };
 }
 
 /** The supplier's answer, or nothing while it is still being asked after `waitMs`. */
