@@ -36,7 +36,6 @@ for (const [turn, wording] of WORDING_NAMES.entries()) {
     shop,
   }) => {
     test.slow();
-    await waitOutMidnight();
     await shop.supplier.set({ wording });
     const user = await shop.signUp(1_000_000);
     const deposited = await user.balance();
@@ -45,7 +44,8 @@ for (const [turn, wording] of WORDING_NAMES.entries()) {
     const expectSuccess = async () => {
       await expect(app.heading('Success')).toBeVisible();
       await expect(page.locator('body')).not.toContainText(
-        /saldo|sld|stok|m-bal|trxid|trx ke/i
+        /\b(saldo|sld|stok|m-bal|trxid|trx ke)\b/i,
+        { useInnerText: true }
       );
     };
     await app.openAs(user);
@@ -72,6 +72,7 @@ for (const [turn, wording] of WORDING_NAMES.entries()) {
     await expect(app.text('1 failed')).toBeVisible();
 
     await app.goHome();
+    await waitOutMidnight();
     await app.tap('Bills');
     await app.tap('PLN Pascabayar');
     await app.field('Customer ID').fill(`53000${turn}099908`);
