@@ -110,8 +110,10 @@ export function addControls(
         .execute();
       await world.sync();
       await context.supplier.review();
-      // The first may have met a connection that was still closing.
-      if (supplierMode === 'down') await context.supplier.review();
+      if (supplierMode === 'down') {
+        context.supplier.health.noteLongAbsence();
+        await context.supplier.review();
+      }
       await recordSupplierState(context, context.supplier);
       return body;
     }

@@ -68,7 +68,8 @@ export async function startServer({
   await skipLostReceiptNumbers(db);
   const supplier = new Supplier(
     await registerSupplier(db, settings.supplier.name),
-    settings.supplier
+    settings.supplier,
+    now
   );
   const workerId = settings.runsWorkers ? randomUUID() : null;
   const context: Context = {

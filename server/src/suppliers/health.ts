@@ -6,9 +6,14 @@ import {
   ConsecutiveBreaker,
   handleWhenResult,
 } from 'cockatiel';
+import type { CircuitBreakerPolicy } from 'cockatiel';
+import type { Clock } from '../util/time';
 import type { Fault, Report } from './port';
 
 export const FAULTS_TO_OPEN = 5;
+
+/** An order that finds no connection is in no doubt, so for this long it may as well wait. */
+const BRIEF_ABSENCE_MS = 5 * SECOND_MS;
 
 const TRIAL_EVERY_MS = 5 * SECOND_MS;
 
@@ -23,8 +28,8 @@ const HELD_BACK: Report = {
 
 /** A breaker over what orders meet. A probe or a trickle of orders closes it. */
 export class Health {
-  readonly #breaker = circuitBreaker(
-    handleWhenResult((report) => (report as Report).fault !== undefined),
+  readonly #breaker: CircuitBreakerPolicy = circuitBreaker(
+    handleWhenResult((report) => this.#countsAgainst(report as Report)),
     {
       halfOpenAfter: TRIAL_EVERY_MS,
       breaker: new ConsecutiveBreaker(FAULTS_TO_OPEN),
@@ -32,11 +37,13 @@ export class Health {
   );
   #openedAtMs = 0;
   #isSeenByProbe = false;
+  /** Undefined while it gives connections. One that never has is not briefly away. */
+  #awaySinceMs: number | undefined = -Infinity;
 
   /** What the latest order met, whether or not the breaker is open. */
   fault: Fault | undefined;
 
-  constructor() {
+  constructor(private readonly now: Clock) {
     this.#breaker.onBreak(() => (this.#openedAtMs = Date.now()));
     this.#breaker.onReset(() => (this.#isSeenByProbe = false));
   }
@@ -68,6 +75,22 @@ export class Health {
     }
   }
 
+  /** What any call met, an order or not. */
+  noteCall(fault: Fault | undefined): void {
+    if (fault === 'no_connection') {
+      this.#awaySinceMs ??= this.now().getTime();
+    } else if (fault !== 'no_answer') {
+      this.#awaySinceMs = undefined;
+      if (this.isSound && this.fault === 'no_connection')
+        this.fault = undefined;
+    }
+  }
+
+  /** For an outage that is known to last. */
+  noteLongAbsence(): void {
+    this.#awaySinceMs = -Infinity;
+  }
+
   /** A sound probe proves a cure only where it can see the fault. */
   noteProbe(isFaulty: boolean): void {
     if (this.isSound) return;
@@ -82,5 +105,11 @@ export class Health {
     // The library's way to close a circuit by hand.
     this.#breaker.isolate().dispose();
     this.fault = undefined;
+  }
+
+  #countsAgainst({ fault }: Report): boolean {
+    if (fault !== 'no_connection' || !this.isSound) return fault !== undefined;
+    const awayMs = this.now().getTime() - (this.#awaySinceMs ?? Infinity);
+    return awayMs >= BRIEF_ABSENCE_MS;
   }
 }

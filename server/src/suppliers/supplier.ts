@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
+import type { Clock } from '../util/time';
 import { FAULTS_TO_OPEN, Health } from './health';
 import { Pace } from './pace';
 import type { Dialect, Reading, Report, SupplierRequest } from './port';
@@ -27,7 +28,7 @@ interface CallOptions {
 /** This process's line to one supplier, in whichever dialect it speaks. */
 export class Supplier {
   readonly dialect: Dialect;
-  readonly health = new Health();
+  readonly health: Health;
   readonly pace: Pace;
   /** The seller's deposit, from the latest reply that gave it. */
   balance: Rupiah | undefined;
@@ -35,8 +36,10 @@ export class Supplier {
 
   constructor(
     readonly id: number,
-    private readonly settings: SupplierSettings
+    private readonly settings: SupplierSettings,
+    now: Clock
   ) {
+    this.health = new Health(now);
     this.dialect = DIALECTS[settings.dialect](settings);
     this.pace = new Pace(settings.maxCalls);
     this.#transport = new Transport(settings.url);
@@ -114,6 +117,7 @@ export class Supplier {
       timeoutMs,
       (body) => this.dialect.readReply(body, reading)
     );
+    this.health.noteCall(report.fault);
     this.balance = report.balance ?? this.balance;
     return report;
   }

@@ -6,7 +6,7 @@ import type { Health } from '../suppliers/health';
 function reviewGapMs({ isSound, fault }: Health): number {
   // A refused connection costs the supplier nothing.
   if (fault === 'no_connection') return 0;
-  return (isSound ? 15 : 3) * SECOND_MS;
+  return (isSound ? 10 : 3) * SECOND_MS;
 }
 
 /** To be called often. It reviews the supplier when that is due, and tells staff of a change. */
