@@ -37,6 +37,20 @@ describe('settles nothing', () => {
     '… gagal mengambil status',
     '… Cek status gagal, coba lagi',
     'Cek status … gagal',
+    '… GAGAL? mohon cek ke CS',
+    '… kemungkinan gagal',
+    '… GAGAL di jalur 1, dicoba jalur lain',
+    '… GAGAL. Error sistem, silakan cek status',
+    '… GAGAL. Internal server error',
+    '… GAGAL. Duplicate refID',
+    '… GAGAL. Transaksi yang sama sudah ada hari ini',
+    'status=40&message=… Transaksi dobel, tidak diproses',
+    '… order success, waiting for provider',
+    'Order … berhasil, mohon tunggu',
+    'Inquiry … SUKSES. Harga 10.250',
+    'Refund … SUKSES. Saldo 510.250',
+    'Pembatalan … GAGAL',
+    'Transfer saldo ke 081200000001 SUKSES. Saldo 100.000',
     'Pengecekan transaksi … berhasil.',
     'Gagal cek status …',
     'SUKSES JAYA CELL: … dicatat',
@@ -113,6 +127,17 @@ test.each([
   ['{"status":"Success" "message":"… SUKSES. SN: 12345"}', '12345'],
   ['… SUKSES. SN: N/A. Saldo 489.750', undefined],
   ['… SUKSES. SN: Saldo 489.750', undefined],
+  [
+    '… BERHASIL SN: TX0412345 WAKTU 2027-01-05 20:32:56. SISA SALDO:6',
+    'TX0412345',
+  ],
+  ['… SUKSES SN:0412345 Kredit 500000', '0412345'],
+  ['… SUKSES SN:0412345 - Dep: 500000', '0412345'],
+  ['… SUKSES SN:0412345/Saldo 500.000', '0412345'],
+  ['… SUKSES SN:0412345 pada 06/01/2027 10:15', '0412345'],
+  ['… SUKSES SN:0412345 PIN 7788', '0412345 PIN 7788'],
+  ['… SUKSES SN:0412345 SITI CONTOH/R1/900', '0412345 SITI CONTOH/R1/900'],
+  ['… BERHASIL. No Ref 0412345. Saldo 500.000', '0412345'],
 ])('%j is a success with the SN %j', (message, sn) => {
   for (const source of ['send', 'check', 'callback']) {
     expect(read(source, message)).toMatchObject({ verdict: 'success', sn });
@@ -128,6 +153,8 @@ test.each([
     'Yth Sukses Jaya, trx S10.081200000001 GAGAL. Sedang cut off',
     'product_closed',
   ],
+  ['… GAGAL. Produk gangguan, silakan dicoba lagi', 'unavailable'],
+  ['Inquiry … GAGAL. Tagihan sudah lunas', 'bill_already_paid'],
   ['status=45&message=…', 'out_of_stock'],
 ])('%j is a failure for the reason %s', (message, reason) => {
   for (const source of ['send', 'check', 'callback']) {

@@ -74,6 +74,12 @@ function readDelivery(written: string, { expects }: Reading) {
   };
 }
 
+/** "GAGAL. Duplicate refID" turns the request away, and the order may well be alive. */
+function failsOnlyAsRepeat(said: string): boolean {
+  const noticeAt = said.search(words.DUPLICATE_NOTICE);
+  return noticeAt >= 0 && !words.LABELLED_STATUS.test(said.slice(noticeAt));
+}
+
 export function readReport(envelope: Envelope, reading: Reading): Report {
   const parts = splitAtSn(envelope.text);
   const withoutSn = `${parts.head} ${parts.trailer}`;
@@ -105,7 +111,9 @@ export function readReport(envelope: Envelope, reading: Reading): Report {
     Boolean(delivery.sn)
   );
   const signs = [...stated, ...fieldVerdicts(envelope, stated)];
-  const verdict = agreedVerdict(signs);
+  const agreed = agreedVerdict(signs);
+  const verdict =
+    agreed === 'failed' && failsOnlyAsRepeat(said) ? 'unknown' : agreed;
 
   const refusal = meaning?.refusal ?? firstMatching(words.REFUSALS, said);
   const isAlive = signs.includes('success') || signs.includes('pending');

@@ -6,7 +6,7 @@ const SN_LABEL =
 
 /** Before the status, these label a product or a reference instead. */
 const LOOSE_LABEL =
-  /\b(?:DETAIL|Data Cust|(?:Kode|Code)(?: Voucher| Token)?|Voucher|Token|Serial(?: Number)?|No\.? ?(?:Seri|Ref)|Reff?) ?[:=]/i;
+  /\b(?:DETAIL|Data Cust|(?:Kode|Code)(?: Voucher| Token)?|Voucher|Token|Serial(?: Number)?|No\.? ?(?:Seri|Ref)|Reff?) ?[:=]|\bNo\.? ?(?:Seri|Ref) (?=\w*\d)/i;
 
 function findLabel(text: string) {
   const label = SN_LABEL.exec(text);

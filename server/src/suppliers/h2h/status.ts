@@ -1,18 +1,19 @@
 import type { Verdict } from '../port';
 import {
-  ABOUT_THE_CHECK,
+  ABOUT_ANOTHER_REQUEST,
   DOUBTFUL_PHRASES,
   FAILURE_WORDS,
   FOLLOWS_A_SUCCESS,
   IDLE_PHRASES,
+  LABELLED_STATUS,
   LEADS_A_STATUS,
+  MAYBE_ANOTHER_REQUEST,
   NO_SUCCESS,
   PENDING_PHRASES,
   SUCCESS_WORDS,
 } from './words';
 
 const GREETING = /\b(?:yth|kepada|halo|hai|dear)\b\.?[^,.:]*/gi;
-const LABELLED = /\b(?:status|sts)\b/i;
 
 const everywhere = ({ source }: RegExp) => new RegExp(source, 'gi');
 const IDLE = everywhere(IDLE_PHRASES);
@@ -61,14 +62,15 @@ export function statedVerdicts(
     clause.slice(0, subjectEnd),
     clause.slice(subjectEnd),
   ];
-  if (ABOUT_THE_CHECK.test(before) && !LABELLED.test(after) && !hasSn) {
-    return ['unknown'];
-  }
+  const isBare = !LABELLED_STATUS.test(after) && !hasSn;
+  if (isBare && ABOUT_ANOTHER_REQUEST.test(before)) return ['unknown'];
   const vouched: Verdict[] = hasSn ? ['success'] : [];
   const following = verdictsIn(
     after,
     before ? [...vouched, 'failed'] : vouched
   );
+  const mayBeOther = isBare && MAYBE_ANOTHER_REQUEST.test(before);
+  if (mayBeOther && following.includes('success')) return ['unknown'];
   const leading = verdictsIn(before, vouched);
   const doubts = leading.filter((verdict) => verdict === 'unknown' && !hasSn);
   return following.length > 0 ? [...following, ...doubts] : leading;

@@ -61,6 +61,7 @@ const ORDER = '(?:transaksi|trx|transaction|order)';
 const DONE = '(?:sukses|skses|berhasil|success(?:ful)?)';
 const FAILED = '(?:gagal|failed)';
 const ENDED = `(?:${DONE}|${FAILED})`;
+const PLEASE = '(?:silah?kan|mohon|mhn|harap)';
 const CHECK = `(?:cek|check|pengecekan) (?:status|${ORDER})`;
 const LOGIN =
   '(?:pin|pass(?:word)?|sign(?:ature)?|ip(?: address)?|member ?(?:id)?|kode reseller|username|api ?key)';
@@ -85,6 +86,10 @@ export const DOUBTFUL_PHRASES = anyOf(
   `(?:${CHECK}|pengecekan|cek|check|request|permintaan|koneksi|connection|query|login|sistem|server|database)(?: (?:anda|status|${ORDER}|ke \\w+))* ${ENDED}`,
   `${ENDED} (?:to \\w+|cek|check|koneksi|terhubung|dicek|ditemukan|me(?:ngecek|lakukan|ngambil|muat|mbaca|ndapat\\w*|meriksa|nghubungi))`,
   `${DONE} (?:di ?refund|dibatalkan|dikembalikan)`,
+  `(?:(?:ke)?mungkin(?:an)?|diduga|dianggap|sebelumnya) ${ENDED}`,
+  `${ENDED}(?= ?\\?)`,
+  'internal server error',
+  `${PLEASE} (?:di ?)?cek (?:ulang )?status\\w*`,
   'suspect'
 );
 
@@ -95,7 +100,11 @@ export const PENDING_PHRASES = anyOf(
   `${DONE} (?:diterima|masuk|dikirim|diproses|dibuat|disimpan|diteruskan|received)`,
   'gagal kirim',
   `${NOT_YET} ${ENDED}`,
-  `${NOT} ${FAILED}`,
+  `(?:${NOT}|not) ${FAILED}`,
+  `${DONE}\\W+${PLEASE} (?:di)?tunggu`,
+  'tunggu (?:laporan|report|hasil\\w*|konfirmasi|jawaban|balasan|notifikasi)',
+  `(?<!(?:${PLEASE}|bisa|dapat) )dicoba (?:ulang|kembali|lagi|(?:di |lewat )?jalur)`,
+  'waiting',
   '(?:akan|sedang|sdg|dalam|dlm|masih|segera|under) (?:di ?)?(?:proses|ulang)',
   '(?:status|sts)[ :=]+proses',
   'menunggu',
@@ -114,8 +123,23 @@ export const PARTLY_DELIVERED = anyOf(
   'partial(?:ly)?'
 );
 
-/** A message that opens like this reports on the check, unless it labels a status. */
-export const ABOUT_THE_CHECK = anyOf(CHECK);
+/** A message that opens like this reports on that request, unless it labels a status or gives an SN. */
+export const ABOUT_ANOTHER_REQUEST = anyOf(
+  CHECK,
+  'cek harga',
+  'komplain',
+  'pembatalan',
+  'refund',
+  'reversal'
+);
+
+/** These can fail as the order, but succeed as something else unless they give an SN. */
+export const MAYBE_ANOTHER_REQUEST = anyOf(
+  'inq(?:uiry)?',
+  'transfer (?:saldo|deposit)'
+);
+
+export const LABELLED_STATUS = anyOf('status', 'sts');
 
 export const DEPOSIT_NOTICE =
   /^\W*(?:tiket|deposit|mutasi|penambahan saldo)\b/i;
@@ -125,7 +149,11 @@ export const DUPLICATE_NOTICE = anyOf(
   `tunggu ${ORDER} (?:sblm|sebelum)nya`,
   `${ORDER} (?:dobel|double|ganda|duplikat)`,
   `(?:dobel|double|duplikat|duplicate) (?:${ORDER}|ref ?id)`,
-  `ref ?id ${ALREADY} (?:ada|dipakai|digunakan)`
+  `ref ?id (?:${ALREADY} (?:ada|dipakai|digunakan)|dobel|double|ganda|duplikat|duplicated?)`,
+  `${ORDER} (?:yang |yg )?sama`,
+  `(?<!(?:${NOT}|${NOT_YET}) )pernah (?:dilakukan|diisi|diproses)`,
+  `${ALREADY} (?:dilakukan|diisi|diproses|${DONE}) (?:sblm|sebelum)nya`,
+  'already (?:processed|submitted|exists?)'
 );
 
 export const NOT_FOUND = anyOf(

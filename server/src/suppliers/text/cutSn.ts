@@ -29,13 +29,15 @@ const CLOSING = new RegExp(CLOSINGS.join('|'), 'i');
 const TRAILER = new RegExp([...CLOSINGS, ...OTHER_TRAILERS].join('|'), 'i');
 
 const ABBREVIATION = String.raw`(?<![A-Z\d])(?:[A-Z]|HJ|PT|CV|UD|DRS?|IR|NY|TN|BPK|MOC?H|MUH|ABD|JL|NO|RP)`;
-const MORE_OF_THE_SN = String.raw`(?:ref ?(?:id|f)?|token|pin|kode|code|nama|nick\w*) ?[:=]|[A-Z][A-Z .,']*/[^\d\s]`;
+const PART_OF_A_CODE = String.raw`(?:ref ?(?:id|f)?|token|pin|pass\w*|kode|code|voucher|nama|nick\w*)\b`;
+const MORE_OF_THE_SN = String.raw`${PART_OF_A_CODE} ?[:=]|[A-Z][A-Z .,']*/[^\d\s]`;
 
-/** A trailer that no table knows: a new sentence, or a label with an amount. */
+/** A trailer that no table knows: a new sentence, a label with an amount, or words after a long code. */
 const UNKNOWN_TRAILER = new RegExp(
   [
     String.raw`(?<!${ABBREVIATION})[.!;]\s+(?!\s|${MORE_OF_THE_SN})`,
     String.raw`(?<=[\s,;|])[A-Z][A-Z-]*[\s:=.]*(?:Rp\.? ?)?-?\d{1,3}(?:[.,]\d{3})+(?![^/]*/[^\d\s])`,
+    String.raw`(?<=[\w-]{6}\d)[,;]?\s+(?:- )?(?!${PART_OF_A_CODE})[A-Z]{2,}\b(?![^/]*[A-Z]\w*/)`,
   ].join('|'),
   'i'
 );
@@ -58,7 +60,7 @@ export function beforeTrailer(text: string): string {
 }
 
 export function tidySn(text: string): string | undefined {
-  const sn = text.replace(/^[\s.:=]+|(?<![\s.,:;|(-])[\s.,:;|(-]+$/g, '');
+  const sn = text.replace(/^[\s.:=]+|(?<![\s.,:;|(/-])[\s.,:;|(/-]+$/g, '');
   return PLACEHOLDER.test(sn) ? undefined : sn;
 }
 
