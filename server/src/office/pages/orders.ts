@@ -40,19 +40,19 @@ export function orderBadge(sale: Sale, now: Date) {
     : badge('Success', 'good');
 }
 
-function orderColumns({ now }: Visit): Column<Sale>[] {
-  return [
-    ['Reference', (sale) => orderLink(sale.reference)],
-    ['Placed', (sale) => jakartaTime(sale.createdAt)],
-    ['Product', (sale) => sale.productName],
-    ['Destination', (sale) => identifier(sale.destination)],
+const SALE_COLUMNS: Column<Sale>[] = [
+  ['Reference', (sale) => orderLink(sale.reference)],
+  ['Placed', (sale) => jakartaTime(sale.createdAt)],
+  ['Product', (sale) => sale.productName],
+  ['Destination', (sale) => identifier(sale.destination)],
+];
+
+export function ordersTable({ now }: Visit, sales: Sale[], empty: string) {
+  return table(sales, empty, [
+    ...SALE_COLUMNS,
     ['Price', (sale) => rupiah(sale.price), 'figure'],
     ['Status', (sale) => orderBadge(sale, now())],
-  ];
-}
-
-export function ordersTable(visit: Visit, sales: Sale[], empty: string) {
-  return table(sales, empty, orderColumns(visit));
+  ]);
 }
 
 async function found(visit: Visit) {
@@ -87,9 +87,15 @@ async function flaggedSection(visit: Visit) {
       (sale) =>
         pending.includes(sale) ? tickBox(visit, String(sale.reference)) : null,
     ],
-    ...orderColumns(visit),
+    ...SALE_COLUMNS,
     ['refID', (sale) => identifier(String(sale.attemptReference))],
-    ['SN', (sale) => (pending.includes(sale) ? snBox(visit, sale) : null)],
+    [
+      'SN',
+      (sale) =>
+        pending.includes(sale)
+          ? snBox(visit, sale)
+          : orderBadge(sale, visit.now()),
+    ],
   ]);
   const form = actionForm(visit, {
     action: SETTLED,
