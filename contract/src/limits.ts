@@ -27,6 +27,7 @@ export const DUPLICATE_WINDOW_MS = 2 * MINUTE_MS;
 export const INQUIRY_LIFETIME_MS = 10 * MINUTE_MS;
 export const QUESTION_PATIENCE_MS = MINUTE_MS;
 export const FLAG_AFTER_MS = 30 * MINUTE_MS;
+export const CORRECTION_IS_NEWS_MS = 30 * DAY_MS;
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** On Home. */

@@ -7,7 +7,7 @@ import {
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { hang } from '../testing/network';
+import { cut, hang, intercept } from '../testing/network';
 
 const sandbox = withSandbox();
 const STILL_ASKING = 'Still asking the biller';
@@ -40,6 +40,16 @@ test.each([
 
   await see(/^Pay Rp/);
   expect(screen.queryByText(STILL_ASKING)).toBeNull();
+});
+
+test('a request that is lost meanwhile does not end the wait', async () => {
+  await checkSlowBill('530000399911');
+  const mend = intercept('POST /inquiries', () => {
+    mend();
+    return cut();
+  });
+
+  await see(/^Pay Rp/);
 });
 
 test('a biller that takes over a minute is given up', async () => {

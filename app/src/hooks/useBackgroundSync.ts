@@ -2,7 +2,6 @@ import { SECOND_MS } from '@topup/contract';
 import { useEffect } from 'react';
 import { refreshUser, useAccount } from '../stores/account';
 import { resolveUnknownAttempts, useAttempts } from '../stores/attempts';
-import { useAwaitedCodes } from '../stores/awaitedCodes';
 import { refreshMode, useConnection } from '../stores/connection';
 import {
   holdOpen,
@@ -30,10 +29,9 @@ export function useBackgroundSync(): void {
   );
   usePolling(resolveUnknownAttempts, hasUnknownOrder ? POLL_GAP_MS : null);
 
-  const awaitsCode = useAwaitedCodes(({ ids }) => ids.length > 0);
   const pendingGapMs = useTransactions(({ open }) => {
     if (!open.every(isFlagged)) return POLL_GAP_MS;
-    return open.length > 0 || awaitsCode ? SLOW_POLL_GAP_MS : null;
+    return open.length > 0 ? SLOW_POLL_GAP_MS : null;
   });
   usePolling(() => loadResource(pendingSalesResource), pendingGapMs);
 

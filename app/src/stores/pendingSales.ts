@@ -1,6 +1,5 @@
 import { PAGE_SIZE_MAX } from '@topup/contract';
 import { fetchBatch, fetchTransactions } from '../services/api/transactions';
-import { useAwaitedCodes } from './awaitedCodes';
 import { setResource } from './resources';
 import type { Resource } from './resources';
 import { rememberTransactions, useTransactions } from './transactions';
@@ -9,10 +8,7 @@ import { rememberTransactions, useTransactions } from './transactions';
 async function refreshPendingSales(): Promise<void> {
   const { open } = useTransactions.getState();
   const batchIds = new Set(open.flatMap(({ batchId }) => batchId ?? []));
-  const singleIds = [
-    ...open.flatMap(({ id, batchId }) => (batchId ? [] : id)),
-    ...useAwaitedCodes.getState().ids,
-  ];
+  const singleIds = open.flatMap(({ id, batchId }) => (batchId ? [] : id));
 
   const requests = [...batchIds].map(
     async (id) => (await fetchBatch(id)).transactions

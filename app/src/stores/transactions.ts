@@ -9,14 +9,13 @@ import {
   supersedes,
 } from '../utils/saleChanges';
 import { noteBalanceChanged } from './account';
-import { noteAwaitedCodes, restoreAwaitedCodes } from './awaitedCodes';
 import { isUnseen, markUnseen, restoreUnseenSales } from './unseenSales';
 import { createUserStore } from './userStore';
 
 /** The latest that is known of each transaction, whichever screen fetched it. */
 interface Transactions {
   byId: ReadonlyMap<string, Transaction>;
-  /** Pending, or flagged for a code that has not come. */
+  /** Pending, or waiting for a token or voucher code. */
   open: Transaction[];
   /** Rises whenever the status of a sale changes. */
   statusVersion: number;
@@ -63,7 +62,6 @@ export function rememberTransactions(incoming: readonly Transaction[]): void {
     return { before, after, news: newsOf(before, after, serverNowMs()) };
   });
   // Stored before the sales are, so that a kill between the two loses no news.
-  noteAwaitedCodes(heard.map(({ after }) => after));
   markUnseen(
     heard.flatMap(({ after, news }) => (news ? [[after.id, news]] : []))
   );
@@ -93,7 +91,6 @@ export async function restoreTransactions(): Promise<void> {
   const [kept = []] = await Promise.all([
     userStorage.read<Transaction[]>(STORAGE_KEY),
     restoreUnseenSales(),
-    restoreAwaitedCodes(),
   ]);
   useTransactions.setState({
     byId: new Map(kept.map((one) => [one.id, one])),

@@ -91,7 +91,7 @@ export function watchlistOf(
   unseen: UnseenSales
 ): WatchedOrder[] {
   const watched = new Set([
-    ...known.open,
+    ...known.open.filter((sale) => standingOf(sale) !== 'success'),
     ...Object.keys(unseen).flatMap((id) => known.byId.get(id) ?? []),
   ]);
   const byOrder = new Map<string, Transaction[]>();

@@ -25,6 +25,7 @@ export function sale(changes = {}) {
     bill: null,
     batchId: null,
     flaggedAt: null,
+    awaitsCode: false,
     correctedAt: null,
     createdAt: '2027-01-05T16:30:00.000Z',
     updatedAt: '2027-01-05T16:30:02.000Z',

@@ -16,7 +16,12 @@ const COPIES = {
   'token': tokenSale(),
   'voucher code': sale({ snIsRedeemable: true }),
   'voucher as stored': sale({ snIsRedeemable: true, sn: null }),
-  'late code': sale({ sn: null, updatedAt: EARLIER, flaggedAt: LATER }),
+  'late code': sale({
+    sn: null,
+    updatedAt: EARLIER,
+    awaitsCode: true,
+    flaggedAt: LATER,
+  }),
   'earlier refund': sale({ status: 'refunded' }),
   'reversal': sale({ ...corrected, status: 'refunded' }),
   'corrected success': sale(corrected),

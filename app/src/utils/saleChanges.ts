@@ -1,4 +1,4 @@
-import { DAY_MS, FLAG_AFTER_MS, MINUTE_MS } from '@topup/contract';
+import { CORRECTION_IS_NEWS_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
 
 export type Standing =
@@ -18,18 +18,14 @@ export const NEWS = [
 
 export type News = (typeof NEWS)[number];
 
-/** As long as the overview lists a correction. */
-const CORRECTION_IS_NEWS_MS = 30 * DAY_MS;
-
 export const isPending = ({ status }: Transaction) => status === 'pending';
 
-/** A copy stored without `correctedAt` may still carry the flag of a wait that has ended. */
-export const isFlagged = (sale: Transaction) =>
-  sale.flaggedAt !== null &&
-  (isPending(sale) || sale.correctedAt !== undefined);
+/** It has no result yet, or its token or voucher code has not come. */
+export const isOpen = (sale: Transaction) => isPending(sale) || sale.awaitsCode;
 
-/** It has no result yet, or staff are after its token or voucher code. */
-export const isOpen = (sale: Transaction) => isPending(sale) || isFlagged(sale);
+/** A copy that an earlier release stored may carry the flag of a wait that has ended. */
+export const isFlagged = (sale: Transaction) =>
+  sale.flaggedAt !== null && isOpen(sale);
 
 export function standingOf(sale: Transaction): Standing {
   if (isFlagged(sale)) return isPending(sale) ? 'flagged' : 'codeLate';
@@ -47,20 +43,6 @@ export function supersedes(incoming: Transaction, known: Transaction): boolean {
   // A flag comes with time alone, and the phone's copy of a sale lacks its voucher code.
   const losesFlag = isFlagged(known) && !isFlagged(incoming);
   return !losesFlag && JSON.stringify(incoming) !== JSON.stringify(known);
-}
-
-/**
- * For a copy fresh from the server. The phone can't tell a missing token from a
- * plain SN that never comes, until the server has had the time to flag it.
- */
-export function mayGetCode(sale: Transaction, nowMs: number): boolean {
-  const isCodeless = sale.batchId !== null && !sale.snIsRedeemable;
-  return (
-    standingOf(sale) === 'success' &&
-    sale.sn === null &&
-    !isCodeless &&
-    nowMs < Date.parse(sale.updatedAt) + FLAG_AFTER_MS + MINUTE_MS
-  );
 }
 
 export const isNewlyCorrected = ({ correctedAt }: Transaction, nowMs: number) =>

@@ -99,6 +99,8 @@ export interface Transaction {
   inquiryId: string | null;
   bill: Bill | null;
   batchId: string | null;
+  /** It succeeded, and its token or voucher code has yet to come. */
+  awaitsCode: boolean;
   /** Set while staff have it: after 30 minutes pending, or successful without its token or voucher code. */
   flaggedAt: Instant | null;
   /** When staff last changed its result or SN. */

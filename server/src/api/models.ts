@@ -158,6 +158,7 @@ export const transaction = model<Api.Transaction>(
     inquiryId: id.nullable(),
     bill: bill.nullable(),
     batchId: id.nullable(),
+    awaitsCode: z.boolean(),
     flaggedAt: instant.nullable(),
     correctedAt: instant.nullable(),
     createdAt: instant,

@@ -195,7 +195,10 @@ describe('SNs', () => {
       await sandbox.advance(600);
       await sandbox.sendResult(sale.id, 'success', { sn });
       await sandbox.advance(29 * 60);
-      expect((await user.transaction(sale.id)).flaggedAt).toBeNull();
+      expect(await user.transaction(sale.id)).toMatchObject({
+        awaitsCode: true,
+        flaggedAt: null,
+      });
       await sandbox.advance(60);
       expect((await user.transaction(sale.id)).flaggedAt).not.toBeNull();
       expect((await office.open('/orders')).text).toMatch(`${sale.reference} `);
@@ -204,6 +207,7 @@ describe('SNs', () => {
       await sandbox.sendResult(sale.id, 'success', { sn: token });
       expect(await user.transaction(sale.id)).toMatchObject({
         token,
+        awaitsCode: false,
         flaggedAt: null,
       });
     }

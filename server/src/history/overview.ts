@@ -1,4 +1,4 @@
-import { DAY_MS, RECENT_SALES } from '@topup/contract';
+import { CORRECTION_IS_NEWS_MS, RECENT_SALES } from '@topup/contract';
 import type { Overview, RecentSale } from '@topup/contract';
 import { sql } from 'kysely';
 import { readUser } from '../accounts/profile';
@@ -8,7 +8,6 @@ import { toTransaction } from '../orders/toTransaction';
 import { later } from '../util/time';
 import { newestFirst, salesOf } from './listTransactions';
 
-const CORRECTIONS_SHOWN_MS = 30 * DAY_MS;
 const CORRECTIONS_MAX = 20;
 
 export async function countPending(
@@ -47,7 +46,7 @@ async function recentSales({ db, now }: DbAndClock, userId: string) {
 async function correctedSales({ db, now }: DbAndClock, userId: string) {
   const rows = await salesOf(db, userId, {})
     .selectAll()
-    .where('correctedAt', '>', later(now(), -CORRECTIONS_SHOWN_MS))
+    .where('correctedAt', '>', later(now(), -CORRECTION_IS_NEWS_MS))
     .orderBy('correctedAt', 'desc')
     .limit(CORRECTIONS_MAX)
     .execute();

@@ -33,6 +33,7 @@ export function toTransaction(row: Row<'sales'>, now: Date): Transaction {
     inquiryId: row.inquiryId,
     bill: row.bill,
     batchId: row.batchId,
+    awaitsCode: row.status === 'success' && row.flagAt !== null,
     flaggedAt: isFlagged(row, now) ? instantOrNull(row.flagAt) : null,
     correctedAt: instantOrNull(row.correctedAt),
     createdAt: row.createdAt.toISOString(),

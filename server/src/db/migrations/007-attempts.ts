@@ -106,6 +106,8 @@ alter table sales add constraint sound check (price > 0 and sell_price >= 0 and 
   else false
 end);
 create index sales_to_flag on sales (flag_at) where flag_at is not null;
+-- For the books. It costs an order next to nothing.
+create index sales_by_day on sales using brin (created_at) with (autosummarize = on);
 create index sales_corrected on sales (user_id, corrected_at) where corrected_at is not null;
 drop index transactions_by_destination;
 create index sales_by_destination on sales (destination, product_code, created_at);
