@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Transaction } from '@topup/contract';
 import { reportError } from './crashReports';
+import { readText, removeTexts, writeText } from './storedText';
 
 /** Applied to all that is stored, so no caller can leak a voucher code by forgetting. */
 function withoutRedeemableCodes(_key: string, value: unknown): unknown {
@@ -13,8 +13,10 @@ function withoutRedeemableCodes(_key: string, value: unknown): unknown {
 function storageArea(prefix: string) {
   /** Rejects when the value could not be written. */
   async function write(key: string, value: unknown): Promise<void> {
-    const json = JSON.stringify(value, withoutRedeemableCodes);
-    await AsyncStorage.setItem(prefix + key, json);
+    await writeText(
+      prefix + key,
+      JSON.stringify(value, withoutRedeemableCodes)
+    );
   }
 
   return {
@@ -27,7 +29,7 @@ function storageArea(prefix: string) {
 
     async read<Value>(key: string): Promise<Value | undefined> {
       try {
-        const json = await AsyncStorage.getItem(prefix + key);
+        const json = await readText(prefix + key);
         return json === null ? undefined : JSON.parse(json);
       } catch {
         // A parse error quotes the stored text, which may be personal.
@@ -36,12 +38,7 @@ function storageArea(prefix: string) {
       }
     },
 
-    async wipe(keyPrefix = ''): Promise<void> {
-      const keys = await AsyncStorage.getAllKeys();
-      await AsyncStorage.removeMany(
-        keys.filter((key) => key.startsWith(prefix + keyPrefix))
-      );
-    },
+    wipe: (keyPrefix = '') => removeTexts(prefix + keyPrefix),
   };
 }
 

@@ -6,6 +6,10 @@ beforeEach(wipePhone);
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async (key) => mockPhone.storage.get(key) ?? null,
   setItem: async (key, value) => void mockPhone.storage.set(key, value),
+  getMany: async (keys) =>
+    Object.fromEntries(keys.map((key) => [key, mockPhone.storage.get(key)])),
+  setMany: async (rows) =>
+    Object.entries(rows).forEach((row) => mockPhone.storage.set(...row)),
   getAllKeys: async () => [...mockPhone.storage.keys()],
   removeMany: async (keys) =>
     keys.forEach((key) => mockPhone.storage.delete(key)),
