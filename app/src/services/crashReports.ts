@@ -22,14 +22,18 @@ export function setCrashUser(userId: string | null): void {
 
 /** Called once, before the first screen. Without Firebase it does nothing. */
 export function startCrashReports(): void {
+  const logOnPhone = ErrorUtils.getGlobalHandler();
   sink = openCrashlytics();
   if (!sink) return;
 
-  // Firebase has just installed a handler that sends messages as they are.
-  const sendToFirebase = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) =>
-    sendToFirebase(withoutSecrets(error), isFatal)
-  );
+  // Firebase has just installed a handler that sends messages as they are,
+  // and that ends the app whether or not the error is fatal.
+  const crashThroughFirebase = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    if (isFatal) return crashThroughFirebase(withoutSecrets(error), true);
+    reportError(error);
+    logOnPhone(withoutSecrets(error), false);
+  });
 
   // Firebase watches a Promise polyfill that Hermes does not use.
   // In development React Native shows rejections itself.
