@@ -55,9 +55,11 @@ test('signing out ends the session and leaves nothing of the user behind', async
 
   await expect(app.field('Mobile number')).toBeVisible();
   await expect.poll(() => sessionCode(customer)).toBe('session_invalid');
-  expect(
-    (await storedKeys(page)).filter((key) => !key.startsWith('device:'))
-  ).toEqual([]);
+  await expect
+    .poll(async () =>
+      (await storedKeys(page)).filter((key) => !key.startsWith('device:'))
+    )
+    .toEqual([]);
 });
 
 test('the PIN changes only with the current one, typed twice alike', async ({

@@ -32,6 +32,7 @@ import { WatchlistScreen } from './components/WatchlistScreen';
 import { useBackgroundSync } from './hooks/useBackgroundSync';
 import { useFarewell } from './hooks/useFarewell';
 import { useSessionStage } from './hooks/useSessionStage';
+import { useSessionSync } from './hooks/useSessionSync';
 import { useStartUp } from './hooks/useStartUp';
 import { navigationRef } from './navigation/navigationRef';
 import type { Routes } from './navigation/routes';
@@ -117,6 +118,7 @@ function Screens() {
 /** A component of its own, so that starting or stopping a poll re-renders no screen. */
 function BackgroundSync() {
   useBackgroundSync();
+  useSessionSync();
   return null;
 }
 

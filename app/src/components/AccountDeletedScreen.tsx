@@ -1,4 +1,5 @@
 import { useFarewell } from '../hooks/useFarewell';
+import { useFormat } from '../hooks/useFormat';
 import { useStrings } from '../hooks/useStrings';
 import { commonStrings } from '../strings/common';
 import { deletionStrings } from '../strings/deletion';
@@ -19,6 +20,7 @@ export function AccountDeletedScreen() {
   const strings = useStrings(deletionStrings);
   const common = useStrings(commonStrings);
   const title = useStrings(profileStrings).deleteAccount;
+  const format = useFormat();
   const { farewell, dismiss } = useFarewell();
   if (!farewell) return null;
 
@@ -58,6 +60,11 @@ export function AccountDeletedScreen() {
               <CopyButton text={payoutReference} what={strings.reference} />
             </>
           )}
+          <Text size="small" font="semibold" align="center">
+            {farewell.payoutDueAt
+              ? strings.paidBy(format.date(farewell.payoutDueAt))
+              : strings.paidWithin}
+          </Text>
           <Text size="small" color="secondary" align="center">
             {payoutReference
               ? strings.claimHelp

@@ -7,8 +7,15 @@ import { useStrings } from '../hooks/useStrings';
 import { authStrings } from '../strings/auth';
 import { pinStrings } from '../strings/pin';
 import { profileStrings } from '../strings/profile';
-import { useSendCode } from './auth';
-import { Button, EmptyState, ErrorNotice, NotLoaded, Screen } from './common';
+import { usePhoneAwaitingCode, useSendCode } from './auth';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  NotLoaded,
+  Notice,
+  Screen,
+} from './common';
 import {
   PinChanged,
   PinResetForm,
@@ -28,6 +35,7 @@ export function ForgotPinScreen() {
   const { data: user, error, refresh } = useFreshUser();
   const ask = useRequestPinReset();
   const sendCode = useSendCode();
+  const waitingPhone = usePhoneAwaitingCode();
   const [step, setStep] = useState<'approval' | 'newPin' | 'done'>('approval');
   usePolling(
     refresh,
@@ -71,14 +79,24 @@ export function ForgotPinScreen() {
       <Screen
         title={title}
         footer={
-          <Button
-            label={auth.sendCode}
-            busy={sendCode.isRunning}
-            disabled={isOffline}
-            onPress={async () =>
-              (await sendCode.run(phone)) && setStep('newPin')
-            }
-          />
+          <>
+            {(sendCode.mayHaveCode || waitingPhone === phone) && (
+              <Button
+                compact
+                variant="text"
+                label={auth.haveCode}
+                onPress={() => setStep('newPin')}
+              />
+            )}
+            <Button
+              label={auth.sendCode}
+              busy={sendCode.isRunning}
+              disabled={isOffline}
+              onPress={async () =>
+                (await sendCode.run(phone)) && setStep('newPin')
+              }
+            />
+          </>
         }
       >
         <EmptyState
@@ -103,12 +121,23 @@ export function ForgotPinScreen() {
         />
       }
     >
-      <EmptyState
-        icon="key"
-        tone="accent"
-        title={strings.resetTitle}
-        message={strings.resetHelp}
-      />
+      {user.pinReset === 'declined' ? (
+        <>
+          <Notice
+            tone="failure"
+            title={strings.declined}
+            message={strings.declinedHelp}
+          />
+          <SupportContact contact={supportContact} />
+        </>
+      ) : (
+        <EmptyState
+          icon="key"
+          tone="accent"
+          title={strings.resetTitle}
+          message={strings.resetHelp}
+        />
+      )}
       <ErrorNotice error={ask.error} />
     </Screen>
   );

@@ -123,10 +123,11 @@ test('a token that outlived an uninstall is no session', async () => {
 
 test('a broken keychain means signing in, not a crash', async () => {
   await openAs(await sandbox.signUp());
-  jest.spyOn(phone.keychain, 'get').mockImplementationOnce(() => {
+  const fault = jest.spyOn(phone.keychain, 'get').mockImplementation(() => {
     throw new Error('Keystore unavailable');
   });
   await restartApp();
+  fault.mockRestore();
 
   expect(await see('Send code')).toBeOnTheScreen();
 });

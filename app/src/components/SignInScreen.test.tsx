@@ -9,7 +9,7 @@ import {
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { intercept, rewrite, traffic } from '../testing/network';
+import { cut, intercept, rewrite, traffic } from '../testing/network';
 import { useConnection } from '../stores/connection';
 
 const sandbox = withSandbox();
@@ -70,6 +70,28 @@ test('going back and on again uses the code already sent', async () => {
 
   await see(/^New code in/);
   expect(traffic.filter((line) => line.includes('/auth/otp'))).toHaveLength(1);
+});
+
+test('after a restart, the code that was sent can still be typed', async () => {
+  const phone = randomPhone();
+  await askForCode(phone);
+  await restartApp();
+  await type('Code', await sandbox.codeFor(phone));
+
+  await see('Set up your account');
+  expect(traffic.filter((line) => line.includes('/auth/otp'))).toHaveLength(1);
+});
+
+test('a code that arrives without the server’s reply can be typed', async () => {
+  const phone = randomPhone();
+  intercept('POST /auth/otp', (send) => send().then(cut));
+  await launchApp();
+  await type('Mobile number', phone);
+  await tap('Send code');
+  await tap('I have a code');
+  await type('Code', await sandbox.codeFor(phone));
+
+  expect(await see('Set up your account')).toBeOnTheScreen();
 });
 
 test('a sign-up that was interrupted resumes at the name and PIN', async () => {

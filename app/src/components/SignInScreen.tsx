@@ -1,4 +1,5 @@
 import { parseMobile, toLocalDigits } from '@topup/contract';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../hooks/useFormat';
 import { usePreference } from '../hooks/usePreference';
@@ -6,20 +7,32 @@ import { useSessionStage } from '../hooks/useSessionStage';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { authStrings } from '../strings/auth';
-import { Welcome, useSendCode } from './auth';
+import { Welcome, usePhoneAwaitingCode, useSendCode } from './auth';
 import { Button, FormField, Notice, Screen } from './common';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const strings = useStrings(authStrings);
   const format = useFormat();
-  const { wasRejected } = useSessionStage();
+  const { lostTo } = useSessionStage();
   const [, chooseLanguage] = usePreference('chosenLanguage');
-  const { control, handleSubmit } = useForm({ defaultValues: { phone: '' } });
+  const waitingPhone = usePhoneAwaitingCode();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { phone: waitingPhone ?? '' },
+  });
   const send = useSendCode();
+  const [hasFailed, setHasFailed] = useState(false);
 
+  useEffect(() => {
+    if (waitingPhone) navigation.navigate('Code', { phone: waitingPhone });
+  }, [navigation, waitingPhone]);
+
+  const openCode = handleSubmit(({ phone }) =>
+    navigation.navigate('Code', { phone: toLocalDigits(phone) })
+  );
   const submit = handleSubmit(async (typed) => {
     const phone = toLocalDigits(typed.phone);
     if (await send.run(phone)) navigation.navigate('Code', { phone });
+    else setHasFailed(true);
   });
 
   return (
@@ -35,15 +48,27 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       }
       footer={
-        <Button
-          label={strings.sendCode}
-          busy={send.isRunning}
-          onPress={submit}
-        />
+        <>
+          {send.mayHaveCode && (
+            <Button
+              compact
+              variant="text"
+              label={strings.haveCode}
+              onPress={openCode}
+            />
+          )}
+          <Button
+            label={strings.sendCode}
+            busy={send.isRunning}
+            onPress={submit}
+          />
+        </>
       }
     >
-      <Welcome />
-      {wasRejected && (
+      {/* A small phone has no room for both the welcome and bad news. */}
+      {!lostTo && !hasFailed && <Welcome />}
+      {lostTo === 'keychain' && <Notice message={strings.keychainFailed} />}
+      {lostTo === 'server' && (
         <Notice
           message={format.error({ code: 'session_invalid', details: {} })}
         />

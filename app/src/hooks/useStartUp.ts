@@ -1,17 +1,10 @@
 import { useEffect } from 'react';
-import { restoreMode, watchConnection } from '../stores/connection';
-import { restoreFarewell } from '../stores/farewell';
-import { restorePreferences } from '../stores/preferences';
-import { restoreSession } from '../stores/session';
+import { watchConnection } from '../stores/connection';
+import { startUp } from '../stores/startUp';
 
-/** Reads only the phone's own storage, so the first screen never waits for the network. */
 export function useStartUp(): void {
   useEffect(() => {
-    void Promise.all([
-      restorePreferences(),
-      restoreMode(),
-      restoreFarewell(),
-    ]).then(restoreSession);
+    void startUp();
     return watchConnection();
   }, []);
 }

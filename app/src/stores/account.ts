@@ -57,7 +57,9 @@ export function notePinLocked(minutesLeft: number): void {
   if (user) rememberUser({ ...user, pinLockedUntil: until.toISOString() });
 }
 
+export const readSavedUser = () => userStorage.read<User>(STORAGE_KEY);
+
 export async function restoreAccount(): Promise<void> {
-  const user = await userStorage.read<User>(STORAGE_KEY);
+  const user = await readSavedUser();
   if (user) rememberUser(user);
 }

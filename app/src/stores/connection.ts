@@ -1,5 +1,6 @@
 import type { Mode } from '@topup/contract';
 import { AppState } from 'react-native';
+import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 import { fetchHealth } from '../services/api/health';
 import { watchNetwork } from '../services/network';
@@ -26,9 +27,11 @@ export function watchConnection(): () => void {
   const stopWatchingNetwork = watchNetwork((isOffline) =>
     useConnection.setState({ isOffline })
   );
-  const appState = AppState.addEventListener('change', (state) =>
-    useConnection.setState({ isInForeground: state !== 'background' })
-  );
+  const noteAppState = (state: AppStateStatus) =>
+    useConnection.setState({ isInForeground: state !== 'background' });
+  // A new Activity is in front before the screens are there to hear of it.
+  noteAppState(AppState.currentState);
+  const appState = AppState.addEventListener('change', noteAppState);
   return () => {
     stopWatchingNetwork();
     appState.remove();

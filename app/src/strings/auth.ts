@@ -14,7 +14,10 @@ export const authStrings = defineStrings({
     phoneHint: 'We will text you a code. New here? This signs you up.',
     phoneInvalid:
       'Enter an Indonesian mobile number of 10 to 13 digits, starting 08 or +62.',
+    keychainFailed:
+      'This phone could not open your saved sign-in. Please sign in again. Your balance and orders are safe.',
     sendCode: 'Send code',
+    haveCode: 'I have a code',
     otherLanguage: 'Bahasa Indonesia',
     codeTitle: 'Enter the code',
     codeSentTo: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code by SMS to`,
@@ -45,7 +48,10 @@ export const authStrings = defineStrings({
       'Kode dikirim lewat SMS. Belum punya akun? Ini sekaligus mendaftar.',
     phoneInvalid:
       'Masukkan nomor HP Indonesia 10 sampai 13 angka, diawali 08 atau +62.',
+    keychainFailed:
+      'HP ini gagal membuka sesi tersimpan Anda. Silakan masuk lagi. Saldo dan pesanan Anda aman.',
     sendCode: 'Kirim kode',
+    haveCode: 'Saya sudah punya kode',
     otherLanguage: 'English',
     codeTitle: 'Masukkan kode',
     codeSentTo: `Kode ${SIGN_IN_CODE_LENGTH} angka dikirim lewat SMS ke`,

@@ -1,3 +1,4 @@
+import { PAYOUT_DAYS } from '@topup/contract';
 import { defineStrings } from './defineStrings';
 
 export const deletionStrings = defineStrings({
@@ -8,8 +9,7 @@ export const deletionStrings = defineStrings({
     erased:
       'Your name, number and what you bought for whom are erased within 30 days. Amounts are kept for accounting, without your name.',
     balanceLeft: (balance: string) => `You still have ${balance}`,
-    balanceLeftHelp:
-      'Spend it first, or claim it from support with the reference that we show you next.',
+    balanceLeftHelp: `Spend it first, or claim it from support with the reference that we show you next. We pay within ${PAYOUT_DAYS} days.`,
     acknowledge: (balance: string) =>
       `I understand that I must claim ${balance} from support`,
     enterPin: 'Enter your PIN to delete the account',
@@ -25,10 +25,12 @@ export const deletionStrings = defineStrings({
       'Your session ended before the answer reached this phone. If signing in starts a new account, the old one is deleted.',
     claim: 'Balance to claim',
     reference: 'payout reference',
+    paidBy: (date: string) => `We pay it by ${date}.`,
+    paidWithin: `We pay it within ${PAYOUT_DAYS} days of the deletion.`,
     claimHelp:
-      'Give support this reference. Copy it now, as it is not shown again.',
+      'Give support your bank account and this reference. Copy it now, as it is not shown again.',
     claimWithoutReference:
-      'Contact support within four weeks. They can find the payout by your phone number.',
+      'Give support your bank account now. They can find the payout by your phone number for 27 days.',
   },
   id: {
     cannotBeUndone: 'Ini tidak bisa dibatalkan',
@@ -37,8 +39,7 @@ export const deletionStrings = defineStrings({
     erased:
       'Nama, nomor, dan tujuan pembelian Anda dihapus dalam 30 hari. Nominalnya disimpan untuk pembukuan, tanpa nama Anda.',
     balanceLeft: (balance) => `Saldo Anda masih ${balance}`,
-    balanceLeftHelp:
-      'Habiskan dulu, atau klaim ke layanan pelanggan dengan nomor referensi yang akan kami tampilkan.',
+    balanceLeftHelp: `Habiskan dulu, atau klaim ke layanan pelanggan dengan nomor referensi yang akan kami tampilkan. Kami bayar dalam ${PAYOUT_DAYS} hari.`,
     acknowledge: (balance) =>
       `Saya paham ${balance} harus saya klaim ke layanan pelanggan`,
     enterPin: 'Masukkan PIN untuk menghapus akun',
@@ -54,9 +55,11 @@ export const deletionStrings = defineStrings({
       'Sesi berakhir sebelum jawaban sampai ke HP ini. Jika saat masuk Anda diminta membuat akun baru, akun lama sudah dihapus.',
     claim: 'Saldo untuk diklaim',
     reference: 'nomor referensi',
+    paidBy: (date) => `Kami bayar paling lambat ${date}.`,
+    paidWithin: `Kami bayar dalam ${PAYOUT_DAYS} hari sejak akun dihapus.`,
     claimHelp:
-      'Berikan nomor referensi ini ke layanan pelanggan. Salin sekarang, karena tidak ditampilkan lagi.',
+      'Berikan rekening Anda dan nomor referensi ini ke layanan pelanggan. Salin sekarang, karena tidak ditampilkan lagi.',
     claimWithoutReference:
-      'Hubungi layanan pelanggan dalam empat minggu. Saldo Anda bisa ditemukan lewat nomor HP.',
+      'Segera berikan rekening Anda ke layanan pelanggan. Saldo Anda bisa ditemukan lewat nomor HP selama 27 hari.',
   },
 });

@@ -20,6 +20,9 @@ export const pinStrings = defineStrings({
     waiting: 'Waiting for support',
     waitingHelp:
       'Contact support from your registered number so that they can check it is you. You can leave this screen and come back.',
+    declined: 'Support declined your request',
+    declinedHelp:
+      'Your PIN is unchanged. Contact support from your registered number, then ask again.',
     approved: 'Support approved your reset',
     approvedHelp: (phone: string) => `We will text a code to ${phone}.`,
   },
@@ -42,6 +45,9 @@ export const pinStrings = defineStrings({
     waiting: 'Menunggu persetujuan',
     waitingHelp:
       'Hubungi layanan pelanggan dari nomor terdaftar Anda agar bisa diperiksa. Anda boleh menutup layar ini dan kembali nanti.',
+    declined: 'Permintaan Anda ditolak',
+    declinedHelp:
+      'PIN Anda tidak berubah. Hubungi layanan pelanggan dari nomor terdaftar Anda, lalu ajukan lagi.',
     approved: 'Permintaan Anda disetujui',
     approvedHelp: (phone) => `Kode akan dikirim lewat SMS ke ${phone}.`,
   },

@@ -5,7 +5,7 @@ export { ResendCode } from './components/ResendCode';
 export { Welcome } from './components/Welcome';
 export { useCreateProfile } from './hooks/useCreateProfile';
 export {
-  forgetSentCode,
+  usePhoneAwaitingCode,
   useLastSentCode,
   useSendCode,
 } from './hooks/useSendCode';

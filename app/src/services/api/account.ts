@@ -18,8 +18,8 @@ export const sendSignInCode = (phone: string) =>
 export const verifySignInCode = (body: VerifyRequest) =>
   callApi<SignIn>({ method: 'POST', path: '/auth/verify', body });
 
-export const revokeSession = () =>
-  callApi({ method: 'POST', path: '/auth/sign-out' });
+export const revokeSession = (token: string) =>
+  callApi({ method: 'POST', path: '/auth/sign-out', token });
 
 export const createProfile = (body: ProfileRequest) =>
   callApi<User>({ method: 'POST', path: '/me/profile', body });

@@ -15,10 +15,10 @@ export const fetchCatalogue = (known?: Tagged<Catalogue>) =>
 export const fetchProducts = (category: string, known?: Tagged<ProductList>) =>
   revalidate({ path: '/catalogue', query: { category } }, known);
 
-export const fetchRecentDestinations = (category: string) =>
+export const fetchRecentDestinations = (category: string, product?: string) =>
   callApi<{ items: RecentDestination[] }>({
     path: '/recent-destinations',
-    query: { category },
+    query: { category, product },
   });
 
 export const lookUpOwner = (body: LookupRequest) =>

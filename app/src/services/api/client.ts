@@ -19,6 +19,8 @@ export interface ApiRequest {
   prefer?: string;
   body?: object;
   idempotencyKey?: string;
+  /** Of a session other than the open one. */
+  token?: string;
 }
 
 interface ApiSession {
@@ -53,10 +55,11 @@ function refusalIn(body: unknown): ApiError {
 }
 
 async function exchange<Answer>(
-  { method, path, query, prefer, body, idempotencyKey }: ApiRequest,
+  { method, path, query, prefer, body, idempotencyKey, token }: ApiRequest,
   etag?: string
 ): Promise<AxiosResponse<Answer>> {
-  const sentIn = session;
+  const sentIn = token ? null : session;
+  const bearer = token ?? sentIn?.token;
   const sentAtMs = Date.now();
   const response = await http
     .request<Answer>({
@@ -66,7 +69,7 @@ async function exchange<Answer>(
       params: query,
       data: body,
       headers: {
-        'Authorization': sentIn && `Bearer ${sentIn.token}`,
+        'Authorization': bearer && `Bearer ${bearer}`,
         'Content-Type': body ? 'application/json' : false,
         'If-None-Match': etag,
         'Prefer': prefer,

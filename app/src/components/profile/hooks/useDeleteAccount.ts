@@ -4,12 +4,13 @@ import { useCatalogue } from '../../../hooks/useCatalogue';
 import { deleteAccount } from '../../../services/api/security';
 import { toApiError } from '../../../services/api/toApiError';
 import { noteBalanceChanged } from '../../../stores/account';
-import { setFarewell } from '../../../stores/farewell';
+import { setFarewell, useStoredFarewell } from '../../../stores/farewell';
 import { endSession } from '../../../stores/session';
 
 export function useDeleteAccount() {
   const supportContact = useCatalogue().data?.supportContact ?? '';
   return useAction(async (pin: string, balance: Rupiah) => {
+    useStoredFarewell.setState({ isSending: true });
     // Saved first: deletion ends the session, so a lost reply cannot be asked for again.
     setFarewell({
       isConfirmed: false,
@@ -26,6 +27,7 @@ export function useDeleteAccount() {
         isConfirmed: true,
         balance: payout?.amount ?? 0,
         payoutReference: payout?.reference ?? null,
+        payoutDueAt: payout?.dueAt,
         supportContact,
       });
       await endSession();
@@ -34,9 +36,10 @@ export function useDeleteAccount() {
       // Android may send the request twice, and the second finds the session gone.
       if (error.code === 'session_invalid') throw error;
       if (!error.isOutcomeUnknown) setFarewell(null);
-      // Reading the account again shows a changed balance, or that it is gone.
-      noteBalanceChanged();
+      if (error.code === 'balance_remaining') noteBalanceChanged();
       throw error;
+    } finally {
+      useStoredFarewell.setState({ isSending: false });
     }
   });
 }

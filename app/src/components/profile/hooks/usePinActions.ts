@@ -6,7 +6,7 @@ import {
   requestPinReset,
 } from '../../../services/api/security';
 import { rememberUser } from '../../../stores/account';
-import { forgetSentCode } from '../../auth';
+import { forgetSentCode } from '../../../stores/sentCode';
 
 export function useChangePin() {
   return useAction(async (request: PinChangeRequest) =>
