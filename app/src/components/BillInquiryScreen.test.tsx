@@ -56,6 +56,31 @@ test.each([
   expect(quoted).toBe(`Pay Rp${paid.toLocaleString('en')}`);
 });
 
+test('a biller offers its own recent customers, and checks one with a tap', async () => {
+  const customer = await sandbox.signUp({ balance: 2_000_000 });
+  const bill = await customer.call('POST', '/inquiries', {
+    billerCode: 'PLNBILL',
+    customerId: '530000000041',
+  });
+  const sale = await customer.buy({
+    productCode: bill.billerCode,
+    destination: bill.customerId,
+    inquiryId: bill.id,
+  });
+  await customer.settled(sale.id);
+  await openAs(customer);
+  await tap('Bills');
+  await type('Search billers', 'PLN Pascabayar');
+  await tap('PLN Pascabayar');
+  await see('Check bill');
+  await tap(`${bill.customerId} · ${bill.customerName}`);
+
+  await see(/^This bill has already been paid/);
+  expect(screen.getByLabelText('Customer ID')).toHaveDisplayValue(
+    bill.customerId
+  );
+});
+
 test('a bill is no longer offered once the number is edited', async () => {
   await checkBill('530000000011');
   await see(/^Pay Rp/);

@@ -28,6 +28,27 @@ const chosenOperator = () => screen.getByRole('radio', { checked: true });
 
 afterEach(() => jest.restoreAllMocks());
 
+test('"Last bought" is not a sale that failed, even while the list is open', async () => {
+  const customer = await sandbox.signUp({ balance: 100_000 });
+  const destination = '081234567890';
+  const firstProduct = () =>
+    screen.getAllByRole('button', { name: /^Telkomsel Internet/ })[0];
+  await sandbox.setSupplier('hold');
+  const buy = (productCode) => customer.buy({ productCode, destination });
+  await sandbox.sendResult((await buy('TSELDATA25')).id, 'success');
+  const pending = await buy('TSELDATA5');
+  await openAs(customer);
+  await tap('Data');
+  await tap(destination);
+  await see('Last bought');
+  expect(firstProduct()).toHaveTextContent(/Internet 1 GB/);
+
+  await sandbox.sendResult(pending.id, 'failed');
+  await waitFor(() =>
+    expect(firstProduct()).toHaveTextContent(/Internet 4 GB/)
+  );
+});
+
 test('the prefix picks the operator, and an override lasts until the prefix changes', async () => {
   await open('Data');
   await type('Phone number', '0817');

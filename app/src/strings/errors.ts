@@ -13,7 +13,28 @@ type Messages = Record<
   string | ((details: ErrorDetails) => string)
 >;
 
-const LONGEST_WAIT_IN_SECONDS = 90;
+type Unit = 'hour' | 'minute' | 'second';
+
+const INDONESIAN_UNITS = { hour: 'jam', minute: 'menit', second: 'detik' };
+
+const inIndonesian = (count: number, unit: Unit) =>
+  `${count} ${INDONESIAN_UNITS[unit]}`;
+
+/** Rounds up: "45 seconds", "15 minutes", "23 hours 59 minutes". */
+function wait(
+  seconds: number,
+  say: (count: number, unit: Unit) => string
+): string {
+  if (seconds < 60) return say(seconds, 'second');
+  const minutes = Math.ceil(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  return [
+    hours && say(hours, 'hour'),
+    minutes % 60 && say(minutes % 60, 'minute'),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** None promises anything about the balance: only a resolved order can. */
 export const errorStrings = defineStrings<Messages>({
@@ -67,13 +88,9 @@ export const errorStrings = defineStrings<Messages>({
       'This amount is busy at this bank. Choose another bank or amount.',
     not_cancellable: 'This deposit can no longer be cancelled.',
     pin_locked: ({ minutesLeft = 1 }) =>
-      `Too many wrong PINs. Try again in ${plural(minutesLeft, 'minute')}.`,
+      `Too many wrong PINs. Try again in ${wait(minutesLeft * 60, plural)}.`,
     rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>
-      `Too many attempts. Try again in ${
-        seconds > LONGEST_WAIT_IN_SECONDS
-          ? plural(Math.ceil(seconds / 60), 'minute')
-          : plural(seconds, 'second')
-      }.`,
+      `Too many attempts. Try again in ${wait(seconds, plural)}.`,
     outcome_unknown:
       'We could not confirm whether that went through. Check before trying again.',
     service_busy: 'The service is busy. Please try again in a moment.',
@@ -128,13 +145,9 @@ export const errorStrings = defineStrings<Messages>({
       'Jumlah ini sedang penuh di bank ini. Pilih bank atau jumlah lain.',
     not_cancellable: 'Deposit ini sudah tidak bisa dibatalkan.',
     pin_locked: ({ minutesLeft = 1 }) =>
-      `Terlalu banyak PIN salah. Coba lagi dalam ${minutesLeft} menit.`,
+      `Terlalu banyak PIN salah. Coba lagi dalam ${wait(minutesLeft * 60, inIndonesian)}.`,
     rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>
-      `Terlalu banyak percobaan. Coba lagi dalam ${
-        seconds > LONGEST_WAIT_IN_SECONDS
-          ? `${Math.ceil(seconds / 60)} menit`
-          : `${seconds} detik`
-      }.`,
+      `Terlalu banyak percobaan. Coba lagi dalam ${wait(seconds, inIndonesian)}.`,
     outcome_unknown:
       'Kami belum bisa memastikan hasilnya. Periksa dulu sebelum mencoba lagi.',
     service_busy: 'Layanan sedang sibuk. Silakan coba sebentar lagi.',

@@ -17,7 +17,12 @@ import { commonStrings } from '../../../strings/common';
 import { productStrings } from '../../../strings/products';
 import { categoryText } from '../../../utils/categories';
 import { Button, Dialog, FormField, Notice, Screen } from '../../common';
-import { INPUT_MODES, useUnavailability } from '../../products';
+import {
+  INPUT_MODES,
+  RecentDestinations,
+  useRecentDestinations,
+  useUnavailability,
+} from '../../products';
 import { useMakeInquiry } from '../hooks/useInquiry';
 import { InquiryCard } from './InquiryCard';
 import { InquiryFailure } from './InquiryFailure';
@@ -44,8 +49,9 @@ export function BillCheck({
   const isOffline = useIsOffline();
   const unavailability = useUnavailability(biller);
   const startPurchase = useStartPurchase();
+  const recents = useRecentDestinations(category.code, biller.code);
 
-  const { control, handleSubmit, watch } = useForm({
+  const { control, handleSubmit, setValue, watch } = useForm({
     defaultValues: { customerId: knownCustomerId ?? '' },
   });
   const customerId = normaliseDestination(watch('customerId'), rule.kind);
@@ -68,11 +74,14 @@ export function BillCheck({
       void inquire({ billerCode: biller.code, customerId: knownCustomerId });
   }, [inquire, biller.code, knownCustomerId]);
 
-  const check = handleSubmit(() => {
+  const check = handleSubmit((typed) => {
     Keyboard.dismiss();
     setIsAskingAgain(false);
     setLastInquiry(undefined);
-    void inquire({ billerCode: biller.code, customerId });
+    void inquire({
+      billerCode: biller.code,
+      customerId: normaliseDestination(typed.customerId, rule.kind),
+    });
   });
 
   function pay({ id: inquiryId, total }: BillInquiry) {
@@ -126,6 +135,15 @@ export function BillCheck({
         onChangeText={abandon}
         onSubmitEditing={() => check()}
       />
+      {customerId === '' && (
+        <RecentDestinations
+          recents={recents}
+          onChoose={({ destination }) => {
+            setValue('customerId', destination);
+            void check();
+          }}
+        />
+      )}
       <InquiryFailure error={error} />
       {isSlow && <StillAskingBiller />}
       {inquiry && <InquiryCard inquiry={inquiry} hasExpired={hasExpired} />}

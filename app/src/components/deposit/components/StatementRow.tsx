@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { depositStrings } from '../../../strings/deposit';
+import { destinationWithZone } from '../../../utils/destinations';
 import { MoneyRow, Text } from '../../common';
 import { methodName } from '../utils/methods';
 
@@ -25,12 +26,15 @@ export const StatementRow = memo(function ListedEntry({
   const strings = useStrings(depositStrings);
   const format = useFormat();
   const navigation = useNavigation();
-  const { type, refId, depositMethod } = entry;
+  const { type, refId, depositMethod, destination, zoneId } = entry;
   const isMoneyIn = entry.amount > 0;
   const subject = depositMethod
     ? methodName(depositMethod, strings)
     : entry.productName;
   const kind = type === 'purchase' && subject ? null : strings.entryTypes[type];
+  const detail = destination
+    ? destinationWithZone({ destination, zoneId })
+    : entry.explanation;
 
   function open() {
     if (entry.refKind === 'deposit') {
@@ -47,6 +51,17 @@ export const StatementRow = memo(function ListedEntry({
       title={[kind, subject].filter(Boolean).join(': ')}
       amount={`${isMoneyIn ? '+' : ''}${format.rupiah(entry.amount)}`}
       isMoneyIn={isMoneyIn}
+      detail={
+        detail ? (
+          <Text
+            size="small"
+            font={destination ? 'mono' : 'regular'}
+            color="secondary"
+          >
+            {detail}
+          </Text>
+        ) : null
+      }
       date={format.shortDateTime(entry.createdAt)}
       note={
         <Text size="caption" color="secondary">

@@ -140,7 +140,10 @@ export function useDestinationForm(
       overridden && category.destinationKind !== 'phone'
         ? recents.filter((one) => one.operator === overridden)
         : recents,
-    lastBoughtCode: recent?.productCode,
+    // Looked up again, since that sale may have failed since the number was typed.
+    lastBoughtCode: recents.find(
+      ({ destination }) => destination === recent?.destination
+    )?.productCode,
     operators,
     detected,
     operator,

@@ -5,12 +5,15 @@ import { fetchRecentDestinations } from '../../../services/api/catalogue';
 const NONE: RecentDestination[] = [];
 
 export function useRecentDestinations(
-  categoryCode: string
+  categoryCode: string,
+  productCode?: string
 ): RecentDestination[] {
+  const scope = productCode ? `${categoryCode}:${productCode}` : categoryCode;
   const { data } = useResource({
-    key: `recent-destinations:${categoryCode}`,
-    load: () => fetchRecentDestinations(categoryCode),
+    key: `recent-destinations:${scope}`,
+    load: () => fetchRecentDestinations(categoryCode, productCode),
     persist: true,
+    followsMoney: true,
   });
   return data?.items ?? NONE;
 }
