@@ -138,5 +138,35 @@ for (const locale of ['en-GB', 'id-ID']) {
       await app.tap(say('Check bill', 'Cek tagihan'));
       await inspect(app, app.text(say('Penalty', 'Denda')));
     });
+
+    test('a code that could not be asked for says why, in view', async ({
+      app,
+      page,
+    }) => {
+      await page.route('**/auth/otp', (route) => route.abort());
+      await page.goto('/');
+      await app.field(/./).fill(randomPhone());
+      await app.tap(say('Send code', 'Kirim kode'));
+      await inspect(app, app.button(say('I have a code', /sudah punya kode/)));
+      await expect(app.text(say(/^No answer/, /^Server tidak/))).toBeInViewport(
+        { ratio: 1 }
+      );
+    });
+
+    test('History offers every category without scrolling', async ({
+      app,
+      customer,
+    }) => {
+      await customer.buy();
+      await app.tap(say('History', 'Riwayat'));
+      await app.tap(say('Category', 'Kategori'));
+      await inspect(app, app.button(say('Close', 'Tutup')));
+
+      const options = await app.option(/./).all();
+      expect(options).toHaveLength(12);
+      for (const option of options) {
+        await expect(option).toBeInViewport({ ratio: 1 });
+      }
+    });
   });
 }

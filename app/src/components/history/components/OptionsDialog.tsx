@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { spacing } from '../../../theme';
-import { Button, Dialog, RadioRow } from '../../common';
+import { Button, Chip, Dialog, RadioRow } from '../../common';
 
 export interface Option<Value> {
   value: Value;
@@ -20,6 +20,9 @@ interface OptionsDialogProps<Value> {
   children?: ReactNode;
 }
 
+/** More than this would not fit a small phone, and become chips. */
+const MOST_ROWS = 7;
+
 export function OptionsDialog<Value>({
   title,
   options,
@@ -29,6 +32,7 @@ export function OptionsDialog<Value>({
   children,
 }: OptionsDialogProps<Value>) {
   const common = useStrings(commonStrings);
+  const asChips = options.length > MOST_ROWS;
   return (
     <Dialog
       title={title}
@@ -37,15 +41,31 @@ export function OptionsDialog<Value>({
         <Button variant="secondary" label={common.close} onPress={onClose} />
       }
     >
-      <View role="radiogroup" aria-label={title} style={styles.rows}>
-        {options.map((option) => (
-          <RadioRow
-            key={option.label}
-            title={option.label}
-            isChosen={option.value === value}
-            onPress={() => onChoose(option.value)}
-          />
-        ))}
+      <View
+        role="radiogroup"
+        aria-label={title}
+        style={asChips ? styles.chips : styles.rows}
+      >
+        {options.map((option) => {
+          const { label } = option;
+          const isChosen = option.value === value;
+          const choose = () => onChoose(option.value);
+          return asChips ? (
+            <Chip
+              key={label}
+              label={label}
+              selected={isChosen}
+              onPress={choose}
+            />
+          ) : (
+            <RadioRow
+              key={label}
+              title={label}
+              isChosen={isChosen}
+              onPress={choose}
+            />
+          );
+        })}
         {children}
       </View>
     </Dialog>
@@ -54,4 +74,11 @@ export function OptionsDialog<Value>({
 
 const styles = StyleSheet.create({
   rows: { marginHorizontal: -spacing.lg },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    marginHorizontal: -spacing.md,
+  },
 });
