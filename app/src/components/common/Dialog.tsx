@@ -15,6 +15,8 @@ interface DialogProps {
   message?: string;
   /** The system's back gesture. A tap on the scrim does nothing, so typing is never lost. */
   onClose: () => void;
+  /** Focus a field here: inside a dialog, `autoFocus` raises no keyboard on Android. */
+  onShow?: () => void;
   visible?: boolean;
   children?: ReactNode;
   /** Buttons, which stay in view while the rest scrolls. */
@@ -25,6 +27,7 @@ export function Dialog({
   title,
   message,
   onClose,
+  onShow,
   visible = true,
   children,
   actions,
@@ -43,10 +46,12 @@ export function Dialog({
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, margins]}>
           <ScrollView
+            persistentScrollbar
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

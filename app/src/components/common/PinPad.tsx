@@ -92,6 +92,7 @@ export function PinPad({
       </Text>
       <View
         accessible
+        aria-live="polite"
         role="img"
         aria-label={
           busy ? strings.loading : strings.digitsEntered(shownCount, PIN_LENGTH)

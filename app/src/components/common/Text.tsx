@@ -25,6 +25,14 @@ export function Text({
     textAlign: align,
   };
   return (
-    <NativeText maxFontSizeMultiplier={2} style={[look, style]} {...rest} />
+    <NativeText
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={
+        rest['aria-live'] === 'polite' ? 'polite' : undefined
+      }
+      maxFontSizeMultiplier={2}
+      style={[look, style]}
+      {...rest}
+    />
   );
 }

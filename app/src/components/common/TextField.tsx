@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing, typeScale } from '../../theme';
 import { Icon } from './Icon';
@@ -19,6 +19,9 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
+
+/** Android would paint it solid behind white text. Its theme gives a see-through accent. */
+const SELECTION_COLOR = Platform.OS === 'android' ? undefined : colors.accent;
 
 export function TextField({
   label,
@@ -58,9 +61,10 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          accessibilityHint={note}
           placeholder={hideLabel ? label : undefined}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
           keyboardAppearance="dark"
           autoCorrect={false}
           maxFontSizeMultiplier={1.6}

@@ -1,7 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLatest } from '../../../hooks/useLatest';
 import { spacing } from '../../../theme';
 import { Button, Text } from '../../common';
 
@@ -18,6 +19,16 @@ const OPENS_AS_DIALOG = Platform.OS === 'android';
 export function DayField({ label, day, latest, onChange }: DayFieldProps) {
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
+  // The open picker goes back to `day` whenever it is given a new callback.
+  const latestOnChange = useLatest(onChange);
+  const close = useCallback(() => setIsOpen(false), []);
+  const pick = useCallback(
+    (_event: unknown, picked: Date) => {
+      setIsOpen(false);
+      latestOnChange.current(picked);
+    },
+    [latestOnChange]
+  );
   return (
     <View style={styles.row}>
       <Text font="semibold">{label}</Text>
@@ -39,11 +50,8 @@ export function DayField({ label, day, latest, onChange }: DayFieldProps) {
           locale={format.language}
           themeVariant="dark"
           accessibilityLabel={label}
-          onDismiss={() => setIsOpen(false)}
-          onValueChange={(_event, picked) => {
-            setIsOpen(false);
-            onChange(picked);
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </View>

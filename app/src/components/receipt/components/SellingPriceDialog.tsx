@@ -46,7 +46,7 @@ export function SellingPriceDialog({
   const cost = transaction.price;
 
   const written = (amount: Rupiah) => groupThousands(amount, format.language);
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, handleSubmit, setFocus, setValue, watch } = useForm({
     defaultValues: { price: written(transaction.sellPrice) },
   });
   const [isKept, setIsKept] = useState(false);
@@ -62,6 +62,7 @@ export function SellingPriceDialog({
     <Dialog
       title={strings.editSellingPrice}
       onClose={onClose}
+      onShow={() => setFocus('price')}
       actions={
         <>
           {save.error && (
@@ -95,7 +96,6 @@ export function SellingPriceDialog({
       }
     >
       <AmountField
-        autoFocus
         selectTextOnFocus
         control={control}
         name="price"
