@@ -3,6 +3,7 @@
     <!-- The app is dark whatever the system's setting, and so are its date pickers. -->
     <style name="AppTheme" parent="Theme.AppCompat.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:textColorHighlight">@color/selection</item>
         <item name="android:windowBackground">@color/page</item>
         <item name="colorAccent">@color/accent</item>
     </style>
