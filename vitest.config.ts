@@ -22,6 +22,10 @@ export default defineConfig({
         },
       },
       {
+        // Runs the Android bundle that `npm run bundle -w app` last made.
+        test: { ...patient, name: 'phone', include: ['phone/*.test.js'] },
+      },
+      {
         // Races, kills, live mode and the package. Each file starts several processes.
         test: {
           ...patient,
