@@ -98,7 +98,8 @@ test('paging while new orders arrive neither repeats nor skips a row', async ({
     .poll(
       async () => {
         const rows = (await app.button(ANY_ROW).allInnerTexts()).map(
-          (row) => ANY_ROW.exec(row)[0]
+          // A row that has just left the page has no breaks in its text, so its date runs on.
+          (row) => /08\d{10}/.exec(row)[0]
         );
         expect(new Set(rows).size).toBe(rows.length);
         rows.forEach((row) => seen.add(row));
