@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import { test as base, expect } from '@playwright/test';
 import { WORDING_NAMES } from '../sandbox/src/supplier/wordings';
 import { randomPhone } from '../sandbox/src/testing/client';
@@ -26,8 +27,9 @@ const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 
 async function books({ env }) {
   const run = spawnTopup(['books', '--from', '2020-01-01', '--json'], env);
+  const printed = json(run.child.stdout);
   expect(await run.exited).toBe(0);
-  return JSON.parse(run.output());
+  return printed;
 }
 
 for (const [turn, wording] of WORDING_NAMES.entries()) {
