@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { commit } from '../db/commit';
 import { receivePayment } from '../payments/receivePayment';
 import { Refusal } from '../util/errors';
+import { storable } from '../util/storable';
 import type { Api } from './api';
 import { date, rupiah, text } from './fields';
 import { answers } from './models';
@@ -16,9 +17,7 @@ const NOTE_MAX_LENGTH = 200;
 /** Free text from a bank statement is never a reason to turn money away. */
 const note = z
   .string()
-  .transform((value) =>
-    value.replaceAll('\0', '').slice(0, NOTE_MAX_LENGTH).toWellFormed()
-  )
+  .transform((value) => storable(value, NOTE_MAX_LENGTH))
   .nullish();
 
 const notice = z.object({

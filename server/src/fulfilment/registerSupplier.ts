@@ -17,6 +17,7 @@ export function registerSupplier(db: Database, name: string): Promise<number> {
       .select('name')
       .where('name', '<>', name)
       .where('dueAt', 'is not', null)
+      // Always true, but it names the two partial indexes that hold the due rows.
       .where((eb) => eb('step', '=', 'send').or('step', '=', 'check'))
       .limit(1)
       .executeTakeFirst();

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@topup/contract';
 import { Agent, request } from 'undici';
+import { storable } from '../util/storable';
 import type { Fault, HttpCall, Report } from './port';
-import { storable } from './text/storable';
 
 const CONNECT_TIMEOUT_MS = 4 * SECOND_MS;
 const REPLY_MAX_BYTES = 64 * 1024;

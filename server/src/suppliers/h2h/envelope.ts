@@ -1,4 +1,4 @@
-import { storable } from '../text/storable';
+import { storable } from '../../util/storable';
 
 /** The names that suppliers give each field, likeliest first. */
 const NAMES = {

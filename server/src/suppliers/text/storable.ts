@@ -1,6 +1,0 @@
-const TEXT_MAX_LENGTH = 2000;
-
-/** PostgreSQL takes no NUL and no half of a surrogate pair. */
-export function storable(text: string): string {
-  return text.replaceAll('\0', '').slice(0, TEXT_MAX_LENGTH).toWellFormed();
-}
