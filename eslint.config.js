@@ -39,7 +39,8 @@ const SERVER_FLOORS = [
   ['accounts', 'catalogue'],
   ['ledger', 'alerts'],
   ['db'],
-  ['suppliers', 'sms'],
+  ['suppliers', 'banks', 'sms'],
+  ['sheets'],
   ['util'],
 ];
 

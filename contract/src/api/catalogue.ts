@@ -28,6 +28,8 @@ export interface Category extends CategoryText {
   detectsOperator: boolean;
   /** POST /lookups gives the destination's owner. */
   hasNameLookup: boolean;
+  /** When set, it does so only for these operators. */
+  lookupOperators: string[] | null;
 }
 
 export interface CallPackage {
@@ -41,6 +43,14 @@ export interface CallPackage {
 export interface ClosedHours {
   from: string;
   until: string;
+}
+
+/** The amounts that a product takes in place of a fixed value. */
+export interface OpenAmount {
+  min: Rupiah;
+  max: Rupiah;
+  /** An amount is a multiple of this. */
+  step: Rupiah;
 }
 
 export interface Product {
@@ -63,6 +73,8 @@ export interface Product {
   zonePattern: string | null;
   closedHours: ClosedHours | null;
   callPackage: CallPackage | null;
+  /** When set, an order names an amount, and basePrice is the fee on top of it. */
+  openAmount: OpenAmount | null;
 }
 
 /** GET /catalogue. Both catalogue routes send an ETag and honour If-None-Match. */
@@ -81,6 +93,8 @@ export interface ProductList {
 /** POST /lookups. Refuses with customer_unknown, or service_busy when it is down. */
 export interface LookupRequest {
   categoryCode: string;
+  /** The wallet or game, where the category has several. */
+  operator?: string;
   destination: string;
 }
 

@@ -1,6 +1,6 @@
-import type { Row } from '../../../server/src/db/tables';
+import type { ListedProduct } from '../../../server/src/catalogue/priceList/fields';
 
-export type DemoProduct = Row<'products'>;
+export type DemoProduct = ListedProduct;
 
 type Outline = Partial<DemoProduct> &
   Pick<DemoProduct, 'code' | 'categoryCode' | 'name' | 'basePrice'>;

@@ -58,6 +58,7 @@ export const category = model<Api.Category>(
     destinationPattern: string,
     detectsOperator: boolean,
     hasNameLookup: boolean,
+    lookupOperators: z.array(string).nullable(),
   })
 );
 
@@ -84,6 +85,9 @@ export const product = model<Api.Product>(
     destinationPattern: stringOrNull,
     zonePattern: stringOrNull,
     closedHours: z.object({ from: string, until: string }).nullable(),
+    openAmount: z
+      .object({ min: z.number(), max: z.number(), step: z.number() })
+      .nullable(),
     callPackage: callPackage.nullable(),
   })
 );

@@ -7,7 +7,7 @@ import {
 import type { OrderRequest, Transaction } from '@topup/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { findOffer } from '../catalogue/offers';
+import { findListing } from '../catalogue/listings';
 import type { Context } from '../context';
 import { orBusy } from '../db/commit';
 import { laneOf } from '../fulfilment/lanes';
@@ -130,9 +130,9 @@ export function orderRoutes(
     },
     async ({ session, body }) => {
       const { db } = context;
-      const offer = await orBusy(findOffer(db, body.productCode));
+      const listing = await orBusy(findListing(db, body.productCode));
       const { problems } = await orBusy(
-        checkSerials(db, session.userId, offer, body.destinations)
+        checkSerials(db, session.userId, listing, body.destinations)
       );
       return { problems };
     }

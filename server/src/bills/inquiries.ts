@@ -3,10 +3,10 @@ import type { BillInquiry, InquiryRequest } from '@topup/contract';
 import { Transaction } from 'kysely';
 import { raiseAlert } from '../alerts/raiseAlert';
 import {
-  findOffer,
+  findListing,
   requireDestination,
   requireOnSale,
-} from '../catalogue/offers';
+} from '../catalogue/listings';
 import type { Database } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
@@ -45,19 +45,15 @@ export async function createInquiry(
   waitMs: number
 ): Promise<BillInquiry | undefined> {
   const { db, now } = parts;
-  const offer = await findOffer(db, request.billerCode);
-  const {
-    code,
-    basePrice: sellerFee,
-    inquiryCode,
-    rpIncludesFee,
-  } = offer.product;
-  if (!offer.category.needsInquiry) {
+  const listing = await findListing(db, request.billerCode);
+  const { code, basePrice: sellerFee } = listing.product;
+  if (!listing.category.needsInquiry) {
     throw invalidField('billerCode', 'this product is not a biller');
   }
   const createdAt = now();
-  requireOnSale(offer, createdAt);
-  const customerId = requireDestination(offer, request.customerId);
+  const { inquiryCode, rpIncludesFee = null } =
+    requireOnSale(listing, createdAt)[0] ?? {};
+  const customerId = requireDestination(listing, request.customerId);
   if (!inquiryCode) throw new Refusal('out_of_stock');
   if (!(await parts.admission.isOpen())) throw new Refusal('service_busy');
   // Asked now, the supplier could well say that it is paid.

@@ -1,7 +1,8 @@
 import { destinationRule } from '@topup/contract';
 import type { Lookup, LookupRequest } from '@topup/contract';
 import { findCategory } from '../catalogue/categories';
-import { requireDestination } from '../catalogue/offers';
+import { requireDestination } from '../catalogue/listings';
+import { liveLookups } from '../catalogue/lookups';
 import { notFound, Refusal } from '../util/errors';
 import { askSupplier } from './questions';
 import type { Asking } from './questions';
@@ -14,13 +15,15 @@ export async function lookUpOwner(
   waitMs: number
 ): Promise<Lookup | undefined> {
   const category = await findCategory(parts.db, request.categoryCode);
-  if (!category.lookupCode) throw notFound();
+  const lookup = await liveLookups(parts.db)
+    .where('categoryCode', '=', category.code)
+    .executeTakeFirstOrThrow(notFound);
   const rule = destinationRule(category);
   const answer = await askSupplier(
     parts,
     {
       userId,
-      productCode: category.lookupCode,
+      productCode: lookup.supplierCode,
       destination: requireDestination({ rule }, request.destination),
       expects: 'owner',
     },

@@ -1,76 +1,59 @@
-import { destinationRule, isClosedAt, parseDestination } from '@topup/contract';
-import type { DestinationRule } from '@topup/contract';
-import type { Database } from '../db/database';
-import { prepared } from '../db/prepared';
+import { isClosedAt } from '@topup/contract';
+import type { ClosedHours, Product, Rupiah } from '@topup/contract';
 import type { Row } from '../db/tables';
-import { notFound, Refusal } from '../util/errors';
 
-type CategoryRules = Pick<
-  Row<'categories'>,
-  'needsInquiry' | 'snKind' | 'destinationKind' | 'destinationPattern'
->;
+export type Offer = Row<'offers'>;
 
-/** A product with all that selling it depends on. */
-export interface Offer {
-  product: Row<'products'>;
-  category: CategoryRules;
-  rule: DestinationRule;
-  /** The value of OFFERS_VERSION when it was read. */
-  version: string;
+/** SQL for the offers of the product `p` that may be used, cheapest first. */
+export const LIVE_OFFERS = `(
+  select coalesce(json_agg(json_build_object(
+    'productCode', o.product_code, 'supplierId', o.supplier_id, 'supplierCode', o.supplier_code,
+    'cost', o.cost, 'inStock', o.in_stock, 'closedHours', o.closed_hours,
+    'inquiryCode', o.inquiry_code, 'rpIncludesFee', o.rp_includes_fee, 'isPaused', o.is_paused
+  ) order by o.cost, s.position), '[]')
+  from offers o join suppliers s on s.id = o.supplier_id
+  where o.product_code = p.code and o.in_stock and not o.is_paused
+    and s.position is not null and not s.is_paused
+)`;
+
+export function withinPrice(offers: Offer[], price: Rupiah): Offer[] {
+  return offers.filter(({ cost }) => cost <= price);
 }
 
-/** SQL whose value changes whenever any offer does. */
-export const OFFERS_VERSION = '(select tag::text from catalogue_state)';
-
-const selectOffers = prepared<
-  [string[]],
-  Row<'products'> & Pick<Offer, 'category' | 'version'>
->(`
-  select p.*, ${OFFERS_VERSION} as version,
-    json_build_object(
-      'needsInquiry', c.needs_inquiry, 'snKind', c.sn_kind,
-      'destinationKind', c.destination_kind, 'destinationPattern', c.destination_pattern
-    ) as category
-  from products p join categories c on c.code = p.category_code
-  where p.code = any($1)
-`);
-
-export async function findOffers(
-  db: Database,
-  codes: string[]
-): Promise<Map<string, Offer>> {
-  const rows = await selectOffers(db, [...new Set(codes)]);
-  return new Map(
-    rows.map(({ category, version, ...product }) => [
-      product.code,
-      {
-        product,
-        category,
-        version,
-        rule: destinationRule(category, product),
-      },
-    ])
+export function openAt(offers: Offer[], now: Date): Offer[] {
+  return offers.filter(
+    (offer) => !isClosedAt(offer.closedHours, now.getTime())
   );
 }
 
-export async function findOffer(db: Database, code: string): Promise<Offer> {
-  const offer = (await findOffers(db, [code])).get(code);
-  if (!offer) throw notFound();
-  return offer;
+function holds({ from, until }: ClosedHours, time: string): boolean {
+  return from < until
+    ? from <= time && time < until
+    : time >= from || time < until;
 }
 
-export function requireOnSale({ product }: Offer, now: Date) {
-  if (!product.active || !product.inStock) throw new Refusal('out_of_stock');
-  if (isClosedAt(product.closedHours, now.getTime())) {
-    throw new Refusal('product_closed');
-  }
+/** A span in which both are closed. Of two such spans, it gives one. */
+function overlap(
+  a: ClosedHours | null,
+  b: ClosedHours | null
+): ClosedHours | null {
+  if (!a || !b) return null;
+  const [outer, inner] = holds(a, b.from) ? [a, b] : [b, a];
+  if (!holds(outer, inner.from)) return null;
+  const endsFirst = holds(
+    { from: inner.from, until: outer.until },
+    inner.until
+  );
+  return { from: inner.from, until: endsFirst ? inner.until : outer.until };
 }
 
-export function requireDestination(
-  { rule }: Pick<Offer, 'rule'>,
-  typed: string
-): string {
-  const destination = parseDestination(typed, rule);
-  if (!destination) throw new Refusal('destination_invalid');
-  return destination;
+/** What users are told of a product that has these offers within its price. */
+export function availability(
+  offers: Offer[]
+): Pick<Product, 'inStock' | 'closedHours'> {
+  const hours = offers.map(({ closedHours }) => closedHours);
+  return {
+    inStock: offers.length > 0,
+    closedHours: hours.length > 0 ? hours.reduce(overlap) : null,
+  };
 }

@@ -2,11 +2,10 @@ import { containing } from '../db/containing';
 import type { Database, Trx } from '../db/database';
 import { lockName } from '../db/lockName';
 import { notFound } from '../util/errors';
+import { listedProducts } from './priceList/storedCatalogue';
 
 export function findProduct(db: Database, code: string) {
-  return db
-    .selectFrom('products')
-    .selectAll()
+  return listedProducts(db)
     .where('code', '=', code)
     .executeTakeFirstOrThrow(notFound);
 }
@@ -17,9 +16,7 @@ export function matchingProducts(
   category?: string
 ) {
   const pattern = containing(text);
-  const products = db
-    .selectFrom('products')
-    .selectAll()
+  const products = listedProducts(db)
     .where((eb) =>
       eb.or(
         (['code', 'name', 'operator'] as const).map((column) =>
@@ -37,8 +34,8 @@ export function matchingProducts(
 export async function setStock(trx: Trx, codes: string[], inStock: boolean) {
   await lockName(trx, 'catalogue');
   await trx
-    .updateTable('products')
+    .updateTable('offers')
     .set({ inStock })
-    .where('code', 'in', codes)
+    .where('productCode', 'in', codes)
     .execute();
 }

@@ -1,7 +1,11 @@
 import type { Catalogue, Product } from '@topup/contract';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { notFound } from '../util/errors';
 import { hashToken } from '../util/secrets';
+import { liveLookups } from './lookups';
+import { availability, LIVE_OFFERS, withinPrice } from './offers';
+import type { Offer } from './offers';
 
 type SellerDetails = Omit<Catalogue, 'categories'>;
 
@@ -23,7 +27,7 @@ export async function readCatalogue(
 ): Promise<Catalogue> {
   const categories = await db
     .selectFrom('categories')
-    .select((eb) => [
+    .select([
       'code',
       'name',
       'destinationLabel',
@@ -34,12 +38,26 @@ export async function readCatalogue(
       'destinationKind',
       'destinationPattern',
       'detectsOperator',
-      eb('lookupCode', 'is not', null).$castTo<boolean>().as('hasNameLookup'),
     ])
     .orderBy('position')
     .orderBy('code')
     .execute();
-  return { categories, ...seller };
+  const lookups = await liveLookups(db).execute();
+  return {
+    categories: categories.map((category) => {
+      const operators = lookups
+        .filter(({ categoryCode }) => categoryCode === category.code)
+        .map(({ operator }) => operator);
+      const isForSome =
+        operators.length > 0 && operators.every((it) => it !== null);
+      return {
+        ...category,
+        hasNameLookup: operators.length > 0,
+        lookupOperators: isForSome ? [...new Set(operators)].sort() : null,
+      };
+    }),
+    ...seller,
+  };
 }
 
 export async function readProducts(
@@ -51,8 +69,8 @@ export async function readProducts(
     .select('code')
     .where('code', '=', categoryCode)
     .executeTakeFirstOrThrow(notFound);
-  return db
-    .selectFrom('products')
+  const products = await db
+    .selectFrom('products as p')
     .select([
       'code',
       'categoryCode',
@@ -62,12 +80,12 @@ export async function readProducts(
       'description',
       'basePrice',
       'active',
-      'inStock',
       'destinationKind',
       'destinationPattern',
       'zonePattern',
-      'closedHours',
       'callPackage',
+      'openAmount',
+      sql.raw<Offer[]>(LIVE_OFFERS).as('offers'),
     ])
     .where('categoryCode', '=', categoryCode)
     .where('active', '=', true)
@@ -75,4 +93,8 @@ export async function readProducts(
     .orderBy('basePrice')
     .orderBy('code')
     .execute();
+  return products.map(({ offers, ...product }) => ({
+    ...product,
+    ...availability(withinPrice(offers, product.basePrice)),
+  }));
 }

@@ -1,7 +1,7 @@
 import type { Rupiah, SavedPrice } from '@topup/contract';
 import type { DbAndClock } from '../db/database';
 import { notFound } from '../util/errors';
-import { findOffer } from './offers';
+import { findListing } from './listings';
 
 function selectSaved({ db }: DbAndClock, userId: string) {
   return db
@@ -35,7 +35,7 @@ export async function savePrice(
   productCode: string,
   sellPrice: Rupiah
 ): Promise<SavedPrice> {
-  await findOffer(parts.db, productCode);
+  await findListing(parts.db, productCode);
   await parts.db
     .insertInto('savedPrices')
     .values({ userId, productCode, sellPrice })

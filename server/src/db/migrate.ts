@@ -10,6 +10,8 @@ import { deposits } from './migrations/004-deposits';
 import { office } from './migrations/005-office';
 import { answersToUsers } from './migrations/006-answers-to-users';
 import { attempts } from './migrations/007-attempts';
+import { offers } from './migrations/008-offers';
+import { priceLists } from './migrations/009-price-lists';
 import { STANDARD_CATEGORIES } from './standardCategories';
 
 function script(text: string): Migration {
@@ -24,6 +26,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-office': script(office),
   '006-answers-to-users': script(answersToUsers),
   '007-attempts': script(attempts),
+  '008-offers': script(offers),
+  '009-price-lists': script(priceLists),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

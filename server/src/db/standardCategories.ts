@@ -123,7 +123,6 @@ function toRow(
     destinationPattern: MOBILE_PATTERN,
     detectsOperator: false,
     snKind: 'plain',
-    lookupCode: null,
     ...rules,
   };
 }

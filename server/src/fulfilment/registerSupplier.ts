@@ -28,7 +28,7 @@ export function registerSupplier(db: Database, name: string): Promise<number> {
     }
     const { id } = await trx
       .insertInto('suppliers')
-      .values({ name })
+      .values({ name, position: 1 })
       .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
       .returning('id')
       .executeTakeFirstOrThrow();

@@ -6,6 +6,7 @@ import {
   fileTooLarge,
   PriceListError,
 } from '../catalogue/priceList/problems';
+import { FileError } from '../sheets/table';
 import { Refusal, StaffProblem } from '../util/errors';
 import { bullets } from './view/parts';
 import type { Content } from './view/parts';
@@ -46,6 +47,9 @@ export function explain(thrown: unknown, log: Logger): Explanation {
   if (error instanceof PriceListError) {
     const text = ['Nothing was changed.', bullets(error.problems)];
     return { status: 422, text };
+  }
+  if (error instanceof FileError) {
+    return { status: 422, text: `Nothing was changed. ${error.message}` };
   }
   const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 413) return { status: 413, text: fileTooLarge().message };

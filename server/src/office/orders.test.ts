@@ -91,9 +91,9 @@ it('adds up a Jakarta day’s successful sales and margin', async () => {
     await sandbox.sendResult((await user.buy()).id, outcome);
   await user.buy();
   const { cost } = await sandbox.context.db
-    .selectFrom('products')
+    .selectFrom('offers')
     .select('cost')
-    .where('code', '=', 'TSELDATA25')
+    .where('productCode', '=', 'TSELDATA25')
     .executeTakeFirst();
 
   office = await signInToOffice(sandbox.url);

@@ -1,6 +1,6 @@
 import { sortSerials } from '@topup/contract';
 import type { SerialProblem } from '@topup/contract';
-import type { Offer } from '../catalogue/offers';
+import type { Listing } from '../catalogue/listings';
 import type { Database } from '../db/database';
 import { Refusal } from '../util/errors';
 
@@ -8,7 +8,7 @@ import { Refusal } from '../util/errors';
 export async function checkSerials(
   db: Database,
   userId: string,
-  { product, rule }: Offer,
+  { product, rule }: Listing,
   typed: string[]
 ): Promise<{ serials: string[]; problems: SerialProblem[] }> {
   if (rule.kind !== 'serial') throw new Refusal('batch_not_allowed');

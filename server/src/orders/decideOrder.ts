@@ -19,14 +19,14 @@ export async function decideOrder(
 ): Promise<Draft[] | Refusal> {
   try {
     if (!situation) throw new Refusal('session_invalid');
-    const { facts, offer } = situation;
+    const { facts, listing } = situation;
     if (facts.isKeyUsed) throw new Refusal('key_reused');
     if (facts.isKeyAbandoned) throw new Refusal('key_abandoned');
     if (performance.now() > order.deadlineMs) throw new Refusal('service_busy');
     const pinRefusal = await judgePin(facts);
     if (pinRefusal) throw pinRefusal;
-    if (!offer) throw notFound();
-    return await draftOrder(db, order, offer, situation);
+    if (!listing) throw notFound();
+    return await draftOrder(db, order, listing, situation);
   } catch (error) {
     if (error instanceof Refusal) return error;
     throw error;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SELL_PRICE_MAX, searchText } from '@topup/contract';
 import { claimInquiry } from '../bills/inquiries';
-import { requireDestination, requireOnSale } from '../catalogue/offers';
-import type { Offer } from '../catalogue/offers';
+import { requireDestination, requireOnSale } from '../catalogue/listings';
+import type { Listing } from '../catalogue/listings';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
 import { flagTimeOf } from '../fulfilment/flags';
@@ -33,21 +33,21 @@ function refuseDuplicate(order: Order, { duplicateId }: Facts): void {
 async function checkDestinations(
   db: Database,
   order: Order,
-  offer: Offer,
+  listing: Listing,
   at: Situation
 ) {
   const checkSerials = () =>
-    requireFreshSerials(db, order.userId, offer, order.destinations);
+    requireFreshSerials(db, order.userId, listing, order.destinations);
   if (order.isBatch) return { destinations: await checkSerials() };
 
-  const destination = requireDestination(offer, order.destinations[0] ?? '');
+  const destination = requireDestination(listing, order.destinations[0] ?? '');
   const destinations = [destination];
-  if (offer.category.needsInquiry) {
+  if (listing.category.needsInquiry) {
     const inquiry = await claimInquiry(db, order, destination, at.now);
     return { destinations, inquiry };
   }
   refuseDuplicate(order, at.facts);
-  if (offer.rule.kind === 'serial') await checkSerials();
+  if (listing.rule.kind === 'serial') await checkSerials();
   return { destinations };
 }
 
@@ -55,21 +55,21 @@ async function checkDestinations(
 export async function draftOrder(
   db: Database,
   order: Order,
-  offer: Offer,
+  listing: Listing,
   situation: Situation
 ): Promise<Draft[]> {
   const { now } = situation;
   const { balance, savedPrice, userVersion } = situation.facts;
-  const { product, category } = offer;
-  requireOnSale(offer, now);
+  const { product, category } = listing;
+  const [offer] = requireOnSale(listing, now);
   const { supplierId } = order;
-  if (supplierId === undefined) throw new Refusal('service_busy');
-  const zoneId = zoneOf(order, offer);
+  if (supplierId === undefined || !offer) throw new Refusal('service_busy');
+  const zoneId = zoneOf(order, listing);
   if (product.zonePattern && !zoneId) throw new Refusal('zone_invalid');
   const { destinations, inquiry } = await checkDestinations(
     db,
     order,
-    offer,
+    listing,
     situation
   );
 
@@ -110,7 +110,7 @@ export async function draftOrder(
     inquiryId: inquiry?.id ?? null,
     bill: inquiry?.bill ?? null,
     price,
-    listedCost: inquiry?.supplierTotal ?? product.cost,
+    listedCost: inquiry?.supplierTotal ?? offer.cost,
     sellPrice: Math.min(sellPrice, Math.max(SELL_PRICE_MAX, price)),
     supplierRef: null,
     failReason: null,

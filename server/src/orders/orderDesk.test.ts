@@ -12,6 +12,12 @@ const changeProduct = (code, changes) =>
     .set(changes)
     .where('code', '=', code)
     .execute();
+const changeOffer = (code, changes) =>
+  sandbox.context.db
+    .updateTable('offers')
+    .set(changes)
+    .where('productCode', '=', code)
+    .execute();
 
 test('an order debits its price and starts pending, as it will be read later', async () => {
   const user = await funded(100_000);
@@ -57,7 +63,7 @@ test('a price that moved since the last order needs a new confirmation', async (
 
 test('a product is refused during its closed hours', async () => {
   const user = await funded();
-  await changeProduct('TSEL5', {
+  await changeOffer('TSEL5', {
     closedHours: { from: '23:30', until: '00:30' },
   });
   await sandbox.advanceToMidnight(600);
@@ -195,7 +201,7 @@ describe('keys', () => {
     const user = await funded();
     const purchase = { productCode: 'TSEL10', destination: '081234567890' };
     const { body: first } = await user.order(purchase, 'key');
-    await changeProduct('TSEL10', { inStock: false });
+    await changeOffer('TSEL10', { inStock: false });
     const { body: again } = await user.order(
       { ...purchase, destination: '+6281234567890', pin: '000000' },
       'key'

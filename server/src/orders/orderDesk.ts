@@ -9,7 +9,7 @@ import type { Admission } from '../fulfilment/admission';
 import { laneOf } from '../fulfilment/lanes';
 import type { Order } from './order';
 import { placeAlone } from './placeAlone';
-import type { KnownOffers } from './readSituations';
+import type { KnownListings } from './readSituations';
 import { sharedPlacer } from './sharedPlacer';
 
 interface DeskParts extends PinKeeping {
@@ -18,14 +18,14 @@ interface DeskParts extends PinKeeping {
   admission: Admission;
 }
 
-const OFFERS_KEPT = 5000;
+const LISTINGS_KEPT = 5000;
 
 type Request = Omit<Order, 'verdict' | 'supplierId'>;
 
 /** Takes orders, each user's in turn. The session may be a recalled one. */
 export function orderDesk(parts: DeskParts) {
-  const offers: KnownOffers = new LRUCache({ max: OFFERS_KEPT });
-  const placeWithOthers = sharedPlacer(parts, offers);
+  const listings: KnownListings = new LRUCache({ max: LISTINGS_KEPT });
+  const placeWithOthers = sharedPlacer(parts, listings);
 
   async function place(
     session: Session,
@@ -45,7 +45,7 @@ export function orderDesk(parts: DeskParts) {
     if (current.pinHash !== verdict?.pinHash) {
       order.verdict = await verifyPin(parts, current, pin);
     }
-    return placeAlone(parts, offers, order);
+    return placeAlone(parts, listings, order);
   }
 
   return (session: Session, pin: string, request: Request) =>

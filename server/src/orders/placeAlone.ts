@@ -8,13 +8,13 @@ import { decideOrder } from './decideOrder';
 import type { Order } from './order';
 import { replayOrder } from './orderKeys';
 import { readSituations } from './readSituations';
-import type { KnownOffers } from './readSituations';
+import type { KnownListings } from './readSituations';
 import { writeSales } from './writeSales';
 
 /** Locks the user's row first, so it can give any order its final answer. */
 export function placeAlone(
   parts: DbAndClock,
-  known: KnownOffers,
+  known: KnownListings,
   order: Order
 ): Promise<Row<'sales'>[]> {
   return commit<Row<'sales'>[]>(parts.db, async (trx) => {

@@ -7,8 +7,8 @@ import type { Rupiah } from '@topup/contract';
 import type { LRUCache } from 'lru-cache';
 import { STANDING_COLUMNS, USER_VERSION } from '../accounts/lockUser';
 import type { Standing } from '../accounts/lockUser';
-import { findOffers, OFFERS_VERSION } from '../catalogue/offers';
-import type { Offer } from '../catalogue/offers';
+import { findListings, LISTINGS_VERSION } from '../catalogue/listings';
+import type { Listing } from '../catalogue/listings';
 import type { Database } from '../db/database';
 import { list, prepared } from '../db/prepared';
 import { later } from '../util/time';
@@ -21,22 +21,25 @@ export interface Facts extends Standing {
   savedPrice: Rupiah | null;
   /** The newest order that the duplicate guard still holds against this one. */
   duplicateId: string | null;
-  offersVersion: string;
+  listingsVersion: string;
 }
 
 /** All that an order is decided on. The facts are of one instant. */
 export interface Situation {
   facts: Facts;
-  offer: Offer | undefined;
+  listing: Listing | undefined;
   now: Date;
 }
 
-/** Offers read earlier, by product code. Each use checks that they still hold. */
-export type KnownOffers = LRUCache<string, Offer>;
+/** Listings read earlier, by product code. Each use checks that they still hold. */
+export type KnownListings = LRUCache<string, Listing>;
 
 /** Null for a product without zones, and for a zone that its pattern refuses. */
-export function zoneOf(order: Order, offer: Offer | undefined): string | null {
-  const pattern = offer?.product.zonePattern;
+export function zoneOf(
+  order: Order,
+  listing: Listing | undefined
+): string | null {
+  const pattern = listing?.product.zonePattern;
   return pattern ? parseZone(order.zoneId ?? '', pattern) : null;
 }
 
@@ -60,7 +63,7 @@ const selectFacts = prepared<
         and t.product_code = o.product_code and t.zone_id is not distinct from o.zone_id
         and case status when 'pending' then true when 'success' then created_at > $6 end
     ) as duplicate_id,
-    ${OFFERS_VERSION} as offers_version
+    ${LISTINGS_VERSION} as listings_version
   from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[])
     as o (user_id, key, product_code, destination, zone_id, token_hash),
     lateral (
@@ -75,29 +78,29 @@ const selectFacts = prepared<
 export async function readSituations(
   db: Database,
   orders: Order[],
-  known: KnownOffers,
+  known: KnownListings,
   now: Date
 ): Promise<(Situation | undefined)[]> {
   if (new Set(orders.map((order) => order.userId)).size < orders.length) {
     throw new Error("A user's orders must take turns");
   }
   const codes = orders.map((order) => order.productCode);
-  async function read(offers: (Offer | undefined)[]) {
+  async function read(listings: (Listing | undefined)[]) {
     const found = await selectFacts(
       db,
       orders.map((order) => order.userId),
       orders.map((order) => order.key),
       codes,
       orders.map(({ destinations: [first = ''] }, index) =>
-        normaliseDestination(first, offers[index]?.rule.kind ?? 'text')
+        normaliseDestination(first, listings[index]?.rule.kind ?? 'text')
       ),
-      orders.map((order, index) => zoneOf(order, offers[index])),
+      orders.map((order, index) => zoneOf(order, listings[index])),
       later(now, -DUPLICATE_WINDOW_MS),
       orders.map((order) => order.tokenHash)
     );
     return orders.map(({ userId }, index) => {
       const facts = found.find(({ id }) => id === userId);
-      return facts && { facts, offer: offers[index], now };
+      return facts && { facts, listing: listings[index], now };
     });
   }
 
@@ -105,11 +108,11 @@ export async function readSituations(
   if (remembered.every(Boolean)) {
     const situations = await read(remembered);
     const areCurrent = situations.every(
-      (one) => one?.offer?.version === one?.facts.offersVersion
+      (one) => one?.listing?.version === one?.facts.listingsVersion
     );
     if (areCurrent) return situations;
   }
-  const fresh = await findOffers(db, codes);
+  const fresh = await findListings(db, codes);
   for (const code of codes) known.set(code, fresh.get(code));
   return read(codes.map((code) => fresh.get(code)));
 }

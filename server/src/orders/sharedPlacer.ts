@@ -9,7 +9,7 @@ import { decideOrder } from './decideOrder';
 import type { Draft } from './draftOrder';
 import type { Order } from './order';
 import { readSituations } from './readSituations';
-import type { KnownOffers } from './readSituations';
+import type { KnownListings } from './readSituations';
 import { writeSales } from './writeSales';
 
 const GROUP_SIZE = 64;
@@ -21,7 +21,7 @@ const GROUP_SIZE = 64;
  */
 export function sharedPlacer(
   { db, now, log }: DbAndClock & { log: Logger },
-  known: KnownOffers
+  known: KnownListings
 ) {
   const read = gather(
     { groupSize: GROUP_SIZE, groupsAtOnce: 1 },

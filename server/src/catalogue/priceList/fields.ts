@@ -1,7 +1,11 @@
 import type { CallPackage, ClosedHours } from '@topup/contract';
 import type { Row } from '../../db/tables';
 
-export type ListedProduct = Row<'products'>;
+export type ListedProduct = Omit<Row<'products'>, 'openAmount'> &
+  Pick<
+    Row<'offers'>,
+    'cost' | 'inStock' | 'closedHours' | 'inquiryCode' | 'rpIncludesFee'
+  >;
 
 /** A product with one value to a column. */
 export type Fields = Omit<ListedProduct, 'callPackage'> & {

@@ -1,8 +1,8 @@
 import { FIELDS, HEADINGS } from './fields';
 import type { Field } from './fields';
-import { HEADING_SEARCH_ROWS } from './limits';
+import { HEADING_SEARCH_ROWS } from '../../sheets/limits';
 import { PriceListError, quote } from './problems';
-import type { Cell, TableRow } from './table';
+import type { Cell, TableRow } from '../../sheets/table';
 import { spellings, wordKey } from './vocabulary';
 
 /** "Harga" is the cost on a supplier's list, and the price on a seller's. */

@@ -1,11 +1,11 @@
-import { SetupError } from '../../util/errors';
+import { FileError } from '../../sheets/table';
 import { FILE_MAX_MEGABYTES, PROBLEMS_SHOWN } from './limits';
 
 /** One row's or cell's fault. Whoever knows the line adds it. */
 export class Fault extends Error {}
 
 /** The whole list is refused, and nothing has changed. */
-export class PriceListError extends SetupError {
+export class PriceListError extends FileError {
   readonly problems: string[];
 
   constructor(problems: string | string[]) {

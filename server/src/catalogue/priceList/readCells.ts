@@ -9,7 +9,7 @@ import type { ClosedHours, DestinationKind } from '@topup/contract';
 import type { Field, Fields } from './fields';
 import { Fault, quote } from './problems';
 import { unguardText } from './spreadsheetSafety';
-import type { Cell } from './table';
+import type { Cell } from '../../sheets/table';
 import { standardOperator, yesOrNo } from './vocabulary';
 
 export function cellText(cell: Cell | undefined): string {

@@ -31,7 +31,7 @@ const products = async (file, markup = null) =>
 const problems = (file, markup = null) =>
   plan(file, markup).then(
     () => [],
-    (error) => error.problems
+    (error) => error.message.split('\n')
   );
 const workbook = (...sheets) =>
   writeWorkbook(

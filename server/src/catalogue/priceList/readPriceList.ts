@@ -1,14 +1,13 @@
+import { readTables } from '../../sheets/readTables';
+import type { Cell, Table, TableRow } from '../../sheets/table';
 import { hasHeadings, isHeadingRow, readHeadings } from './headings';
 import type { Columns } from './headings';
 import { FILE_MAX_BYTES, PRODUCTS_MAX } from './limits';
 import type { Markup } from './markup';
 import { fileTooLarge, PriceListError, quote } from './problems';
 import { isCode } from './readCells';
-import { readCsv } from './readCsv';
 import { readRow } from './readRow';
 import type { ListedRow } from './readRow';
-import { readXlsx } from './readXlsx';
-import type { Cell, Table, TableRow } from './table';
 
 export interface PriceList {
   rows: ListedRow[];
@@ -16,17 +15,6 @@ export interface PriceList {
   problems: string[];
   /** What was passed over, so that nothing is dropped unseen. */
   notes: string[];
-}
-
-async function readTables(bytes: Uint8Array): Promise<Table[]> {
-  if (bytes.length > FILE_MAX_BYTES) throw fileTooLarge();
-  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
-  if (signature === 'd0cf11e0') {
-    throw new PriceListError(
-      'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV.'
-    );
-  }
-  return signature === '504b0304' ? readXlsx(bytes) : [readCsv(bytes)];
 }
 
 const textOf = (cell: Cell | undefined) => String(cell ?? '').trim();
@@ -83,7 +71,8 @@ export async function readPriceList(
   markup: Markup | null = null
 ): Promise<PriceList> {
   if (bytes.length === 0) throw new PriceListError('The file is empty.');
-  const tables = await readTables(bytes);
+  if (bytes.length > FILE_MAX_BYTES) throw fileTooLarge();
+  const tables = await readTables(bytes, hasHeadings);
   if (!tables.some(({ rows }) => hasHeadings(rows))) {
     throw new PriceListError(
       'No headings were found. A CSV (UTF-8) or XLSX list needs a row such as "code, category, name, cost, price" or "Kode, Kategori, Nama, Harga Modal, Harga Jual".'

@@ -4,7 +4,7 @@ import { markUp } from './markup';
 import type { Markup } from './markup';
 import { collectFault } from './problems';
 import { CELL_READERS, cellText } from './readCells';
-import type { Cell } from './table';
+import type { Cell } from '../../sheets/table';
 
 /** What one row says. Its category is still as the seller wrote it. */
 export interface ListedRow {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database, Trx } from '../../db/database';
 import { lockName } from '../../db/lockName';
 import { changesOf } from './describePlan';
@@ -16,12 +17,22 @@ export function loadCategories(db: Database) {
     .execute();
 }
 
+const firstSupplier = (db: Database) =>
+  db.selectFrom('suppliers').select('id').orderBy('position').limit(1);
+
+export function listedProducts(db: Database) {
+  return db
+    .selectFrom('products')
+    .innerJoin('offers', 'productCode', 'code')
+    .where('supplierId', '=', firstSupplier(db))
+    .selectAll('products')
+    .select(['cost', 'inStock', 'closedHours', 'inquiryCode', 'rpIncludesFee']);
+}
+
 export async function loadCatalogue(db: Database): Promise<CurrentCatalogue> {
   return {
     categories: await loadCategories(db),
-    products: await db
-      .selectFrom('products')
-      .selectAll()
+    products: await listedProducts(db)
       .orderBy('categoryCode')
       .orderBy('operator')
       .orderBy('basePrice')
@@ -36,21 +47,61 @@ export async function lockCatalogue(trx: Trx): Promise<CurrentCatalogue> {
   return loadCatalogue(trx);
 }
 
-export async function applyPlan(trx: Trx, plan: Plan): Promise<void> {
-  const products = changesOf(plan).map(({ product }) => product);
-  const columns = Object.keys(products[0] ?? {}) as (keyof ListedProduct)[];
-  for (let at = 0; at < products.length; at += PRODUCTS_PER_STATEMENT) {
+export function applyPlan(trx: Trx, plan: Plan): Promise<void> {
+  return saveProducts(
+    trx,
+    changesOf(plan).map(({ product }) => product)
+  );
+}
+
+export async function saveProducts(
+  trx: Trx,
+  listed: ListedProduct[]
+): Promise<void> {
+  const { id: supplierId } = await firstSupplier(trx).executeTakeFirstOrThrow();
+  for (let at = 0; at < listed.length; at += PRODUCTS_PER_STATEMENT) {
+    const rows = listed
+      .slice(at, at + PRODUCTS_PER_STATEMENT)
+      .map(
+        ({
+          cost,
+          inStock,
+          closedHours,
+          inquiryCode,
+          rpIncludesFee,
+          ...product
+        }) => ({
+          product,
+          offer: {
+            productCode: product.code,
+            supplierId,
+            supplierCode: product.code,
+            cost,
+            inStock,
+            closedHours,
+            inquiryCode,
+            rpIncludesFee,
+          },
+        })
+      );
+    const asGiven = (row: object = {}) =>
+      Object.fromEntries(
+        Object.keys(row).map((name) => [name, sql.ref(`excluded.${name}`)])
+      );
     await trx
       .insertInto('products')
-      .values(products.slice(at, at + PRODUCTS_PER_STATEMENT))
+      .values(rows.map(({ product }) => product))
+      .onConflict((conflict) =>
+        conflict.column('code').doUpdateSet(asGiven(rows[0]?.product))
+      )
+      .execute();
+    await trx
+      .insertInto('offers')
+      .values(rows.map(({ offer }) => offer))
       .onConflict((conflict) =>
         conflict
-          .column('code')
-          .doUpdateSet((eb) =>
-            Object.fromEntries(
-              columns.map((name) => [name, eb.ref(`excluded.${name}`)])
-            )
-          )
+          .columns(['productCode', 'supplierId'])
+          .doUpdateSet(asGiven(rows[0]?.offer))
       )
       .execute();
   }

@@ -41,6 +41,10 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
     'A product cost more than its price',
     'It is paused, as out of stock. Correct its cost and price under Products, and put it back in stock.',
   ],
+  feed_held: [
+    'A price feed is held',
+    'It looks wrong, so nothing was changed. Review it under Price list.',
+  ],
   bill_amount_differs: [
     'A bill cost other than its quote',
     'The user paid the quote. Compare the SN with the order’s cost.',

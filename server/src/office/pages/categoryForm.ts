@@ -1,7 +1,7 @@
 import { DESTINATION_KINDS, MOBILE_PATTERN } from '@topup/contract';
 import type { CategoryText } from '@topup/contract';
 import { fieldText } from '../../catalogue/priceList/fields';
-import { CELL_READERS, readPattern } from '../../catalogue/priceList/readCells';
+import { readPattern } from '../../catalogue/priceList/readCells';
 import type { Row, SnKind } from '../../db/tables';
 import { StaffProblem } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
@@ -78,13 +78,6 @@ export function categoryInputs(category?: Category): Input[] {
       choices: SN_KINDS,
       value: category?.snKind,
     },
-    {
-      name: 'lookupCode',
-      label: 'Name look-up code',
-      help: 'The supplier’s product that gives a destination’s owner.',
-      value: category?.lookupCode ?? '',
-      isOptional: true,
-    },
   ];
 }
 
@@ -120,6 +113,5 @@ export function readCategory(form: Texts): Omit<Category, 'code'> {
     detectsOperator: form.detectsOperator === 'yes',
     needsInquiry: form.needsInquiry === 'yes',
     snKind: readChoice(form.snKind, snKinds, 'what the SN is'),
-    lookupCode: CELL_READERS.inquiryCode(form.lookupCode ?? '') ?? null,
   };
 }

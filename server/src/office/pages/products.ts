@@ -2,7 +2,7 @@ import { html } from '@remix-run/html-template';
 import { tidyLine } from '@topup/contract';
 import { loadCategories } from '../../catalogue/priceList/storedCatalogue';
 import { matchingProducts, setStock } from '../../catalogue/products';
-import type { Row } from '../../db/tables';
+import type { ListedProduct } from '../../catalogue/priceList/fields';
 import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
@@ -18,7 +18,7 @@ export async function categoryChoices({ db }: Visit) {
   return Object.fromEntries(categories.map(({ code, name }) => [code, name]));
 }
 
-function saleBadge({ active, inStock }: Row<'products'>) {
+function saleBadge({ active, inStock }: ListedProduct) {
   if (!active) return badge('Hidden', 'bad');
   return inStock ? badge('In stock', 'good') : badge('Out of stock', 'waiting');
 }

@@ -6,7 +6,7 @@ import {
   UNPACKED_MAX_BYTES,
   UNPACKED_MAX_MEGABYTES,
 } from './limits';
-import { PriceListError } from './problems';
+import { FileError } from './table';
 import type { Cell, Table } from './table';
 
 const SPREADSHEET_ROWS_MAX = 2 ** 20;
@@ -38,7 +38,7 @@ function refuseOversized(bytes: Uint8Array): void {
     filter: ({ name, originalSize }) => {
       unpackedBytes += originalSize;
       if (unpackedBytes > UNPACKED_MAX_BYTES) {
-        throw new PriceListError(
+        throw new FileError(
           `The workbook unpacks to more than ${UNPACKED_MAX_MEGABYTES} MB. Split it, or save it as CSV.`
         );
       }
@@ -50,8 +50,8 @@ function refuseOversized(bytes: Uint8Array): void {
     0
   );
   if (cells > CELLS_MAX) {
-    throw new PriceListError(
-      `The workbook spans more than ${ROWS_MAX} rows or ${CELLS_MAX} cells. Delete what lies far below or beside the list.`
+    throw new FileError(
+      `The workbook spans more than ${ROWS_MAX} rows or ${CELLS_MAX} cells. Delete what lies far below or beside the table.`
     );
   }
 }
@@ -73,8 +73,8 @@ export async function readXlsx(bytes: Uint8Array): Promise<Table[]> {
       };
     });
   } catch (error) {
-    if (error instanceof PriceListError) throw error;
-    throw new PriceListError(
+    if (error instanceof FileError) throw error;
+    throw new FileError(
       'The file is damaged, or is not an XLSX workbook. Save it again as XLSX or CSV.'
     );
   }

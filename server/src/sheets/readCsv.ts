@@ -1,8 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse } from 'csv-parse/sync';
-import { hasHeadings } from './headings';
 import { HEADING_SEARCH_ROWS, ROWS_MAX } from './limits';
-import { PriceListError } from './problems';
+import { FileError } from './table';
 import type { Table, TableRow } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -38,7 +37,10 @@ function split(text: string, delimiter: string, rowsMax: number): Split {
   }
 }
 
-export function readCsv(bytes: Uint8Array): Table {
+export function readCsv(
+  bytes: Uint8Array,
+  hasHeadings: (firstRows: TableRow[]) => boolean
+): Table {
   const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
   // The right delimiter is the one under which the headings appear.
   const delimiter = DELIMITERS.find((candidate) =>
@@ -47,10 +49,10 @@ export function readCsv(bytes: Uint8Array): Table {
   if (!delimiter) return { name: 'The file', rows: [] };
 
   const { rows, problem } = split(text, delimiter, ROWS_MAX + 1);
-  if (problem) throw new PriceListError(problem);
+  if (problem) throw new FileError(problem);
   if (rows.length > ROWS_MAX) {
-    throw new PriceListError(
-      `The file has more than ${ROWS_MAX} lines. Split it into several lists.`
+    throw new FileError(
+      `The file has more than ${ROWS_MAX} lines. Split it into several files.`
     );
   }
   return { name: 'The file', rows };

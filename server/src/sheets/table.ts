@@ -1,3 +1,8 @@
+import { SetupError } from '../util/errors';
+
+/** A file is refused whole, for a cause that its owner can put right. */
+export class FileError extends SetupError {}
+
 export type Cell = string | number | boolean | Date | null;
 
 export interface TableRow {

@@ -1,0 +1,3 @@
+export const priceLists = `
+select 1;
+`;

@@ -1,0 +1,21 @@
+import type { Selectable } from 'kysely';
+import type { AccountTables } from './accounts';
+import type { CatalogueTables } from './catalogue';
+import type { OfficeTables } from './office';
+import type { PaymentTables } from './payments';
+import type { SaleTables } from './sales';
+
+export type * from './catalogue';
+export type * from './office';
+export type * from './payments';
+export type * from './sales';
+
+export interface Tables
+  extends
+    AccountTables,
+    CatalogueTables,
+    SaleTables,
+    PaymentTables,
+    OfficeTables {}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

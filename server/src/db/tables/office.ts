@@ -1,0 +1,58 @@
+import type { FailReason, Rupiah } from '@topup/contract';
+import type { Generated } from 'kysely';
+
+export type AlertKind =
+  | 'contradiction'
+  | 'duplicate_notice'
+  | 'partly_delivered'
+  | 'sn_repeated'
+  | 'cost_above_price'
+  | 'bill_amount_differs'
+  | 'bill_unreadable'
+  | 'debt_written_off'
+  | 'supplier_balance_empty'
+  | 'supplier_refused'
+  | 'feed_held'
+  | 'payment_unreadable';
+
+/** How somebody says that a sale ended. */
+export interface Claim {
+  verdict: 'success' | 'failed';
+  sn?: string;
+  cost?: Rupiah;
+  reason?: FailReason;
+}
+
+export interface OfficeTables {
+  jobs: { name: string; dueAt: Date };
+  staff: {
+    id: Generated<string>;
+    username: string;
+    passwordHash: string;
+    createdAt: Date;
+    disabledAt: Date | null;
+  };
+  staffSessions: { tokenHash: string; staffId: string; expiresAt: Date };
+  auditLog: {
+    id: Generated<number>;
+    actor: string;
+    action: string;
+    userId: string | null;
+    subject: string | null;
+    formId: string | null;
+    reason: string;
+    detail: Generated<Record<string, string | number | boolean | null>>;
+    createdAt: Date;
+  };
+  alerts: {
+    id: Generated<number>;
+    kind: AlertKind;
+    saleId: string | null;
+    /** Never personal. */
+    detail: Generated<string>;
+    /** Of a contradiction. Kept once rejected, so that it is not raised again. */
+    claim: Claim | null;
+    createdAt: Date;
+    resolvedAt: Date | null;
+  };
+}
