@@ -20,6 +20,7 @@ export function demoProduct(outline: Outline): DemoProduct {
     zonePattern: null,
     closedHours: null,
     callPackage: null,
+    openAmount: null,
     inquiryCode: null,
     rpIncludesFee: null,
     ...outline,

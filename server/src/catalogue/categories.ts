@@ -1,7 +1,8 @@
 import type { Database, Trx } from '../db/database';
+import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
 import { notFound, StaffProblem } from '../util/errors';
-import { lockCatalogue } from './priceList/storedCatalogue';
+import { loadCategories } from './priceList/storedCatalogue';
 import { wordKey } from './priceList/vocabulary';
 
 type Category = Row<'categories'>;
@@ -26,13 +27,46 @@ export function countProductsByCategory(db: Database) {
     .execute();
 }
 
+function namesOf(category: Category): string[] {
+  return [category, ...Object.values(category.translations)].map(
+    ({ name }) => name
+  );
+}
+
+/** Users could not tell two such tiles apart, and a price list could not either. */
+function requireOwnNames(category: Category, all: Category[]): void {
+  const stored = all.find(({ code }) => code === category.code);
+  const kept = stored ? namesOf(stored) : [];
+  const key = (name: string) => wordKey(name) || name;
+  for (const name of namesOf(category).filter((it) => !kept.includes(it))) {
+    const twin = all.find(
+      (other) =>
+        other !== stored &&
+        [other.code, ...namesOf(other)].some((it) => key(it) === key(name))
+    );
+    if (twin) {
+      throw new StaffProblem(
+        `The category ${twin.code} already has the name ${name}.`
+      );
+    }
+  }
+}
+
+async function lockCategories(trx: Trx): Promise<Category[]> {
+  await lockName(trx, 'catalogue');
+  return loadCategories(trx);
+}
+
 export async function addCategory(trx: Trx, category: Category): Promise<void> {
-  const { categories } = await lockCatalogue(trx);
+  const categories = await lockCategories(trx);
   // A price list could not tell e_money from emoney.
-  const twin = categories.find(
-    ({ code }) => wordKey(code) === wordKey(category.code)
+  const twin = categories.find((other) =>
+    [other.code, ...namesOf(other)].some(
+      (it) => wordKey(it) === wordKey(category.code)
+    )
   );
   if (twin) throw new StaffProblem(`There is already a category ${twin.code}.`);
+  requireOwnNames(category, categories);
   await trx.insertInto('categories').values(category).execute();
 }
 
@@ -42,11 +76,17 @@ export async function changeCategory(
   { code, ...changes }: Category,
   approve: (stored: Category) => void
 ): Promise<void> {
-  const { categories, products } = await lockCatalogue(trx);
+  const categories = await lockCategories(trx);
   const stored = categories.find((category) => category.code === code);
   if (!stored) throw notFound();
   approve(stored);
-  const hasProducts = products.some((it) => it.categoryCode === code);
+  requireOwnNames({ code, ...changes }, categories);
+  const hasProducts = await trx
+    .selectFrom('products')
+    .select('code')
+    .where('categoryCode', '=', code)
+    .limit(1)
+    .executeTakeFirst();
   if (hasProducts && stored.needsInquiry !== changes.needsInquiry) {
     throw new StaffProblem(
       'A biller’s price is only a fee, so a category that has products cannot change to or from billers.'

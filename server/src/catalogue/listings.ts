@@ -28,9 +28,10 @@ export const LISTINGS_VERSION = '(select tag::text from catalogue_state)';
 
 const selectListings = prepared<
   [string[]],
-  Row<'products'> & Pick<Listing, 'category' | 'offers' | 'version'>
+  Row<'products'> &
+    Pick<Listing, 'category' | 'offers' | 'version'> & { isHidden: boolean }
 >(`
-  select p.*, ${LISTINGS_VERSION} as version, ${LIVE_OFFERS} as offers,
+  select p.*, c.is_hidden, ${LISTINGS_VERSION} as version, ${LIVE_OFFERS} as offers,
     json_build_object(
       'needsInquiry', c.needs_inquiry, 'snKind', c.sn_kind,
       'destinationKind', c.destination_kind, 'destinationPattern', c.destination_pattern
@@ -45,10 +46,10 @@ export async function findListings(
 ): Promise<Map<string, Listing>> {
   const rows = await selectListings(db, [...new Set(codes)]);
   return new Map(
-    rows.map(({ category, offers, version, ...product }) => [
+    rows.map(({ category, offers, version, isHidden, ...product }) => [
       product.code,
       {
-        product,
+        product: { ...product, active: product.active && !isHidden },
         category,
         offers,
         version,

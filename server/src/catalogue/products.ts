@@ -1,13 +1,20 @@
+import { sql } from 'kysely';
 import { containing } from '../db/containing';
 import type { Database, Trx } from '../db/database';
 import { lockName } from '../db/lockName';
 import { notFound } from '../util/errors';
-import { listedProducts } from './priceList/storedCatalogue';
+import type { StoredEntry } from './priceList/currentCatalogue';
+import { findSupplier } from './priceList/listSupplier';
+import { loadEntries } from './priceList/storedCatalogue';
 
-export function findProduct(db: Database, code: string) {
-  return listedProducts(db)
-    .where('code', '=', code)
-    .executeTakeFirstOrThrow(notFound);
+/** With the first supplier's offer, if it has one. */
+export async function findProduct(
+  db: Database,
+  code: string
+): Promise<StoredEntry> {
+  const [entry] = await loadEntries(db, await findSupplier(db), code);
+  if (!entry) throw notFound();
+  return entry;
 }
 
 export function matchingProducts(
@@ -16,7 +23,23 @@ export function matchingProducts(
   category?: string
 ) {
   const pattern = containing(text);
-  const products = listedProducts(db)
+  const offers = db
+    .selectFrom('offers')
+    .where('productCode', '=', sql.ref<string>('products.code'));
+  const products = db
+    .selectFrom('products')
+    .selectAll()
+    .select((eb) => [
+      offers
+        .select('cost')
+        .orderBy('inStock', 'desc')
+        .orderBy('cost')
+        .limit(1)
+        .as('cost'),
+      eb
+        .exists(offers.select('cost').where('inStock', '=', true))
+        .as('inStock'),
+    ])
     .where((eb) =>
       eb.or(
         (['code', 'name', 'operator'] as const).map((column) =>

@@ -39,6 +39,7 @@ export async function readCatalogue(
       'destinationPattern',
       'detectsOperator',
     ])
+    .where('isHidden', '=', false)
     .orderBy('position')
     .orderBy('code')
     .execute();
@@ -68,6 +69,7 @@ export async function readProducts(
     .selectFrom('categories')
     .select('code')
     .where('code', '=', categoryCode)
+    .where('isHidden', '=', false)
     .executeTakeFirstOrThrow(notFound);
   const products = await db
     .selectFrom('products as p')

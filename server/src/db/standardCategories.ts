@@ -123,6 +123,7 @@ function toRow(
     destinationPattern: MOBILE_PATTERN,
     detectsOperator: false,
     snKind: 'plain',
+    isHidden: false,
     ...rules,
   };
 }

@@ -1,9 +1,15 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { readCsv } from './readCsv';
+import { readHtml } from './readHtml';
+import { readJson } from './readJson';
 import { readXlsx } from './readXlsx';
 import { FileError } from './table';
 import type { Table, TableRow } from './table';
 
-/** A CSV file's one table, or each sheet of a workbook. */
+const JSON_START = /^\s*(?:\[\s*[[{\]]|\{\s*["}])/;
+const HTML_START = /^\s*(?:<[!?a-z]|document\.write)/i;
+
+/** The tables of a CSV, XLSX, JSON or HTML file. */
 export async function readTables(
   bytes: Uint8Array,
   hasHeadings: (firstRows: TableRow[]) => boolean
@@ -14,7 +20,9 @@ export async function readTables(
       'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV.'
     );
   }
-  return signature === '504b0304'
-    ? readXlsx(bytes)
-    : [readCsv(bytes, hasHeadings)];
+  if (signature === '504b0304') return readXlsx(bytes);
+  const text = legacyHookDecode(bytes, 'utf-8');
+  if (JSON_START.test(text)) return readJson(text);
+  if (HTML_START.test(text)) return [await readHtml(text)];
+  return [await readCsv(text, hasHeadings)];
 }

@@ -65,6 +65,8 @@ export async function readXlsx(bytes: Uint8Array): Promise<Table[]> {
       const prefix = sheets.length > 1 ? `${name}, row` : 'Row';
       return {
         name,
+        format: 'xlsx',
+        title: sheet,
         rows: data.map((cells, index) => ({
           place: `${prefix} ${index + 1}`,
           // The library declares its dates as the Date constructor.

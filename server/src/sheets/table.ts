@@ -1,7 +1,14 @@
 import { SetupError } from '../util/errors';
+import { ROWS_MAX } from './limits';
 
 /** A file is refused whole, for a cause that its owner can put right. */
 export class FileError extends SetupError {}
+
+export function tooManyRows(): FileError {
+  return new FileError(
+    `The file has more than ${ROWS_MAX} lines. Split it into several files.`
+  );
+}
 
 export type Cell = string | number | boolean | Date | null;
 
@@ -11,8 +18,12 @@ export interface TableRow {
   cells: Cell[];
 }
 
-/** A CSV file, or one sheet of a workbook. */
+/** A CSV file, a web page, one sheet of a workbook, or a run of like JSON records. */
 export interface Table {
   name: string;
+  format: 'csv' | 'xlsx' | 'json' | 'html';
+  /** The sheet's name, or the key that the records are under. */
+  title?: string;
+  delimiter?: string;
   rows: TableRow[];
 }

@@ -1,12 +1,7 @@
 import { cleanPasted, parseRupiah } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
+import type { Markup } from '../../db/tables';
 import { PriceListError, quote } from './problems';
-
-export interface Markup {
-  basisPoints: number;
-  amount: Rupiah;
-  roundUpTo: Rupiah;
-}
 
 const PERCENT = /^(\d{1,3}(?:[.,]\d{1,2})?) ?%$/;
 
@@ -39,7 +34,17 @@ export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
   return markup;
 }
 
-export function markUp(cost: Rupiah, markup: Markup): Rupiah {
+export function markupText({ basisPoints, amount, roundUpTo }: Markup): string {
+  const terms = [basisPoints && `${basisPoints / 100}%`, amount].filter(
+    Boolean
+  );
+  const rounding = roundUpTo > 1 ? `, rounded up to ${roundUpTo}` : '';
+  return `${terms.join('+') || 0}${rounding}`;
+}
+
+/** A commission is the seller's to keep, so it lowers no price. */
+export function markUp(costOrCommission: Rupiah, markup: Markup): Rupiah {
+  const cost = Math.max(costOrCommission, 0);
   const price =
     cost + Math.ceil((cost * markup.basisPoints) / 10_000) + markup.amount;
   return Math.ceil(price / markup.roundUpTo) * markup.roundUpTo;

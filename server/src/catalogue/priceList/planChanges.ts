@@ -1,18 +1,22 @@
-import { SELL_PRICE_MAX } from '@topup/contract';
-import type { Row } from '../../db/tables';
-import { FIELDS, fieldText, HEADINGS, toFields, toProduct } from './fields';
-import type { Fields, ListedProduct } from './fields';
-import { collectFault, Fault, PriceListError, quote } from './problems';
+import { isDeepStrictEqual } from 'node:util';
+import type { Markup } from '../../db/tables';
+import { inSlices } from '../../sheets/inSlices';
+import type { CurrentCatalogue, ListSupplier } from './currentCatalogue';
+import { FIELDS, fieldText, HEADINGS, toFields } from './fields';
+import type { Entry } from './fields';
+import { FAULTY_SHARE_MAX } from './limits';
+import { markupText } from './markup';
+import { keyOf, rowMatcher } from './matchRow';
+import { nameOf } from './placing/impliedFields';
+import { rowPlacer } from './placing/placeRow';
+import type { Knowledge } from './placing/placeRow';
+import type { Lookup } from './placing/questions';
+import { planRow } from './planRow';
+import type { PlannedRow } from './planRow';
+import { savedRule } from './pricing';
+import { Fault, LeftOut, PriceListError } from './problems';
 import type { PriceList } from './readPriceList';
 import type { ListedRow } from './readRow';
-import { categoryFinder } from './vocabulary';
-
-type Category = Row<'categories'>;
-
-export interface CurrentCatalogue {
-  categories: readonly Category[];
-  products: readonly ListedProduct[];
-}
 
 export interface Difference {
   heading: string;
@@ -20,133 +24,169 @@ export interface Difference {
   after: string;
 }
 
-export interface PlannedProduct {
-  product: ListedProduct;
+export interface PlannedProduct extends PlannedRow {
   outcome: 'added' | 'changed' | 'unchanged';
   differences: Difference[];
 }
 
+export interface LeftOutRow extends LeftOut {
+  place: string;
+  code: string;
+  name: string;
+}
+
 export interface Plan {
+  supplier: ListSupplier;
   /** In the list's order. */
   listed: PlannedProduct[];
+  leftOut: LeftOutRow[];
+  /** Name checks that the supplier was not known to have. */
+  lookups: Lookup[];
+  /** The list's mark-up, when it becomes the saved rule because there is none. */
+  newRule: Markup | null;
   /** Products that the list does not name. They stay as they are. */
   unlistedCount: number;
+  warnings: string[];
   notes: string[];
 }
 
-const NEW_PRODUCT_DEFAULTS = {
-  operator: null,
-  group: null,
-  description: '',
-  inStock: true,
-  active: true,
-  destinationKind: null,
-  destinationPattern: null,
-  zonePattern: null,
-  closedHours: null,
-  sameNetworkMinutes: null,
-  allNetworkMinutes: null,
-  smsCount: null,
-  validityDays: null,
-  inquiryCode: null,
-  rpIncludesFee: null,
-};
-
-function newFields(values: ListedRow['values']): Fields {
-  const lacks = (what: string): never => {
-    throw new Fault(`${values.code} is a new product, so it needs ${what}.`);
-  };
-  return {
-    ...NEW_PRODUCT_DEFAULTS,
-    ...values,
-    categoryCode: values.categoryCode ?? lacks('a category (Kategori)'),
-    name: values.name ?? lacks('a name (Nama)'),
-    cost: values.cost ?? lacks('a cost (Harga Modal)'),
-    basePrice: values.basePrice ?? lacks('a price (Harga Jual) or a mark-up'),
-  };
+export interface PlanOptions {
+  markup?: Markup | null;
+  fallback?: Knowledge['fallback'];
+  /** A feed gives the terms of known offers, and describes only new products. */
+  isFeed?: boolean;
 }
 
-function checkSellable(product: ListedProduct, category: Category): void {
-  const { code, cost, basePrice } = product;
-  if (basePrice < cost) {
-    throw new Fault(
-      `the price of ${code} (${basePrice}) is below its cost (${cost}).`
-    );
-  }
-  if (basePrice > SELL_PRICE_MAX) {
-    throw new Fault(`the price of ${code} is over ${SELL_PRICE_MAX}.`);
-  }
-  if (basePrice === 0 && !category.needsInquiry) {
-    throw new Fault(`the price of ${code} is 0, which would give it away.`);
-  }
-  // Outside Bills, a biller would pay a whole bill for the price of its fee.
-  if (!category.needsInquiry && product.inquiryCode) {
-    throw new Fault(
-      `${code} has an inquiry_code (Kode Cek), but ${category.code} is not a category of bills.`
-    );
-  }
-  if (category.needsInquiry && !product.inquiryCode) {
-    throw new Fault(
-      `${code} is a biller, so it needs the supplier's inquiry_code (Kode Cek).`
-    );
-  }
+function differences(before: Entry, after: Entry): Difference[] {
+  const [was, is] = [toFields(before), toFields(after)];
+  const ruleText = ({ product: { ownMarkup } }: Entry) =>
+    ownMarkup ? markupText(ownMarkup) : '';
+  return [
+    ...FIELDS.filter((field) => was[field] !== is[field]).map((field) => ({
+      heading: HEADINGS[field],
+      before: fieldText(was[field]),
+      after: fieldText(is[field]),
+    })),
+    {
+      heading: 'own mark-up',
+      before: ruleText(before),
+      after: ruleText(after),
+    },
+  ].filter((difference) => difference.before !== difference.after);
 }
 
-function differences(before: Fields, after: Fields): Difference[] {
-  return FIELDS.map((field) => ({
-    heading: HEADINGS[field],
-    before: fieldText(before[field]),
-    after: fieldText(after[field]),
-  })).filter((difference) => difference.before !== difference.after);
+export function withOutcome({ entry, before }: PlannedRow): PlannedProduct {
+  if (!before) return { entry, outcome: 'added', differences: [] };
+  const changes = differences(before, entry);
+  const outcome = changes.length > 0 ? 'changed' : 'unchanged';
+  return { entry, before, outcome, differences: changes };
 }
 
-/** What the list would do to the catalogue. Throws every problem at once. */
-export function planChanges(list: PriceList, current: CurrentCatalogue): Plan {
-  const findCategory = categoryFinder(current.categories);
-  // Suppliers disagree on whether case matters, so no two codes may differ only by it.
-  const known = new Map(
-    current.products.map((product) => [product.code.toUpperCase(), product])
+function newLookups(found: Lookup[], known: readonly Lookup[]): Lookup[] {
+  const key = ({ categoryCode, operator }: Lookup) =>
+    `${categoryCode} ${operator}`;
+  const seen = new Set(known.map(key));
+  return found.filter(
+    (lookup) => !seen.has(key(lookup)) && seen.add(key(lookup))
   );
-  const placesByCode = new Map<string, string>();
+}
 
-  function planRow({ place, values }: ListedRow): PlannedProduct {
-    const key = values.code.toUpperCase();
-    const earlier = placesByCode.get(key);
-    if (earlier) {
-      throw new Fault(`the code ${values.code} is repeated (${earlier}).`);
-    }
-    placesByCode.set(key, place);
+const termsOf = ({ values: { name, cost, inStock } }: ListedRow) => [
+  name,
+  cost,
+  inStock,
+];
 
-    const existing = known.get(key);
-    const before = existing && toFields(existing);
-    const fields = before
-      ? { ...before, ...values, code: before.code }
-      : newFields(values);
-    const categoryCode = findCategory(fields.categoryCode);
-    const category = current.categories.find((c) => c.code === categoryCode);
-    if (!category) {
-      const codes = current.categories.map(({ code }) => code).join(', ');
-      throw new Fault(
-        `the category ${quote(fields.categoryCode)} is not one of ${codes}.`
-      );
+/** What the list would do to the catalogue. Throws every problem at once, in the list's order. */
+export async function planChanges(
+  { rows, notes, isPublished }: PriceList,
+  stored: CurrentCatalogue,
+  { markup = null, fallback = {}, isFeed = false }: PlanOptions = {}
+): Promise<Plan> {
+  const newRule = savedRule(stored.rules, null) ? null : markup;
+  const rules = newRule
+    ? [...stored.rules, { categoryCode: null, markup: newRule }]
+    : stored.rules;
+  const current = { ...stored, rules };
+  const { supplier } = current;
+  const placer = rowPlacer({ ...current, fallback });
+  const firstRows = new Map<string, ListedRow>();
+  const disputed = new Set<string>();
+  await inSlices(rows, (row) => {
+    if (row.problems.length > 0) return;
+    const key = keyOf(row.values.code);
+    const first = firstRows.get(key);
+    if (!first) firstRows.set(key, row);
+    else if (!isDeepStrictEqual(termsOf(first), termsOf(row)))
+      disputed.add(key);
+    placer.noteInquiry(row);
+  });
+  const matcher = await rowMatcher(current, firstRows);
+  const isStrict = supplier.isFirst && !isPublished;
+  const planning = { current, markup, isFeed, isStrict, matcher, placer };
+  const productsNamed = new Map<string, string>();
+
+  function planOnce(row: ListedRow): PlannedRow | LeftOut {
+    const { code } = row.values;
+    const first = firstRows.get(keyOf(code));
+    if (isPublished && disputed.has(keyOf(code))) {
+      return new LeftOut('its code is on several rows that disagree');
     }
-    const product = toProduct({ ...fields, categoryCode: category.code });
-    checkSellable(product, category);
-    if (!before) return { product, outcome: 'added', differences: [] };
-    const changes = differences(before, toFields(product));
-    const outcome = changes.length > 0 ? 'changed' : 'unchanged';
-    return { product, outcome, differences: changes };
+    if (first !== row && isPublished)
+      return new LeftOut('a repeat of an earlier row');
+    if (first !== row)
+      throw new Fault(`the code ${code} is repeated (${first?.place}).`);
+    const planned = planRow(row, planning);
+    if (planned instanceof LeftOut || !planned.before) return planned;
+    const ours = planned.entry.product.code;
+    const earlier = productsNamed.get(ours);
+    if (earlier)
+      throw new Fault(`the product ${ours} is repeated (${earlier}).`);
+    productsNamed.set(ours, row.place);
+    return planned;
   }
 
-  const problems = [...list.problems];
-  const listed = list.rows.flatMap(
-    (row) => collectFault(problems, row.place, () => planRow(row)) ?? []
-  );
-  if (problems.length > 0) throw new PriceListError(problems);
-  const namedCount = listed.filter(({ outcome }) => outcome !== 'added').length;
+  const listed: PlannedProduct[] = [];
+  const leftOut: LeftOutRow[] = [];
+  const warnings: string[] = [];
+  const faults: string[][] = [];
+  await inSlices(rows, (row) => {
+    const { place, values, problems } = row;
+    if (problems.length > 0) return void faults.push(problems);
+    try {
+      const planned = planOnce(row);
+      if (planned instanceof LeftOut) {
+        leftOut.push({
+          ...planned,
+          place,
+          code: values.code,
+          name: nameOf(row) ?? '',
+        });
+        return;
+      }
+      listed.push(withOutcome(planned));
+      if (planned.warning) warnings.push(`${place}: ${planned.warning}`);
+    } catch (error) {
+      if (!(error instanceof Fault)) throw error;
+      faults.push([`${place}: ${error.message}`]);
+    }
+  });
+  if (faults.length > (isPublished ? rows.length * FAULTY_SHARE_MAX : 0)) {
+    throw new PriceListError(faults.flat());
+  }
   return {
+    supplier,
     listed,
-    unlistedCount: current.products.length - namedCount,
-    notes: list.notes,
+    leftOut,
+    lookups: newLookups(placer.lookups, current.lookups),
+    newRule: listed.some(({ entry }) => entry.product.followsMarkup)
+      ? newRule
+      : null,
+    unlistedCount: current.products.length - productsNamed.size,
+    warnings: [
+      ...faults.flat().map((fault) => `${fault} The row is left out.`),
+      ...warnings,
+    ],
+    notes,
   };
 }

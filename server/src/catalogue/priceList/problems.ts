@@ -4,6 +4,15 @@ import { FILE_MAX_MEGABYTES, PROBLEMS_SHOWN } from './limits';
 /** One row's or cell's fault. Whoever knows the line adds it. */
 export class Fault extends Error {}
 
+/** The row is sound, but is not sold. The rest of the list loads. */
+export class LeftOut {
+  constructor(
+    readonly reason: string,
+    /** The word whose place staff can give. */
+    readonly word?: string
+  ) {}
+}
+
 /** The whole list is refused, and nothing has changed. */
 export class PriceListError extends FileError {
   readonly problems: string[];
@@ -23,21 +32,6 @@ export function fileTooLarge(): PriceListError {
   return new PriceListError(
     `The file is larger than ${FILE_MAX_MEGABYTES} MB. Split it into several lists.`
   );
-}
-
-/** Runs `read`, and turns a fault into a problem at `place`. */
-export function collectFault<Value>(
-  problems: string[],
-  place: string,
-  read: () => Value
-): Value | undefined {
-  try {
-    return read();
-  } catch (error) {
-    if (!(error instanceof Fault)) throw error;
-    problems.push(`${place}: ${error.message}`);
-    return undefined;
-  }
 }
 
 export function quote(text: string): string {

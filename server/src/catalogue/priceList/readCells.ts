@@ -6,11 +6,12 @@ import {
   tidyLine,
 } from '@topup/contract';
 import type { ClosedHours, DestinationKind } from '@topup/contract';
-import type { Field, Fields } from './fields';
+import { digitsPattern } from '../digitCounts';
+import type { Column, ColumnValues } from './fields';
 import { Fault, quote } from './problems';
 import { unguardText } from './spreadsheetSafety';
 import type { Cell } from '../../sheets/table';
-import { standardOperator, yesOrNo } from './vocabulary';
+import { yesOrNo } from './vocabulary';
 
 export function cellText(cell: Cell | undefined): string {
   if (cell instanceof Date) {
@@ -18,13 +19,14 @@ export function cellText(cell: Cell | undefined): string {
       'the spreadsheet has turned this into a date. Format the column as text and type it again.'
     );
   }
+  if (Number.isSafeInteger(cell)) return String(cell);
   if (typeof cell === 'number') {
     // A formula leaves 10750.000000000002. Four decimals keep 10.125 from reading as thousands.
     const rounded = Number(cell.toPrecision(15));
     return Number.isInteger(rounded) ? String(rounded) : rounded.toFixed(4);
   }
   const text = unguardText(String(cell ?? '').trim());
-  if (text.includes('\ufffd')) {
+  if (text.includes('\ufffd') || text.includes('\0')) {
     throw new Fault(
       `${quote(text)} is not UTF-8 text. Save the file as "CSV UTF-8" or XLSX.`
     );
@@ -34,7 +36,7 @@ export function cellText(cell: Cell | undefined): string {
 
 /** A spreadsheet's accounting format writes nothing as a dash. */
 function isBlank(text: string): boolean {
-  return /^-?$/.test(cleanPasted(text));
+  return !/^\w/.test(text) && /^-?$/.test(cleanPasted(text));
 }
 
 function optional<Value>(read: (text: string) => Value) {
@@ -54,7 +56,9 @@ function required<Value>(read: (text: string) => Value) {
 
 function line(maxLength: number) {
   return (text: string) => {
-    const tidy = tidyLine(text.replace(/[\u200b\ufeff]/g, '')).normalize();
+    const tidy = /[^ -~]| {2}/.test(text)
+      ? tidyLine(text.replace(/[\u200b\ufeff]/g, '')).normalize()
+      : text;
     if (tidy.length > maxLength) {
       throw new Fault(`${quote(tidy)} is over ${maxLength} characters long.`);
     }
@@ -67,6 +71,7 @@ export function isCode(text: string): boolean {
 }
 
 function code(text: string): string {
+  if (isCode(text)) return text;
   const clean = cleanPasted(text).replace(/^="(.*)"$/, '$1');
   if (isCode(clean)) return clean;
   throw new Fault(
@@ -75,7 +80,11 @@ function code(text: string): string {
 }
 
 function rupiah(text: string): number {
-  const amount = parseRupiah(text.replace(/\s*(?:idr|rp)$/i, ''));
+  if (/^\d{1,8}$/.test(text)) return Number(text);
+  // A database writes money with four decimals.
+  const amount = parseRupiah(
+    text.replace(/\s?(?:idr|rp)$/i, '').replace(/([.,]00)00+$/, '$1')
+  );
   if (amount === null) {
     throw new Fault(
       `${quote(text)} is not a whole amount of rupiah, such as 10250 or Rp 10.250.`
@@ -85,6 +94,14 @@ function rupiah(text: string): number {
     throw new Fault(`${quote(text)} is over the limit of ${SELL_PRICE_MAX}.`);
   }
   return amount;
+}
+
+/** A commission is written "-1.150", "Rp -1.150" or, by accountants, "(1.150)". */
+function signedRupiah(text: string): number {
+  if (/^\d/.test(text)) return rupiah(text);
+  const negative = /^(?:(?:rp\.? ?)?-(.+)|\((.+)\))$/i.exec(cleanPasted(text));
+  const size = negative?.[1] ?? negative?.[2];
+  return size ? 0 - rupiah(size) : rupiah(text);
 }
 
 function count(text: string): number {
@@ -116,6 +133,8 @@ function destinationKind(text: string): DestinationKind {
 
 export function readPattern(text: string): string {
   if (text.length > 200) throw new Fault('it is over 200 characters long.');
+  const counted = digitsPattern(text);
+  if (counted) return counted;
   try {
     new RegExp(text);
     return text;
@@ -124,30 +143,43 @@ export function readPattern(text: string): string {
   }
 }
 
-const TIME = '([01]?\\d|2[0-3])[:.]([0-5]\\d)';
-const SPAN = new RegExp(`^${TIME} ?(?:-|to|s/?d) ?${TIME}(?: WIB)?$`, 'i');
+const TIME = /^([01]?\d|2[0-4])[:.]([0-5]?\d)(?::\d\d)?(?: WIB)?$/i;
 
-function closedHours(text: string): ClosedHours {
-  const parts = SPAN.exec(cleanPasted(text))?.map((part) =>
-    part.padStart(2, '0')
-  );
-  if (!parts) {
+/** Feeds drop leading zeros, so "0:8" is eight minutes past midnight. */
+function timeOfDay(text: string): string {
+  const [, hour, minute] = TIME.exec(cleanPasted(text)) ?? [];
+  if (!hour || !minute) {
+    throw new Fault(`${quote(text)} is not a time such as 23:30.`);
+  }
+  return `${String(Number(hour) % 24).padStart(2, '0')}:${minute.padStart(2, '0')}`;
+}
+
+export function spanOf(from: string, until: string): ClosedHours | null {
+  return from === until ? null : { from, until };
+}
+
+function closedHours(text: string): ClosedHours | null {
+  const times = cleanPasted(text).split(/ ?(?:-|to|s\/?d) ?/i);
+  const [from = '', until = ''] = times;
+  if (times.length !== 2 || !TIME.test(from) || !TIME.test(until)) {
     throw new Fault(`${quote(text)} is not a span such as 23:30-00:30.`);
   }
-  return { from: `${parts[1]}:${parts[2]}`, until: `${parts[3]}:${parts[4]}` };
+  return spanOf(timeOfDay(from), timeOfDay(until));
 }
+
+export const DESCRIPTION_MAX_LENGTH = 500;
 
 /** Undefined means that the cell says nothing, so the field stays as it is. */
 export const CELL_READERS: {
-  [Name in Field]: (text: string) => Fields[Name] | undefined;
+  [Name in Column]: (text: string) => ColumnValues[Name] | undefined;
 } = {
   code: required(code),
-  categoryCode: required(line(60)),
-  operator: optional((text) => standardOperator(line(60)(text))),
+  categoryCode: unlessBlank(line(60)),
+  operator: optional(line(60)),
   group: optional(line(60)),
   name: required(line(120)),
-  description: line(500),
-  cost: required(rupiah),
+  description: (text) => optional(line(DESCRIPTION_MAX_LENGTH))(text) ?? '',
+  cost: optional(signedRupiah),
   basePrice: unlessBlank(rupiah),
   inStock: unlessBlank(flag),
   active: unlessBlank(flag),
@@ -161,4 +193,17 @@ export const CELL_READERS: {
   validityDays: optional(count),
   inquiryCode: optional(code),
   rpIncludesFee: optional(flag),
+  minAmount: optional(rupiah),
+  maxAmount: optional(rupiah),
+  amountStep: optional(rupiah),
+  supplierCode: optional(code),
+  followsMarkup: unlessBlank(flag),
+  family: unlessBlank(line(120)),
+  nominal: required(line(120)),
+  stock: unlessBlank(flag),
+  unlimitedStock: unlessBlank(flag),
+  closesAt: optional(timeOfDay),
+  opensAt: optional(timeOfDay),
+  adminFee: unlessBlank(rupiah),
+  commission: unlessBlank(rupiah),
 };

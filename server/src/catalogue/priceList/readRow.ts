@@ -1,42 +1,107 @@
-import { HEADINGS } from './fields';
-import type { Field, Fields } from './fields';
-import { markUp } from './markup';
-import type { Markup } from './markup';
-import { collectFault } from './problems';
-import { CELL_READERS, cellText } from './readCells';
+import type { Rupiah } from '@topup/contract';
 import type { Cell } from '../../sheets/table';
+import { COLUMN_NAMES } from './fields';
+import type { Column, ColumnValues } from './fields';
+import { Fault } from './problems';
+import {
+  CELL_READERS,
+  cellText,
+  DESCRIPTION_MAX_LENGTH,
+  spanOf,
+} from './readCells';
+import type { Reading } from './readColumns';
+import { remembering } from './vocabulary';
 
-/** What one row says. Its category is still as the seller wrote it. */
+/** What one row says. Its category and operator are still as they were written. */
 export interface ListedRow {
   place: string;
-  values: Partial<Fields> & Pick<Fields, 'code'>;
+  values: Partial<ColumnValues> & { code: string };
+  /** The title above it. */
+  section: string;
+  /** Set for a postpaid product, which has these in place of a cost. */
+  fees: { admin: Rupiah; commission: Rupiah } | null;
+  /** With any, its values are not to be used. */
+  problems: string[];
 }
 
-/** Null when the row has problems, which are added to `problems`. */
-export function readRow(
-  place: string,
-  cells: [Field, Cell | undefined][],
-  markup: Markup | null,
-  problems: string[]
-): ListedRow | null {
-  const problemsBefore = problems.length;
-  const values: Partial<Fields> = {};
-  for (const [field, cell] of cells) {
-    const value = collectFault(problems, `${place}, ${HEADINGS[field]}`, () =>
-      CELL_READERS[field](cellText(cell))
-    );
-    if (value !== undefined) Object.assign(values, { [field]: value });
-  }
-  const { code, cost } = values;
-  if (problems.length > problemsBefore || code === undefined) return null;
+const DISTINCT: Column[] = [
+  'code',
+  'supplierCode',
+  'name',
+  'cost',
+  'basePrice',
+];
 
-  if (values.basePrice === undefined) {
-    if (markup && cost !== undefined) {
-      values.basePrice = markUp(cost, markup);
-    } else if (cells.some(([field]) => field === 'basePrice')) {
-      problems.push(`${place}, price: this cell is empty.`);
-      return null;
-    }
+function cellReader(column: Column, { isPublished }: Reading) {
+  const read: (text: string) => unknown = CELL_READERS[column];
+  // Nobody can shorten what a supplier's machine wrote.
+  if (column === 'description' && isPublished) {
+    return (text: string) =>
+      read(
+        text.slice(0, DESCRIPTION_MAX_LENGTH).replace(/[\ud800-\udbff]$/, '')
+      );
   }
-  return { place, values: { ...values, code } };
+  return DISTINCT.includes(column) ? read : remembering(read);
+}
+
+/** Works out the fields that suppliers spread over several columns. */
+function combine(row: ListedRow): void {
+  const { values } = row;
+  const { stock, unlimitedStock, closesAt, opensAt, adminFee, commission } =
+    values;
+  if (stock !== undefined || unlimitedStock) {
+    values.inStock =
+      (values.inStock ?? true) && Boolean(unlimitedStock || stock);
+  }
+  if (closesAt !== undefined) {
+    values.closedHours = closesAt && opensAt ? spanOf(closesAt, opensAt) : null;
+  }
+  if (!values.cost && (adminFee ?? commission) !== undefined) {
+    row.fees = { admin: adminFee ?? 0, commission: commission ?? 0 };
+  }
+}
+
+export function rowReader(positions: [Column, number][], rules: Reading) {
+  const readers = positions.map(([column, at]) => ({
+    column,
+    at,
+    read: cellReader(column, rules),
+  }));
+  const hasPrices = positions.some(([column]) => column === 'basePrice');
+
+  return (
+    place: string,
+    cells: (Cell | undefined)[],
+    section = ''
+  ): ListedRow => {
+    const values: ListedRow['values'] = { code: '' };
+    const row: ListedRow = { place, values, section, fees: null, problems: [] };
+    const fault = (column: Column, cause: string) =>
+      row.problems.push(`${place}, ${COLUMN_NAMES[column]}: ${cause}`);
+    for (const { column, at, read } of readers) {
+      try {
+        const value = read(cellText(cells[at]));
+        if (
+          value === undefined ||
+          (column === 'inStock' && values.inStock === false)
+        )
+          continue;
+        (values as Record<Column, unknown>)[column] = value;
+      } catch (error) {
+        if (!(error instanceof Fault)) throw error;
+        fault(column, error.message);
+      }
+    }
+    combine(row);
+    // An export has neither a cost nor a supplier's code for a product that the supplier does not sell.
+    if (values.cost === null && !row.fees && values.supplierCode !== null) {
+      fault('cost', 'this cell is empty.');
+    }
+    const isPriced =
+      values.basePrice !== undefined || rules.hasMarkup || values.followsMarkup;
+    if (hasPrices && !isPriced && row.problems.length === 0) {
+      fault('basePrice', 'this cell is empty.');
+    }
+    return row;
+  };
 }

@@ -12,6 +12,7 @@ export function guardText(text: string): string {
 }
 
 export function unguardText(text: string): string {
+  if (!text.includes("'")) return text;
   return text.startsWith("'") && NUMBER_LIKE.test(text.slice(1))
     ? text.slice(1)
     : text.replace(GUARDED_START, '$1$2');

@@ -3,9 +3,19 @@ import type { Row } from '../../db/tables';
 
 /** What is left of a word once case, spacing and punctuation are set aside. */
 export function wordKey(text: string): string {
+  if (/^[a-z\d]*$/.test(text)) return text;
   return cleanPasted(text)
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Lists repeat their words on every row. */
+export function remembering<Result>(read: (text: string) => Result) {
+  const results = new Map<string, Result>();
+  return (text: string): Result => {
+    if (!results.has(text)) results.set(text, read(text));
+    return results.get(text) as Result;
+  };
 }
 
 /** Maps every spelling, given as a comma-separated run, to its meaning. */
@@ -30,11 +40,12 @@ const CATEGORY_SPELLINGS: Record<string, string> = {
     'telepon sms, telepon dan sms, telpon sms, nelpon sms, paket telepon, paket nelpon, paket sms, paket sms telpon, call and sms',
   e_wallet: 'dompet digital, saldo e-wallet',
   e_money: 'uang elektronik, e-toll',
-  game_voucher: 'voucher game, game, games, top up game',
+  game_voucher:
+    'voucher game, voucher games, game, games, game online, top up game, top up games',
   bills: 'tagihan, ppob, pascabayar, bill',
 };
 
-/** Finds a category's code by its code, or by its name in either language. */
+/** Finds a category by its code, or by its name in either language. */
 export function categoryFinder(categories: readonly Row<'categories'>[]) {
   // Later entries win, so a code outranks a name, and a name outranks a nickname.
   const codes = spellings(
@@ -50,7 +61,10 @@ export function categoryFinder(categories: readonly Row<'categories'>[]) {
     }
   }
   for (const { code } of categories) codes.set(wordKey(code), code);
-  return (typed: string) => codes.get(wordKey(typed));
+  return remembering((typed) => {
+    const code = codes.get(wordKey(typed));
+    return categories.find((category) => category.code === code);
+  });
 }
 
 const OTHER_OPERATORS =
@@ -76,11 +90,11 @@ export function standardOperator(typed: string): string {
 const YES_OR_NO = spellings([
   [
     true,
-    'yes, y, true, 1, on, ya, iya, benar, ada, tersedia, ready, available, in stock, open, buka, normal, lancar, aktif, active, ok',
+    'yes, y, true, 1, on, ya, iya, benar, ada, tersedia, ready, available, in stock, open, buka, normal, lancar, aktif, active, ok, unlimited, tak terbatas, online',
   ],
   [
     false,
-    'no, n, false, 0, off, tidak, tdk, salah, tidak ada, kosong, habis, stok habis, stok kosong, gangguan, tidak tersedia, unavailable, out of stock, sold out, close, closed, tutup, nonaktif, tidak aktif, inactive',
+    'no, n, false, 0, off, tidak, tdk, salah, tidak ada, kosong, habis, stok habis, stok kosong, gangguan, tidak tersedia, unavailable, out of stock, sold out, close, closed, tutup, nonaktif, tidak aktif, inactive, non active, not active, empty, offline, maintenance, gangguan sementara, cut off',
   ],
 ]);
 

@@ -1,9 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { STANDARD_CATEGORIES } from '../../db/standardCategories';
-import { planChanges } from './planChanges';
-import { readPriceList } from './readPriceList';
+import { planOf } from './testing/planOf';
 import { writePriceList } from './writePriceList';
 
 const PIECES = [...'=+-@\'";,| \t7é＝', 'a', 'Total', 'SUM(A1)', '1E5', '007'];
@@ -21,9 +19,12 @@ const product = fc
       group: fc.option(text),
       name: fc.oneof(text, fc.constant('Produk')),
       description: fc.oneof(fc.constant(''), text),
-      cost: fc.integer({ min: 0, max: 5000 }),
+      cost: fc.integer({ min: 1, max: 5000 }),
       basePrice: fc.integer({ min: 5000, max: 100_000_000 }),
       inStock: fc.boolean(),
+      followsMarkup: fc.boolean(),
+      supplierCode: fc.constantFrom(null, 'S10', '0012'),
+      openAmount: fc.constantFrom(null, { min: 500, max: 900, step: 100 }),
       rpIncludesFee: fc.constantFrom(null, true, false),
       active: fc.boolean(),
       destinationKind: fc.constantFrom(null, 'serial'),
@@ -39,21 +40,33 @@ const product = fc
     },
     { noNullPrototype: true }
   )
-  .map((fields) => ({
-    ...fields,
-    inquiryCode: fields.categoryCode === 'bills' ? 'CEK1' : null,
-  }));
+  .map(
+    ({ supplierCode, cost, inStock, closedHours, rpIncludesFee, ...rest }) => {
+      const isBiller = rest.categoryCode === 'bills';
+      return {
+        product: {
+          ...rest,
+          ownMarkup: null,
+          ...(isBiller && { openAmount: null }),
+        },
+        offer: supplierCode && {
+          supplierCode,
+          inStock,
+          closedHours,
+          rpIncludesFee,
+          cost: isBiller ? -cost : cost,
+          inquiryCode: isBiller ? 'CEK1' : null,
+        },
+      };
+    }
+  );
 const RUNS = { seed: 7, numRuns: 500 };
 
 it('exports a list that reads back unchanged', async () => {
   await fc.assert(
     fc.asyncProperty(product, async (original) => {
-      const list = await readPriceList(Buffer.from(writePriceList([original])));
-      const { listed } = planChanges(list, {
-        categories: STANDARD_CATEGORIES,
-        products: [],
-      });
-      expect(listed.map((row) => row.product)).toEqual([original]);
+      const { listed } = await planOf(writePriceList([original]));
+      expect(listed).toMatchObject([{ entry: original }]);
     }),
     RUNS
   );
@@ -64,7 +77,11 @@ it('exports no cell that a spreadsheet would run, split at commas or at semicolo
     fc.property(product, (original) => {
       const file = writePriceList([original]);
       const cells = [...parse(file, { bom: true }).flat(), ...file.split(';')];
-      expect(cells.filter((cell) => /^[\s"]*[=+\-@＝]/.test(cell))).toEqual([]);
+      expect(
+        cells.filter(
+          (cell) => /^[\s"]*[=+\-@＝]/.test(cell) && !/^-\d+$/.test(cell)
+        )
+      ).toEqual([]);
     }),
     RUNS
   );

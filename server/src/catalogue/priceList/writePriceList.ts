@@ -1,10 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
 import { FIELDS, fieldText, HEADINGS, toFields } from './fields';
-import type { ListedProduct } from './fields';
+import type { Entry } from './fields';
 import { guardText } from './spreadsheetSafety';
 
 /** CSV that reads back unchanged. Its byte-order mark tells a spreadsheet that it is UTF-8. */
-export function writePriceList(products: readonly ListedProduct[]): string {
+export function writePriceList(products: readonly Entry[]): string {
   const rows = products.map(toFields).map((fields) =>
     FIELDS.map((field) => {
       const value = fields[field];

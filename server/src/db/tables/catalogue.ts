@@ -3,13 +3,30 @@ import type { Generated } from 'kysely';
 
 export type SnKind = 'plain' | 'token' | 'redeemable';
 
+export interface Markup {
+  basisPoints: number;
+  amount: Rupiah;
+  roundUpTo: Rupiah;
+}
+
+/** What staff typed beside a list. */
+export type ListChoices = Partial<
+  Record<'supplier' | 'markup' | 'round' | 'category' | 'operator', string>
+>;
+
 export interface CatalogueTables {
   categories: Omit<Category, 'hasNameLookup' | 'lookupOperators'> & {
     position: number;
     snKind: SnKind;
+    isHidden: boolean;
   };
   /** Its stock and hours are those of its offers. */
-  products: Omit<Product, 'inStock' | 'closedHours'>;
+  products: Omit<Product, 'inStock' | 'closedHours'> & {
+    /** Its price moves with its cost. Otherwise somebody chose it. */
+    followsMarkup: Generated<boolean>;
+    /** The mark-up of the list that priced it, where that is not the saved rule. */
+    ownMarkup: Markup | null;
+  };
   /** One supplier's terms for a product. */
   offers: {
     productCode: string;
@@ -33,6 +50,35 @@ export interface CatalogueTables {
     operator: string | null;
     supplierId: number;
     supplierCode: string;
+  };
+  /** With no category, the rule for all that have none of their own. */
+  markupRules: { categoryCode: string | null; markup: Markup };
+  /** Where staff placed a word of a supplier's lists. With no category, its rows are not sold. */
+  listWords: {
+    supplierId: number;
+    key: string;
+    word: string;
+    categoryCode: string | null;
+    operator: string | null;
+  };
+  /** Kept while staff preview it, so that any process can show or apply it. */
+  uploadedLists: {
+    id: Generated<string>;
+    file: Buffer;
+    choices: ListChoices;
+    createdAt: Date;
+  };
+  /** Each supplier's latest feed. */
+  feeds: {
+    supplierId: number;
+    documents: Buffer[];
+    digest: string;
+    state: 'applied' | 'held' | 'discarded';
+    /** Why it was held. */
+    doubt: string | null;
+    /** In upper case, the codes of the offers that the last applied feed had. */
+    codes: Generated<string[]>;
+    receivedAt: Date;
   };
   catalogueState: { tag: string };
   savedPrices: { userId: string; productCode: string; sellPrice: Rupiah };

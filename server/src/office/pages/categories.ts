@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import { countProductsByCategory } from '../../catalogue/categories';
 import type { Page } from '../page';
-import { link, table } from '../view/parts';
+import { badge, link, table } from '../view/parts';
 
 export const categoriesPage: Page = {
   path: '/categories',
@@ -15,6 +15,11 @@ export const categoriesPage: Page = {
           ['Name', (row) => row.name],
           ['In Indonesian', (row) => row.translations.id?.name],
           ['Destination', (row) => row.destinationLabel],
+          [
+            'In the app',
+            (row) =>
+              row.isHidden ? badge('Hidden', 'bad') : badge('Shown', 'good'),
+          ],
           [
             'Products',
             (row) => link(`/products?category=${row.code}`, row.products),

@@ -1,5 +1,10 @@
-import { DESTINATION_KINDS, MOBILE_PATTERN } from '@topup/contract';
-import type { CategoryText } from '@topup/contract';
+import {
+  DESTINATION_KINDS,
+  destinationRule,
+  MOBILE_PATTERN,
+} from '@topup/contract';
+import type { CategoryText, Language } from '@topup/contract';
+import { digitsPattern, digitsText } from '../../catalogue/digitCounts';
 import { fieldText } from '../../catalogue/priceList/fields';
 import { readPattern } from '../../catalogue/priceList/readCells';
 import type { Row, SnKind } from '../../db/tables';
@@ -27,6 +32,13 @@ const TEXT_LABELS: Record<keyof CategoryText, string> = {
   notice: 'Notice after buying',
 };
 
+export const LENGTH_HELP =
+  'Such as 12 digits, 11 to 12 digits, or 13 or 16 digits. A regular expression works too.';
+
+function lengthText(pattern: string): string {
+  return pattern === MOBILE_PATTERN ? '' : (digitsText(pattern) ?? pattern);
+}
+
 function textInputs(category?: Category): Input[] {
   const names = Object.keys(TEXT_LABELS) as (keyof CategoryText)[];
   return names.flatMap((name) => [
@@ -46,7 +58,10 @@ function textInputs(category?: Category): Input[] {
 }
 
 export function categoryInputs(category?: Category): Input[] {
-  const flag = (name: 'detectsOperator' | 'needsInquiry', label: string) => ({
+  const flag = (
+    name: 'detectsOperator' | 'needsInquiry' | 'isHidden',
+    label: string
+  ) => ({
     name,
     label,
     choices: YES_OR_NO,
@@ -67,9 +82,12 @@ export function categoryInputs(category?: Category): Input[] {
     },
     {
       name: 'destinationPattern',
-      label: 'Destination pattern',
-      value: category?.destinationPattern ?? MOBILE_PATTERN,
+      label: 'Destination length',
+      help: `${LENGTH_HELP} Empty takes what is usual for the kind.`,
+      value: category && lengthText(category.destinationPattern),
+      isOptional: true,
     },
+    flag('isHidden', 'Hidden, and not for sale'),
     flag('detectsOperator', 'The number chooses the operator'),
     flag('needsInquiry', 'Its products are billers'),
     {
@@ -81,13 +99,47 @@ export function categoryInputs(category?: Category): Input[] {
   ];
 }
 
-function readTexts(form: Texts, prefix: string): CategoryText {
+function readDestination(form: Texts) {
+  const chosen = readChoice(
+    form.destinationKind,
+    DESTINATION_KINDS,
+    'a destination kind'
+  );
+  const typed = readOptionalText(form.destinationPattern, 'a pattern', 200);
+  const usual = destinationRule(
+    { destinationKind: 'phone', destinationPattern: MOBILE_PATTERN },
+    { destinationKind: chosen, destinationPattern: null }
+  );
+  const destinationPattern = typed ? readPattern(typed) : usual.pattern;
+  // Read as a phone number, an ID that starts with 62 or 8 would be rewritten.
+  const isCounted =
+    chosen === 'phone' &&
+    digitsText(destinationPattern) !== null &&
+    typed !== destinationPattern;
+  return {
+    destinationKind: isCounted ? 'digits' : chosen,
+    destinationPattern,
+  } as const;
+}
+
+function readTexts(
+  form: Texts,
+  language: Language,
+  pattern: string
+): CategoryText {
+  const prefix = language === 'en' ? '' : `${language}.`;
   // What is not translated is shown in English.
   const typed = (name: string) => form[prefix + name]?.trim() || form[name];
+  const hint = readOptionalText(typed('destinationHint'), 'a hint', 120);
+  // A hint that only counts digits follows the length.
+  const counted =
+    (!hint || digitsPattern(hint)) && digitsText(pattern, language);
+  const isTrue =
+    digitsPattern(hint) === pattern && form[`${prefix}destinationHint`];
   return {
     name: readText(typed('name'), 'a name', 40),
     destinationLabel: readText(typed('destinationLabel'), 'a label', 60),
-    destinationHint: readOptionalText(typed('destinationHint'), 'a hint', 120),
+    destinationHint: isTrue ? hint : counted || hint,
     notice: readOptionalText(typed('notice'), 'a notice', 300),
   };
 }
@@ -98,18 +150,13 @@ export function readCategory(form: Texts): Omit<Category, 'code'> {
     throw new StaffProblem(`Give a position from 0 to ${POSITION_MAX}.`);
   }
   const snKinds = Object.keys(SN_KINDS) as SnKind[];
+  const destination = readDestination(form);
   return {
-    ...readTexts(form, ''),
-    translations: { id: readTexts(form, 'id.') },
+    ...readTexts(form, 'en', destination.destinationPattern),
+    translations: { id: readTexts(form, 'id', destination.destinationPattern) },
     position,
-    destinationKind: readChoice(
-      form.destinationKind,
-      DESTINATION_KINDS,
-      'a destination kind'
-    ),
-    destinationPattern: readPattern(
-      readText(form.destinationPattern, 'a pattern', 200)
-    ),
+    ...destination,
+    isHidden: form.isHidden === 'yes',
     detectsOperator: form.detectsOperator === 'yes',
     needsInquiry: form.needsInquiry === 'yes',
     snKind: readChoice(form.snKind, snKinds, 'what the SN is'),

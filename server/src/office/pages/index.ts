@@ -8,7 +8,7 @@ import { ordersPage } from './orders';
 import { paymentPage } from './payment';
 import { paymentsPage } from './payments';
 import { payoutsPage } from './payouts';
-import { priceListPage } from './priceList';
+import { PRICE_LIST_PAGES } from './priceList';
 import { newProductPage, productPage } from './product';
 import { productsPage } from './products';
 import { todayPage } from './today';
@@ -31,6 +31,6 @@ export const PAGES: Page[] = [
   categoriesPage,
   newCategoryPage,
   categoryPage,
-  priceListPage,
+  ...PRICE_LIST_PAGES,
   auditPage,
 ];

@@ -1,152 +1,194 @@
 import { html } from '@remix-run/html-template';
+import { applyPlan } from '../../catalogue/priceList/applyPlan';
 import {
-  changesOf,
-  describeChange,
+  changesAnything,
   summarisePlan,
 } from '../../catalogue/priceList/describePlan';
+import { readImport } from '../../catalogue/priceList/importList';
+import { FILE_MAX_MEGABYTES } from '../../catalogue/priceList/limits';
 import {
-  FILE_MAX_BYTES,
-  FILE_MAX_MEGABYTES,
-} from '../../catalogue/priceList/limits';
-import { parseMarkup } from '../../catalogue/priceList/markup';
-import { planChanges } from '../../catalogue/priceList/planChanges';
-import type { Plan } from '../../catalogue/priceList/planChanges';
-import { PriceListError } from '../../catalogue/priceList/problems';
-import { readPriceList } from '../../catalogue/priceList/readPriceList';
+  findSupplier,
+  listSuppliers,
+} from '../../catalogue/priceList/listSupplier';
 import {
-  applyPlan,
   loadCatalogue,
   lockCatalogue,
 } from '../../catalogue/priceList/storedCatalogue';
+import {
+  findUpload,
+  keepUpload,
+} from '../../catalogue/priceList/uploadedLists';
+import type { ListChoices } from '../../db/tables';
+import { FileError } from '../../sheets/table';
+import { StaffProblem } from '../../util/errors';
+import { isUuid } from '../../util/identifiers';
 import { explain } from '../explain';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
-import { fingerprint, requireUnchanged } from '../staleForms';
-import { sentence } from '../view/format';
-import { actionForm, field, hiddenFields } from '../view/forms';
+import { requireUnchanged } from '../staleForms';
+import { actionForm, choicesOf, field, hiddenFields } from '../view/forms';
 import type { Input } from '../view/forms';
+import { hint, link, message, section } from '../view/parts';
+import { feedPage, feedsSection } from './feed';
+import { markupsPage } from './markups';
+import { placedWordsPage } from './placedWords';
 import {
-  bullets,
-  hint,
-  identifier,
-  link,
-  message,
-  section,
-  table,
-} from '../view/parts';
+  gistOf,
+  placeWords,
+  planPreview,
+  seenOf,
+  WORDS_PLACED,
+} from './planPreview';
+import { categoryChoices } from './products';
 
 const APPLIED = 'price list applied';
-const CHANGES_SHOWN = 500;
-const NOTES_SHOWN = 50;
 
-const INPUTS: Input[] = [
-  {
-    name: 'file',
-    label: 'File',
-    type: 'file',
-    help: `CSV or XLSX, up to ${FILE_MAX_MEGABYTES} MB.`,
-  },
-  {
-    name: 'markup',
-    label: 'Mark-up',
-    help: 'For rows with no price: 500, 2.5% or 2%+300.',
-    isOptional: true,
-  },
-  {
-    name: 'round',
-    label: 'Round up to',
-    help: 'For marked-up prices, such as 100.',
-    isOptional: true,
-  },
-];
-
-/** The preview carries the file on to the next step, so any process can apply it. */
-function postedFile({ upload, form }: Visit): Buffer | undefined {
-  return form.carried ? Buffer.from(form.carried, 'base64url') : upload;
-}
-
-function readPosted({ form }: Visit, file: Buffer = Buffer.alloc(0)) {
-  return readPriceList(file, parseMarkup(form.markup, form.round));
-}
-
-function planSection(visit: Visit, plan: Plan, file: Buffer) {
-  const changes = changesOf(plan);
-  const { markup, round } = visit.form;
-  const applyForm = actionForm(visit, {
-    action: APPLIED,
-    button: 'Apply the changes',
-    hidden: {
-      markup,
-      round,
-      seen: fingerprint(changes),
-      carried: file.toString('base64url'),
+async function uploadForm(visit: Visit) {
+  const suppliers = await listSuppliers(visit.db);
+  const optional: Input[] = [
+    {
+      name: 'supplier',
+      label: 'Supplier',
+      choices: choicesOf(suppliers.map(({ name }) => name)),
     },
-  });
-  const cutShort = (count: number, shown: number, what: string) =>
-    count > shown ? hint(`The first ${shown} of ${count} ${what}.`) : null;
-  return section(
-    'Preview',
-    html`<p>${summarisePlan(plan)}.</p>`,
-    cutShort(plan.notes.length, NOTES_SHOWN, 'notes'),
-    bullets(plan.notes.slice(0, NOTES_SHOWN)),
-    cutShort(changes.length, CHANGES_SHOWN, 'changes'),
-    table(changes.slice(0, CHANGES_SHOWN), 'This list changes nothing.', [
-      ['Code', (change) => identifier(change.product.code)],
-      ['Outcome', (change) => sentence(change.outcome)],
-      ['Change', describeChange],
-    ]),
-    changes.length > 0 ? applyForm : null
-  );
+    {
+      name: 'markup',
+      label: 'Mark-up',
+      help: 'For rows with no price: 500, 2.5% or 2%+300.',
+    },
+    {
+      name: 'round',
+      label: 'Round up to',
+      help: 'For marked-up prices, such as 100.',
+    },
+    {
+      name: 'category',
+      label: 'Category',
+      help: 'For rows that do not tell theirs.',
+      choices: { '': 'Ask me', ...(await categoryChoices(visit)) },
+    },
+    {
+      name: 'operator',
+      label: 'Operator',
+      help: 'For rows that do not tell theirs.',
+    },
+  ];
+  const inputs: Input[] = [
+    {
+      name: 'file',
+      label: 'File',
+      type: 'file',
+      help: `CSV, XLSX, JSON or HTML, up to ${FILE_MAX_MEGABYTES} MB.`,
+    },
+    ...optional.map((input) => ({ ...input, isOptional: true })),
+  ];
+  return html`<form
+    method="post"
+    action="/office/price-list"
+    enctype="multipart/form-data"
+  >
+    ${hiddenFields({ csrf: visit.staff.csrfToken })}
+    <div class="fields">${inputs.map((it) => field(it, visit.form))}</div>
+    <button>Preview</button>
+  </form>`;
+}
+
+function typedChoices({
+  form: { supplier, markup, round, category, operator },
+}: Visit): ListChoices {
+  return { supplier, markup, round, category, operator };
+}
+
+async function keptList({ db, form, query }: Visit) {
+  const id = form.list ?? query.list ?? '';
+  const kept = isUuid(id) ? await findUpload(db, id) : undefined;
+  if (kept) return kept;
+  throw new StaffProblem('That list is no longer kept. Load it again.');
 }
 
 async function preview(visit: Visit) {
-  const file = postedFile(visit);
-  if (!file) return null;
+  const { db, upload, form, query } = visit;
+  if (!upload && !form.list && !query.list) return null;
   try {
-    const list = await readPosted(visit, file);
-    const plan = planChanges(list, await loadCatalogue(visit.db));
-    return planSection(visit, plan, file);
+    const source = upload
+      ? { id: null, file: upload, choices: typedChoices(visit) }
+      : await keptList(visit);
+    const { file, choices } = source;
+    const planner = await readImport(file, choices);
+    const plan = await planner(
+      await loadCatalogue(db, await findSupplier(db, choices.supplier))
+    );
+    const list = source.id ?? (await keepUpload(visit, file, choices));
+    const decision = changesAnything(plan)
+      ? actionForm(visit, {
+          action: APPLIED,
+          button: 'Apply the changes',
+          hidden: { list, seen: await seenOf(plan) },
+        })
+      : hint('This list changes nothing.');
+    return await planPreview(
+      { ...visit, query: { ...query, list } },
+      plan,
+      { list },
+      decision
+    );
   } catch (error) {
-    if (!(error instanceof PriceListError)) throw error;
-    return message('bad', explain(error, visit.log).text);
+    if (!(error instanceof FileError || error instanceof StaffProblem))
+      throw error;
+    // A refused form has already said why.
+    return form.action ? null : message('bad', explain(error, visit.log).text);
   }
 }
 
-export const priceListPage: Page = {
+const priceListPage: Page = {
   path: '/price-list',
   hasPreview: true,
-  // The carried file grows by a third in base64.
-  bodyLimitBytes: FILE_MAX_BYTES * 1.5,
-  async render(visit) {
-    const uploadForm = html`<form method="post" enctype="multipart/form-data">
-      ${hiddenFields({ csrf: visit.staff.csrfToken })}
-      <div class="fields">${INPUTS.map((it) => field(it, visit.form))}</div>
-      <button>Preview</button>
-    </form>`;
-    return {
-      title: 'Price list',
-      body: html`${[
-        await preview(visit),
-        section(
-          'Load a list',
-          hint(
-            'It needs headings such as Kode, Kategori, Operator, Nama, Harga Modal, Harga Jual and Status. Products and columns that it leaves out stay as they are.'
-          ),
-          uploadForm
+  render: async (visit) => ({
+    title: 'Price list',
+    body: html`${[
+      await preview(visit),
+      section(
+        'Load a list',
+        hint(
+          'Give a supplier’s list as it is published, or your own with headings such as Kode, Kategori, Operator, Nama, Harga Modal and Harga Jual. Products and columns that it leaves out stay as they are.'
         ),
-        section('Export', link('/price-list.csv', 'Download every product')),
-      ]}`,
-    };
-  },
+        await uploadForm(visit)
+      ),
+      await feedsSection(visit),
+      section(
+        'More',
+        html`<p>${link(markupsPage.path, 'Mark-up rules')}</p>
+          <p>${link(placedWordsPage.path, 'Words that staff have placed')}</p>
+          <p>${link('/price-list.csv', 'Download every product')}</p>`
+      ),
+    ]}`,
+  }),
   actions: {
     async [APPLIED](visit) {
-      const list = await readPosted(visit, postedFile(visit));
+      const { file, choices } = await keptList(visit);
+      const planner = await readImport(file, choices);
       await perform(visit, async (trx) => {
-        const plan = planChanges(list, await lockCatalogue(trx));
-        requireUnchanged(visit, changesOf(plan), 'catalogue');
+        const supplier = await findSupplier(trx, choices.supplier);
+        const plan = await planner(await lockCatalogue(trx, supplier));
+        requireUnchanged(visit, await gistOf(plan), 'catalogue');
         await applyPlan(trx, plan);
-        return { detail: { products: summarisePlan(plan) } };
+        return {
+          detail: { supplier: supplier.name, products: summarisePlan(plan) },
+        };
       });
+      return '/price-list';
+    },
+    async [WORDS_PLACED](visit) {
+      const { id, choices } = await keptList(visit);
+      await placeWords(visit, await findSupplier(visit.db, choices.supplier));
+      return `/price-list?list=${id}`;
     },
   },
 };
+
+export const PRICE_LIST_PAGES = [
+  priceListPage,
+  feedPage,
+  markupsPage,
+  placedWordsPage,
+];

@@ -1,20 +1,20 @@
 import { DESTINATION_KINDS } from '@topup/contract';
+import { digitsText } from '../../catalogue/digitCounts';
+import { applyPlan } from '../../catalogue/priceList/applyPlan';
 import { describeChange } from '../../catalogue/priceList/describePlan';
 import { FIELDS, fieldText, toFields } from '../../catalogue/priceList/fields';
-import type { Field, ListedProduct } from '../../catalogue/priceList/fields';
+import type { Entry, Field, Fields } from '../../catalogue/priceList/fields';
 import { planChanges } from '../../catalogue/priceList/planChanges';
-import { readRow } from '../../catalogue/priceList/readRow';
-import {
-  applyPlan,
-  lockCatalogue,
-} from '../../catalogue/priceList/storedCatalogue';
+import { rowReader } from '../../catalogue/priceList/readRow';
+import { lockCatalogue } from '../../catalogue/priceList/storedCatalogue';
 import { findProduct } from '../../catalogue/products';
-import { notFound, StaffProblem } from '../../util/errors';
+import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint, requireUnchanged } from '../staleForms';
 import { actionForm, choicesOf, YES_OR_NO } from '../view/forms';
 import type { Input } from '../view/forms';
+import { LENGTH_HELP } from './categoryForm';
 import { categoryChoices } from './products';
 
 const ADDED = 'product added';
@@ -27,22 +27,25 @@ const optional = (label: string, help?: string) => ({
 });
 
 const INPUTS: Record<Field, Omit<Input, 'name'>> = {
-  code: { label: 'Code', help: 'The supplier’s code for it.' },
+  code: { label: 'Code', help: 'Usually the supplier’s code for it.' },
   categoryCode: { label: 'Category' },
   operator: optional('Operator', 'Or the wallet, card, game or kind of bill.'),
   group: optional('Group', 'A heading within the operator’s list.'),
   name: { label: 'Name' },
   description: optional('Description'),
-  cost: { label: 'Cost' },
-  basePrice: { label: 'Price', help: 'For a biller, your fee on each bill.' },
+  cost: optional('Cost', 'At the first supplier. A commission is negative.'),
+  basePrice: optional('Price', 'For a biller or an open amount, your fee.'),
   inStock: { label: 'In stock', choices: YES_OR_NO },
   active: { label: 'Shown in the app', choices: YES_OR_NO },
   destinationKind: {
     ...optional('Destination kind'),
     choices: { '': 'As its category', ...choicesOf(DESTINATION_KINDS) },
   },
-  destinationPattern: optional('Destination pattern', 'Such as \\d{12}'),
-  zonePattern: optional('Zone pattern', 'Only if it needs a zone ID.'),
+  destinationPattern: optional('Destination length', LENGTH_HELP),
+  zonePattern: optional(
+    'Zone length',
+    'Only if it needs a zone ID: 4 to 5 digits.'
+  ),
   closedHours: optional('Closed hours', 'In WIB, such as 23:30-00:30'),
   sameNetworkMinutes: optional('Minutes, same network'),
   allNetworkMinutes: optional('Minutes, all networks'),
@@ -56,23 +59,38 @@ const INPUTS: Record<Field, Omit<Input, 'name'>> = {
     ),
     choices: { '': 'Not known', ...YES_OR_NO },
   },
+  minAmount: optional('Least amount', 'Only if the buyer chooses the amount.'),
+  maxAmount: optional('Greatest amount'),
+  amountStep: optional('Amounts are multiples of'),
+  supplierCode: optional(
+    'First supplier’s code',
+    'If it is not the product’s.'
+  ),
+  followsMarkup: {
+    label: 'The price follows the mark-up',
+    help: 'Changing the price turns this off.',
+    choices: { no: 'No', yes: 'Yes' },
+  },
 };
 
-async function productForm(visit: Visit, product?: ListedProduct) {
-  const fields = product && toFields(product);
+function shown(fields: Fields, name: Field): string {
+  const text = fieldText(fields[name]);
+  return (name.endsWith('Pattern') && digitsText(text)) || text;
+}
+
+async function productForm(visit: Visit, entry?: Entry) {
+  const fields = entry && toFields(entry);
   const categories = await categoryChoices(visit);
   return actionForm(visit, {
-    action: product ? SAVED : ADDED,
-    button: product ? 'Save the product' : 'Add the product',
-    hidden: { seen: visit.form.seen ?? (product && fingerprint(product)) },
-    inputs: FIELDS.filter((name) => !product || name !== 'code').map(
-      (name) => ({
-        ...INPUTS[name],
-        ...(name === 'categoryCode' && { choices: categories }),
-        name,
-        value: fields && fieldText(fields[name]),
-      })
-    ),
+    action: fields ? SAVED : ADDED,
+    button: fields ? 'Save the product' : 'Add the product',
+    hidden: { seen: visit.form.seen ?? (fields && fingerprint(fields)) },
+    inputs: FIELDS.filter((name) => !fields || name !== 'code').map((name) => ({
+      ...INPUTS[name],
+      ...(name === 'categoryCode' && { choices: categories }),
+      name,
+      value: fields && shown(fields, name),
+    })),
   });
 }
 
@@ -80,30 +98,35 @@ async function productForm(visit: Visit, product?: ListedProduct) {
 async function saveProduct(visit: Visit) {
   const isNew = visit.form.action === ADDED;
   const typed = isNew ? visit.form : { ...visit.form, code: visit.id };
-  const problems: string[] = [];
-  const cells = FIELDS.map((name): [Field, string] => [
-    name,
-    typed[name] ?? '',
-  ]);
-  const row = readRow('The product', cells, null, problems);
+  const read = rowReader(
+    FIELDS.map((name, at) => [name, at]),
+    { hasMarkup: false, isPublished: false }
+  );
+  const row = read(
+    'The product',
+    FIELDS.map((name) => typed[name] ?? '')
+  );
+  if (isNew && row.values.cost === null) throw new StaffProblem('Give a cost.');
   await perform(visit, async (trx) => {
-    const current = await lockCatalogue(trx);
-    const rows = row ? [row] : [];
-    const plan = planChanges({ rows, problems, notes: [] }, current);
+    const list = { rows: [row], notes: [], isPublished: false };
+    const plan = await planChanges(list, await lockCatalogue(trx));
     const [change] = plan.listed;
-    if (!change) throw notFound();
-    const { code } = change.product;
-    if (isNew && change.outcome !== 'added') {
+    if (!change)
+      throw new StaffProblem(`Nothing was saved: ${plan.leftOut[0]?.reason}.`);
+    const { code } = change.entry.product;
+    if (isNew && change.before) {
       throw new StaffProblem(`There is already a product ${code}.`);
     }
-    if (!isNew) {
-      const stored = current.products.find((each) => each.code === code);
-      requireUnchanged(visit, stored, 'product');
-    }
+    if (!isNew)
+      requireUnchanged(
+        visit,
+        change.before && toFields(change.before),
+        'product'
+      );
     await applyPlan(trx, plan);
     return { subject: code, detail: { change: describeChange(change) } };
   });
-  return `/products/${row?.values.code}`;
+  return `/products/${row.values.code}`;
 }
 
 export const newProductPage: Page = {
@@ -119,9 +142,9 @@ export const newProductPage: Page = {
 export const productPage: Page = {
   path: '/products/:id',
   async render(visit) {
-    const product = await findProduct(visit.db, visit.id);
-    const body = await productForm(visit, product);
-    return { title: `Product ${product.code}`, body };
+    const entry = await findProduct(visit.db, visit.id);
+    const body = await productForm(visit, entry);
+    return { title: `Product ${entry.product.code}`, body };
   },
   actions: { [SAVED]: saveProduct },
 };

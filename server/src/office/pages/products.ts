@@ -2,7 +2,6 @@ import { html } from '@remix-run/html-template';
 import { tidyLine } from '@topup/contract';
 import { loadCategories } from '../../catalogue/priceList/storedCatalogue';
 import { matchingProducts, setStock } from '../../catalogue/products';
-import type { ListedProduct } from '../../catalogue/priceList/fields';
 import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
@@ -18,8 +17,20 @@ export async function categoryChoices({ db }: Visit) {
   return Object.fromEntries(categories.map(({ code, name }) => [code, name]));
 }
 
-function saleBadge({ active, inStock }: ListedProduct) {
+function saleBadge({
+  active,
+  inStock,
+  cost,
+  basePrice,
+}: {
+  active: boolean;
+  inStock: unknown;
+  cost: number | null;
+  basePrice: number;
+}) {
   if (!active) return badge('Hidden', 'bad');
+  if (cost === null) return badge('No offer', 'bad');
+  if (inStock && cost > basePrice) return badge('Costs too much', 'bad');
   return inStock ? badge('In stock', 'good') : badge('Out of stock', 'waiting');
 }
 
@@ -47,7 +58,11 @@ export const productsPage: Page = {
       ['Name', (row) => row.name],
       ['Category', (row) => categories[row.categoryCode]],
       ['Operator', (row) => row.operator],
-      ['Cost', (row) => rupiah(row.cost), 'figure'],
+      [
+        'Cost',
+        (row) => (row.cost === null ? null : rupiah(row.cost)),
+        'figure',
+      ],
       ['Price', (row) => rupiah(row.basePrice), 'figure'],
       ['Sale', saleBadge],
     ]);
