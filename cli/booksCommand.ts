@@ -41,7 +41,7 @@ function describe(books: Books): string[] {
     ...rows.map((row) => row.map(aligned).join('  ')),
     '',
     `Orders at their listed cost, since the supplier gave none: ${books.ordersAtListedCost}`,
-    `Beside the margin: ${rupiah(books.inquiryFees)} in inquiry fees, ${rupiah(books.writtenOff)} in debts written off`,
+    `Beside the margin: ${rupiah(books.inquiryFees)} in inquiry fees, ${rupiah(books.deliveredTwice)} in orders delivered twice, ${rupiah(books.writtenOff)} in debts written off`,
   ];
 }
 

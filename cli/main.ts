@@ -7,13 +7,14 @@ import { catalogueCommand } from './catalogueCommand';
 import { sandboxCommand } from './sandboxCommand';
 import { serveCommand } from './serveCommand';
 import { staffCommand } from './staffCommand';
+import { syncCommand } from './syncCommand';
 
 try {
   await new Command('topup')
     .description('A prepaid wallet for top-ups and bills')
     .addCommand(sandboxCommand)
     .addCommand(serveCommand)
-    .addCommand(catalogueCommand)
+    .addCommand(catalogueCommand.addCommand(syncCommand))
     .addCommand(staffCommand)
     .addCommand(booksCommand)
     .addCommand(auditCommand)

@@ -1,6 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { test as base, expect } from '@playwright/test';
-import { WORDING_NAMES } from '../sandbox/src/supplier/wordings';
+import { WORDING_NAMES } from '../sandbox/src/supplier/h2h/wordings';
 import { randomPhone } from '../sandbox/src/testing/client';
 import { spawnTopup } from '../sandbox/src/testing/launch';
 import { startLiveShop, waitOutMidnight } from '../system/testing/liveShop';

@@ -49,14 +49,16 @@ async function serve(script = goLiveBlock('start')) {
 beforeAll(async () => {
   postgres = await startPostgres();
   kannel = await startKannel(cwd);
-  supplier = await startSeparateSupplier(
-    {
+  supplier = await startSeparateSupplier({
+    dialect: 'h2h',
+    credentials: {
       memberId: 'MEMBER-ID',
       pin: 'SUPPLIER-PIN',
       password: 'SUPPLIER-PASSWORD',
     },
-    () => `${url}/hooks/supplier/${settings.SUPPLIER_CALLBACK_SECRET}`
-  );
+    callbackUrl: () =>
+      `${url}/hooks/supplier/${settings.SUPPLIER_CALLBACK_SECRET}`,
+  });
   env = {
     PATH: [cwd, dirname(postgresProgram('psql')), process.env.PATH].join(
       delimiter

@@ -23,6 +23,9 @@ const READS = [
   '/ledger',
   '/deposits',
   '/selling-prices',
+  '/catalogue?category=credit',
+  '/catalogue?category=electricity_token',
+  '/catalogue?category=bills',
   '/reports/sales',
 ];
 const BILL = { billerCode: 'PLNBILL', customerId: '530000000001' };
@@ -123,6 +126,12 @@ test.each([
     expect((await user.send('POST', '/inquiries', BILL)).code).toBe(
       'bill_already_paid'
     );
+
+    const meter = {
+      categoryCode: 'electricity_token',
+      destination: '14000000001',
+    };
+    expect((await user.send('POST', '/lookups', meter)).code).toBe('ok');
 
     const office = await signInToOffice(sandbox.url);
     const pageOf = ({ reference }) => `/orders/${reference}`;

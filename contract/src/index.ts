@@ -9,6 +9,7 @@ export * from './api/overview';
 export * from './destination';
 export * from './jakartaTime';
 export * from './limits';
+export * from './openAmount';
 export * from './phone';
 export * from './rupiah';
 export * from './search';

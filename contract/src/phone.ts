@@ -38,3 +38,10 @@ export function detectOperators(typed: string): string[] {
     ([operator]) => operator
   );
 }
+
+/** One product can serve several mobile operators, as "XL/Axis". */
+export function operatorsServed(operator: string | null): string[] {
+  const parts = operator?.split('/') ?? [];
+  const isJoined = parts.every((part) => MOBILE_OPERATORS.includes(part));
+  return isJoined ? parts : [operator as string];
+}

@@ -7,6 +7,7 @@ import type { Api } from '../../server/src/api/api';
 import { id, instant, phone, rupiah, text } from '../../server/src/api/fields';
 import type { Context } from '../../server/src/context';
 import { recordSupplierState } from '../../server/src/fulfilment/presence';
+import type { Supplier } from '../../server/src/suppliers/supplier';
 import { notFound, Refusal } from '../../server/src/util/errors';
 import type { Workers } from '../../server/src/workers/startWorkers';
 import { HOOK_SECRET } from './demoSettings';
@@ -14,7 +15,7 @@ import type { OutsideWorld } from './outsideWorld';
 import { postPayment } from './paymentListener';
 import { SUPPLIER_MODES } from './supplier/badDays';
 import { findPurchase, forgetOldDetails } from './supplier/orderBook';
-import { WORDING_NAMES } from './supplier/wordings';
+import { WORDING_NAMES } from './supplier/h2h/wordings';
 
 const ARRIVAL_WAIT_MS = 10 * SECOND_MS;
 const ARRIVAL_POLL_MS = 20;
@@ -58,6 +59,7 @@ async function awaitPurchase(
     .selectFrom('attempts')
     .select('reference')
     .where('saleId', '=', transactionId)
+    .orderBy('reference')
     .executeTakeFirstOrThrow(notFound);
   for (
     let waitedMs = 0;
@@ -109,12 +111,13 @@ export function addControls(
         .set({ supplierMode, ...account })
         .execute();
       await world.sync();
-      await context.supplier.review();
+      const supplier = context.suppliers[0] as Supplier;
+      await supplier.review();
       if (supplierMode === 'down') {
-        context.supplier.health.noteLongAbsence();
-        await context.supplier.review();
+        supplier.health.noteLongAbsence();
+        await supplier.review();
       }
-      await recordSupplierState(context, context.supplier);
+      await recordSupplierState(context, supplier);
       return body;
     }
   );

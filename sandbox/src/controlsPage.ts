@@ -2,7 +2,7 @@ import { DEPOSIT_METHODS } from '@topup/contract';
 import { DEMO_STAFF } from './demoSettings';
 import { SUPPLIER_MODES } from './supplier/badDays';
 import { SCRIPTS } from './supplier/scripts';
-import { WORDING_NAMES } from './supplier/wordings';
+import { WORDING_NAMES } from './supplier/h2h/wordings';
 
 function input(label: string, name: string, attributes = 'required'): string {
   return `<label>${label}<input name="${name}" ${attributes}></label>`;

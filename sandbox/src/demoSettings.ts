@@ -7,6 +7,7 @@ import { LOOPBACK } from './serveLocally';
 // can open any sandbox's database.
 export const SUPPLIER_CREDENTIALS = {
   memberId: 'SANDBOX',
+  username: 'sandbox',
   pin: '1234',
   password: 'sandbox',
 };
@@ -36,14 +37,16 @@ export function demoSettings(standIns: {
     runsWorkers: true,
     sellerName: 'Toko Contoh',
     supportContact: 'bantuan@toko.example',
-    supplier: {
-      ...SUPPLIER_DEFAULTS,
-      ...SUPPLIER_CREDENTIALS,
-      url: standIns.supplierUrl,
-      repeatField: 'counter',
-      callbackSecret: CALLBACK_SECRET,
-      callbackAddresses: [LOOPBACK],
-    },
+    suppliers: [
+      {
+        ...SUPPLIER_DEFAULTS,
+        ...SUPPLIER_CREDENTIALS,
+        url: standIns.supplierUrl,
+        repeatField: 'counter',
+        callbackSecret: CALLBACK_SECRET,
+        callbackAddresses: [LOOPBACK],
+      },
+    ],
     sms: {
       url: `${standIns.smsUrl}/cgi-bin/sendsms`,
       username: 'sandbox',

@@ -21,6 +21,7 @@ export async function startOutsideWorld(
   const clock = sandboxClock(store, realNowMs);
   const sms = await startSmsStandIn(SMS_PASSWORD);
   const supplier = await startSupplierStandIn({
+    dialect: 'h2h',
     store,
     now: clock.now,
     credentials: SUPPLIER_CREDENTIALS,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 export const LOOPBACK = '127.0.0.1';
@@ -17,11 +18,17 @@ export interface LocalServer {
 
 /** A plain-text HTTP server on loopback. No answer cuts the connection. */
 export async function serveLocally(
-  handle: (url: URL) => Promise<Answer | undefined> | Answer | undefined
+  handle: (
+    url: URL,
+    request: IncomingMessage
+  ) => Promise<Answer | undefined> | Answer | undefined
 ): Promise<LocalServer> {
   const server = createServer(async (request, response) => {
     try {
-      const answer = await handle(new URL(request.url ?? '/', 'http://local'));
+      const answer = await handle(
+        new URL(request.url ?? '/', 'http://local'),
+        request
+      );
       if (!answer) response.destroy();
       else response.writeHead(answer.status ?? 200).end(answer.text);
     } catch {

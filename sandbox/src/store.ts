@@ -7,7 +7,7 @@ import { hashPassword } from '../../server/src/staff/accounts';
 import { loadDemoCatalogue } from './catalogue/demoCatalogue';
 import { DEMO_STAFF } from './demoSettings';
 import type { SupplierMode } from './supplier/badDays';
-import type { WordingName } from './supplier/wordings';
+import type { WordingName } from './supplier/h2h/wordings';
 
 type SandboxTables = {
   sandboxState: {

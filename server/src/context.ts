@@ -2,14 +2,15 @@ import type { Logger } from 'pino';
 import type { PinKeeping } from './accounts/pinGate';
 import type { SessionReader } from './accounts/sessionReader';
 import type { Asking } from './bills/questions';
-import type { Admission } from './fulfilment/admission';
-import type { Dispatcher } from './fulfilment/dispatch';
+import type { Settler } from './fulfilment/settler';
 import type { Settings } from './settings';
+import type { Supplier } from './suppliers/supplier';
 
 /** What the ways in are handed. Each use case names only the parts that it needs. */
-export interface Context extends PinKeeping, Dispatcher, Asking {
+export interface Context extends PinKeeping, Asking {
   settings: Settings;
   log: Logger;
   sessions: SessionReader;
-  admission: Admission;
+  suppliers: Supplier[];
+  settle: Settler;
 }

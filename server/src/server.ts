@@ -12,11 +12,10 @@ import type { OpenDatabase } from './db/database';
 import { checkMethods } from './deposits/methods';
 import { Admission } from './fulfilment/admission';
 import { skipLostReceiptNumbers } from './fulfilment/receiptNumbers';
-import { registerSupplier } from './fulfilment/registerSupplier';
+import { registerSuppliers } from './fulfilment/registerSuppliers';
 import { settler } from './fulfilment/settler';
 import { addOffice } from './office/routes';
 import type { Settings } from './settings';
-import { Supplier } from './suppliers/supplier';
 import { SetupError } from './util/errors';
 import type { Clock } from './util/time';
 import { Turns } from './util/turns';
@@ -66,11 +65,7 @@ export async function startServer({
   checkMethods(settings.deposits);
   const { db } = database;
   await skipLostReceiptNumbers(db);
-  const supplier = new Supplier(
-    await registerSupplier(db, settings.supplier.name),
-    settings.supplier,
-    now
-  );
+  const suppliers = await registerSuppliers({ db, now }, settings.suppliers);
   const workerId = settings.runsWorkers ? randomUUID() : null;
   const context: Context = {
     db,
@@ -80,10 +75,10 @@ export async function startServer({
     pins: new PinHasher(settings.secret),
     sessions: sessionReader(db, now),
     turns: new Turns(),
-    supplier,
+    suppliers,
     settle: settler({ db, now }, log),
-    admission: new Admission(db, supplier, workerId),
-    questioner: new Questioner({ db, now }, supplier, log),
+    admission: new Admission(db, suppliers, workerId),
+    questioner: new Questioner({ db, now }, suppliers, log),
   };
   const app = await buildApp(context);
   const workers = workerId
@@ -92,7 +87,10 @@ export async function startServer({
 
   async function stop(): Promise<void> {
     await Promise.all([app.close(), workers.stop()]);
-    await Promise.all([context.questioner.stop(), supplier.close()]);
+    await Promise.all([
+      context.questioner.stop(),
+      ...suppliers.map((supplier) => supplier.close()),
+    ]);
   }
 
   try {

@@ -16,7 +16,8 @@ export interface Settings {
   browserDir?: string;
   sellerName: string;
   supportContact: string;
-  supplier: SupplierSettings;
+  /** The first is preferred among equals. */
+  suppliers: SupplierSettings[];
   sms: SmsSettings;
   deposits: DepositSettings;
 }

@@ -64,10 +64,11 @@ async function attempt(
     orders.push({
       id,
       receiptNumber: reference,
-      reference: await world.referenceOf(id),
+      reference: (await world.referencesOf(id))[0] as string,
       productCode,
       destination,
       account,
+      isBill: 'inquiryId' in plan.body,
       price: plan.price,
       placedAt: world.now(),
       sends: 0,

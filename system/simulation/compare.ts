@@ -16,16 +16,21 @@ export async function compareAccount({ account, clients }: Actor) {
 export async function compareEverything({
   model,
   actors,
+  reserve,
   servers: [server],
 }: World) {
   const { db } = server.context;
   for (const actor of actors) await compareAccount(actor);
 
-  const rows = await db
+  const attempts = await db
     .selectFrom('sales')
     .innerJoin('attempts', 'saleId', 'id')
     .select(['id', 'attempts.reference', 'sales.status', 'price'])
     .execute();
+  const left = new Set(
+    [...model.orders.values()].flatMap((it) => it.leftReference ?? [])
+  );
+  const rows = attempts.filter(({ reference }) => !left.has(String(reference)));
   const alerts = await db
     .selectFrom('alerts')
     .select(['saleId', 'kind'])
@@ -36,10 +41,20 @@ export async function compareEverything({
     []
   );
   const raised = new Set(alerts.map(({ saleId }) => saleId));
-  const purchases = await server.purchases();
+  const purchases = [
+    ...(await server.purchases()),
+    ...(await reserve.purchases()),
+  ];
   const bought = new Map(
-    purchases.map((purchase) => [purchase.transactionId, purchase])
+    purchases.map((purchase) => [String(purchase.reference), purchase])
   );
+  for (const reference of left) {
+    assert.equal(
+      bought.get(reference)?.status ?? 'failed',
+      'failed',
+      `${reference} was bought at both suppliers`
+    );
+  }
   assert.equal(rows.length, model.orders.size, 'the number of orders');
   assert.equal(bought.size, purchases.length, 'an order was bought twice');
 
@@ -55,7 +70,7 @@ export async function compareEverything({
         isRaised: order?.contradiction === 'open',
       }
     );
-    const purchase = bought.get(id);
+    const purchase = bought.get(String(reference));
     assert.equal(purchase?.sends ?? 1, 1, `${reference} was sent twice`);
     // The two can differ only where the supplier went back on its word.
     if (order?.isReversed) reversed += 1;
@@ -90,6 +105,9 @@ export async function compareEverything({
     refunded: counted('refunded'),
     pending: counted('pending'),
     reversed,
+    deliveredBySecond: orders.filter(
+      (it) => it.leftReference && it.verdict === 'success'
+    ).length,
     sentAgain: orders.filter(({ sends }) => sends > 1).length,
     successesReversed: corrected.filter((it) => it.verdict === 'failed').length,
     lateSuccesses: corrected.filter((it) => it.verdict === 'success').length,

@@ -1,11 +1,11 @@
 import type { Meddler } from '../../sandbox/src/testing/supplierLink';
 import { dice } from './dice';
-import type { Verdict } from './model';
+import type { Verdict, Word } from './model';
 
 /** What passed between the server and the supplier about one order. */
-export type Passage = 'sent' | 'arrived' | 'notFound' | Verdict;
+export type Passage = 'sent' | 'arrived' | 'notFound' | Word;
 
-/** Loses and garbles calls to the supplier, and keeps a log of what got through. */
+/** Loses and garbles calls to the suppliers, and keeps a log of what got through. */
 export function faultyLine(
   seed: string,
   now: () => number,
@@ -14,20 +14,28 @@ export function faultyLine(
   const line = {
     isMended: false,
     log: [] as [reference: string, Passage][],
-    meddle,
+    meddlerAt:
+      (place: number): Meddler =>
+      (call, deliver) =>
+        meddle(place, call, deliver),
   };
 
-  async function meddle(...[call, deliver]: Parameters<Meddler>) {
+  async function meddle(
+    place: number,
+    ...[call, deliver]: Parameters<Meddler>
+  ) {
     const { refID = '', product = '', dest, counter, check } = call;
     if (product.startsWith('CEK')) return deliver();
     const note = (passage: Passage) => line.log.push([refID, passage]);
     // Calls overlap, so each one's fate comes from dice of its own.
-    const own = dice([seed, product, dest, counter, check, now()].join());
+    const own = dice(
+      [seed, product, dest, counter, check, now(), place].join()
+    );
     const fate = line.isMended ? 50 : own.below(100);
     if (!check) note('sent');
     if (fate < 8) return undefined;
     if (fate < 14 && !check) {
-      note('failed');
+      note('noStock');
       return `R#${refID} GAGAL. Stok sedang kosong. Saldo 900.000`;
     }
     const reply = await deliver();

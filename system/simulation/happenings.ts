@@ -1,7 +1,8 @@
 import { strict as assert } from 'node:assert';
 import { sendCallback } from '../../sandbox/src/testing/supplierLink';
 import { nextMidnight } from './model';
-import type { ModelOrder, Verdict } from './model';
+import type { ModelOrder, Verdict, Word } from './model';
+import { RESERVE_SECRET } from './world';
 import type { World } from './world';
 
 function takeOne<Item>({ dice }: World, items: Item[]): Item | undefined {
@@ -12,37 +13,55 @@ function takeOne<Item>({ dice }: World, items: Item[]): Item | undefined {
 async function record(world: World, order: ModelOrder, verdict: Verdict) {
   order.isReversed = world.results.has(order.reference);
   const sn = `SN${order.reference}`;
-  await world.servers[0].sendResult(order.id, verdict, { sn, notify: false });
+  const result = { sn, notify: false };
+  await (order.leftReference
+    ? world.reserve.conclude(Number(order.reference), {
+        status: verdict,
+        ...result,
+      })
+    : world.servers[0].sendResult(order.id, verdict, result));
   world.results.set(order.reference, verdict);
   return sn;
 }
 
 /** Its callback may be lost, late or repeated. */
-async function conclude(world: World, order: ModelOrder, verdict: Verdict) {
-  const { dice, model, servers, delayed } = world;
-  const sn = await record(world, order, verdict);
-  const message =
-    verdict === 'success' ? `SUKSES. SN: ${sn}` : 'GAGAL. Timeout';
+async function conclude(world: World, order: ModelOrder, word: Word) {
+  const { dice, servers, delayed } = world;
+  const { reference } = order;
+  const secret = order.leftReference ? RESERVE_SECRET : undefined;
+  const sn = await record(world, order, word === 'success' ? word : 'failed');
+  const message = {
+    success: `SUKSES. SN: ${sn}`,
+    failed: 'GAGAL. Timeout',
+    noStock: 'GAGAL. Stok kosong',
+  }[word];
   const callBack = async () => {
     const targets = dice.chance(20) ? servers : [dice.pick(servers)];
     const sent = targets.map(({ url }) =>
-      sendCallback(url, { refid: order.reference, message })
+      sendCallback(url, { refid: reference, message }, secret)
     );
     for (const status of await Promise.all(sent)) assert.equal(status, 200);
-    model.hear(order, verdict);
+    // An attempt that the order has left changes nothing.
+    if (reference !== order.reference) return;
+    await world.hear(order, word);
+    if (reference !== order.reference) await world.settle();
   };
   if (dice.chance(65)) await callBack();
   if (dice.chance(20)) delayed.push(callBack);
 }
 
 export async function supplierFinishes(world: World): Promise<void> {
+  const { dice } = world;
   const order = takeOne(world, world.waiting);
   if (!order) return;
-  const succeeds = world.dice.chance(75);
-  await conclude(world, order, succeeds ? 'success' : 'failed');
-  if (world.dice.chance(12)) {
+  const word = dice.chance(70)
+    ? 'success'
+    : dice.pick(['failed', 'noStock'] as const);
+  await conclude(world, order, word);
+  // A supplier that had no stock has delivered nothing, so it has no word to go back on.
+  if (word !== 'noStock' && dice.chance(word === 'failed' ? 35 : 12)) {
     world.delayed.push(() =>
-      conclude(world, order, succeeds ? 'failed' : 'success')
+      conclude(world, order, word === 'success' ? 'failed' : 'success')
     );
   }
 }

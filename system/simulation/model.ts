@@ -6,11 +6,17 @@ const WIB = 7 * 60 * MINUTE;
 
 export type Verdict = 'success' | 'failed';
 
+/** What a supplier can say. No stock is the one failure that another supplier could mend. */
+export type Word = Verdict | 'noStock';
+
 export interface ModelOrder {
   id: string;
   receiptNumber: string;
-  /** What the supplier knows it by. */
+  /** What the supplier that has it now knows it by. */
   reference: string;
+  /** Set once the first supplier has had no stock, and the second has it. */
+  leftReference?: string;
+  isBill: boolean;
   account: Account;
   productCode: string;
   destination: string;
@@ -132,7 +138,31 @@ export class Model {
     account.balance -= order.price;
   }
 
-  hear(order: ModelOrder, verdict: Verdict): void {
+  /** True when the order must now move to the second supplier. */
+  hear(order: ModelOrder, word: Word, now: number): boolean {
+    const mayMove =
+      !order.verdict &&
+      !order.leftReference &&
+      !order.isBill &&
+      now - order.placedAt < 30 * MINUTE;
+    if (word === 'noStock' && mayMove) return true;
+    this.#end(order, word === 'success' ? word : 'failed');
+    return false;
+  }
+
+  move(order: ModelOrder, reference: string): void {
+    this.orders.delete(order.reference);
+    this.orders.set(reference, order);
+    order.leftReference = order.reference;
+    Object.assign(order, {
+      reference,
+      sends: 0,
+      isResendDue: false,
+      isReversed: false,
+    });
+  }
+
+  #end(order: ModelOrder, verdict: Verdict): void {
     if (order.verdict) {
       if (order.verdict !== verdict) order.contradiction ??= 'open';
       return;

@@ -62,6 +62,12 @@ test.each([
     'RESENDS_MAX = 0',
   ],
   [
+    'the rule that a time-out stays with its supplier',
+    'fulfilment/judge.ts',
+    "  'repeat_refused',\n]",
+    "  'repeat_refused',\n  'timeout',\n]",
+  ],
+  [
     'payment de-duplication',
     'api/paymentHook.ts',
     'receivePayment(trx, body,',

@@ -1,13 +1,18 @@
 import { strict as assert } from 'node:assert';
+import { SUPPLIER_CREDENTIALS } from '../../sandbox/src/demoSettings';
 import { customerClient } from '../../sandbox/src/testing/client';
 import type { Customer } from '../../sandbox/src/testing/client';
 import { startTestSandbox } from '../../sandbox/src/testing/startTestSandbox';
 import { startSupplierLink } from '../../sandbox/src/testing/supplierLink';
 import { signInToOffice } from '../../server/src/office/testing/staffClient';
+import type { SupplierSettings } from '../../server/src/suppliers/settings';
+import { copyOffers, startSeparateSupplier } from '../testing/separateSupplier';
 import { dice } from './dice';
 import { faultyLine } from './faultyLine';
 import { Account, Model } from './model';
-import type { ModelOrder, Verdict } from './model';
+import type { ModelOrder, Verdict, Word } from './model';
+
+export const RESERVE_SECRET = 'reserve';
 
 const USERS = 24;
 const START_MS = Date.parse('2027-01-04T01:00:00Z');
@@ -20,25 +25,50 @@ export interface Actor {
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
-/** Two real servers on one database, a faulty line to the supplier, and a clock that stands still. */
+/** Two real servers on one database, faulty lines to two suppliers, and a clock that stands still. */
 export async function startWorld(url: string, seed: string) {
-  const link = await startSupplierLink();
-  const shared = { location: { url }, realNowMs: () => START_MS };
-  const first = await startTestSandbox({ ...shared, adjust: link.attach });
-  const second = await startTestSandbox({
-    ...shared,
-    adjust: (settings) => ({ ...settings, runsWorkers: false }),
+  const links = [await startSupplierLink(), await startSupplierLink()] as const;
+  const reserve = await startSeparateSupplier({
+    dialect: 'h2h',
+    credentials: SUPPLIER_CREDENTIALS,
+    now: (): Date => first.context.now(),
+    // The simulation makes the callbacks itself.
+    callbackUrl: () => '',
   });
+  await reserve.set({ supplierMode: 'hold', balance: 1e12 });
+  const start = (runsWorkers: boolean) =>
+    startTestSandbox({
+      location: { url },
+      realNowMs: () => START_MS,
+      adjust(settings) {
+        const main = settings.suppliers[0] as SupplierSettings;
+        const other = {
+          ...main,
+          name: 'reserve',
+          url: reserve.url,
+          callbackSecret: RESERVE_SECRET,
+        };
+        const suppliers = runsWorkers
+          ? [links[0].lead(main), links[1].lead(other)]
+          : [main, other];
+        return { ...settings, runsWorkers, suppliers };
+      },
+    });
+  const first = await start(true);
+  const second = await start(false);
+  await copyOffers(first.context.db);
   await first.setSupplier('hold', { balance: 1e12 });
   // The breaker runs on the real clock, so a run that opened it could not be replayed.
-  first.context.supplier.health.guard = (call) => call();
+  for (const { health } of first.context.suppliers)
+    health.guard = (call) => call();
   const now = () => first.context.now().getTime();
 
   const model = new Model();
   /** What the supplier now says of each reference that it has finished. */
   const results = new Map<string, Verdict>();
   const line = faultyLine(seed, now, results);
-  link.meddle = line.meddle;
+  for (const [place, link] of links.entries())
+    link.meddle = line.meddlerAt(place);
 
   const actors: Actor[] = [];
   while (actors.length < USERS) {
@@ -55,6 +85,24 @@ export async function startWorld(url: string, seed: string) {
   /** At the supplier, and not yet finished. */
   const waiting: ModelOrder[] = [];
 
+  async function referencesOf(saleId: string): Promise<string[]> {
+    const attempts = await first.context.db
+      .selectFrom('attempts')
+      .select('reference')
+      .where('saleId', '=', saleId)
+      .orderBy('supplierId')
+      .execute();
+    return attempts.map(({ reference }) => String(reference));
+  }
+
+  /** Tells the model what the server has just heard, and follows the order if it moves. */
+  async function hear(order: ModelOrder, word: Word): Promise<void> {
+    if (!model.hear(order, word, now())) return;
+    const [, reference] = await referencesOf(order.id);
+    assert(reference, `${order.reference} did not move to the second supplier`);
+    model.move(order, reference);
+  }
+
   return {
     model,
     actors,
@@ -66,27 +114,26 @@ export async function startWorld(url: string, seed: string) {
     now,
     /** A session lasts 12 hours, which one step can pass. */
     office: () => signInToOffice(first.url),
-    async referenceOf(saleId: string): Promise<string> {
-      const { reference } = await first.context.db
-        .selectFrom('attempts')
-        .select('reference')
-        .where('saleId', '=', saleId)
-        .executeTakeFirstOrThrow();
-      return String(reference);
-    },
+    reserve,
+    referencesOf,
+    hear,
     /** Things that are on their way and arrive in some later step. */
     delayed: [] as (() => Promise<void>)[],
     /** Lets the workers finish, and tells the model what reached the server meanwhile. */
     async settle(): Promise<void> {
       await first.workers.runDue();
+      // References grow, so an order's first attempt is heard before its second.
       const log = line.log.splice(0).sort(([a], [b]) => a.localeCompare(b));
-      const orderOf = (reference: string) =>
-        model.orders.get(reference) as ModelOrder;
+      const orderOf = (reference: string) => {
+        const order = model.orders.get(reference);
+        assert(order, `${reference} was sent without cause`);
+        return order;
+      };
       for (const [reference, passage] of log) {
         const order = orderOf(reference);
         if (passage === 'arrived') waiting.push(order);
         else if (passage === 'notFound') model.hearNotFound(order, now());
-        else if (passage !== 'sent') model.hear(order, passage);
+        else if (passage !== 'sent') await hear(order, passage);
         else {
           assert(
             order.sends === 0 || order.isResendDue,
@@ -98,15 +145,18 @@ export async function startWorld(url: string, seed: string) {
       }
       for (const [reference] of log) {
         assert(
-          !orderOf(reference).isResendDue,
+          !model.orders.get(reference)?.isResendDue,
           `${reference} was not sent again`
         );
       }
-      link.calls.length = 0;
+      for (const { calls } of links) calls.length = 0;
     },
     async stop(): Promise<void> {
       await Promise.all([first.stop(), second.stop()]);
-      await link.setOpen(false);
+      await Promise.all([
+        reserve.stop(),
+        ...links.map((link) => link.setOpen(false)),
+      ]);
     },
   };
 }

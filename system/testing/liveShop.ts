@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -7,6 +8,7 @@ import { loadDemoCatalogue } from '../../sandbox/src/catalogue/demoCatalogue';
 import { postPayment } from '../../sandbox/src/paymentListener';
 import { LOOPBACK } from '../../sandbox/src/serveLocally';
 import { startSmsStandIn } from '../../sandbox/src/smsStandIn';
+import type { StandInParts } from '../../sandbox/src/supplier/supplierStandIn';
 import {
   customerClient,
   httpClient,
@@ -44,7 +46,8 @@ async function startProxy(upstreamUrl: () => string) {
 /** `topup serve` with the demo catalogue, and stand-ins that share nothing with it but HTTP. */
 export async function startLiveShop(
   databaseUrl: string,
-  changes: Record<string, string> = {}
+  changes: Record<string, string> = {},
+  dialects: StandInParts['dialect'][] = ['h2h']
 ) {
   const database = await openDatabase({ url: databaseUrl }, { mode: 'live' });
   await database.db.transaction().execute(loadDemoCatalogue);
@@ -54,27 +57,51 @@ export async function startLiveShop(
   const setting = (name: string) => sound[name] as string;
   const { url, stop: stopProxy } = await startProxy(() => server.url);
   const sms = await startSmsStandIn(setting('SMS_PASSWORD'));
-  const supplier = await startSeparateSupplier(
-    {
-      memberId: setting('SUPPLIER_MEMBER_ID'),
-      pin: setting('SUPPLIER_PIN'),
-      password: setting('SUPPLIER_PASSWORD'),
-    },
-    () => `${url}/hooks/supplier/${setting('SUPPLIER_CALLBACK_SECRET')}`
-  );
-  const env = {
+  const env: Record<string, string> = {
     ...sound,
     DATABASE_URL: databaseUrl,
-    SUPPLIER_URL: supplier.url,
     SMS_URL: sms.url,
     ...changes,
   };
+  const suppliers = await Promise.all(
+    dialects.map(async (dialect, at) => {
+      const credentials = {
+        memberId: 'MEMBER',
+        username: 'USER',
+        pin: '1234',
+        password: randomUUID(),
+        webhookSecret: randomUUID(),
+      };
+      const secret = randomUUID();
+      const standIn = await startSeparateSupplier({
+        dialect,
+        credentials,
+        callbackUrl: () => `${url}/hooks/supplier/${secret}`,
+      });
+      const variables = {
+        DIALECT: dialect,
+        URL: standIn.url,
+        MEMBER_ID: credentials.memberId,
+        USERNAME: credentials.username,
+        PIN: credentials.pin,
+        PASSWORD: credentials.password,
+        WEBHOOK_SECRET: credentials.webhookSecret,
+        CALLBACK_SECRET: secret,
+        CALLBACK_ADDRESSES: LOOPBACK,
+      };
+      const prefix = at === 0 ? 'SUPPLIER_' : `SUPPLIER_${at + 1}_`;
+      for (const [ending, value] of Object.entries(variables))
+        env[prefix + ending] = value;
+      return standIn;
+    })
+  );
   let server = await launchServer(['serve'], env);
 
   return {
     url,
     env,
-    supplier,
+    suppliers,
+    supplier: suppliers[0],
     async signUp(deposit: number) {
       const { call } = httpClient(url);
       const phone = randomPhone();
@@ -95,7 +122,10 @@ export async function startLiveShop(
     },
     async stop() {
       await server.stop('SIGKILL');
-      await Promise.all([supplier.stop(), sms.setOpen(false)]);
+      await Promise.all([
+        ...suppliers.map((it) => it.stop()),
+        sms.setOpen(false),
+      ]);
       stopProxy();
     },
   };

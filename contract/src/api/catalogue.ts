@@ -109,7 +109,7 @@ export interface SavedPrice {
   productCode: string;
   productName: string;
   categoryCode: string;
-  /** For a biller, the shop's fee on top of each bill's total. */
+  /** For a biller or an open amount, the shop's fee on top of each sale's price. */
   sellPrice: Rupiah;
   isFee: boolean;
   basePrice: Rupiah;

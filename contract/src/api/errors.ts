@@ -18,6 +18,7 @@ export const ERROR_STATUS = {
   balance_remaining: 422,
   destination_invalid: 422,
   zone_invalid: 422,
+  amount_invalid: 422,
   serial_used: 422,
   batch_not_allowed: 422,
   balance_too_low: 422,

@@ -8,6 +8,8 @@ export interface OrderRequest {
   destination: string;
   pin: string;
   zoneId?: string;
+  /** For a product with an open amount, and no other. */
+  amount?: Rupiah;
   inquiryId?: string;
   expectedPrice?: Rupiah;
   /** The transactionId of a duplicate_order refusal. */
@@ -83,6 +85,8 @@ export interface Transaction {
   callPackage: CallPackage | null;
   destination: string;
   zoneId: string | null;
+  /** Of a product with an open amount. Its name ends in it. */
+  amount: Rupiah | null;
   price: Rupiah;
   /** Starts at the saved selling price, or else the price. */
   sellPrice: Rupiah;

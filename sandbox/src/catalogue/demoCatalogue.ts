@@ -1,11 +1,23 @@
 import { saveProducts } from '../../../server/src/catalogue/priceList/storedCatalogue';
 import type { Trx } from '../../../server/src/db/database';
 import { MOBILE_PRODUCTS } from './mobileProducts';
-import { OTHER_PRODUCTS, QUESTION_PREFIX } from './otherProducts';
+import {
+  METER_CODE,
+  OTHER_PRODUCTS,
+  QUESTION_PREFIX,
+  WALLET_NAMES,
+} from './otherProducts';
 
 export const DEMO_PRODUCTS = [...MOBILE_PRODUCTS, ...OTHER_PRODUCTS];
 
-export const METER_LOOKUP_CODE = `${QUESTION_PREFIX}METER`;
+const LOOKUPS = [
+  { categoryCode: 'electricity_token', operator: null, code: METER_CODE },
+  ...Object.entries(WALLET_NAMES).map(([code, operator]) => ({
+    categoryCode: 'e_wallet',
+    operator,
+    code,
+  })),
+];
 
 /** Leaves alone any product that is already there. */
 export async function loadDemoCatalogue(trx: Trx): Promise<void> {
@@ -17,14 +29,16 @@ export async function loadDemoCatalogue(trx: Trx): Promise<void> {
   );
   await trx
     .insertInto('lookups')
-    .values({
-      categoryCode: 'electricity_token',
-      supplierId: trx
-        .selectFrom('suppliers')
-        .select('id')
-        .where('position', '=', 1),
-      supplierCode: METER_LOOKUP_CODE,
-    })
+    .values(
+      LOOKUPS.map(({ code, ...lookup }) => ({
+        ...lookup,
+        supplierId: trx
+          .selectFrom('suppliers')
+          .select('id')
+          .where('position', '=', 1),
+        supplierCode: QUESTION_PREFIX + code,
+      }))
+    )
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -4,6 +4,17 @@ import type { DemoProduct } from './demoProduct';
 /** The stand-in supplier answers a product with this prefix as a question. */
 export const QUESTION_PREFIX = 'CEK';
 
+export const METER_CODE = 'METER';
+
+/** By the prefix of their products' codes. */
+export const WALLET_NAMES = {
+  DANA: 'DANA',
+  GOPAY: 'GoPay',
+  OVO: 'OVO',
+  SHOPEE: 'ShopeePay',
+  LINKAJA: 'LinkAja',
+};
+
 function balances(
   categoryCode: string,
   brands: Record<string, string>,
@@ -31,18 +42,20 @@ const ELECTRICITY = balances(
   500
 ).map((product) => ({ ...product, operator: null }));
 
-const WALLETS = balances(
-  'e_wallet',
-  {
-    DANA: 'DANA',
-    GOPAY: 'GoPay',
-    OVO: 'OVO',
-    SHOPEE: 'ShopeePay',
-    LINKAJA: 'LinkAja',
-  },
-  [10, 20, 50, 100, 200],
-  800
-);
+const WALLETS = [
+  ...balances('e_wallet', WALLET_NAMES, [10, 20, 50, 100, 200], 800),
+  ...Object.entries(WALLET_NAMES).map(([prefix, operator]) =>
+    demoProduct({
+      categoryCode: 'e_wallet',
+      operator,
+      code: `${prefix}BEBAS`,
+      name: `${operator} Bebas Nominal`,
+      basePrice: 1000,
+      cost: 200,
+      openAmount: { min: 10_000, max: 2_000_000, step: 1 },
+    })
+  ),
+];
 
 const CARDS = balances(
   'e_money',

@@ -4,6 +4,7 @@ import type { Answer } from '../serveLocally';
 export const SUPPLIER_MODES = [
   'auto',
   'hold',
+  'sold_out',
   'down',
   'hang',
   'throttle',

@@ -1,14 +1,14 @@
 import { request } from 'undici';
-import type { CallbackRequest } from './wordings';
+import type { CallbackRequest } from './telling';
 
 export async function callBack(
   url: string,
-  { query, type, body }: CallbackRequest
+  { query, type, body, headers }: CallbackRequest
 ): Promise<void> {
   const answer = await request(url, {
     method: body ? 'POST' : 'GET',
     query,
-    headers: { 'content-type': type },
+    headers: { 'content-type': type, ...headers },
     body,
   });
   await answer.body.dump();

@@ -5,7 +5,7 @@ import { randomDigits } from '../../../server/src/util/secrets';
 import { DEMO_PRODUCTS } from '../catalogue/demoCatalogue';
 import type { Purchase } from '../store';
 import { scriptFor } from './scripts';
-import type { BillLabels } from './wordings';
+import type { BillLabels } from './telling';
 
 const CUSTOMERS = ['SITI CONTOH', 'BUDI CONTOH', 'DEWI CONTOH', 'AGUS CONTOH'];
 const ADMIN_FEE = 3000;
@@ -16,12 +16,16 @@ const PRODUCTS = new Map(
   DEMO_PRODUCTS.map((product) => [product.code, product])
 );
 
+export function demoProductOf(code: string) {
+  return PRODUCTS.get(code.toUpperCase());
+}
+
 /** The same destination always has the same owner and bill. */
 function numberFrom(destination: string): number {
   return parseInt(hash('sha1', destination).slice(0, 6), 16);
 }
 
-function customerName(destination: string): string {
+export function customerName(destination: string): string {
   return CUSTOMERS[numberFrom(destination) % CUSTOMERS.length] as string;
 }
 
@@ -29,7 +33,7 @@ export function describeMeter(destination: string): string {
   return `${customerName(destination)}/R1M/900VA`;
 }
 
-function monthsBefore(now: Date, count: number): string[] {
+export function monthsBefore(now: Date, count: number): string[] {
   const jakarta = new Date(now.getTime() + 7 * HOUR_MS);
   const firstOfMonth = Date.UTC(
     jakarta.getUTCFullYear(),
@@ -43,7 +47,7 @@ function monthsBefore(now: Date, count: number): string[] {
   );
 }
 
-function billOf(customerId: string) {
+export function billOf(customerId: string) {
   const months = scriptFor(customerId) === 'arrears' ? 3 : 1;
   const penalty = (months - 1) * 3000;
   const billed = months * (60_000 + (numberFrom(customerId) % 400) * 100);
@@ -52,11 +56,15 @@ function billOf(customerId: string) {
 }
 
 /** A bill costs its total less a commission. Of a product that it does not know, it tells no cost. */
-export function costOf(productCode: string, destination: string): Rupiah {
-  const product = PRODUCTS.get(productCode);
+export function costOf(
+  productCode: string,
+  destination: string,
+  amount = 0
+): Rupiah {
+  const product = demoProductOf(productCode);
   return product?.categoryCode === 'bills'
     ? billOf(destination).total - COMMISSION
-    : (product?.cost ?? 0);
+    : (product?.cost ?? 0) + amount;
 }
 
 export function describeBill(
@@ -66,7 +74,7 @@ export function describeBill(
   now: Date
 ): string {
   const { months, penalty, billed, fee, total } = billOf(customerId);
-  const isBpjs = billerCode.startsWith('BPJS');
+  const isBpjs = billerCode.toUpperCase().startsWith('BPJS');
   return [
     labels.name + customerName(customerId),
     labels.billed + billed,
@@ -76,7 +84,7 @@ export function describeBill(
     labels.months + months,
     labels.period + (isBpjs ? months : monthsBefore(now, months).join(',')),
     ...(isBpjs ? ['PST:2'] : []),
-    ...(billerCode.startsWith('PLN')
+    ...(billerCode.toUpperCase().startsWith('PLN')
       ? ['TARIF:R1', 'DAYA:900', `${labels.meter}10100-${10_100 + 80 * months}`]
       : []),
   ].join('/');
@@ -87,7 +95,7 @@ export function inventSn(
   { product: productCode, destination, boughtAt }: Purchase,
   labels: BillLabels
 ): string {
-  const product = PRODUCTS.get(productCode);
+  const product = demoProductOf(productCode);
   switch (product?.categoryCode) {
     case 'electricity_token': {
       const token = groupInFours(randomDigits(20)).join('-');

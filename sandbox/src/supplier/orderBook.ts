@@ -2,15 +2,23 @@ import { DAY_MS, SECOND_MS, startOfJakartaDayMs } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import { later } from '../../../server/src/util/time';
 import type { Purchase, Store } from '../store';
+import type { BillLabels, Telling } from './telling';
 import { costOf, inventSn } from './inventSn';
 import { failureFor, scriptFor } from './scripts';
-import { wordingOf } from './wordings';
-import type { Telling } from './wordings';
 
 export type Call = Pick<
   Purchase,
   'reference' | 'product' | 'destination' | 'counter'
->;
+> & { amount?: Rupiah };
+
+/** How a supplier tells a new order from an old one. */
+export interface Habits {
+  isCheck: boolean;
+  /** Otherwise a known reference buys again. */
+  remembers(known: Purchase): boolean;
+  /** One product goes to one destination once a day, for each counter. */
+  guardsRepeats: boolean;
+}
 
 export interface Result {
   status: 'success' | 'failed';
@@ -28,7 +36,7 @@ const DETAILS_KEPT_MS = 7 * DAY_MS;
 
 export const nextStep = () => later(new Date(), STEP_MS);
 
-function tell(purchase: Purchase, balance: Rupiah): Telling {
+export function tell(purchase: Purchase, balance: Rupiah): Telling {
   const { status, sn, destination } = purchase;
   const [code, detail] =
     status === 'failed'
@@ -55,23 +63,26 @@ export function findPurchase(store: Store, reference: number) {
     .executeTakeFirst();
 }
 
+export function isFromToday({ boughtAt }: Purchase, now: Date): boolean {
+  return boughtAt.getTime() >= startOfJakartaDayMs(now.getTime());
+}
+
 /** Nothing for a check of a reference that it has never seen. */
 export function takeOrder(
   store: Store,
   call: Call,
-  isCheck: boolean,
+  { isCheck, remembers, guardsRepeats }: Habits,
   now: Date
 ) {
   const today = new Date(startOfJakartaDayMs(now.getTime()));
-  const { reference, ...repeat } = call;
+  const { reference, amount, ...repeat } = call;
   return store
     .transaction()
     .execute(async (trx): Promise<Telling | undefined> => {
       const { balance, supplierMode } = await addToBalance(trx, 0);
       const known = await findPurchase(trx, reference);
       if (!known && isCheck) return undefined;
-      // Like the worst real ones, it takes yesterday's reference for a new order.
-      if (known && known.boughtAt >= today) {
+      if (known && remembers(known)) {
         await trx
           .updateTable('sandboxPurchases')
           .set({ sends: known.sends + (isCheck ? 0 : 1) })
@@ -86,24 +97,27 @@ export function takeOrder(
         .where('boughtAt', '>=', today)
         .where('status', '<>', 'failed')
         .executeTakeFirst();
-      if (earlier)
+      if (earlier && guardsRepeats)
         return { ...tell(earlier, balance), reference, isRepeat: true };
 
-      const cost = costOf(call.product, call.destination);
-      if (cost > balance) {
-        const refusal = {
-          status: 'failed',
-          code: 43,
-          detail: 'Saldo tidak cukup',
-        } as const;
-        return { ...call, ...refusal, cost, balance };
-      }
+      const cost = costOf(call.product, call.destination, amount);
+      const refuse = (code: number, detail: string): Telling => ({
+        ...call,
+        status: 'failed',
+        code,
+        detail,
+        cost,
+        balance,
+      });
+      if (supplierMode === 'sold_out') return refuse(45, 'Stok sedang kosong');
+      if (cost > balance) return refuse(43, 'Saldo tidak cukup');
       const waits =
         supplierMode === 'hold' || scriptFor(call.destination) === 'stall';
       const purchase = await trx
         .insertInto('sandboxPurchases')
         .values({
-          ...call,
+          ...repeat,
+          reference,
           cost,
           status: 'pending',
           sends: 1,
@@ -116,24 +130,23 @@ export function takeOrder(
     });
 }
 
-/** Gives a purchase its result, even against an earlier one, and the callback that tells of it. */
+/** Gives a purchase its result, even against an earlier one. */
 export function conclude(
   store: Store,
   { id }: Purchase,
   { status, ...given }: Result,
+  labels: BillLabels,
   nextStepAt: Date | null
-) {
+): Promise<Telling> {
   return store.transaction().execute(async (trx) => {
-    const wording = wordingOf(await addToBalance(trx, 0));
+    await addToBalance(trx, 0);
     const before = await trx
       .selectFrom('sandboxPurchases')
       .selectAll()
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    const {
-      cost = before.cost,
-      sn = before.sn ?? inventSn(before, wording.bill),
-    } = given;
+    const { cost = before.cost, sn = before.sn ?? inventSn(before, labels) } =
+      given;
     const after = await trx
       .updateTable('sandboxPurchases')
       .set({
@@ -150,7 +163,7 @@ export function conclude(
       trx,
       charged(before) - charged(after)
     );
-    return wording.callback(tell(after, balance));
+    return tell(after, balance);
   });
 }
 

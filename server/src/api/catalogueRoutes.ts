@@ -20,7 +20,9 @@ import {
   filter,
   listOf,
   nothing,
+  optional,
   sellPriceBody,
+  text,
 } from './fields';
 import { answers, category, product, savedPrice } from './models';
 import { customerOf } from './signedIn';
@@ -76,7 +78,11 @@ export function catalogueRoutes(api: Api, context: Context): void {
     '/lookups',
     {
       schema: {
-        body: z.object({ categoryCode: code, destination }),
+        body: z.object({
+          categoryCode: code,
+          operator: optional(text(100)),
+          destination,
+        }),
         response: slowAnswers(lookup),
       },
     },

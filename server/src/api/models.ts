@@ -85,9 +85,7 @@ export const product = model<Api.Product>(
     destinationPattern: stringOrNull,
     zonePattern: stringOrNull,
     closedHours: z.object({ from: string, until: string }).nullable(),
-    openAmount: z
-      .object({ min: z.number(), max: z.number(), step: z.number() })
-      .nullable(),
+    openAmount: z.object({ min: rupiah, max: rupiah, step: rupiah }).nullable(),
     callPackage: callPackage.nullable(),
   })
 );
@@ -143,6 +141,7 @@ export const transaction = model<Api.Transaction>(
     callPackage: callPackage.nullable(),
     destination: string,
     zoneId: stringOrNull,
+    amount: rupiah.nullable(),
     price: rupiah,
     sellPrice: rupiah,
     status: z.enum(TRANSACTION_STATUSES),

@@ -40,6 +40,7 @@ const payment = z.object({
 const orderBody = payment.extend({
   destination,
   zoneId: optional(destination),
+  amount: optional(rupiah),
   inquiryId: optional(id),
   repeatOf: optional(id),
 });
@@ -69,6 +70,7 @@ export function orderRoutes(
       destinations: isBatch ? typed : [typed],
       isBatch,
       zoneId: body.zoneId,
+      amount: body.amount,
       inquiryId: body.inquiryId,
       expectedPrice: body.expectedPrice,
       repeatOf: body.repeatOf,

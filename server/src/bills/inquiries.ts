@@ -10,7 +10,7 @@ import {
 import type { Database } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
-import type { Admission } from '../fulfilment/admission';
+import type { Supplier } from '../suppliers/supplier';
 import { invalidField, notFound, Refusal } from '../util/errors';
 import { refuseIfBeingPaid, refuseIfPaid } from './earlierPayment';
 import { priceBill } from './priceBill';
@@ -39,7 +39,7 @@ export function findInquiry(db: Database, userId: string, id: string) {
 
 /** Nothing while the supplier is still being asked. */
 export async function createInquiry(
-  parts: Asking & { admission: Admission },
+  parts: Asking & { suppliers: Supplier[] },
   userId: string,
   request: InquiryRequest,
   waitMs: number
@@ -51,26 +51,33 @@ export async function createInquiry(
     throw invalidField('billerCode', 'this product is not a biller');
   }
   const createdAt = now();
-  const { inquiryCode, rpIncludesFee = null } =
-    requireOnSale(listing, createdAt)[0] ?? {};
+  const offers = requireOnSale(listing, createdAt).filter(
+    (it) => it.inquiryCode
+  );
   const customerId = requireDestination(listing, request.customerId);
-  if (!inquiryCode) throw new Refusal('out_of_stock');
-  if (!(await parts.admission.isOpen())) throw new Refusal('service_busy');
+  if (offers.length === 0) throw new Refusal('out_of_stock');
+  const routes = (await parts.admission.queues())
+    .open(offers)
+    .map(({ supplierId, inquiryCode }) => ({
+      supplierId,
+      supplierCode: inquiryCode as string,
+    }));
+  if (routes.length === 0) throw new Refusal('service_busy');
   // Asked now, the supplier could well say that it is paid.
   await refuseIfBeingPaid(db, { userId, billerCode: code, customerId });
 
-  const answer = await askSupplier(
-    parts,
-    {
-      userId,
-      productCode: inquiryCode,
-      destination: customerId,
-      expects: 'bill',
-    },
-    waitMs
-  );
-  if (!answer) return undefined;
-  const quoted = answer.bill && priceBill(answer.bill, rpIncludesFee);
+  const question = {
+    userId,
+    topic: code,
+    destination: customerId,
+    expects: 'bill',
+  } as const;
+  const asked = await askSupplier(parts, question, routes, waitMs);
+  if (!asked) return undefined;
+  const { answer, supplierId } = asked;
+  const offer = offers.find((it) => it.supplierId === supplierId);
+  if (!offer) throw new Refusal('service_busy');
+  const quoted = answer.bill && priceBill(answer.bill, offer.rpIncludesFee);
   if (!quoted) {
     await raiseAlert(db, { kind: 'bill_unreadable', detail: code }, createdAt);
     throw new Refusal('service_busy');
@@ -86,12 +93,23 @@ export async function createInquiry(
   const expiresAt = new Date(
     Math.min(
       createdAt.getTime() + INQUIRY_LIFETIME_MS,
-      nextJakartaMidnightMs(answer.askedAt.getTime())
+      nextJakartaMidnightMs(asked.askedAt.getTime())
     )
   );
+  const supplier = parts.suppliers.find(({ id }) => id === supplierId);
   return db
     .insertInto('inquiries')
-    .values({ ...quote, supplierTotal: quoted.total, createdAt, expiresAt })
+    .values({
+      ...quote,
+      supplierTotal: quoted.total,
+      supplierId,
+      supplierCode: offer.supplierCode,
+      paymentReference: supplier?.dialect.paysUnderInquiry
+        ? asked.reference
+        : null,
+      createdAt,
+      expiresAt,
+    })
     .returningAll()
     .executeTakeFirstOrThrow()
     .then(toInquiry);
@@ -120,6 +138,13 @@ export async function claimInquiry(
     .selectFrom('sales')
     .select('id')
     .where('inquiryId', '=', inquiry.id)
+    // Requests that shared one question each got an inquiry with its reference.
+    .unionAll(
+      db
+        .selectFrom('attempts')
+        .select('saleId as id')
+        .where('reference', '=', inquiry.paymentReference)
+    )
     .executeTakeFirst();
   if (spent || inquiry.expiresAt <= now) throw new Refusal('inquiry_expired');
   return inquiry;

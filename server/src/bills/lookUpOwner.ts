@@ -15,20 +15,24 @@ export async function lookUpOwner(
   waitMs: number
 ): Promise<Lookup | undefined> {
   const category = await findCategory(parts.db, request.categoryCode);
-  const lookup = await liveLookups(parts.db)
-    .where('categoryCode', '=', category.code)
-    .executeTakeFirstOrThrow(notFound);
+  const { categoryCode, operator = null } = request;
+  const lookups = await liveLookups(parts.db)
+    .where('categoryCode', '=', categoryCode)
+    .where((eb) => eb('operator', 'is', null).or('operator', '=', operator))
+    .execute();
+  if (lookups.length === 0) throw notFound();
   const rule = destinationRule(category);
-  const answer = await askSupplier(
+  const asked = await askSupplier(
     parts,
     {
       userId,
-      productCode: lookup.supplierCode,
+      topic: `${categoryCode} ${operator ?? ''}`,
       destination: requireDestination({ rule }, request.destination),
       expects: 'owner',
     },
+    (await parts.admission.queues()).open(lookups),
     waitMs
   );
-  if (answer && !answer.owner) throw new Refusal('service_busy');
-  return answer?.owner;
+  if (asked && !asked.answer.owner) throw new Refusal('service_busy');
+  return asked?.answer.owner;
 }

@@ -4,7 +4,8 @@ import pLimit from 'p-limit';
 import type { LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
 import type { DbAndClock } from '../db/database';
-import type { Reading, Report } from '../suppliers/port';
+import type { Row } from '../db/tables';
+import type { Report, Subject } from '../suppliers/port';
 import type { Supplier } from '../suppliers/supplier';
 
 /** The rest are kept for orders, however slow the answers are. */
@@ -13,9 +14,45 @@ const SHARE_OF_CALLS = 3 / 4;
 /** In case a callback is lost. */
 const CHECK_GAPS_MS = [3, 5, 8, 12, 15, 15].map((gap) => gap * SECOND_MS);
 
+/** A supplier that can be asked, and its code for the question. */
+export type Route = Pick<
+  Row<'supplierQuestions'>,
+  'supplierId' | 'supplierCode'
+>;
+
+type Asked = Pick<
+  Row<'supplierQuestions'>,
+  'reference' | 'destination' | 'expects'
+>;
+
+function subjectOf(
+  { reference, destination, expects }: Asked,
+  { supplierCode }: Route
+): Subject {
+  return {
+    reference,
+    productCode: supplierCode,
+    destination,
+    expects,
+    isQuestion: true,
+  };
+}
+
 /** A success can come before its details, and an unanswered call may still be called back. */
-function isAnswer({ verdict, sn }: Report): boolean {
-  return verdict === 'failed' || (verdict === 'success' && sn !== undefined);
+function isAnswer({ verdict, sn, bill, owner }: Report): boolean {
+  return (
+    verdict === 'failed' ||
+    (verdict === 'success' && Boolean(sn ?? bill ?? owner))
+  );
+}
+
+/** Another supplier may do better. */
+function isSuppliersTrouble({
+  verdict,
+  reason = 'unavailable',
+}: Report): boolean {
+  const causes = ['unavailable', 'out_of_stock', 'product_closed', 'timeout'];
+  return verdict !== 'success' && causes.includes(reason);
 }
 
 function isTurnedAway({ evidence, fault }: Report): boolean {
@@ -24,21 +61,29 @@ function isTurnedAway({ evidence, fault }: Report): boolean {
 
 /** Follows questions to their answers, whether or not a request is still waiting. */
 export class Questioner {
-  readonly #limit: LimitFunction;
+  readonly #lines: Map<number, { supplier: Supplier; limit: LimitFunction }>;
   readonly #pursuits = new Map<Promise<void>, AbortController>();
 
   constructor(
     private readonly records: DbAndClock,
-    private readonly supplier: Supplier,
+    suppliers: Supplier[],
     private readonly log: Logger
   ) {
-    this.#limit = pLimit(Math.ceil(supplier.pace.callsAtOnce * SHARE_OF_CALLS));
+    this.#lines = new Map(
+      suppliers.map((supplier) => [
+        supplier.id,
+        {
+          supplier,
+          limit: pLimit(Math.ceil(supplier.pace.callsAtOnce * SHARE_OF_CALLS)),
+        },
+      ])
+    );
   }
 
-  /** Never rejects. */
-  pursue(question: Reading): Promise<void> {
+  /** Asks each route in turn, until one is not in trouble. Never rejects. */
+  pursue(question: Asked, routes: Route[]): Promise<void> {
     const stopper = new AbortController();
-    const pursuit = this.#askUntilAnswered(question, stopper.signal)
+    const pursuit = this.#askInTurn(question, routes, stopper.signal)
       .catch((err: unknown) => {
         if (!stopper.signal.aborted) this.log.error({ err }, 'question failed');
       })
@@ -48,10 +93,15 @@ export class Questioner {
   }
 
   /** Keeps a callback for whichever process is waiting on it. */
-  async hear(reference: number, read: (reading: Reading) => Report) {
+  async hear(
+    supplierId: number,
+    reference: number,
+    read: (subject: Subject) => Report
+  ) {
     const question = await this.#unanswered(reference);
-    const report = question && read(question);
-    if (report && isAnswer(report)) await this.#record(reference, report);
+    if (question?.supplierId !== supplierId) return;
+    const report = read(subjectOf(question, question));
+    if (isAnswer(report)) await this.#record(reference, supplierId, report);
   }
 
   /** Resolves once the calls under way have ended. */
@@ -60,12 +110,38 @@ export class Questioner {
     await Promise.all(this.#pursuits.keys());
   }
 
-  async #askUntilAnswered(question: Reading, signal: AbortSignal) {
+  async #askInTurn(question: Asked, routes: Route[], signal: AbortSignal) {
+    const { reference } = question;
     const endMs = performance.now() + QUESTION_PATIENCE_MS;
+    for (const [turn, route] of routes.entries()) {
+      if (turn > 0) await this.#turnTo(reference, route);
+      const answer = await this.#askUntilAnswered(
+        question,
+        route,
+        endMs,
+        signal
+      );
+      if (!answer) return;
+      if (turn === routes.length - 1 || !isSuppliersTrouble(answer)) {
+        return this.#record(reference, route.supplierId, answer);
+      }
+    }
+  }
+
+  /** Nothing when no answer came, or a callback brought it. */
+  async #askUntilAnswered(
+    question: Asked,
+    route: Route,
+    endMs: number,
+    signal: AbortSignal
+  ) {
+    const line = this.#lines.get(route.supplierId);
+    if (!line) return undefined;
+    const subject = subjectOf(question, route);
     const leftMs = () => endMs - performance.now();
     const ask = (kind: 'send' | 'check') =>
-      this.#limit(() =>
-        this.supplier.ask(kind, question, {
+      line.limit(() =>
+        line.supplier.ask(kind, subject, {
           timeoutMs: Math.max(leftMs(), 1),
           isStillWanted: () => leftMs() > 0 && !signal.aborted,
         })
@@ -73,28 +149,50 @@ export class Questioner {
 
     let report = await ask('send');
     let isFinal = isAnswer(report) || isTurnedAway(report);
-    for (const gapMs of CHECK_GAPS_MS) {
+    const gapsMs = line.supplier.dialect.checkTerms(subject)
+      ? CHECK_GAPS_MS
+      : [];
+    for (const gapMs of gapsMs) {
       if (isFinal || leftMs() < gapMs) break;
       await sleep(gapMs, undefined, { signal });
-      if (!(await this.#unanswered(question.reference))) return;
+      if (!(await this.#unanswered(question.reference))) return undefined;
       const isLost = ['not_found', 'throttled'].includes(report.evidence);
       report = await ask(isLost ? 'send' : 'check');
       const isOfQuestion = ['status', 'duplicate'].includes(report.evidence);
       isFinal = isAnswer(report) && (isLost || isOfQuestion);
     }
-    if (isFinal) await this.#record(question.reference, report);
+    return isFinal ? report : undefined;
+  }
+
+  async #turnTo(reference: number, { supplierId, supplierCode }: Route) {
+    await this.records.db
+      .updateTable('supplierQuestions')
+      .set({ supplierId, supplierCode })
+      .where('reference', '=', reference)
+      .where('answer', 'is', null)
+      .execute();
   }
 
   #unanswered(reference: number) {
     return this.records.db
       .selectFrom('supplierQuestions')
-      .select(['reference', 'productCode', 'destination', 'expects'])
+      .select([
+        'reference',
+        'supplierId',
+        'supplierCode',
+        'destination',
+        'expects',
+      ])
       .where('reference', '=', reference)
       .where('answer', 'is', null)
       .executeTakeFirst();
   }
 
-  async #record(reference: number, answer: Report): Promise<void> {
+  async #record(
+    reference: number,
+    supplierId: number,
+    answer: Report
+  ): Promise<void> {
     const { db, now } = this.records;
     // A duplicate notice repeats what an earlier question cost.
     if (answer.cost && answer.evidence === 'status') {
@@ -108,6 +206,7 @@ export class Questioner {
       .updateTable('supplierQuestions')
       .set({ answer })
       .where('reference', '=', reference)
+      .where('supplierId', '=', supplierId)
       .where('answer', 'is', null)
       .execute();
   }

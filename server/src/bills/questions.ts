@@ -5,19 +5,21 @@ import { sql } from 'kysely';
 import { spendTry } from '../accounts/rateLimit';
 import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
+import type { Admission } from '../fulfilment/admission';
 import type { Report } from '../suppliers/port';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
-import type { Questioner } from './questioner';
+import type { Questioner, Route } from './questioner';
 
 /** Something that buys nothing: a bill, or whose a destination is. */
 type Question = Pick<
   Row<'supplierQuestions'>,
-  'userId' | 'productCode' | 'destination' | 'expects'
+  'userId' | 'topic' | 'destination' | 'expects'
 >;
 
 export interface Asking extends DbAndClock {
   questioner: Questioner;
+  admission: Admission;
 }
 
 const POLL_MS = 200;
@@ -47,7 +49,8 @@ async function close({ db }: Asking, reference: number): Promise<void> {
 /** A repeated request joins the question that is being asked, in whichever process. */
 async function findOrAsk(
   asking: Asking,
-  question: Question
+  question: Question,
+  routes: Route[]
 ): Promise<{ asked: Row<'supplierQuestions'>; answered?: Promise<void> }> {
   const { db, now, questioner } = asking;
   const earlier = await db
@@ -62,29 +65,39 @@ async function findOrAsk(
     if (later(earlier.askedAt, lastsMs) > now()) return { asked: earlier };
     await close(asking, earlier.reference);
   }
+  const [first] = routes;
+  if (!first) throw new Refusal('service_busy');
+  const { supplierId, supplierCode } = first;
   const key = `question:${question.userId}`;
   const limit = { key, allowed: QUESTIONS_PER_MINUTE, windowMs: MINUTE_MS };
   await spendTry(db, limit, now());
   const reference = sql<number>`new_reference(${now()})`;
   const fresh = await db
     .insertInto('supplierQuestions')
-    .values({ ...question, reference, askedAt: now() })
+    .values({
+      ...question,
+      supplierId,
+      supplierCode,
+      reference,
+      askedAt: now(),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
   // Another request got in first, and may already have closed it. The rate limit bounds this.
-  if (!fresh) return findOrAsk(asking, question);
-  return { asked: fresh, answered: questioner.pursue(fresh) };
+  if (!fresh) return findOrAsk(asking, question, routes);
+  return { asked: fresh, answered: questioner.pursue(fresh, routes) };
 }
 
 /** The supplier's answer, or nothing while it is still being asked after `waitMs`. */
 export async function askSupplier(
   asking: Asking,
   question: Question,
+  routes: Route[],
   waitMs: number
-): Promise<(Report & { askedAt: Date }) | undefined> {
+): Promise<(Row<'supplierQuestions'> & { answer: Report }) | undefined> {
   const endMs = performance.now() + waitMs;
-  let { asked, answered } = await findOrAsk(asking, question);
+  let { asked, answered } = await findOrAsk(asking, question, routes);
   const { reference } = asked;
   const givenUpAt = later(asked.askedAt, QUESTION_PATIENCE_MS);
   while (!asked.answer && asking.now() < givenUpAt) {
@@ -98,8 +111,8 @@ export async function askSupplier(
       .executeTakeFirstOrThrow();
   }
   await close(asking, reference);
-  const { answer, askedAt } = asked;
-  if (answer?.verdict === 'success') return { ...answer, askedAt };
+  const { answer } = asked;
+  if (answer?.verdict === 'success') return { ...asked, answer };
   throw new Refusal(
     (answer?.reason && REFUSALS[answer.reason]) ?? 'service_busy'
   );

@@ -42,7 +42,7 @@ test.each([
   ['delete from ledger_entries', /only ever added/],
   ['delete from debts', /only ever added/],
   [
-    "insert into attempts (reference, sale_id, supplier_id, lineage, lane, turn, expires_at) select 1, id, 1, 1, 'single', 1, now() from sales",
+    "insert into attempts (reference, sale_id, supplier_id, supplier_code, lineage, lane, turn, expires_at) select 1, id, 1, 'S10', 1, 'single', 1, now() from sales",
     /unique/,
   ],
   ['truncate ledger_entries', /only ever added/],

@@ -40,6 +40,6 @@ test('a product that is charged above its price is paused, and staff see the los
   expect((await books()).margin).toBe(-1000);
   const office = await signInToOffice(sandbox.url);
   expect((await office.open('/alerts')).text).toContain(
-    'TSELDATA25 cost Rp26,000 and sold for Rp25,000'
+    'TSELDATA25 cost Rp26,000 at main and sold for Rp25,000'
   );
 });

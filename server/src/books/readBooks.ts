@@ -1,4 +1,5 @@
 import type { Rupiah } from '@topup/contract';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
 export interface Period {
@@ -20,6 +21,8 @@ export interface Books extends Figures {
   categories: (Figures & { code: string; name: string })[];
   /** What suppliers charged for bill inquiries and look-ups. */
   inquiryFees: Rupiah;
+  /** What suppliers charged for attempts that they failed and then delivered after all. */
+  deliveredTwice: Rupiah;
   /** What deleted accounts still owed. */
   writtenOff: Rupiah;
 }
@@ -53,7 +56,7 @@ async function salesByCategory(db: Database, { from, to }: Period) {
 export async function readBooks(db: Database, period: Period): Promise<Books> {
   const { from, to } = period;
   const categories = await salesByCategory(db, period);
-  const { fees, debts } = await db
+  const { fees, twice, debts } = await db
     .selectNoFrom((eb) => [
       eb
         .selectFrom('questionFees')
@@ -61,6 +64,15 @@ export async function readBooks(db: Database, period: Period): Promise<Books> {
         .where('createdAt', '>=', from)
         .where('createdAt', '<', to)
         .as('fees'),
+      eb
+        .selectFrom('attempts')
+        .innerJoin('sales', 'id', 'saleId')
+        .select(({ fn }) => fn.sum<number>('cost').as('sum'))
+        .where('attempts.status', '=', sql.lit('failed'))
+        .where('cost', 'is not', null)
+        .where('createdAt', '>=', from)
+        .where('createdAt', '<', to)
+        .as('twice'),
       eb
         .selectFrom('debts')
         .select(({ fn, neg }) => fn.sum<number>(neg('amount')).as('sum'))
@@ -79,6 +91,7 @@ export async function readBooks(db: Database, period: Period): Promise<Books> {
     margin: sum('margin'),
     ordersAtListedCost: sum('ordersAtListedCost'),
     inquiryFees: fees ?? 0,
+    deliveredTwice: twice ?? 0,
     writtenOff: debts ?? 0,
     categories,
   };

@@ -48,8 +48,11 @@ export async function readSaleRecord(db: Database, receiptNumber: number) {
     alerts: await openAlerts(db).where('saleId', '=', sale.id).execute(),
     messages: db
       .selectFrom('supplierMessages')
-      .selectAll()
-      .where('saleId', '=', sale.id)
-      .orderBy('id', 'desc'),
+      .innerJoin('attempts', 'attempts.reference', 'supplierMessages.reference')
+      .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+      .selectAll('supplierMessages')
+      .select('name as supplier')
+      .where('supplierMessages.saleId', '=', sale.id)
+      .orderBy('supplierMessages.id', 'desc'),
   };
 }

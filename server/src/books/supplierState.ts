@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { IS_ALIVE } from '../fulfilment/presence';
 
-export function readSupplierState(db: Database, id: number) {
+/** Those in the settings first, in their order. */
+export function readSupplierStates(db: Database) {
   const workers = sql<number>`(
     select count(*) from workers where supplier_id = suppliers.id and ${sql.raw(IS_ALIVE)}
   )`;
@@ -10,6 +11,11 @@ export function readSupplierState(db: Database, id: number) {
     .selectFrom('suppliers')
     .selectAll()
     .select(workers.as('workers'))
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
 }
+
+export type SupplierState = Awaited<
+  ReturnType<typeof readSupplierStates>
+>[number];

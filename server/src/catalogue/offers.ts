@@ -4,6 +4,10 @@ import type { Row } from '../db/tables';
 
 export type Offer = Row<'offers'>;
 
+/** SQL for whether the offer `o` of the supplier `s` may be used. */
+export const LIVE_OFFER =
+  'o.in_stock and not o.is_paused and s.position is not null and not s.is_paused';
+
 /** SQL for the offers of the product `p` that may be used, cheapest first. */
 export const LIVE_OFFERS = `(
   select coalesce(json_agg(json_build_object(
@@ -12,9 +16,12 @@ export const LIVE_OFFERS = `(
     'inquiryCode', o.inquiry_code, 'rpIncludesFee', o.rp_includes_fee, 'isPaused', o.is_paused
   ) order by o.cost, s.position), '[]')
   from offers o join suppliers s on s.id = o.supplier_id
-  where o.product_code = p.code and o.in_stock and not o.is_paused
-    and s.position is not null and not s.is_paused
+  where o.product_code = p.code and ${LIVE_OFFER}
 )`;
+
+export function costOf({ cost }: Offer, openAmount: Rupiah | null): Rupiah {
+  return cost + (openAmount ?? 0);
+}
 
 export function withinPrice(offers: Offer[], price: Rupiah): Offer[] {
   return offers.filter(({ cost }) => cost <= price);

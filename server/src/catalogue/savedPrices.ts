@@ -8,12 +8,15 @@ function selectSaved({ db }: DbAndClock, userId: string) {
     .selectFrom('savedPrices')
     .innerJoin('products', 'products.code', 'productCode')
     .innerJoin('categories', 'categories.code', 'categoryCode')
-    .select([
+    .select((eb) => [
       'productCode',
       'products.name as productName',
       'categoryCode',
       'sellPrice',
-      'needsInquiry as isFee',
+      eb('needsInquiry', '=', true)
+        .or('openAmount', 'is not', null)
+        .$castTo<boolean>()
+        .as('isFee'),
       'basePrice',
     ])
     .where('userId', '=', userId);

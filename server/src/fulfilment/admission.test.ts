@@ -88,7 +88,7 @@ describe('while the balance route answers', () => {
     link.meddle = FAITHFUL;
     await eventually(async () => (await user.order(CHEAP)).code === 'ok');
     await sandbox.workers.runDue();
-    expect(sandbox.context.supplier.health.isSound).toBe(true);
+    expect(sandbox.context.suppliers[0].health.isSound).toBe(true);
   });
 });
 
@@ -157,7 +157,7 @@ test('orders beyond what a hanging supplier can take are refused, and those queu
 });
 
 test('sends that get 429 slow down and heal, and none is bought twice', async () => {
-  const { pace } = sandbox.context.supplier;
+  const { pace } = sandbox.context.suppliers[0];
   const tooMany = { status: 429, text: 'Too Many Requests' };
   link.meddle = () => tooMany;
   const turnedAway = await sent();

@@ -8,70 +8,119 @@ import { IS_ALIVE, roomOf } from './presence';
 const READING_LASTS_MS = 200;
 
 interface LaneLoad {
+  supplierId: number;
   lane: Lane;
   waiting: number;
   /** At the workers of other processes. */
   room: number;
 }
 
-const selectLoads = prepared<[number, string | null], LaneLoad>(`
-  select lane,
+interface AtSupplier {
+  supplierId: number;
+}
+
+const selectLoads = prepared<[number[], string | null], LaneLoad>(`
+  select s.id as supplier_id, lane,
     (select count(*) from (
       select from attempts a
-      where supplier_id = $1 and a.lane = lanes.lane and step = 'send' and due_at is not null
+      where supplier_id = s.id and a.lane = lanes.lane and step = 'send' and due_at is not null
       order by turn offset 0
     ) queued) as waiting,
     (select coalesce(sum(case lane when 'single' then single_room else batch_room end), 0)
-      from workers
-      where supplier_id = $1 and id is distinct from $2::uuid and ${IS_ALIVE}
+      from workers w
+      where supplier_id = s.id and w.id is distinct from $2::uuid and ${IS_ALIVE}
     ) as room
-  from unnest(array['single', 'batch']) lanes (lane)
+  from unnest($1::integer[]) s (id), unnest(array['single', 'batch']) lanes (lane)
 `);
+
+/** The suppliers' queues, as lately read. */
+export class Queues {
+  constructor(
+    private readonly loads: LaneLoad[],
+    private readonly suppliers: Supplier[],
+    private readonly hasOwnWorker: boolean
+  ) {}
+
+  /** The first of `choices` whose supplier can send this many soon. */
+  choose<Choice extends AtSupplier>(
+    choices: Choice[],
+    lane: Lane,
+    count: number
+  ): Choice | undefined {
+    return this.open(choices, lane).find((choice) => {
+      const load = this.#loadOf(choice, lane) as LaneLoad;
+      return load.waiting + count <= this.#roomIn(load);
+    });
+  }
+
+  /** Those with a live worker and a supplier that takes orders, however long its queue. */
+  open<Choice extends AtSupplier>(
+    choices: Choice[],
+    lane: Lane = 'single'
+  ): Choice[] {
+    const isAway = (choice: Choice) =>
+      Number(this.#supplierOf(choice)?.health.fault === 'no_connection');
+    return choices
+      .filter((choice) => {
+        const load = this.#loadOf(choice, lane);
+        return load && this.#roomIn(load) > 0;
+      })
+      .sort((one, other) => isAway(one) - isAway(other));
+  }
+
+  join(choice: AtSupplier, lane: Lane, count: number): void {
+    (this.#loadOf(choice, lane) as LaneLoad).waiting += count;
+  }
+
+  #supplierOf({ supplierId }: AtSupplier): Supplier | undefined {
+    return this.suppliers.find(({ id }) => id === supplierId);
+  }
+
+  #loadOf({ supplierId }: AtSupplier, lane: Lane): LaneLoad | undefined {
+    return this.loads.find(
+      (load) => load.supplierId === supplierId && load.lane === lane
+    );
+  }
+
+  #roomIn(load: LaneLoad): number {
+    if (!this.hasOwnWorker) return load.room;
+    const supplier = this.#supplierOf(load) as Supplier;
+    // The other workers may only have yet to find out.
+    const elsewhere = supplier.isTakingOrders ? load.room : 0;
+    return roomOf(supplier, load.lane) + elsewhere;
+  }
+}
 
 /** Money is taken only for what can be sent soon. */
 export class Admission {
-  #reading: { atMs: number; loads: Promise<LaneLoad[]> } | undefined;
+  #reading: { atMs: number; queues: Promise<Queues> } | undefined;
 
   /** `workerId` is this process's own, if it runs workers. */
   constructor(
     private readonly db: Database,
-    private readonly supplier: Supplier,
+    private readonly suppliers: Supplier[],
     private readonly workerId: string | null
   ) {}
 
-  /** Takes places in a lane's queue, if it is short enough, and gives their supplier's id. */
-  async admit(lane: Lane, count: number): Promise<number | undefined> {
-    const load = await this.#loadOf(lane);
-    if (load.waiting + count > this.#roomIn(load)) return undefined;
-    load.waiting += count;
-    return this.supplier.id;
-  }
-
-  /** A worker is alive and its supplier takes orders, however long the queue. */
-  async isOpen(): Promise<boolean> {
-    return this.#roomIn(await this.#loadOf('single')) > 0;
-  }
-
-  #roomIn({ lane, room }: LaneLoad): number {
-    if (!this.workerId) return room;
-    // The other workers may only have yet to find out.
-    const elsewhere = this.supplier.health.isSound ? room : 0;
-    return roomOf(this.supplier, lane) + elsewhere;
-  }
-
-  async #loadOf(lane: Lane): Promise<LaneLoad> {
-    const atMs = performance.now();
-    if (!this.#reading || atMs - this.#reading.atMs > READING_LASTS_MS) {
-      const loads = selectLoads(this.db, this.supplier.id, this.workerId);
+  queues(): Promise<Queues> {
+    const { db, suppliers, workerId } = this;
+    if (
+      !this.#reading ||
+      performance.now() - this.#reading.atMs > READING_LASTS_MS
+    ) {
+      const queues = selectLoads(
+        db,
+        suppliers.map(({ id }) => id),
+        workerId
+      ).then((loads) => new Queues(loads, suppliers, workerId !== null));
       // While it is under way it does not age, so a slow database gets one at a time.
-      const reading = { atMs: Infinity, loads };
+      const reading = { atMs: Infinity, queues };
       this.#reading = reading;
-      loads.then(
+      queues.then(
         () => (reading.atMs = performance.now()),
         () => (this.#reading = undefined)
       );
     }
-    const loads = await orBusy(this.#reading.loads);
-    return loads.find((load) => load.lane === lane) as LaneLoad;
+    return orBusy(this.#reading.queues);
   }
 }

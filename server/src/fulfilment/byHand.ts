@@ -3,7 +3,7 @@ import { alreadyClosed } from '../alerts/closeAlert';
 import type { Trx } from '../db/database';
 import type { Claim } from '../db/tables';
 import { notFound, StaffProblem } from '../util/errors';
-import { isErased, lockCases } from './caseFile';
+import { isAbandoned, isErased, lockCases } from './caseFile';
 import type { CaseFile } from './caseFile';
 import { correct } from './corrections';
 import { isFlagged } from './flags';
@@ -20,15 +20,24 @@ export interface StaffAct {
   now: Date;
 }
 
-async function lockSale({ trx, receiptNumber }: StaffAct): Promise<CaseFile> {
+/** With the attempt that stands, or else the likeliest to have delivered. */
+async function lockSale(
+  { trx, receiptNumber }: StaffAct,
+  claimed?: number
+): Promise<CaseFile> {
   const { reference } = await trx
     .selectFrom('sales')
     .innerJoin('attempts', 'saleId', 'id')
     .select('attempts.reference')
     .where('sales.reference', '=', receiptNumber)
+    .orderBy((eb) => eb('attempts.status', '=', 'failed'))
+    .orderBy((eb) => eb('attempts.reference', '<>', claimed ?? 0))
+    .orderBy((eb) => eb('cost', 'is', null))
     .orderBy('attempts.reference', 'desc')
     .executeTakeFirstOrThrow(notFound);
-  return (await lockCases(trx, [reference], 'wait'))[0] as CaseFile;
+  const file = (await lockCases(trx, [reference], 'wait'))[0] as CaseFile;
+  if (isAbandoned(file)) throw changedMeanwhile(file.sale);
+  return file;
 }
 
 function requireUsable({ snKind }: CaseFile['sale'], { sn }: Claim): void {
@@ -119,8 +128,11 @@ export async function acceptContradiction(
     .select(['claim', 'reference'])
     .where('alerts.id', '=', alertId)
     .where('resolvedAt', 'is', null);
-  const { reference } = await open.executeTakeFirstOrThrow(alreadyClosed);
-  const file = await lockSale({ ...act, receiptNumber: reference });
+  const seen = await open.executeTakeFirstOrThrow(alreadyClosed);
+  const file = await lockSale(
+    { ...act, receiptNumber: seen.reference },
+    seen.claim?.reference
+  );
   const { claim } = await open
     .forUpdate('alerts')
     .executeTakeFirstOrThrow(alreadyClosed);

@@ -4,6 +4,7 @@ import type { Trx } from '../db/database';
 import { list, prepared } from '../db/prepared';
 import { recordColumns } from '../db/recordColumns';
 import type { Row } from '../db/tables';
+import type { Subject } from '../suppliers/port';
 import { flagTimeOf } from './flags';
 import { codeOf, shownSn } from './sn';
 
@@ -62,6 +63,7 @@ export interface CaseFile {
       | 'productCode'
       | 'destination'
       | 'zoneId'
+      | 'amount'
       | 'snKind'
       | 'bill'
       | 'price'
@@ -70,9 +72,13 @@ export interface CaseFile {
       | 'createdAt'
     >;
   attempt: Required<AttemptChanges> &
-    Pick<Row<'attempts'>, 'reference' | 'supplierId'> & {
+    Pick<
+      Row<'attempts'>,
+      'reference' | 'supplierId' | 'supplierCode' | 'lane'
+    > & {
       /** Written before a restore, so more may have happened to it than is known. */
       isInherited: boolean;
+      supplierName: string;
     };
 }
 
@@ -93,13 +99,13 @@ type Joined = CaseFile['attempt'] &
 
 function lockStatement(lock: string) {
   return prepared<[number[]], Joined>(`
-    select a.*, s.* from (
-      select reference, sale_id, supplier_id, ${ATTEMPT_CHANGES.columns},
+    select a.*, s.*, (select name from suppliers where id = a.supplier_id) as supplier_name from (
+      select reference, sale_id, supplier_id, supplier_code, lane, ${ATTEMPT_CHANGES.columns},
         ${IS_INHERITED} as is_inherited
       from attempts where reference = any(${list(1, 'bigint')}) ${lock}
     ) a, lateral (
       select id, user_id, reference as receipt_number, status as sale_status, product_code,
-        destination, zone_id, sn_kind, bill, price, listed_cost, sn, supplier_ref, fail_reason,
+        destination, zone_id, amount, sn_kind, bill, price, listed_cost, sn, supplier_ref, fail_reason,
         flag_at, created_at, settled_at, corrected_at
       from sales where id = a.sale_id ${lock}
     ) s
@@ -153,6 +159,34 @@ const selectOwner = prepared<[string, string], { reference: number }>(`
   select reference from sn_owners join sales on id = sale_id
   where fingerprint = sn_fingerprint($1) and id <> $2 and status = 'success'
 `);
+
+/** What the supplier was asked for. */
+export function subjectOf(
+  sale: Pick<
+    CaseFile['sale'],
+    'destination' | 'zoneId' | 'amount' | 'price' | 'bill'
+  >,
+  attempt: Pick<
+    CaseFile['attempt'],
+    'reference' | 'supplierCode' | 'repeatNumber'
+  >
+): Subject {
+  return {
+    reference: attempt.reference,
+    productCode: attempt.supplierCode,
+    repeatNumber: attempt.repeatNumber,
+    destination: sale.destination,
+    zoneId: sale.zoneId,
+    amount: sale.amount,
+    maxCost: sale.price,
+    expects: sale.bill ? 'bill' : undefined,
+  };
+}
+
+/** It failed, and its sale went on to another supplier. */
+export function isAbandoned({ sale, attempt }: CaseFile): boolean {
+  return attempt.status === 'failed' && sale.status !== 'refunded';
+}
 
 export function isErased({ destination }: CaseFile['sale']): boolean {
   return destination === '';

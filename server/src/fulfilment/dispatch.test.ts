@@ -265,8 +265,8 @@ describe('turns', () => {
     const gate = held();
     link.meddle = (_, deliver) => gate.promise.then(deliver);
     await sql`
-      insert into attempts (reference, sale_id, supplier_id, lineage, status, lane, turn, step, calls, due_at, expires_at, first_sent_at)
-      select n, sale_id, supplier_id, lineage, 'failed', lane, 0, step, 1, due_at - interval '30 seconds', expires_at, first_sent_at
+      insert into attempts (reference, sale_id, supplier_id, supplier_code, lineage, status, lane, turn, step, calls, due_at, expires_at, first_sent_at)
+      select n, sale_id, supplier_id, supplier_code, lineage, 'failed', lane, 0, step, 1, due_at - interval '30 seconds', expires_at, first_sent_at
       from attempts, generate_series(1, 5000) n where sale_id = ${old.id}
     `.execute(db);
     const advancing = sandbox.advance(61);

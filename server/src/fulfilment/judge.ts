@@ -1,15 +1,17 @@
 import { formatRupiah } from '@topup/contract';
 import type { FailReason } from '@topup/contract';
 import type { Alert } from '../alerts/raiseAlert';
+import type { Offer } from '../catalogue/offers';
 import type { AlertKind, Claim } from '../db/tables';
-import type { Fault } from '../suppliers/port';
+import type { Fault, Report } from '../suppliers/port';
 import type {
   AttemptChanges,
   CaseFile,
   CaseUpdate,
   SaleChanges,
 } from './caseFile';
-import { nextStep } from './schedule';
+import { isAbandoned } from './caseFile';
+import { nextStep, NO_STEP } from './schedule';
 import { codeOf, isSameSn } from './sn';
 import { weigh } from './weigh';
 import type { Finding, Hearing } from './weigh';
@@ -19,6 +21,8 @@ export interface Ruling extends CaseUpdate {
   /** The supplier's word against a settled sale. It moves no money by itself. */
   contradiction?: Claim;
   isSoldAtLoss: boolean;
+  /** The attempt has failed, and the sale goes on here. */
+  nextOffer?: Offer;
 }
 
 /** About the seller's account, whichever order revealed them. */
@@ -26,6 +30,17 @@ const ACCOUNT_ALERTS: Partial<Record<Fault, AlertKind>> = {
   deposit_empty: 'supplier_balance_empty',
   login_refused: 'supplier_refused',
 };
+
+/** What users are told for the causes that have no words of their own. */
+const SHOWN_AS = { no_bill: 'rejected', timeout: 'unavailable' } as const;
+
+/** Another supplier could succeed. A time-out is left out: it is the likeliest to be delivered after all. */
+const SUPPLIERS_REASONS: Report['reason'][] = [
+  'out_of_stock',
+  'product_closed',
+  'unavailable',
+  'repeat_refused',
+];
 
 export function contradicts(
   sale: Pick<CaseFile['sale'], 'status' | 'sn' | 'snKind'>,
@@ -42,10 +57,21 @@ function claimOf({ report }: Hearing, finding: Finding): Claim | undefined {
   const { verdict, drewDuplicate } = finding;
   const { sn, cost, reason: cause = 'rejected' } = report;
   if (verdict === 'success') return { verdict, sn, cost: cost || undefined };
-  const reason: FailReason = cause === 'no_bill' ? 'rejected' : cause;
+  const reason: FailReason =
+    cause === 'no_bill' || cause === 'timeout' ? SHOWN_AS[cause] : cause;
   return verdict === 'failed'
     ? { verdict, reason: drewDuplicate ? 'repeat_refused' : reason }
     : undefined;
+}
+
+function failsForSupplier(
+  { report, source }: Hearing,
+  finding: Finding
+): boolean {
+  if (finding.verdict !== 'failed' || source === 'staff') return false;
+  const { reason = report.evidence === 'refusal' ? 'unavailable' : undefined } =
+    report;
+  return finding.drewDuplicate === true || SUPPLIERS_REASONS.includes(reason);
 }
 
 /** What a sale and its attempt become when this is how they ended. */
@@ -99,14 +125,47 @@ function isWorthKeeping({ report, source }: Hearing, { verdict }: Finding) {
   return !isWordless || source === 'send';
 }
 
+function messageOf(hearing: Hearing, finding: Finding): CaseUpdate['message'] {
+  const { source, report } = hearing;
+  return isWorthKeeping(hearing, finding)
+    ? { source, text: report.text, verdict: finding.verdict }
+    : undefined;
+}
+
+/** Its sale is another attempt's now, so whatever it delivers is at the seller's cost. */
+function judgeAbandoned(hearing: Hearing, finding: Finding): Ruling {
+  const { sale, attempt, report } = hearing;
+  const isNews = finding.verdict === 'success' && attempt.cost === null;
+  const costs: Partial<Record<Finding['verdict'], number | null>> = {
+    success: report.cost || (attempt.cost ?? sale.listedCost),
+    failed: null,
+  };
+  const { [finding.verdict]: cost = attempt.cost } = costs;
+  return {
+    file: hearing,
+    attempt: { cost },
+    message: messageOf(hearing, finding),
+    alerts: isNews ? [{ kind: 'abandoned_delivered', saleId: sale.id }] : [],
+    isSoldAtLoss: false,
+  };
+}
+
 /** The one place that decides what a report may do. It reads and writes nothing. */
 export function judge(hearing: Hearing, now: Date): Ruling {
   const { sale, attempt, report, source } = hearing;
   const finding = weigh(hearing);
+  if (isAbandoned(hearing)) return judgeAbandoned(hearing, finding);
   const { verdict } = finding;
   const claim = claimOf(hearing, finding);
-  const contradiction = claim && contradicts(sale, claim) ? claim : undefined;
+  const contradiction =
+    claim && contradicts(sale, claim)
+      ? { ...claim, reference: attempt.reference }
+      : undefined;
+  const nextOffer = failsForSupplier(hearing, finding)
+    ? hearing.nextOffer
+    : undefined;
   const progress = progressOf(hearing, claim, now);
+  if (nextOffer) progress.sale = undefined;
   const cost = contradiction ? undefined : chargedCost(hearing, finding);
 
   const learnt: AttemptChanges = {
@@ -114,7 +173,9 @@ export function judge(hearing: Hearing, now: Date): Ruling {
     drewDuplicate: attempt.drewDuplicate || finding.drewDuplicate === true,
     isAcknowledged:
       attempt.isAcknowledged ||
-      (report.evidence === 'status' && verdict !== 'unknown'),
+      (report.evidence === 'status' &&
+        verdict !== 'unknown' &&
+        source !== 'staff'),
     ...progress.attempt,
   };
   const after = {
@@ -128,7 +189,8 @@ export function judge(hearing: Hearing, now: Date): Ruling {
     ? [{ kind: finding.alert, saleId }]
     : [];
   const accountAlert = report.fault && ACCOUNT_ALERTS[report.fault];
-  if (accountAlert) alerts.push({ kind: accountAlert });
+  if (accountAlert)
+    alerts.push({ kind: accountAlert, detail: attempt.supplierName });
   if (isBillChanged(hearing, progress.sale)) {
     alerts.push({ kind: 'bill_amount_differs', saleId });
   }
@@ -136,19 +198,18 @@ export function judge(hearing: Hearing, now: Date): Ruling {
     cost !== undefined && cost !== attempt.cost && cost > sale.price;
   if (isSoldAtLoss) {
     const [paid, got] = [cost, sale.price].map((it) => formatRupiah(it, 'en'));
-    const detail = `${sale.productCode} cost ${paid} and sold for ${got}`;
+    const detail = `${sale.productCode} cost ${paid} at ${attempt.supplierName} and sold for ${got}`;
     alerts.push({ kind: 'cost_above_price', detail });
   }
 
   return {
     file: hearing,
     sale: progress.sale,
-    attempt: { ...learnt, ...nextStep(after, now) },
-    message: isWorthKeeping(hearing, finding)
-      ? { source, text: report.text, verdict }
-      : undefined,
+    attempt: { ...learnt, ...(nextOffer ? NO_STEP : nextStep(after, now)) },
+    message: messageOf(hearing, finding),
     alerts,
     contradiction,
     isSoldAtLoss,
+    nextOffer,
   };
 }

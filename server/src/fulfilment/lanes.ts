@@ -1,6 +1,9 @@
 import type { Database } from '../db/database';
 import type { Lane } from '../db/tables';
 
+/** Each has its own share of the calls to a supplier, so none waits behind another. */
+export type Queue = Lane | 'check';
+
 export function laneOf(destinationCount: number): Lane {
   return destinationCount > 1 ? 'batch' : 'single';
 }

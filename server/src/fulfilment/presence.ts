@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database, DbAndClock } from '../db/database';
 import type { Lane } from '../db/tables';
 import type { Supplier } from '../suppliers/supplier';
-import type { Queue } from './dispatch';
+import type { Queue } from './lanes';
 import { SEND_WITHIN_MS } from './schedule';
 
 const LEAVE_WITHIN_MS = 10 * SECOND_MS;
@@ -23,14 +23,18 @@ const SHARE_OF_CALLS: Record<Queue, number> = {
 };
 
 /** How many of a queue's attempts this process may have under way. */
-export function capacityOf({ health, pace }: Supplier, queue: Queue): number {
+export function capacityOf(
+  { health, pace, isResting }: Supplier,
+  queue: Queue
+): number {
+  if (isResting) return 0;
   if (queue !== 'check' && !health.isSound) return health.isTrialDue ? 1 : 0;
   return Math.ceil(pace.callsAtOnce * SHARE_OF_CALLS[queue]);
 }
 
 /** How many sales may wait in a lane, for this process to send them in time. */
 export function roomOf(supplier: Supplier, lane: Lane): number {
-  if (!supplier.health.isSound) return capacityOf(supplier, lane);
+  if (!supplier.isTakingOrders) return capacityOf(supplier, lane);
   const waitMs = lane === 'single' ? LEAVE_WITHIN_MS : SEND_WITHIN_MS.batch;
   const room = supplier.pace.roomWithin(SAFETY * waitMs) * SHARE_OF_CALLS[lane];
   return Math.min(Math.ceil(room), ROOM_MAX);
@@ -40,18 +44,28 @@ export function roomOf(supplier: Supplier, lane: Lane): number {
 export async function announceWorker(
   db: Database,
   id: string,
-  supplier: Supplier
+  suppliers: Supplier[]
 ): Promise<void> {
-  const state = {
+  const states = suppliers.map((supplier) => ({
+    id,
+    supplierId: supplier.id,
+    isTakingOrders: supplier.isTakingOrders,
     singleRoom: roomOf(supplier, 'single'),
     batchRoom: roomOf(supplier, 'batch'),
     // The database's time, which all processes share and no sandbox moves.
     seenAt: sql<Date>`now()`,
-  };
+  }));
   await db
     .insertInto('workers')
-    .values({ id, supplierId: supplier.id, ...state })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(state))
+    .values(states)
+    .onConflict((conflict) =>
+      conflict.columns(['id', 'supplierId']).doUpdateSet(({ ref }) => ({
+        isTakingOrders: ref('excluded.isTakingOrders'),
+        singleRoom: ref('excluded.singleRoom'),
+        batchRoom: ref('excluded.batchRoom'),
+        seenAt: ref('excluded.seenAt'),
+      }))
+    )
     .execute();
 }
 

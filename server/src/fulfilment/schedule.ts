@@ -5,6 +5,7 @@ import {
   SECOND_MS,
 } from '@topup/contract';
 import type { Lane } from '../db/tables';
+import type { CheckTerms } from '../suppliers/port';
 import { later } from '../util/time';
 import type { AttemptChanges } from './caseFile';
 import { isFlagged } from './flags';
@@ -38,18 +39,34 @@ export function expiryOf(lane: Lane, isBill: boolean, now: Date): Date {
 }
 
 /** After midnight in Jakarta, a supplier may take a known reference for a new purchase. */
-export function mayCheck(firstSentAt: Date, now: Date): boolean {
+function isSameDay(firstSentAt: Date, now: Date): boolean {
   const midnightMs = nextJakartaMidnightMs(firstSentAt.getTime());
   return now.getTime() < midnightMs - MIDNIGHT_MARGIN_MS;
 }
 
+export function mayCheck(
+  terms: CheckTerms | null,
+  firstSentAt: Date,
+  now: Date
+): boolean {
+  if (!terms) return false;
+  return terms.knownForMs === null
+    ? isSameDay(firstSentAt, now)
+    : now < later(firstSentAt, terms.knownForMs);
+}
+
 /** Never once staff may be settling it. */
 export function mayResend(createdAt: Date, firstSentAt: Date, now: Date) {
-  return now < later(createdAt, FLAG_AFTER_MS) && mayCheck(firstSentAt, now);
+  return now < later(createdAt, FLAG_AFTER_MS) && isSameDay(firstSentAt, now);
 }
 
 /** After the gap, or sooner if that is the day's last chance. */
-export function checkTime(now: Date, gapMs: number): Date {
+export function checkTime(
+  terms: CheckTerms | null,
+  now: Date,
+  gapMs: number
+): Date {
+  if (terms?.gapMs) return later(now, Math.max(gapMs, terms.gapMs));
   const lastChanceInMs =
     nextJakartaMidnightMs(now.getTime()) -
     LAST_CHECK_BEFORE_MIDNIGHT_MS -
@@ -60,7 +77,10 @@ export function checkTime(now: Date, gapMs: number): Date {
   );
 }
 
-function nextCheck({ sale, attempt, report, source }: Hearing, now: Date) {
+function nextCheck(
+  { sale, attempt, report, source, terms = null }: Hearing,
+  now: Date
+) {
   const isThrottled = report.evidence === 'throttled';
   const isAnswered = source === 'check' && !report.fault && !isThrottled;
   const checks = attempt.checks + (isAnswered ? 1 : 0);
@@ -69,7 +89,7 @@ function nextCheck({ sale, attempt, report, source }: Hearing, now: Date) {
     : Math.min((checks + 1) * FIRST_CHECK_MS, LONGEST_GAP_MS);
   return {
     checks,
-    dueAt: checkTime(now, isFlagged(sale, now) ? FLAGGED_GAP_MS : gapMs),
+    dueAt: checkTime(terms, now, isFlagged(sale, now) ? FLAGGED_GAP_MS : gapMs),
   };
 }
 
@@ -77,7 +97,7 @@ export const NO_STEP = { step: 'check', dueAt: null } as const;
 
 /** An attempt's next call, given the case as the report has left it. */
 export function nextStep(hearing: Hearing, now: Date): AttemptChanges {
-  const { sale, attempt, report, source, call } = hearing;
+  const { sale, attempt, report, source, call, terms = null } = hearing;
   const awaitsSn =
     sale.status === 'success' &&
     !codeOf(sale) &&
@@ -90,23 +110,30 @@ export function nextStep(hearing: Hearing, now: Date): AttemptChanges {
 
   const { evidence } = report;
   const isPending = sale.status === 'pending';
-  const again = { step: 'send', dueAt: later(now, SEND_AGAIN_MS) } as const;
+  const sendIn = (waitMs: number) =>
+    ({ step: 'send', dueAt: later(now, waitMs) }) as const;
   if (isPending && source === 'send' && evidence === 'never_sent') {
     const unsent = { calls: 0, firstSentAt: null, repeatNumber: null };
-    return { ...again, ...unsent, status: 'unsent' };
+    return { ...sendIn(SEND_AGAIN_MS), ...unsent, status: 'unsent' };
   }
   const firstSentAt = attempt.firstSentAt ?? now;
-  if (
+  const gapMs = terms?.gapMs ?? 0;
+  const checkBuys = terms?.isResend === true && !attempt.isAcknowledged;
+  const maySend =
     isPending &&
     !attempt.isInherited &&
-    mayResend(sale.createdAt, firstSentAt, now)
-  ) {
-    if (source !== 'check') {
-      if (evidence === 'never_sent' || evidence === 'throttled') return again;
-    } else if (evidence === 'not_found' && attempt.resends < RESENDS_MAX) {
-      return { step: 'send', dueAt: now, resends: attempt.resends + 1 };
-    }
+    mayResend(sale.createdAt, firstSentAt, now);
+  if (maySend && source !== 'check') {
+    if (evidence === 'never_sent') return sendIn(SEND_AGAIN_MS);
+    if (evidence === 'throttled') return sendIn(Math.max(SEND_AGAIN_MS, gapMs));
+  }
+  const isLost = checkBuys || (source === 'check' && evidence === 'not_found');
+  if (maySend && isLost && attempt.resends < RESENDS_MAX) {
+    const waitMs = evidence === 'never_sent' ? 0 : gapMs;
+    return { ...sendIn(waitMs), resends: attempt.resends + 1 };
   }
   const next = nextCheck(hearing, now);
-  return mayCheck(firstSentAt, next.dueAt) ? next : NO_STEP;
+  return !checkBuys && mayCheck(terms, firstSentAt, next.dueAt)
+    ? next
+    : NO_STEP;
 }

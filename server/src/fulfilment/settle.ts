@@ -1,12 +1,13 @@
 import { raiseAlert } from '../alerts/raiseAlert';
-import { setStock } from '../catalogue/products';
+import { pauseOffers } from '../catalogue/manageOffers';
 import type { Trx } from '../db/database';
 import type { MessageSource } from '../db/tables';
 import { credit } from '../ledger/credit';
-import type { Reading, Report } from '../suppliers/port';
-import { lockCases, saveCases } from './caseFile';
+import type { CheckTerms, Report, Subject } from '../suppliers/port';
+import { isAbandoned, lockCases, saveCases, subjectOf } from './caseFile';
 import type { CaseFile } from './caseFile';
 import { raiseContradiction } from './contradictions';
+import { deliveryAfterAll, findNextOffer, moveToOffer } from './failOver';
 import { judge } from './judge';
 import type { Ruling } from './judge';
 import { findTwins } from './twins';
@@ -17,22 +18,27 @@ export interface News {
   source: MessageSource;
   /** Which of the attempt's calls it answers. */
   call?: number;
+  terms?: CheckTerms | null;
+  /** Who called back. A supplier speaks only of its own attempts. */
+  supplierId?: number;
+  /** It counts only if the sale has somewhere else to go. */
+  isOnlyToMove?: boolean;
   /** A callback can be read only once it is known what was ordered. */
-  read(reading: Reading): Report;
+  read(subject: Subject): Report;
 }
 
+/** Nothing when the news is not for this case after all. */
 async function hear(trx: Trx, file: CaseFile, news: News, now: Date) {
-  const { productCode, destination, zoneId, bill } = file.sale;
-  const report = news.read({
-    reference: news.reference,
-    productCode,
-    destination,
-    zoneId,
-    expects: bill ? 'bill' : undefined,
-  });
-  const twins =
-    report.evidence === 'duplicate' ? await findTwins(trx, file) : [];
-  return judge({ ...file, ...news, report, twins }, now);
+  const { supplierId } = file.attempt;
+  if ((news.supplierId ?? supplierId) !== supplierId) return undefined;
+  const report = news.read(subjectOf(file.sale, file.attempt));
+  const isDuplicate = report.evidence === 'duplicate';
+  const twins = isDuplicate ? await findTwins(trx, file) : [];
+  const mayFail =
+    (isDuplicate || report.verdict === 'failed') && !isAbandoned(file);
+  const nextOffer = mayFail ? await findNextOffer(trx, file, now) : undefined;
+  if (news.isOnlyToMove && !nextOffer) return undefined;
+  return judge({ ...file, ...news, report, twins, nextOffer }, now);
 }
 
 /** These wait for a user's row or for the catalogue. */
@@ -40,13 +46,23 @@ function mayWait({ sale, isSoldAtLoss }: Ruling): boolean {
   return sale?.status === 'refunded' || isSoldAtLoss;
 }
 
+async function save(trx: Trx, rulings: Ruling[], now: Date): Promise<void> {
+  await saveCases(trx, rulings, now);
+  for (const { file, nextOffer } of rulings) {
+    if (nextOffer) await moveToOffer(trx, file, nextOffer, now);
+  }
+}
+
 async function carryOut(trx: Trx, ruling: Ruling, now: Date): Promise<void> {
-  const { sale } = ruling.file;
+  const { sale, attempt } = ruling.file;
   if (ruling.sale?.status === 'refunded') {
     const { userId, price: amount, id: refId } = sale;
     await credit(trx, { userId, type: 'refund', amount, refId }, now);
+    const delivery = await deliveryAfterAll(trx, ruling.file);
+    if (delivery) await raiseContradiction(trx, sale, delivery, now);
   }
-  if (ruling.isSoldAtLoss) await setStock(trx, [sale.productCode], false);
+  if (ruling.isSoldAtLoss)
+    await pauseOffers(trx, attempt.supplierId, [sale.productCode], true);
   if (ruling.contradiction) {
     await raiseContradiction(trx, sale, ruling.contradiction, now);
   }
@@ -59,10 +75,10 @@ async function carryOut(trx: Trx, ruling: Ruling, now: Date): Promise<void> {
  */
 export async function settle(trx: Trx, news: News, now: Date) {
   const [file] = await lockCases(trx, [news.reference], 'wait');
-  if (!file) return false;
-  const ruling = await hear(trx, file, news, now);
+  const ruling = file && (await hear(trx, file, news, now));
+  if (!ruling) return false;
   await carryOut(trx, ruling, now);
-  await saveCases(trx, [ruling], now);
+  await save(trx, [ruling], now);
   return true;
 }
 
@@ -77,12 +93,15 @@ export async function settleTogether(
   const rulings: Ruling[] = [];
   for (const file of await lockCases(trx, references, 'skip')) {
     const place = references.indexOf(file.attempt.reference);
+    // Another of the sale's attempts may just have changed what was read of it.
+    if (rulings.some((earlier) => earlier.file.sale.id === file.sale.id))
+      continue;
     const ruling = await hear(trx, file, news[place] as News, now);
-    if (mayWait(ruling)) continue;
+    if (!ruling || mayWait(ruling)) continue;
     await carryOut(trx, ruling, now);
     rulings.push(ruling);
     isTaken[place] = true;
   }
-  if (rulings.length > 0) await saveCases(trx, rulings, now);
+  if (rulings.length > 0) await save(trx, rulings, now);
   return isTaken;
 }

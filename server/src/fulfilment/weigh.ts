@@ -1,5 +1,6 @@
+import type { Offer } from '../catalogue/offers';
 import type { AlertKind, MessageSource, Row } from '../db/tables';
-import type { Report, Verdict } from '../suppliers/port';
+import type { CheckTerms, Report, Verdict } from '../suppliers/port';
 import type { CaseFile } from './caseFile';
 import { isSameSn } from './sn';
 
@@ -13,6 +14,10 @@ export interface Hearing extends CaseFile {
   source: MessageSource;
   /** Which of the attempt's calls it answers. */
   call?: number;
+  /** Given with `call`. */
+  terms?: CheckTerms | null;
+  /** Where the sale could go next. Read only for a failure. */
+  nextOffer?: Offer;
   /** Read only for a duplicate notice. */
   twins: Twin[];
 }

@@ -38,6 +38,11 @@ export class Environment {
     if (!this.has(name)) this.problems.push(`${name} is missing`);
     return this.optional(name, parse) as Value;
   }
+
+  refuseIfFaulty(heading: string): void {
+    const lines = this.problems.map((problem) => `  - ${problem}`);
+    if (lines.length > 0) throw new SetupError([heading, ...lines].join('\n'));
+  }
 }
 
 export const text: Parser<string> = (value) => value;

@@ -109,6 +109,33 @@ it('refuses half of a pair, and a certificate that is none', () => {
   ]);
 });
 
+it('reads further suppliers, each with the credentials of its dialect', () => {
+  const second = {
+    SUPPLIER_2_DIALECT: 'json',
+    SUPPLIER_2_URL: 'https://json.supplier.example/v1',
+    SUPPLIER_2_MEMBER_ID: 'tokocontoh',
+    SUPPLIER_2_PASSWORD: 'kunci-uji',
+    SUPPLIER_2_CALLBACK_SECRET: soundVariables().APP_SECRET,
+    SUPPLIER_2_CALLBACK_ADDRESSES: '203.0.113.8',
+  };
+  const read = (changes) =>
+    readLiveSettings({ ...soundVariables(), ...second, ...changes }).settings
+      .suppliers;
+  expect(read().map(({ name, dialect }) => [name, dialect])).toEqual([
+    ['main', 'h2h'],
+    ['supplier-2', 'json'],
+  ]);
+  expect(() => read({ SUPPLIER_2_DIALECT: 'irs' })).toThrow(
+    /SUPPLIER_2_USERNAME is missing.*SUPPLIER_2_PIN is missing/s
+  );
+  expect(() => read({ SUPPLIER_2_NAME: 'main' })).toThrow(
+    'SUPPLIER_2_NAME must differ'
+  );
+  expect(() =>
+    read({ SUPPLIER_CALLBACK_SECRET: second.SUPPLIER_2_CALLBACK_SECRET })
+  ).toThrow('SUPPLIER_2_CALLBACK_SECRET must differ');
+});
+
 it('reads no setting that the go-live page leaves out', () => {
   const read = new Set();
   const spy = new Proxy(soundVariables(), {
@@ -117,7 +144,9 @@ it('reads no setting that the go-live page leaves out', () => {
   readLiveSettings(spy);
   const page = readFileSync('docs/go-live.md', 'utf8');
   const names = [...read].map((name) =>
-    name.replace(/(?<=BANK_\w+_)(ACCOUNT|HOLDER)/, '')
+    name
+      .replace(/(?<=SUPPLIER_)\d_/, '')
+      .replace(/(?<=BANK_\w+_)(ACCOUNT|HOLDER)/, '')
   );
   expect(names.length).toBeGreaterThan(30);
   expect(names.filter((name) => !page.includes(`\`${name}`))).toEqual([]);

@@ -5,7 +5,6 @@ import { checkMethods, offeredMethods } from '../deposits/methods';
 import type { DepositSettings } from '../deposits/methods';
 import type { Settings } from '../settings';
 import type { SmsSettings } from '../sms/sendSms';
-import { SetupError } from '../util/errors';
 import {
   addressList,
   Environment,
@@ -20,7 +19,7 @@ import {
   text,
   wholeNumber,
 } from './environment';
-import { readSupplier } from './supplierSettings';
+import { readSuppliers } from './supplierSettings';
 
 export interface LiveSettings {
   settings: Settings;
@@ -138,12 +137,11 @@ export function readLiveSettings(variables: NodeJS.ProcessEnv): LiveSettings {
       runsWorkers: env.optional('WORKERS', onOrOff) ?? true,
       sellerName: env.required('SELLER_NAME', text),
       supportContact: env.required('SUPPORT_CONTACT', text),
-      supplier: readSupplier(env),
+      suppliers: readSuppliers(env),
       sms: readSms(env),
       deposits: readDeposits(env),
     },
   };
-  if (env.problems.length === 0) return live;
-  const lines = env.problems.map((problem) => `  - ${problem}`);
-  throw new SetupError(['Live mode cannot start:', ...lines].join('\n'));
+  env.refuseIfFaulty('Live mode cannot start:');
+  return live;
 }

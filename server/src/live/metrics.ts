@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@topup/contract';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Api } from '../api/api';
-import { readSupplierState } from '../books/supplierState';
+import { readSupplierStates } from '../books/supplierState';
 import { countPendingSales, countWorkload } from '../books/workload';
 import type { Context } from '../context';
 import { notFound } from '../util/errors';
@@ -12,17 +12,24 @@ function databaseGauges(registry: Registry, context: Context) {
   const gauge = (name: string, help: string, labelNames: string[] = []) =>
     new Gauge({ name, help, labelNames, registers: [registry] });
   const databaseUp = gauge('topup_database_up', '1 if the database answers');
-  const supplierUp = gauge('topup_supplier_up', '1 if it takes orders');
+  const supplierUp = gauge('topup_supplier_up', '1 if it takes orders', [
+    'supplier',
+  ]);
   const workers = gauge('topup_workers', 'Processes that are sending orders');
-  const balance = gauge('topup_supplier_balance_rupiah', 'NaN while unknown');
+  const balance = gauge('topup_supplier_balance_rupiah', 'NaN while unknown', [
+    'supplier',
+  ]);
   const pending = gauge('topup_pending_orders', 'Orders with no result yet');
   const waiting = gauge('topup_waiting_for_staff', 'Work for staff', ['queue']);
 
   async function read() {
-    const state = await readSupplierState(context.db, context.supplier.id);
-    supplierUp.set(state.fault ? 0 : 1);
-    balance.set(state.balance ?? NaN);
-    workers.set(state.workers);
+    const states = await readSupplierStates(context.db);
+    for (const state of states.filter(({ position }) => position !== null)) {
+      const labels = { supplier: state.name ?? '' };
+      supplierUp.set(labels, state.fault || state.isPaused ? 0 : 1);
+      balance.set(labels, state.balance ?? NaN);
+    }
+    workers.set(states[0]?.workers ?? 0);
     pending.set(await countPendingSales(context.db));
     for (const [queue, count] of Object.entries(await countWorkload(context))) {
       waiting.set({ queue }, count);

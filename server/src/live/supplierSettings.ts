@@ -5,6 +5,7 @@ import {
   addressList,
   matching,
   oneOf,
+  onOrOff,
   outsideUrl,
   secret,
   text,
@@ -24,6 +25,14 @@ const fieldName = matching(
   /^(?!(?:memberID|dest|refID|sign|pin|password|check)$)\w+$/i,
   'a field such as counter, or product'
 );
+
+const numberList: Parser<number[]> = (value) =>
+  matching(
+    /^\d+([ ,;]+\d+)*$/,
+    'numbers, separated by commas'
+  )(value)
+    .split(/\D+/)
+    .map(Number);
 
 function orNone(parse: Parser<string>): Parser<string | null> {
   return (value) => (/^(none|off)$/i.test(value) ? null : parse(value));
@@ -57,21 +66,72 @@ const OPTIONS: {
   balancePath: ['BALANCE_PATH', orNone(path)],
   repeatField: ['REPEAT_FIELD', orNone(fieldName)],
   zoneSeparator: ['ZONE_SEPARATOR', text],
+  refusalCodes: ['REFUSAL_CODES', numberList],
+  webhookSecret: ['WEBHOOK_SECRET', text],
+  feedUrl: ['FEED_URL', outsideUrl],
+  readsFeed: ['SYNC', onOrOff],
 };
 
-export function readSupplier(env: Environment): SupplierSettings {
-  const settings: SupplierSettings = {
-    ...SUPPLIER_DEFAULTS,
-    url: env.required('SUPPLIER_URL', outsideUrl),
-    memberId: env.required('SUPPLIER_MEMBER_ID', text),
-    pin: env.required('SUPPLIER_PIN', text),
-    password: env.required('SUPPLIER_PASSWORD', text),
-    callbackSecret: env.required('SUPPLIER_CALLBACK_SECRET', callbackSecret),
-    callbackAddresses: env.required('SUPPLIER_CALLBACK_ADDRESSES', addressList),
-  };
+const SUPPLIERS_MAX = 9;
+
+/** Beside a member ID and a password. */
+const CREDENTIALS: Record<SupplierSettings['dialect'], string[]> = {
+  h2h: ['PIN'],
+  irs: ['PIN', 'USERNAME'],
+  json: [],
+};
+
+function readSupplier(
+  env: Environment,
+  prefix: string,
+  name: string
+): SupplierSettings {
+  const options = { ...SUPPLIER_DEFAULTS, name };
   for (const [key, [ending, parse]] of Object.entries(OPTIONS)) {
-    const value = env.optional<unknown>(`SUPPLIER_${ending}`, parse);
-    if (value !== undefined) Object.assign(settings, { [key]: value });
+    const value = env.optional<unknown>(prefix + ending, parse);
+    if (value !== undefined) Object.assign(options, { [key]: value });
   }
-  return settings;
+  const credential = (ending: string) =>
+    CREDENTIALS[options.dialect].includes(ending)
+      ? env.required(prefix + ending, text)
+      : '';
+  return {
+    ...options,
+    url: env.required(`${prefix}URL`, outsideUrl),
+    memberId: env.required(`${prefix}MEMBER_ID`, text),
+    username: credential('USERNAME'),
+    pin: credential('PIN'),
+    password: env.required(`${prefix}PASSWORD`, text),
+    callbackSecret: env.required(`${prefix}CALLBACK_SECRET`, callbackSecret),
+    callbackAddresses: env.required(`${prefix}CALLBACK_ADDRESSES`, addressList),
+  };
+}
+
+export function readSuppliers(env: Environment): SupplierSettings[] {
+  const suppliers = [readSupplier(env, 'SUPPLIER_', SUPPLIER_DEFAULTS.name)];
+  for (let number = 2; number <= SUPPLIERS_MAX; number += 1) {
+    const prefix = `SUPPLIER_${number}_`;
+    if (
+      !env.has(
+        ...['URL', 'NAME', 'DIALECT', 'MEMBER_ID'].map((it) => prefix + it)
+      )
+    )
+      continue;
+    const supplier = readSupplier(env, prefix, `supplier-${number}`);
+    for (const [key, ending] of [
+      ['name', 'NAME'],
+      ['callbackSecret', 'CALLBACK_SECRET'],
+    ] as const) {
+      if (
+        supplier[key] &&
+        suppliers.some((other) => other[key] === supplier[key])
+      ) {
+        env.problems.push(
+          `${prefix}${ending} must differ from every other supplier’s`
+        );
+      }
+    }
+    suppliers.push(supplier);
+  }
+  return suppliers;
 }

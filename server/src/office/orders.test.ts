@@ -106,10 +106,8 @@ it('adds up a Jakarta day’s successful sales and margin', async () => {
 });
 
 it('warns when the balance at the supplier is low', async () => {
-  const { supplier } = sandbox.context.settings;
+  const [supplier] = sandbox.context.settings.suppliers;
   expect((await office.open('')).text).not.toContain('is low');
   supplier.lowBalance = 1e12;
-  expect((await office.open('')).text).toContain(
-    'The balance at the supplier is low'
-  );
+  expect((await office.open('')).text).toContain('The balance at main is low');
 });

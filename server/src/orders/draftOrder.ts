@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { SELL_PRICE_MAX, searchText } from '@topup/contract';
+import {
+  amountFault,
+  nameWithAmount,
+  SELL_PRICE_MAX,
+  searchText,
+} from '@topup/contract';
 import { claimInquiry } from '../bills/inquiries';
 import { requireDestination, requireOnSale } from '../catalogue/listings';
 import type { Listing } from '../catalogue/listings';
+import { costOf } from '../catalogue/offers';
+import type { Offer } from '../catalogue/offers';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
 import { flagTimeOf } from '../fulfilment/flags';
@@ -18,7 +25,11 @@ import type { Facts, Situation } from './readSituations';
 export interface Draft
   extends
     Omit<Row<'sales'>, 'reference'>,
-    Pick<Row<'attempts'>, 'supplierId' | 'lane' | 'turn' | 'expiresAt'> {
+    Pick<
+      Row<'attempts'>,
+      'supplierId' | 'supplierCode' | 'lane' | 'turn' | 'expiresAt'
+    >,
+    Pick<Row<'inquiries'>, 'paymentReference'> {
   /** It is written only if its user's row has not changed since. */
   userVersion: string;
 }
@@ -51,6 +62,36 @@ async function checkDestinations(
   return { destinations };
 }
 
+function requireAmount(
+  { product: { openAmount } }: Listing,
+  { amount }: Order
+) {
+  const isSound = openAmount
+    ? amount !== undefined && !amountFault(amount, openAmount)
+    : amount === undefined;
+  if (!isSound) throw new Refusal('amount_invalid');
+  return amount ?? null;
+}
+
+/** The cheapest that can leave soon. A bill is paid at the supplier that quoted it. */
+function chooseOffer(
+  { queues, destinations }: Order,
+  offers: Offer[],
+  inquiry?: Row<'inquiries'>
+): Offer {
+  const choices = offers.filter(
+    ({ supplierId }) => (inquiry?.supplierId ?? supplierId) === supplierId
+  );
+  if (choices.length === 0) throw new Refusal('inquiry_expired');
+  const offer = queues.choose(
+    choices,
+    laneOf(destinations.length),
+    destinations.length
+  );
+  if (!offer) throw new Refusal('service_busy');
+  return offer;
+}
+
 /** The rows that an order would add, or a refusal. Writes nothing. */
 export async function draftOrder(
   db: Database,
@@ -61,9 +102,8 @@ export async function draftOrder(
   const { now } = situation;
   const { balance, savedPrice, userVersion } = situation.facts;
   const { product, category } = listing;
-  const [offer] = requireOnSale(listing, now);
-  const { supplierId } = order;
-  if (supplierId === undefined || !offer) throw new Refusal('service_busy');
+  const offers = requireOnSale(listing, now);
+  const amount = requireAmount(listing, order);
   const zoneId = zoneOf(order, listing);
   if (product.zonePattern && !zoneId) throw new Refusal('zone_invalid');
   const { destinations, inquiry } = await checkDestinations(
@@ -73,7 +113,9 @@ export async function draftOrder(
     situation
   );
 
-  const price = inquiry?.bill.total ?? product.basePrice;
+  const offer = chooseOffer(order, offers, inquiry);
+
+  const price = inquiry?.bill.total ?? product.basePrice + (amount ?? 0);
   if ((order.expectedPrice ?? price) !== price) {
     throw new Refusal('price_changed', { price });
   }
@@ -81,10 +123,12 @@ export async function draftOrder(
   if (shortfall > 0)
     throw new Refusal('balance_too_low', { balance, shortfall });
 
-  const sellPrice = inquiry ? price + (savedPrice ?? 0) : (savedPrice ?? price);
+  const sellPrice =
+    inquiry || amount ? price + (savedPrice ?? 0) : (savedPrice ?? price);
   const batchId = order.isBatch ? randomUUID() : null;
   const lane = laneOf(destinations.length);
   const turn = await firstTurn(db, lane, order.userId, now);
+  order.queues.join(offer, lane, destinations.length);
   const pending = {
     status: 'pending',
     sn: null,
@@ -100,17 +144,18 @@ export async function draftOrder(
     position,
     batchId,
     productCode: product.code,
-    productName: product.name,
+    productName: nameWithAmount(product.name, amount),
     productDescription: product.description,
     categoryCode: product.categoryCode,
     operator: product.operator,
     callPackage: product.callPackage,
     destination,
     zoneId,
+    amount,
     inquiryId: inquiry?.id ?? null,
     bill: inquiry?.bill ?? null,
     price,
-    listedCost: inquiry?.supplierTotal ?? offer.cost,
+    listedCost: inquiry?.supplierTotal ?? costOf(offer, amount),
     sellPrice: Math.min(sellPrice, Math.max(SELL_PRICE_MAX, price)),
     supplierRef: null,
     failReason: null,
@@ -118,7 +163,9 @@ export async function draftOrder(
     flagAt: flagTimeOf(pending),
     updatedAt: now,
     correctedAt: null,
-    supplierId,
+    supplierId: offer.supplierId,
+    supplierCode: inquiry?.supplierCode ?? offer.supplierCode,
+    paymentReference: inquiry?.paymentReference ?? null,
     lane,
     turn: turn + position,
     expiresAt: expiryOf(lane, inquiry !== undefined, now),

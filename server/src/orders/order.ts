@@ -1,5 +1,6 @@
 import type { Rupiah } from '@topup/contract';
 import type { PinVerdict } from '../accounts/pinHasher';
+import type { Queues } from '../fulfilment/admission';
 
 /** One press of Buy: a single destination, or a batch of serials. */
 export interface Order {
@@ -11,12 +12,12 @@ export interface Order {
   destinations: string[];
   isBatch: boolean;
   zoneId?: string;
+  amount?: Rupiah;
   inquiryId?: string;
   expectedPrice?: Rupiah;
   repeatOf?: string;
   verdict: PinVerdict | undefined;
-  /** Who can take it soon. Without one, it is refused. */
-  supplierId: number | undefined;
+  queues: Queues;
   /** On performance.now(). Past it the app is about to stop waiting. */
   deadlineMs: number;
 }

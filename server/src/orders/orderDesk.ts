@@ -6,7 +6,6 @@ import type { SessionReader } from '../accounts/sessionReader';
 import type { Session } from '../accounts/sessions';
 import type { Row } from '../db/tables';
 import type { Admission } from '../fulfilment/admission';
-import { laneOf } from '../fulfilment/lanes';
 import type { Order } from './order';
 import { placeAlone } from './placeAlone';
 import type { KnownListings } from './readSituations';
@@ -20,7 +19,7 @@ interface DeskParts extends PinKeeping {
 
 const LISTINGS_KEPT = 5000;
 
-type Request = Omit<Order, 'verdict' | 'supplierId'>;
+type Request = Omit<Order, 'verdict' | 'queues'>;
 
 /** Takes orders, each user's in turn. The session may be a recalled one. */
 export function orderDesk(parts: DeskParts) {
@@ -33,9 +32,8 @@ export function orderDesk(parts: DeskParts) {
     request: Request
   ): Promise<Row<'sales'>[]> {
     const verdict = await verifyPin(parts, session, pin);
-    const count = request.destinations.length;
-    const supplierId = await parts.admission.admit(laneOf(count), count);
-    const order = Object.assign(request, { verdict, supplierId });
+    const queues = await parts.admission.queues();
+    const order = Object.assign(request, { verdict, queues });
     // A bill's guard spans users, and a batch would hold up its companions.
     const canShare = !order.isBatch && order.inquiryId === undefined;
     const row = canShare && (await placeWithOthers(order));

@@ -37,6 +37,7 @@ export async function replayOrder(db: Database, order: Order) {
         (row.batchId !== null) === order.isBatch &&
         isSpellingOf(row.destination, order.destinations[position]) &&
         isSpellingOf(row.zoneId, order.zoneId) &&
+        row.amount === (order.amount ?? null) &&
         (row.inquiryId === null || row.inquiryId === order.inquiryId)
     );
   if (!isSame) throw new Refusal('key_reused');

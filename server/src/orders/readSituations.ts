@@ -45,7 +45,16 @@ export function zoneOf(
 
 // Subqueries that stay subqueries: given EXISTS or a join, the planner may read a whole table.
 const selectFacts = prepared<
-  [string[], string[], string[], string[], (string | null)[], Date, string[]],
+  [
+    string[],
+    string[],
+    string[],
+    string[],
+    (string | null)[],
+    Date,
+    string[],
+    (Rupiah | null)[],
+  ],
   Facts
 >(`
   select ${STANDING_COLUMNS}, user_version,
@@ -61,11 +70,12 @@ const selectFacts = prepared<
     (select (array_agg(id order by reference desc))[1] from sales t
       where t.user_id = o.user_id and t.destination = o.destination
         and t.product_code = o.product_code and t.zone_id is not distinct from o.zone_id
+        and t.amount is not distinct from o.amount
         and case status when 'pending' then true when 'success' then created_at > $6 end
     ) as duplicate_id,
     ${LISTINGS_VERSION} as listings_version
-  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[])
-    as o (user_id, key, product_code, destination, zone_id, token_hash),
+  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[], $8::bigint[])
+    as o (user_id, key, product_code, destination, zone_id, token_hash, amount),
     lateral (
       select ${STANDING_COLUMNS}, ${USER_VERSION} as user_version, deletion_requested_at
       from users where id = o.user_id limit 1
@@ -96,7 +106,8 @@ export async function readSituations(
       ),
       orders.map((order, index) => zoneOf(order, listings[index])),
       later(now, -DUPLICATE_WINDOW_MS),
-      orders.map((order) => order.tokenHash)
+      orders.map((order) => order.tokenHash),
+      orders.map((order) => order.amount ?? null)
     );
     return orders.map(({ userId }, index) => {
       const facts = found.find(({ id }) => id === userId);

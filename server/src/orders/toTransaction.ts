@@ -21,6 +21,7 @@ export function toTransaction(row: Row<'sales'>, now: Date): Transaction {
     callPackage: row.callPackage,
     destination: row.destination,
     zoneId: row.zoneId,
+    amount: row.amount,
     price: row.price,
     sellPrice: row.sellPrice,
     status: row.status,

@@ -1,17 +1,53 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { WORDINGS } from '../../../sandbox/src/supplier/wordings';
+import { WORDINGS } from '../../../sandbox/src/supplier/h2h/wordings';
+import {
+  irsCallback,
+  irsRefusal,
+  irsReply,
+} from '../../../sandbox/src/supplier/irs/wording';
+import {
+  jsonAnswer,
+  jsonData,
+  jsonRefusal,
+  jsonWebhook,
+} from '../../../sandbox/src/supplier/json/wording';
 import { DIALECTS } from './settings';
 import { SETTINGS } from './testing/hear';
 
+const NOW = new Date();
+
 /** Each dialect's stand-in wordings. A dialect with none fails here. */
-const SPEAKERS = { h2h: WORDINGS };
+const SPEAKERS = {
+  h2h: Object.fromEntries(
+    Object.entries(WORDINGS).map(([name, it]) => [
+      name,
+      { ...it, badLogin: it.notice('Pin Salah', 49) },
+    ])
+  ),
+  irs: {
+    usual: {
+      reply: irsReply,
+      callback: irsCallback,
+      badLogin: irsRefusal('14', 'invalid Credential'),
+    },
+  },
+  json: {
+    usual: {
+      reply: (told) => jsonAnswer(jsonData(told, NOW)).text,
+      callback: (told) => jsonWebhook(told, NOW),
+      badLogin: jsonRefusal('41', 'Signature tidak valid').text,
+      balance: (deposit) => jsonAnswer({ deposit }).text,
+    },
+  },
+};
 
 const ORDER = {
   reference: 199_300_000_000_007,
   productCode: 'S10',
   destination: '081200000001',
 };
+const SEND = { kind: 'send', subject: ORDER };
 const TOLD = { ...ORDER, product: 'S10', cost: 10_250, balance: 489_750 };
 const ENDINGS = [
   { status: 'pending', code: 2, detail: null },
@@ -33,7 +69,7 @@ describe.each(Object.entries(DIALECTS))('the %s dialect', (name, create) => {
         });
         expect(callback.reference).toBe(ORDER.reference);
         return [
-          dialect.readReply(wording.reply(told), ORDER),
+          dialect.readReply(wording.reply(told), SEND),
           callback.read(ORDER),
         ];
       }
@@ -58,12 +94,14 @@ describe.each(Object.entries(DIALECTS))('the %s dialect', (name, create) => {
       );
 
       test.each(ENDINGS)(
-        'marks a repeated $status as a duplicate',
+        'tells a repeated $status, as a duplicate if a repeat can be an earlier order',
         (ending) => {
           const [reply] = reportsOf({ ...TOLD, ...ending, isRepeat: true });
           expect(reply).toMatchObject({
             verdict: ending.status,
-            evidence: 'duplicate',
+            evidence: dialect.checkTerms(ORDER)?.isResend
+              ? 'status'
+              : 'duplicate',
           });
         }
       );
@@ -83,19 +121,34 @@ describe.each(Object.entries(DIALECTS))('the %s dialect', (name, create) => {
         }
       );
 
-      test('tells a refused login, and reads the balance', () => {
-        expect(
-          dialect.readReply(wording.notice('Pin Salah', 49), ORDER)
-        ).toMatchObject({
+      test('tells a refused login, to an order and to a probe', () => {
+        expect(dialect.readReply(wording.badLogin, SEND)).toMatchObject({
           evidence: 'refusal',
           fault: 'login_refused',
         });
-        expect(dialect.readReply(wording.balance(1_250_000)).balance).toBe(
-          1_250_000
-        );
+        expect(
+          dialect.readReply(wording.badLogin, { kind: 'probe' }).fault
+        ).toBe('login_refused');
+      });
+
+      test('reads the balance, if it has one', () => {
+        const balance =
+          wording.balance &&
+          dialect.readReply(wording.balance(1_250_000), { kind: 'balance' })
+            .balance;
+        expect(balance).toBe(dialect.hasBalance ? 1_250_000 : undefined);
       });
     }
   );
+
+  test('names nothing to buy in a probe', () => {
+    const { path, json } = dialect.encode({ kind: 'probe' });
+    const fields =
+      json ?? Object.fromEntries(new URL(path, 'http://a').searchParams);
+    expect(fields.product ?? fields.kodeproduk ?? fields.buyer_sku_code).toBe(
+      ''
+    );
+  });
 
   test('takes no verdict from noise, and gives text that can be stored', () => {
     fc.assert(
@@ -103,7 +156,7 @@ describe.each(Object.entries(DIALECTS))('the %s dialect', (name, create) => {
         fc.oneof(fc.string({ unit: 'binary' }), fc.json()),
         (noise) => {
           for (const body of [noise, `\0${noise}\ud800`]) {
-            const { verdict, text } = dialect.readReply(body, ORDER);
+            const { verdict, text } = dialect.readReply(body, SEND);
             expect(verdict).toBe('unknown');
             expect(text.isWellFormed() && !text.includes('\0')).toBe(true);
             expect(dialect.openCallback({ query: body, body })).toBeUndefined();

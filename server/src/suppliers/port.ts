@@ -3,11 +3,20 @@ import type { Bill, FailReason, Lookup, Rupiah } from '@topup/contract';
 /** What a supplier is asked for under one reference: a purchase, a bill or a name. */
 export interface Subject {
   reference: number;
+  /** The supplier's code. */
   productCode: string;
   destination: string;
   zoneId?: string | null;
   /** From 1, among the day's purchases of this product for this destination. */
   repeatNumber?: number | null;
+  /** Of a product with an open amount. */
+  amount?: Rupiah | null;
+  /** What the user paid, for a supplier that can refuse to charge more. */
+  maxCost?: Rupiah;
+  /** A bill's payment is read as a bill too. */
+  expects?: 'bill' | 'owner';
+  /** It buys nothing. */
+  isQuestion?: boolean;
 }
 
 export type SupplierRequest =
@@ -60,39 +69,85 @@ export interface Report {
   fault?: Fault;
   /** The supplier wants fewer calls at once. */
   isOverloaded?: boolean;
+  /** The supplier wants no calls for this long. */
+  restMs?: number;
   sn?: string;
-  reason?: FailReason | 'no_bill';
+  reason?: FailReason | 'no_bill' | 'timeout';
   supplierRef?: string;
   /** Another reference that a duplicate notice names. */
   earlierReference?: number;
   cost?: Rupiah;
+  /** What paying an inquiry's bill will cost. */
+  comingCost?: Rupiah;
   balance?: Rupiah;
   bill?: QuotedBill;
   owner?: Lookup;
 }
 
-/** What a report is read for. A bill's payment is read as a bill too. */
-export type Reading = Subject & { expects?: 'bill' | 'owner' };
-
 export interface HttpCall {
   /** With its query, below the supplier's address. */
   path: string;
+  /** Makes it a POST. */
+  json?: object;
+  /** This supplier states results under HTTP 400 too. */
+  tellsInErrors?: boolean;
 }
 
 export interface Callback {
   query: string;
   body: string;
+  headers: Partial<Record<string, string | string[]>>;
+}
+
+/** How a supplier may be asked what became of a request. */
+export interface CheckTerms {
+  /** A check is the order again, which buys if the order never arrived. */
+  isResend: boolean;
+  /** The least time between two calls under one reference. */
+  gapMs: number;
+  /** How long a reference is surely known. Null is until midnight in Jakarta. */
+  knownForMs: number | null;
+}
+
+/** A supplier's own price list, which may come in several parts. */
+export interface Feed {
+  parts: Record<string, HttpCall>;
+  /** The least time between two readings, of whichever part. */
+  gapMs: number;
+  /** Why this body is no list, if it is a refusal. */
+  refusalIn(body: string): string | undefined;
 }
 
 /** Turns requests into bytes, and bytes into reports. It decides nothing. */
 export interface Dialect {
   takesRepeatNumber: boolean;
   hasBalance: boolean;
+  /** A bill is paid under the reference of its inquiry. */
+  paysUnderInquiry?: boolean;
+  /** The code under which it tells a meter's owner, with no product. */
+  meterLookupCode?: string;
+  feed?: Feed;
+  /** Null where it can't be asked. */
+  checkTerms(subject: Subject): CheckTerms | null;
+  /** A question that must succeed before this purchase is sent. */
+  prelude?(subject: Subject): Subject | undefined;
   encode(request: SupplierRequest): HttpCall;
-  /** Without a reading, the reply is about the seller's account. */
-  readReply(body: string, reading?: Reading): Report;
+  readReply(body: string, request: SupplierRequest): Report;
+  /** Only a dialect that signs its callbacks can tell. */
+  isForged?(callback: Callback): boolean;
   /** Nothing when the callback names no reference. */
   openCallback(
     callback: Callback
-  ): { reference: number; read(reading: Reading): Report } | undefined;
+  ): { reference: number; read(subject: Subject): Report } | undefined;
+}
+
+/** What every dialect is told of the seller's account. */
+export interface Account {
+  memberId: string;
+  pin: string;
+  password: string;
+  /** Null is the dialect's usual one. */
+  orderPath: string | null;
+  /** What the supplier wants between a game's user ID and zone. */
+  zoneSeparator: string;
 }

@@ -3,7 +3,7 @@ import type { Rupiah } from '@topup/contract';
 import type { Clock } from '../util/time';
 import { FAULTS_TO_OPEN, Health } from './health';
 import { Pace } from './pace';
-import type { Dialect, Reading, Report, SupplierRequest } from './port';
+import type { Dialect, Report, Subject, SupplierRequest } from './port';
 import { DIALECTS } from './settings';
 import type { SupplierSettings } from './settings';
 import { Transport } from './transport';
@@ -13,11 +13,36 @@ const PROBE_TIMEOUT_MS = 8 * SECOND_MS;
 /** Above this, a deposit that was short for some orders may do for others. */
 const EMPTY_BELOW: Rupiah = 100_000;
 
-const TOO_LATE: Report = {
+const ANSWERED: Report = { verdict: 'unknown', evidence: 'none', text: '' };
+
+const NOT_NOW: Report = {
   verdict: 'unknown',
   evidence: 'never_sent',
-  text: 'Not sent: its time had passed',
+  text: 'Not sent: its time had passed, or had not come',
 };
+
+/** Whatever the question met, the purchase itself has not left. */
+function stoppedAtPrelude(answer: Report): Report {
+  if (answer.evidence === 'never_sent') return answer;
+  const {
+    text,
+    fault,
+    balance,
+    restMs,
+    isOverloaded,
+    reason = 'unavailable',
+  } = answer;
+  return {
+    verdict: 'failed',
+    evidence: 'refusal',
+    reason,
+    text,
+    fault,
+    balance,
+    restMs,
+    isOverloaded,
+  };
+}
 
 interface CallOptions {
   timeoutMs?: number;
@@ -33,11 +58,12 @@ export class Supplier {
   /** The seller's deposit, from the latest reply that gave it. */
   balance: Rupiah | undefined;
   readonly #transport: Transport;
+  #restsUntilMs = 0;
 
   constructor(
     readonly id: number,
-    private readonly settings: SupplierSettings,
-    now: Clock
+    readonly settings: SupplierSettings,
+    private readonly now: Clock
   ) {
     this.health = new Health(now);
     this.dialect = DIALECTS[settings.dialect](settings);
@@ -45,24 +71,33 @@ export class Supplier {
     this.#transport = new Transport(settings.url);
   }
 
+  /** It has asked for a pause in the calls. */
+  get isResting(): boolean {
+    return this.now().getTime() < this.#restsUntilMs;
+  }
+
+  get isTakingOrders(): boolean {
+    return this.health.isSound && !this.isResting;
+  }
+
   /** Buys. Only what these calls meet counts toward the supplier's health and speed. */
-  buy(subject: Reading, options: CallOptions = {}): Promise<Report> {
+  buy(subject: Subject, options: CallOptions = {}): Promise<Report> {
     return this.pace.inTimedSlot(async () =>
-      options.isStillWanted?.() === false
-        ? TOO_LATE
-        : this.health.guard(() => this.#call({ kind: 'send', subject }))
+      this.isResting || options.isStillWanted?.() === false
+        ? NOT_NOW
+        : this.health.guard(() => this.#send(subject))
     );
   }
 
   /** Checks an order, or sends or checks a question. */
   ask(
     kind: 'send' | 'check',
-    subject: Reading,
+    subject: Subject,
     { timeoutMs, isStillWanted }: CallOptions = {}
   ): Promise<Report> {
     return this.pace.inSlot(async () =>
       isStillWanted?.() === false
-        ? TOO_LATE
+        ? NOT_NOW
         : this.#call({ kind, subject }, timeoutMs)
     );
   }
@@ -71,7 +106,7 @@ export class Supplier {
   async review(): Promise<void> {
     const { health, dialect } = this;
     if (health.isSound) {
-      if (dialect.hasBalance) await this.#readBalance();
+      await this.#sound();
     } else if (health.fault !== 'deposit_empty') {
       const { fault } = await this.#probe('probe');
       health.noteProbe(fault !== undefined);
@@ -84,10 +119,23 @@ export class Supplier {
     return this.#transport.close();
   }
 
-  /** The route may be missing or refuse us while orders go through, so only no connection counts. */
-  async #readBalance(): Promise<void> {
+  async #send(subject: Subject): Promise<Report> {
+    const question = this.dialect.prelude?.(subject);
+    if (question) {
+      const answer = await this.#call({ kind: 'send', subject: question });
+      const isDear = (answer.comingCost ?? 0) > (subject.maxCost ?? Infinity);
+      if (answer.verdict !== 'success' || isDear)
+        return stoppedAtPrelude(answer);
+    }
+    return this.#call({ kind: 'send', subject });
+  }
+
+  /** The balance route may be missing or refuse us while orders go through, so only no connection counts. */
+  async #sound(): Promise<void> {
     for (let tries = 0; tries < FAULTS_TO_OPEN; tries += 1) {
-      const report = await this.#probe('balance');
+      const report = await (this.dialect.hasBalance
+        ? this.#probe('balance')
+        : this.#knock());
       if (report.fault !== 'no_connection') return;
       await this.health.guard(async () => report);
     }
@@ -102,23 +150,38 @@ export class Supplier {
     else this.health.noteProbe(balance < EMPTY_BELOW);
   }
 
+  get #probeTimeoutMs(): number {
+    return Math.min(PROBE_TIMEOUT_MS, this.settings.timeoutMs);
+  }
+
   #probe(kind: 'balance' | 'probe'): Promise<Report> {
-    const timeoutMs = Math.min(PROBE_TIMEOUT_MS, this.settings.timeoutMs);
-    return this.#call({ kind }, timeoutMs);
+    return this.#call({ kind }, this.#probeTimeoutMs);
+  }
+
+  /** Sends no login, and learns only whether anything listens. */
+  async #knock(): Promise<Report> {
+    const report = await this.#transport.exchange(
+      { path: '/' },
+      this.#probeTimeoutMs,
+      () => ANSWERED
+    );
+    this.health.noteCall(report.fault);
+    return report;
   }
 
   async #call(
     request: SupplierRequest,
     timeoutMs = this.settings.timeoutMs
   ): Promise<Report> {
-    const reading = 'subject' in request ? request.subject : undefined;
     const report = await this.#transport.exchange(
       this.dialect.encode(request),
       timeoutMs,
-      (body) => this.dialect.readReply(body, reading)
+      (body) => this.dialect.readReply(body, request)
     );
     this.health.noteCall(report.fault);
     this.balance = report.balance ?? this.balance;
+    if (report.restMs)
+      this.#restsUntilMs = this.now().getTime() + report.restMs;
     return report;
   }
 }

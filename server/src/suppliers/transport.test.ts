@@ -17,7 +17,7 @@ async function lineTo(handle) {
   onTestFinished(() => transport.close().then(() => server.setOpen(false)));
   const call = (timeoutMs = 30_000) =>
     transport.exchange({ path: '/trx' }, timeoutMs, (body) =>
-      dialect.readReply(body, ORDER)
+      dialect.readReply(body, { kind: 'send', subject: ORDER })
     );
   return { server, call };
 }

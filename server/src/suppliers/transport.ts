@@ -24,7 +24,27 @@ function noVerdict(text: string, more: Partial<Report>): Report {
   return { verdict: 'unknown', evidence: 'none', text, ...more };
 }
 
-function readAnswer(
+function isBelievedInError(
+  { evidence, verdict, fault }: Report,
+  tellsInErrors = false
+) {
+  if (evidence === 'refusal' || evidence === 'not_found') return true;
+  const saysSomething = evidence !== 'none' || fault !== undefined;
+  return tellsInErrors && saysSomething && verdict !== 'success';
+}
+
+export function requestOptions({ json }: HttpCall) {
+  return json
+    ? {
+        method: 'POST' as const,
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify(json),
+      }
+    : undefined;
+}
+
+export function readAnswer(
+  { tellsInErrors }: HttpCall,
   status: number,
   body: string,
   read: (body: string) => Report
@@ -37,9 +57,7 @@ function readAnswer(
     return noVerdict(text, { evidence: 'throttled', isOverloaded: true });
   }
   const report = isWords && status < 500 ? read(body) : undefined;
-  if (report?.evidence === 'refusal' || report?.evidence === 'not_found') {
-    return report;
-  }
+  if (report && isBelievedInError(report, tellsInErrors)) return report;
   const fault = isWords ? REFUSING_STATUSES[status] : undefined;
   return noVerdict(text, {
     fault: fault === null ? undefined : (fault ?? 'error_page'),
@@ -66,7 +84,7 @@ export class Transport {
   }
 
   async exchange(
-    { path }: HttpCall,
+    call: HttpCall,
     timeoutMs: number,
     read: (body: string) => Report
   ): Promise<Report> {
@@ -74,13 +92,14 @@ export class Transport {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeoutMs);
     try {
-      const { statusCode, body } = await request(this.#url + path, {
+      const { statusCode, body } = await request(this.#url + call.path, {
+        ...requestOptions(call),
         dispatcher: this.#agent,
-        // This GET buys something, so the library must never repeat it.
+        // Even a GET buys something, so the library must never repeat it.
         idempotent: false,
         signal: deadline.signal,
       });
-      return readAnswer(statusCode, await body.text(), read);
+      return readAnswer(call, statusCode, await body.text(), read);
     } catch (error) {
       return this.#connectFaults.has(error as object)
         ? noVerdict('No connection to the supplier', {

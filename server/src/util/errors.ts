@@ -17,6 +17,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   transactions_pending: 'A transaction is still pending',
   balance_remaining: 'Acknowledge the remaining balance first',
   destination_invalid: 'The destination is not valid for this product',
+  amount_invalid:
+    'The amount is missing, or is not one that this product takes',
   zone_invalid: 'The zone ID is missing or not valid',
   serial_used: 'A serial is already activated or pending',
   batch_not_allowed: `Only voucher serials go in a batch, up to ${BATCH_MAX}`,

@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
+import { syncIfDue } from '../catalogue/syncFeeds';
 import type { Context } from '../context';
 import { eraseAccounts } from '../deletion/eraseAccounts';
 import { skipLostReceiptNumbers } from '../fulfilment/receiptNumbers';
@@ -16,6 +17,13 @@ export const JOBS: Job[] = [
     name: 'skip-lost-receipts',
     everyMs: 5 * SECOND_MS,
     run: ({ db }) => skipLostReceiptNumbers(db),
+  },
+  {
+    name: 'sync-feeds',
+    everyMs: 10 * SECOND_MS,
+    async run(context) {
+      await Promise.all(context.suppliers.map((it) => syncIfDue(context, it)));
+    },
   },
   { name: 'erase-accounts', everyMs: HOUR_MS, run: eraseAccounts },
   { name: 'sweep-expired', everyMs: HOUR_MS, run: sweepExpired },

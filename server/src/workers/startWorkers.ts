@@ -1,9 +1,11 @@
 import { SECOND_MS } from '@topup/contract';
+import type { Logger } from 'pino';
 import type { Context } from '../context';
 import type { Lane } from '../db/tables';
 import { claimDue, dispatch } from '../fulfilment/dispatch';
-import type { Queue } from '../fulfilment/dispatch';
+import type { Dispatcher } from '../fulfilment/dispatch';
 import { expireUnsent } from '../fulfilment/expire';
+import type { Queue } from '../fulfilment/lanes';
 import {
   announceWorker,
   capacityOf,
@@ -29,27 +31,45 @@ export const NO_WORKERS: Workers = {
   stop: async () => {},
 };
 
+/** One supplier's share of the work, which waits for no other's. */
+function supplierPumps(
+  dispatcher: Dispatcher,
+  lanePollMs: number,
+  log: Logger
+) {
+  const queuePump = (queue: Queue, pollMs: number) =>
+    new Pump(
+      {
+        capacity: () => capacityOf(dispatcher.supplier, queue),
+        pollMs,
+        claim: (limit) => claimDue(dispatcher, queue, limit),
+        run: (attempt) => dispatch(dispatcher, queue, attempt),
+      },
+      log
+    );
+  return {
+    watch: repeating(supplierWatch(dispatcher), SECOND_MS / 2, log),
+    expiry: repeating(() => expireUnsent(dispatcher), SECOND_MS, log),
+    single: queuePump('single', lanePollMs),
+    batch: queuePump('batch', lanePollMs),
+    check: queuePump('check', SECOND_MS),
+  };
+}
+
 /** `isShared`: other processes may write sales, and only polling finds those. */
 export async function startWorkers(
   context: Context,
   workerId: string,
   isShared: boolean
 ): Promise<Workers> {
-  const { db, log, supplier } = context;
-  const queuePump = (queue: Queue, pollMs: number) =>
-    new Pump(
-      {
-        capacity: () => capacityOf(supplier, queue),
-        pollMs,
-        claim: (limit) => claimDue(context, queue, limit),
-        run: (attempt) => dispatch(context, queue, attempt),
-      },
+  const { db, log, suppliers } = context;
+  const lines = suppliers.map((supplier) =>
+    supplierPumps(
+      { ...context, supplier },
+      isShared ? SHARED_POLL_MS : SECOND_MS,
       log
-    );
-  const lanes = {
-    single: queuePump('single', isShared ? SHARED_POLL_MS : SECOND_MS),
-    batch: queuePump('batch', isShared ? SHARED_POLL_MS : SECOND_MS),
-  };
+    )
+  );
   const jobs = new Pump(
     {
       // Spare slots, so that a slow run never delays another job.
@@ -60,25 +80,25 @@ export async function startWorkers(
     },
     log
   );
-  const announce = () => announceWorker(db, workerId, supplier);
+  const announce = () => announceWorker(db, workerId, suppliers);
   await announce();
   const heartbeat = repeating(announce, SECOND_MS, log);
-  const watch = repeating(supplierWatch(context), SECOND_MS / 2, log);
-  const pumps = [
-    watch,
-    repeating(() => expireUnsent(context), SECOND_MS, log),
-    jobs,
-    ...Object.values(lanes),
-    queuePump('check', SECOND_MS),
-  ];
+  const pumps = [jobs, ...lines.flatMap((line) => Object.values(line))];
   for (const pump of [heartbeat, ...pumps]) pump.wake();
 
   return {
-    wake: (lane) => lanes[lane].wake(),
+    wake: (lane) => lines.forEach((line) => line[lane].wake()),
     async runDue() {
-      // A check can make a resend due, and a send can open the breaker.
-      for (const pump of [...pumps, ...Object.values(lanes), watch]) {
-        await pump.drain();
+      for (const { watch } of lines) await watch.drain();
+      await heartbeat.drain();
+      for (const { expiry } of lines) await expiry.drain();
+      await jobs.drain();
+      // A check can make a resend due, and any answer can send a sale to another supplier.
+      for (let round = 0; round < lines.length; round += 1) {
+        for (const { single, batch, check, watch } of lines) {
+          for (const pump of [single, batch, check, single, batch, watch])
+            await pump.drain();
+        }
       }
     },
     async stop() {

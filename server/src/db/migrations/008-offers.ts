@@ -40,6 +40,42 @@ select code, null, (select id from suppliers where position = 1), lookup_code
 from categories where lookup_code is not null;
 alter table categories drop column lookup_code;
 
+alter table sales add column amount bigint;
+alter table attempts add column supplier_code text;
+update attempts set supplier_code = product_code from sales where id = sale_id;
+alter table attempts alter column supplier_code set not null;
+create index attempts_delivered_after_all on attempts (sale_id) where status = 'failed' and cost is not null;
+
+alter table inquiries
+  add column supplier_id integer,
+  add column supplier_code text,
+  add column payment_reference bigint;
+update inquiries
+set supplier_id = (select id from suppliers where position = 1), supplier_code = biller_code;
+alter table inquiries alter column supplier_id set not null, alter column supplier_code set not null;
+
+-- Both last for minutes at most.
+delete from supplier_questions;
+alter table supplier_questions
+  add column supplier_id integer not null,
+  add column supplier_code text not null;
+alter table supplier_questions rename column product_code to topic;
+delete from workers;
+alter table workers
+  drop constraint workers_pkey, add primary key (id, supplier_id),
+  add column is_taking_orders boolean not null;
+
+create table feed_parts (
+  supplier_id integer not null references suppliers,
+  part text not null,
+  tried_at timestamptz not null,
+  read_at timestamptz,
+  body bytea,
+  fault text,
+  faulty_since timestamptz,
+  primary key (supplier_id, part)
+);
+
 create trigger retag before insert or update or delete on offers
   for each statement execute function retag_catalogue();
 create trigger retag before insert or update or delete on lookups

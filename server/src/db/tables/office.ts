@@ -5,6 +5,8 @@ export type AlertKind =
   | 'contradiction'
   | 'duplicate_notice'
   | 'partly_delivered'
+  | 'abandoned_delivered'
+  | 'feed_unreadable'
   | 'sn_repeated'
   | 'cost_above_price'
   | 'bill_amount_differs'
@@ -21,6 +23,8 @@ export interface Claim {
   sn?: string;
   cost?: Rupiah;
   reason?: FailReason;
+  /** Of the attempt that it is about. */
+  reference?: number;
 }
 
 export interface OfficeTables {

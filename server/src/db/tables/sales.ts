@@ -18,7 +18,11 @@ export interface SaleTables {
   supplierQuestions: {
     reference: number;
     userId: string;
-    productCode: string;
+    /** The biller, or the category and operator of a look-up. */
+    topic: string;
+    /** Who is being asked, or has answered. */
+    supplierId: number;
+    supplierCode: string;
     destination: string;
     expects: 'bill' | 'owner';
     answer: Report | null;
@@ -35,6 +39,10 @@ export interface SaleTables {
     bill: Bill;
     /** The supplier's quote, before the seller's fee. */
     supplierTotal: Rupiah;
+    supplierId: number;
+    supplierCode: string;
+    /** Set where the supplier wants the payment under the inquiry's reference. */
+    paymentReference: number | null;
     createdAt: Date;
     expiresAt: Date;
   };
@@ -57,10 +65,12 @@ export interface SaleTables {
     snKind: SnKind;
     destination: string;
     zoneId: string | null;
+    /** Of a product with an open amount. */
+    amount: Rupiah | null;
     inquiryId: string | null;
     bill: Bill | null;
     price: Rupiah;
-    /** The product's cost or the bill's quote. An attempt has what was charged. */
+    /** The latest offer's cost or the bill's quote. An attempt has what was charged. */
     listedCost: Rupiah;
     sellPrice: Rupiah;
     status: TransactionStatus;
@@ -81,6 +91,7 @@ export interface SaleTables {
     reference: number;
     saleId: string;
     supplierId: number;
+    supplierCode: string;
     /** It is "sent" from the moment that a send may have reached the supplier. */
     status: 'unsent' | 'sent' | 'success' | 'failed';
     lane: Lane;
@@ -98,6 +109,7 @@ export interface SaleTables {
     repeatNumber: number | null;
     isAcknowledged: boolean;
     drewDuplicate: boolean;
+    /** A failed attempt has one only if it was delivered after all. */
     cost: Rupiah | null;
     firstSentAt: Date | null;
   };
@@ -125,9 +137,20 @@ export interface SaleTables {
     balance: Rupiah | null;
     checkedAt: Date | null;
   };
+  /** The latest reading of each part of a supplier's price feed. */
+  feedParts: {
+    supplierId: number;
+    part: string;
+    triedAt: Date;
+    readAt: Date | null;
+    body: Uint8Array | null;
+    fault: string | null;
+    faultySince: Date | null;
+  };
   workers: {
     id: string;
     supplierId: number;
+    isTakingOrders: boolean;
     singleRoom: number;
     batchRoom: number;
     seenAt: Date;

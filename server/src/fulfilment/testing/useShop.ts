@@ -6,12 +6,24 @@ import {
   startSupplierLink,
 } from '../../../../sandbox/src/testing/supplierLink';
 import { useSandbox } from '../../../../sandbox/src/testing/useSandbox';
+import type { Database } from '../../db/database';
 import type { SupplierSettings } from '../../suppliers/settings';
 
 export function held() {
   let release = () => {};
   const promise = new Promise<void>((resolve) => (release = resolve));
   return { promise, release };
+}
+
+/** Those of a sale, or else those about no sale. */
+export async function openAlertKinds(db: Database, sale?: Transaction) {
+  const alerts = await db
+    .selectFrom('alerts')
+    .select('kind')
+    .where('saleId', 'is not distinct from', sale?.id ?? null)
+    .where('resolvedAt', 'is', null)
+    .execute();
+  return alerts.map(({ kind }) => kind);
 }
 
 /**
@@ -27,7 +39,7 @@ export async function useShop(settings?: Partial<SupplierSettings>) {
   beforeEach(async () => {
     link.meddle = FAITHFUL;
     await link.setOpen(true);
-    sandbox.context.supplier.health.close();
+    for (const { health } of sandbox.context.suppliers) health.close();
     await sandbox.setSupplier('hold');
     // Yesterday's sales are no longer asked about.
     await sandbox.advanceToMidnight(3600);
@@ -58,15 +70,6 @@ export async function useShop(settings?: Partial<SupplierSettings>) {
     },
     callsFor: ({ destination }: Transaction) =>
       link.calls.filter(({ dest }) => dest === destination),
-    /** The kinds of a sale's open alerts, or of those about no sale. */
-    async alertsFor(sale?: Transaction) {
-      const alerts = await sandbox.context.db
-        .selectFrom('alerts')
-        .select('kind')
-        .where('saleId', 'is not distinct from', sale?.id ?? null)
-        .where('resolvedAt', 'is', null)
-        .execute();
-      return alerts.map(({ kind }) => kind);
-    },
+    alertsFor: (sale?: Transaction) => openAlertKinds(sandbox.context.db, sale),
   };
 }

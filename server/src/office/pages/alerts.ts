@@ -33,13 +33,21 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
     'Only part of an order was delivered',
     'Ask the supplier to complete or cancel it, and settle the order once it is flagged.',
   ],
+  abandoned_delivered: [
+    'A supplier delivered an order that it had failed',
+    'The order had moved on to another supplier, so the customer may have got it twice. The user pays once, and the books count this cost as yours. Ask the supplier to take it back.',
+  ],
+  feed_unreadable: [
+    'A price feed can’t be read',
+    'Costs and stock are not being updated. Suppliers has the cause.',
+  ],
   sn_repeated: [
     'Two orders got one SN',
     'One of them may not have been delivered. Ask the supplier, then reverse it or replace its SN.',
   ],
   cost_above_price: [
     'A product cost more than its price',
-    'It is paused, as out of stock. Correct its cost and price under Products, and put it back in stock.',
+    'That supplier’s offer is paused. Correct its cost or the price, then resume it under Offers.',
   ],
   feed_held: [
     'A price feed is held',

@@ -3,6 +3,8 @@ import { alertsPage } from './alerts';
 import { auditPage } from './audit';
 import { categoriesPage } from './categories';
 import { categoryPage, newCategoryPage } from './category';
+import { offersPage } from './offers';
+import { offerSuggestionsPage } from './offerSuggestions';
 import { orderPage } from './order';
 import { ordersPage } from './orders';
 import { paymentPage } from './payment';
@@ -11,6 +13,8 @@ import { payoutsPage } from './payouts';
 import { PRICE_LIST_PAGES } from './priceList';
 import { newProductPage, productPage } from './product';
 import { productsPage } from './products';
+import { supplierPage } from './supplier';
+import { suppliersPage } from './suppliers';
 import { todayPage } from './today';
 import { userPage } from './user';
 import { usersPage } from './users';
@@ -25,6 +29,10 @@ export const PAGES: Page[] = [
   usersPage,
   userPage,
   payoutsPage,
+  suppliersPage,
+  supplierPage,
+  offersPage,
+  offerSuggestionsPage,
   productsPage,
   newProductPage,
   productPage,

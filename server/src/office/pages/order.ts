@@ -47,6 +47,7 @@ export const orderPage: Page = {
           'Attempts',
           table(attempts, '', [
             ['Supplier', (row) => row.supplier],
+            ['Code', (row) => identifier(row.supplierCode)],
             ['refID', (row) => identifier(String(row.reference))],
             [
               'Sent',
@@ -62,6 +63,7 @@ export const orderPage: Page = {
           'Supplier’s messages',
           table(said.items, 'The supplier has said nothing.', [
             ['Time', (row) => jakartaTime(row.createdAt)],
+            ['Supplier', (row) => row.supplier],
             ['From', (row) => row.source],
             ['Read as', (row) => row.verdict],
             ['Text', (row) => identifier(row.text)],

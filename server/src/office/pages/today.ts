@@ -1,19 +1,13 @@
 import { html } from '@remix-run/html-template';
 import { DAY_MS } from '@topup/contract';
 import { readBooks } from '../../books/readBooks';
-import { readSupplierState } from '../../books/supplierState';
 import { countWorkload } from '../../books/workload';
-import type { Fault } from '../../suppliers/port';
-import {
-  jakartaDate,
-  jakartaTime,
-  later,
-  parseJakartaDay,
-} from '../../util/time';
+import { jakartaDate, later, parseJakartaDay } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { rupiah } from '../view/format';
 import { filterForm } from '../view/forms';
-import { badge, facts, hint, message, section, table } from '../view/parts';
+import { hint, message, section, table } from '../view/parts';
+import { suppliersSection } from './suppliers';
 
 async function tiles(visit: Visit) {
   const waiting = await countWorkload(visit);
@@ -28,37 +22,6 @@ async function tiles(visit: Visit) {
     ${tile('/users', 'PIN resets', waiting.pinResets)}
     ${tile('/payouts', 'Unpaid payouts', waiting.unpaidPayouts)}
   </div>`;
-}
-
-const FAULTS: Record<Fault, string> = {
-  no_connection: 'Unreachable',
-  no_answer: 'Not answering orders',
-  error_page: 'Answering with an error page',
-  login_refused: 'Refusing our login',
-  deposit_empty: 'Out of deposit',
-};
-
-async function supplier({ db, settings, supplier: { id } }: Visit) {
-  const { name, fault, balance, checkedAt, workers } = await readSupplierState(
-    db,
-    id
-  );
-  const { lowBalance } = settings.supplier;
-  const warning = `The balance at the supplier is low: under ${rupiah(lowBalance)}. Top it up, or orders will fail.`;
-  const trouble =
-    workers === 0 ? 'No worker is running' : fault && FAULTS[fault];
-  return section(
-    'Supplier',
-    balance !== null && balance < lowBalance ? message('bad', warning) : null,
-    facts({
-      'Name': name,
-      'State': trouble
-        ? badge(`${trouble}: orders are refused`, 'bad')
-        : badge('Answering', 'good'),
-      'Balance': balance === null ? 'Not known' : rupiah(balance),
-      'Last checked': checkedAt && jakartaTime(checkedAt),
-    })
-  );
 }
 
 async function sales(visit: Visit) {
@@ -97,7 +60,7 @@ export const todayPage: Page = {
   path: '/',
   render: async (visit) => ({
     title: 'Today',
-    body: html`${await tiles(visit)} ${await supplier(visit)}
+    body: html`${await tiles(visit)} ${await suppliersSection(visit)}
     ${await sales(visit)}`,
   }),
 };

@@ -12,6 +12,8 @@ const MENU = {
   '/alerts': 'Alerts',
   '/users': 'Users',
   '/payouts': 'Payouts',
+  '/suppliers': 'Suppliers',
+  '/offers': 'Offers',
   '/products': 'Products',
   '/categories': 'Categories',
   '/price-list': 'Price list',

@@ -1,27 +1,34 @@
-import type { Dialect } from '../port';
+import type { CheckTerms, Dialect, Subject } from '../port';
+import { unwrap } from '../text/envelope';
+import type { Envelope } from '../text/envelope';
+import { namedReference } from '../text/naming';
+import { readAccountReport, readReport } from '../text/readReport';
+import { codingOf } from './codes';
 import { encode } from './encode';
 import type { H2hSettings } from './encode';
-import { unwrap } from './envelope';
-import { referencesIn } from './naming';
-import { readAccountReport, readReport } from './readReport';
+
+const CHECKS: CheckTerms = { isResend: false, gapMs: 0, knownForMs: null };
+
+function read(envelope: Envelope, subject: Subject) {
+  return readReport(envelope, codingOf(envelope), subject);
+}
 
 export function h2h(settings: H2hSettings): Dialect {
   return {
     takesRepeatNumber: settings.repeatField !== null,
     hasBalance: settings.balancePath !== null,
+    checkTerms: () => CHECKS,
     encode: (request) => encode(settings, request),
-    readReply: (body, reading) =>
-      reading
-        ? readReport(unwrap(body), reading)
+    readReply: (body, request) =>
+      'subject' in request
+        ? read(unwrap(body), request.subject)
         : readAccountReport(unwrap(body)),
     openCallback({ query, body }) {
       const envelope = unwrap(body, query);
-      const named = envelope.reference ?? referencesIn(envelope.text)[0] ?? '';
-      if (!/^\d{1,15}$/.test(named)) return undefined;
-      return {
-        reference: Number(named),
-        read: (reading) => readReport(envelope, reading),
-      };
+      const reference = namedReference(envelope);
+      return reference === undefined
+        ? undefined
+        : { reference, read: (subject) => read(envelope, subject) };
     },
   };
 }

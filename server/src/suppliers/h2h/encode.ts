@@ -1,38 +1,26 @@
 import { hash } from 'node:crypto';
-import type { HttpCall, Subject, SupplierRequest } from '../port';
+import type { Account, HttpCall, Subject, SupplierRequest } from '../port';
+import { fullDestination } from '../wire';
 
-export interface H2hSettings {
-  memberId: string;
-  pin: string;
-  password: string;
+export interface H2hSettings extends Account {
   login: 'signature' | 'password';
   /** Suppliers sign a balance request in one of two ways. */
   balanceSignature: 'empty_fields' | 'check_balance';
-  orderPath: string;
   /** Null where a check is the order again, with check=1. */
   checkPath: string | null;
   balancePath: string | null;
   /** The field that numbers a day's repeats, where the supplier has one. */
   repeatField: string | null;
-  /** What the supplier wants between a game's user ID and zone. */
-  zoneSeparator: string;
 }
 
 type Fields = Record<string, string>;
 
-export function destOf(
-  { zoneSeparator }: H2hSettings,
-  { destination, zoneId }: Subject
-): string {
-  return zoneId ? destination + zoneSeparator + zoneId : destination;
-}
-
 function orderFields(settings: H2hSettings, subject: Subject): Fields {
   const fields: Fields = {
     product: subject.productCode.toUpperCase(),
-    dest: destOf(settings, subject),
+    dest: fullDestination(settings, subject),
     refID: String(subject.reference),
-    qty: '1',
+    qty: String(subject.amount ?? 1),
   };
   const repeat = subject.repeatNumber ?? 1;
   if (settings.repeatField === 'product') {
@@ -47,7 +35,8 @@ function route(
   settings: H2hSettings,
   request: SupplierRequest
 ): [path: string, Fields] {
-  const { orderPath, checkPath, balancePath } = settings;
+  const { checkPath, balancePath } = settings;
+  const orderPath = settings.orderPath ?? '/trx';
   switch (request.kind) {
     case 'send':
       return [orderPath, orderFields(settings, request.subject)];

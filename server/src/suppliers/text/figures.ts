@@ -29,11 +29,23 @@ export function readFigure(text = ''): Rupiah | undefined {
   return toRupiah(BARE.exec(text)?.[1]);
 }
 
-/** The seller's figures in a message, from which any SN has been taken out. */
-export function readFigures(text: string) {
+export function readSum(text: string) {
   const [, , sign, change, after] = SUM.exec(text) ?? [];
   return {
-    cost: toRupiah(sign === '-' ? change : COST.exec(text)?.[1]),
-    balance: toRupiah(after ?? BALANCE.exec(text)?.[1]),
+    charge: sign === '-' ? toRupiah(change) : undefined,
+    after: toRupiah(after),
+  };
+}
+
+export function readListedPrice(text: string): Rupiah | undefined {
+  return toRupiah(COST.exec(text)?.[1]);
+}
+
+/** The seller's figures in a message, from which any SN has been taken out. */
+export function readFigures(text: string) {
+  const { charge, after } = readSum(text);
+  return {
+    cost: charge ?? readListedPrice(text),
+    balance: after ?? toRupiah(BALANCE.exec(text)?.[1]),
   };
 }

@@ -1,7 +1,9 @@
 import type { Subject } from '../port';
+import { readReference } from '../wire';
 import type { Envelope } from './envelope';
 
-const REFERENCE = /(?:\bR#|#R(?=\d)|^R(?=\d{4})|\brefid=)(\w+)/gi;
+const REFERENCE =
+  /(?:\bR(?:EFF)?#|#R(?=\d)|^R(?=\d{4})|\b(?:refid|clientid)=)(\w+)/gi;
 
 /** What follows these is somebody's number. A cut or masked one is nobody's. */
 const SOME_DESTINATION =
@@ -21,8 +23,13 @@ export interface Naming {
   subjectEnd: number;
 }
 
-export function referencesIn(text: string): string[] {
+function referencesIn(text: string): string[] {
   return [...text.matchAll(REFERENCE)].map((found) => found[1] as string);
+}
+
+/** The reference that a callback is about. */
+export function namedReference({ reference, text }: Envelope) {
+  return readReference(reference ?? referencesIn(text)[0]);
 }
 
 function compact(text: string): string {
@@ -55,20 +62,29 @@ function isProduct(written: string, productCode: string): boolean {
   return code === ours || code.replace(/(?<=[A-Z])\d{4,}$/, '') === ours;
 }
 
+function findDestination(text: string, { destination, zoneId }: Subject) {
+  return (
+    (zoneId ? locate(text, destination + zoneId) : undefined) ??
+    locate(text, destination)
+  );
+}
+
+export function isSameDestination(written: string, subject: Subject): boolean {
+  return findDestination(written, subject) !== undefined;
+}
+
 /** Holds every reference, product and destination in a message against ours. */
 export function readNaming(
   envelope: Envelope,
   { head, trailer }: { head: string; trailer: string },
-  { reference, productCode, destination, zoneId }: Subject
+  subject: Subject
 ): Naming {
-  const findDestination = (text: string) =>
-    (zoneId ? locate(text, destination + zoneId) : undefined) ??
-    locate(text, destination);
+  const { reference, productCode } = subject;
   const references = referencesIn(`${head} ${trailer}`).concat(
     envelope.reference ?? []
   );
   const other = references.find((it) => ![0, reference].includes(Number(it)));
-  const place = findDestination(head);
+  const place = findDestination(head, subject);
   const [, joined, spaced] =
     (place && SOME_PRODUCT.exec(head.slice(0, place.start))) ?? [];
   const isOtherProduct = (text: string, code?: string) =>
@@ -79,7 +95,8 @@ export function readNaming(
   const isAnother =
     other !== undefined ||
     (!place && SOME_DESTINATION.test(head)) ||
-    (envelope.destination && !findDestination(envelope.destination)) ||
+    (envelope.destination &&
+      !isSameDestination(envelope.destination, subject)) ||
     isOtherProduct(head, joined ?? spaced) ||
     isOtherProduct(envelope.product ?? '', envelope.product);
   const isOurs =

@@ -1,17 +1,14 @@
-import type { Evidence, Reading, Report, Verdict } from '../port';
-import { beforeClosing, beforeTrailer, cutSn, tidySn } from '../text/cutSn';
-import { readFigure, readFigures } from '../text/figures';
-import { readBill } from '../text/readBill';
-import { readOwner } from '../text/readOwner';
+import type { Evidence, Report, Subject, Verdict } from '../port';
+import { beforeClosing, beforeTrailer, cutSn, tidySn } from './cutSn';
+import { readFigure, readFigures } from './figures';
+import { readBill } from './readBill';
+import { readOwner } from './readOwner';
+import type { Coding } from './codes';
 import type { Envelope } from './envelope';
 import { readNaming } from './naming';
 import { splitAtSn } from './splitAtSn';
 import { agreedVerdict, statedVerdicts, verdictsIn } from './status';
 import * as words from './words';
-
-function firstMatching<Key>(table: [Key, RegExp][], text: string) {
-  return table.find(([, pattern]) => pattern.test(text))?.[0];
-}
 
 /** Words that no order's own status rests on, in the order that they are believed. */
 const NOTICES: [Evidence, RegExp][] = [
@@ -20,24 +17,17 @@ const NOTICES: [Evidence, RegExp][] = [
   ['not_found', words.NOT_FOUND],
 ];
 
-function codeOf({ status = '' }: Envelope): number | undefined {
-  return /^\d+$/.test(status) ? Number(status) : undefined;
-}
-
 /** What the fields around a message say of its order. */
-function fieldVerdicts(envelope: Envelope, stated: Verdict[]): Verdict[] {
-  const { status, statusText, foreignCode } = envelope;
-  const code = codeOf(envelope);
+function fieldVerdicts(
+  { status, statusText }: Envelope,
+  { meaning, hearsay }: Coding,
+  stated: Verdict[]
+): Verdict[] {
   const signs = [status, statusText].flatMap((word) =>
     word ? verdictsIn(`status ${word}`, []) : []
   );
-  if (code !== undefined) {
-    signs.push(words.STATUS_CODES[code]?.verdict ?? 'unknown');
-  }
-  // Those numbers mean other things here, so they can only cast doubt.
-  if (foreignCode && signs.length + stated.length > 0) {
-    signs.push(words.FOREIGN_CODES[foreignCode] ?? 'unknown');
-  }
+  if (meaning) signs.push(meaning.verdict);
+  if (hearsay && signs.length + stated.length > 0) signs.push(hearsay);
   return signs;
 }
 
@@ -46,7 +36,7 @@ export function readAccountReport(
   envelope: Envelope,
   figuresText = envelope.text
 ): Report {
-  const refusal = firstMatching(words.REFUSALS, envelope.text);
+  const refusal = words.firstMatching(words.REFUSALS, envelope.text);
   const balance =
     readFigure(envelope.balance) ?? readFigures(figuresText).balance;
   const isClosed = balance === undefined && words.MAINTENANCE.test(figuresText);
@@ -64,7 +54,7 @@ export function readAccountReport(
   };
 }
 
-function readDelivery(written: string, { expects }: Reading) {
+export function readDelivery(written: string, { expects }: Subject) {
   // Users never see a bill's or a name's text, so none of it need be cut.
   const sn = expects ? tidySn(beforeTrailer(written)) : cutSn(written);
   return {
@@ -80,18 +70,21 @@ function failsOnlyAsRepeat(said: string): boolean {
   return noticeAt >= 0 && !words.LABELLED_STATUS.test(said.slice(noticeAt));
 }
 
-export function readReport(envelope: Envelope, reading: Reading): Report {
+/** A message in words, with whatever codes came around it. */
+export function readReport(
+  envelope: Envelope,
+  coding: Coding,
+  subject: Subject
+): Report {
   const parts = splitAtSn(envelope.text);
   const withoutSn = `${parts.head} ${parts.trailer}`;
-  const naming = readNaming(envelope, parts, reading);
+  const naming = readNaming(envelope, parts, subject);
   const clause =
     parts.head.slice(0, naming.subjectEnd) +
     beforeClosing(parts.head.slice(naming.subjectEnd));
   const said = [clause, envelope.statusText, envelope.remark].join('. ');
-  const code = codeOf(envelope);
-  const meaning = words.STATUS_CODES[code ?? NaN];
-  const isDouble = code === words.DUPLICATE_CODE || envelope.double === 'true';
-  const notice = isDouble ? 'duplicate' : firstMatching(NOTICES, said);
+  const { meaning, isDuplicate } = coding;
+  const notice = isDuplicate ? 'duplicate' : words.firstMatching(NOTICES, said);
 
   const account = readAccountReport(envelope, withoutSn);
   const silent = { ...account, fault: undefined };
@@ -104,25 +97,27 @@ export function readReport(envelope: Envelope, reading: Reading): Report {
   if (notice === 'partly_delivered') return { ...silent, evidence: notice };
 
   const written = tidySn(envelope.sn ?? '') ?? parts.sn;
-  const delivery = readDelivery(written, reading);
+  const delivery = readDelivery(written, subject);
   const stated = statedVerdicts(
     clause,
     naming.subjectEnd,
     Boolean(delivery.sn)
   );
-  const signs = [...stated, ...fieldVerdicts(envelope, stated)];
+  const signs = [...stated, ...fieldVerdicts(envelope, coding, stated)];
   const agreed = agreedVerdict(signs);
   const verdict =
     agreed === 'failed' && failsOnlyAsRepeat(said) ? 'unknown' : agreed;
 
-  const refusal = meaning?.refusal ?? firstMatching(words.REFUSALS, said);
+  const refusal = meaning?.refusal ?? words.firstMatching(words.REFUSALS, said);
   const isAlive = signs.includes('success') || signs.includes('pending');
   if ((refusal || naming.isUnnumbered) && notice !== 'duplicate' && !isAlive) {
     return {
       ...silent,
       verdict: refusal ? 'failed' : verdict,
       evidence: notice && !refusal ? notice : 'refusal',
-      reason: refusal ? 'unavailable' : firstMatching(words.REASONS, said),
+      reason: refusal
+        ? 'unavailable'
+        : words.firstMatching(words.REASONS, said),
       fault: refusal === 'other' ? undefined : refusal,
     };
   }
@@ -142,11 +137,11 @@ export function readReport(envelope: Envelope, reading: Reading): Report {
       ...report,
       // A failure that names no order may be the request's.
       evidence: notice ?? (isNamed ? 'status' : 'refusal'),
-      reason: firstMatching(words.REASONS, causes) ?? meaning?.reason,
+      reason: words.firstMatching(words.REASONS, causes) ?? meaning?.reason,
     };
   }
   const isUnfounded =
-    verdict === 'success' && !isNamed && !delivery.sn && !code;
+    verdict === 'success' && !isNamed && !delivery.sn && !meaning;
   if (verdict === 'unknown' || isUnfounded) {
     return { ...(isNamed ? silent : account), evidence: notice ?? 'none' };
   }

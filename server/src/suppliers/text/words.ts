@@ -1,58 +1,5 @@
-import type { Fault, Report, Verdict } from '../port';
-import { anyOf } from '../text/anyOf';
-
-type Reason = NonNullable<Report['reason']>;
-
-export interface CodeMeaning {
-  verdict: Verdict;
-  reason?: Reason;
-  /** Set where the request was turned away. */
-  refusal?: Fault | 'other';
-}
-
-const WORKING: CodeMeaning = { verdict: 'pending' };
-const failed = (reason: Reason): CodeMeaning => ({ verdict: 'failed', reason });
-const refused = (refusal: CodeMeaning['refusal']): CodeMeaning => ({
-  verdict: 'failed',
-  refusal,
-});
-
-export const DUPLICATE_CODE = 46;
-
-/** A code that is not here gives no verdict. */
-export const STATUS_CODES: Partial<Record<number, CodeMeaning>> = {
-  0: WORKING,
-  1: WORKING,
-  2: WORKING,
-  3: WORKING,
-  4: WORKING,
-  20: { verdict: 'success' },
-  22: WORKING,
-  40: failed('rejected'),
-  41: refused('login_refused'),
-  42: refused('other'),
-  43: refused('deposit_empty'),
-  44: refused('other'),
-  45: failed('out_of_stock'),
-  47: failed('unavailable'),
-  49: refused('login_refused'),
-  50: failed('rejected'),
-  52: failed('wrong_destination'),
-  53: failed('out_of_area'),
-  54: failed('out_of_area'),
-  55: failed('unavailable'),
-  56: failed('wrong_destination'),
-  58: failed('wrong_destination'),
-  59: failed('unavailable'),
-  61: failed('rejected'),
-  69: failed('product_closed'),
-  200: WORKING,
-};
-
-export const FOREIGN_CODES: Partial<Record<string, Verdict>> = {
-  1: 'success',
-  2: 'failed',
-};
+import { anyOf } from './anyOf';
+import type { CodeMeaning, Reason } from './codes';
 
 const NOT = '(?:tidak|tdk|tak)';
 const NOT_YET = '(?:belum|blm)';
@@ -220,8 +167,13 @@ export const REASONS: [Reason, RegExp][] = [
       'periksa (?:lagi |kembali )?(?:nomor|no) tujuan'
     ),
   ],
-  ['unavailable', anyOf('gangguan', 'time ?out')],
+  ['timeout', anyOf('time ?out')],
+  ['unavailable', anyOf('gangguan')],
 ];
+
+export function firstMatching<Key>(table: [Key, RegExp][], text: string) {
+  return table.find(([, pattern]) => pattern.test(text))?.[0];
+}
 
 /** Words that may stand before a status word without making it a name. */
 export const LEADS_A_STATUS = new RegExp(

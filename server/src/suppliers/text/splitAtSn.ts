@@ -1,4 +1,4 @@
-import { beforeTrailer } from '../text/cutSn';
+import { beforeTrailer } from './cutSn';
 import { SUCCESS_WORDS } from './words';
 
 const SN_LABEL =

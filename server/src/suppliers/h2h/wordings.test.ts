@@ -228,5 +228,5 @@ test.each([
   ['Saldo 10250.00', 10_250],
   ['Pin Salah', undefined],
 ])('the balance in %j is %j', (reply, balance) => {
-  expect(dialect.readReply(reply).balance).toBe(balance);
+  expect(dialect.readReply(reply, { kind: 'balance' }).balance).toBe(balance);
 });

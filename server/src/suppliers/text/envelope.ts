@@ -3,18 +3,15 @@ import { storable } from '../../util/storable';
 /** The names that suppliers give each field, likeliest first. */
 const NAMES = {
   text: ['message', 'msg', 'pesan'],
-  reference: ['refid', 'ref_id', 'reffid'],
+  reference: ['refid', 'ref_id', 'reffid', 'clientid', 'idtrx'],
   status: ['status'],
   statusText: ['status_text'],
-  /** Another dialect's code, which some suppliers send beside the message. */
-  foreignCode: ['statuscode'],
   remark: ['keterangan'],
-  product: ['kode_produk', 'produk', 'product'],
+  product: ['kode_produk', 'produk', 'product', 'kp'],
   destination: ['tujuan', 'dest', 'msisdn'],
   sn: ['sn'],
   price: ['harga', 'price'],
   balance: ['saldo', 'balance'],
-  double: ['double'],
 };
 
 /** A message with whatever fields came around it. */
@@ -22,17 +19,19 @@ export type Envelope = Partial<Record<keyof typeof NAMES, string>> & {
   text: string;
   /** For staff, where there is no message. */
   raw: string;
+  /** Every field, by its name in lower case. */
+  fields: ReadonlyMap<string, string>;
 };
 
 type Fields = [name: string, value: unknown][];
 
 const NESTING_MAX = 2;
 
-const FORM = /^(\w+=[^&]*&)*(status|message)=/i;
+const FORM = /^(\w+=[^&]*&)*(status|statuscode|message)=/i;
 const UNESCAPED_MESSAGE =
   /(?<=^|&)message=(?=[^&]* )(.*?)(?=(?:&\w+=[^& ]*)*$)/is;
 
-function asObject(value: unknown): object | undefined {
+export function asObject(value: unknown): object | undefined {
   if (typeof value === 'object') return value ?? undefined;
   if (typeof value !== 'string' || !/^\s*[{[]/.test(value)) return undefined;
   try {
@@ -75,7 +74,7 @@ export function unwrap(body: string, query = ''): Envelope {
     const [key, text] = [name.toLowerCase(), String(value ?? '').trim()];
     if (text && !fields.has(key)) fields.set(key, storable(text));
   }
-  const envelope: Envelope = { text: '', raw: storable(body || query) };
+  const envelope: Envelope = { text: '', raw: storable(body || query), fields };
   for (const [field, names] of Object.entries(NAMES)) {
     const value = names.map((name) => fields.get(name)).find(Boolean);
     if (value) envelope[field as keyof typeof NAMES] = value;
