@@ -7,7 +7,7 @@ import { Checkout, ChooseAnother } from './confirm';
 import { useCategoryProducts } from './products';
 
 export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
-  const { categoryCode, productCode, destinations, zoneId, inquiryId } =
+  const { categoryCode, productCode, destinations, zoneId, amount, inquiryId } =
     route.params;
   const strings = useStrings(orderStrings);
   const { loaded, error, refresh } = useCategoryProducts(categoryCode);
@@ -22,6 +22,7 @@ export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
           product,
           destinations,
           zoneId,
+          amount,
           inquiry: inquiry.data,
         }}
       />

@@ -189,3 +189,19 @@ test('typing a number over 2,000 products draws one screenful once, and nothing 
   expect(rowRenders).toHaveBeenCalledTimes(rowsDrawn);
   expect(listPasses).toHaveBeenCalledTimes(1);
 });
+
+test('a product for both XL and Axis is offered to each one’s numbers, and to no other', async () => {
+  changeProducts(([first, ...others]) => [
+    { ...first, operator: 'XL/Axis', name: 'Kuota Bersama' },
+    ...others,
+  ]);
+  await open('Data');
+  for (const number of ['081712345678', '083812345678']) {
+    await type('Phone number', number);
+    await see('Kuota Bersama');
+  }
+  expect(screen.queryByRole('radio', { name: 'XL/Axis' })).toBeNull();
+  await type('Phone number', '081212345678');
+  await see('Telkomsel Internet 4 GB');
+  expect(screen.queryByText('Kuota Bersama')).toBeNull();
+});

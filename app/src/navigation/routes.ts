@@ -7,6 +7,7 @@ export interface PurchaseParams {
   /** Normalised. More than one makes a batch. */
   destinations: string[];
   zoneId?: string;
+  amount?: Rupiah;
   inquiryId?: string;
 }
 

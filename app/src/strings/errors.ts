@@ -62,6 +62,8 @@ export const errorStrings = defineStrings<Messages>({
     balance_remaining: ({ balance = 0 }) =>
       `You still have ${formatRupiah(balance, 'en')} in your balance.`,
     destination_invalid: 'That number is not valid for this product.',
+    amount_invalid:
+      'This product does not take that amount. Go back and enter another.',
     zone_invalid: 'That zone ID is not valid for this game.',
     serial_used: 'A serial is already activated or still pending.',
     batch_not_allowed: 'This product is sold one at a time.',
@@ -118,6 +120,8 @@ export const errorStrings = defineStrings<Messages>({
     balance_remaining: ({ balance = 0 }) =>
       `Saldo Anda masih ${formatRupiah(balance, 'id')}.`,
     destination_invalid: 'Nomor itu tidak valid untuk produk ini.',
+    amount_invalid:
+      'Nominal itu tidak bisa untuk produk ini. Kembali dan isi nominal lain.',
     zone_invalid: 'ID zona itu tidak valid untuk game ini.',
     serial_used: 'Ada nomor seri yang sudah aktif atau masih diproses.',
     batch_not_allowed: 'Produk ini dijual satu per satu.',

@@ -12,6 +12,7 @@ export function sale(changes = {}) {
     callPackage: null,
     destination: '081234567890',
     zoneId: null,
+    amount: null,
     price: 25_000,
     sellPrice: 27_000,
     status: 'success',

@@ -16,6 +16,7 @@ export { INPUT_MODES } from './utils/destinationInput';
 export {
   groupProducts,
   operatorsOf,
+  productsFor,
   searchProducts,
   toListEntries,
 } from './utils/productSections';

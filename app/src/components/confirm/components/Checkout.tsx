@@ -33,7 +33,7 @@ export function Checkout({ purchase }: CheckoutProps) {
   const { category, product } = purchase;
   const strings = useStrings(orderStrings);
   const { notice } = categoryText(category, useFormat().language);
-  const owner = useOwner(category, soleDestination(purchase));
+  const owner = useOwner(category, product.operator, soleDestination(purchase));
   const ordering = usePlaceOrder(purchase);
   const balance = useBalance();
   useFreshUser();

@@ -5,6 +5,7 @@ import { useIsScreenShort } from '../../../hooks/useIsScreenShort';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { orderStrings } from '../../../strings/orders';
+import { productStrings } from '../../../strings/products';
 import { spacing } from '../../../theme';
 import { destinationWithZone } from '../../../utils/destinations';
 import { readablePeriods } from '../../bills';
@@ -33,8 +34,9 @@ export function PurchaseSummary({
   owner,
   balanceAfter,
 }: PurchaseSummaryProps) {
-  const { category, product, destinations, zoneId, inquiry } = purchase;
+  const { category, product, destinations, zoneId, amount, inquiry } = purchase;
   const strings = useStrings(orderStrings);
+  const products = useStrings(productStrings);
   const bill = useStrings(billStrings);
   const { rupiah, language } = useFormat();
   const isShort = useIsScreenShort();
@@ -75,9 +77,17 @@ export function PurchaseSummary({
           />
         </>
       )}
+      {amount !== undefined && (
+        <>
+          <DetailRow label={products.amount} value={rupiah(amount)} />
+          <DetailRow label={products.fee} value={rupiah(product.basePrice)} />
+        </>
+      )}
       <DetailRow
         strong
-        label={destination && !inquiry ? strings.price : strings.total}
+        label={
+          destination && !inquiry && !amount ? strings.price : strings.total
+        }
         value={rupiah(totalOf(purchase))}
       />
       {balanceAfter !== undefined && (

@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { Product } from '@topup/contract';
 import { useEffect, useRef, useState } from 'react';
 import { placedOrderRoute } from '../../../navigation/placedOrderRoute';
 import type { ApiError } from '../../../services/api/ApiError';
@@ -11,12 +10,15 @@ import { namesOf, toOrder } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
 
 /** A refusal is news about the account or the product, which Confirm then shows. */
-function learnFrom({ code, details }: ApiError, product: Product): void {
+function learnFrom(
+  { code, details }: ApiError,
+  { product, amount = 0 }: Purchase
+): void {
   if (code === 'pin_locked') notePinLocked(details.minutesLeft ?? 1);
   if (code === 'balance_too_low') noteBalanceChanged();
   if (code === 'out_of_stock') correctProduct(product, { inStock: false });
   if (code === 'price_changed' && details.price !== undefined) {
-    correctProduct(product, { basePrice: details.price });
+    correctProduct(product, { basePrice: details.price - amount });
   }
 }
 
@@ -54,7 +56,7 @@ export function usePlaceOrder(purchase: Purchase) {
   function follow(next: Progress) {
     const error = refusalOf(next);
     if (error?.code !== 'duplicate_order') pinForRepeat.current = undefined;
-    if (error) learnFrom(error, purchase.product);
+    if (error) learnFrom(error, purchase);
     if (hasFailed(next)) isUnderWay.current = false;
     setProgress(next);
   }

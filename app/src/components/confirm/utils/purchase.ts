@@ -1,3 +1,4 @@
+import { nameWithAmount } from '@topup/contract';
 import type {
   BatchRequest,
   BillInquiry,
@@ -14,11 +15,12 @@ export interface Purchase {
   product: Product;
   destinations: string[];
   zoneId?: string;
+  amount?: Rupiah;
   inquiry?: BillInquiry;
 }
 
-export function priceEach({ product, inquiry }: Purchase): Rupiah {
-  return inquiry?.total ?? product.basePrice;
+export function priceEach({ product, amount = 0, inquiry }: Purchase): Rupiah {
+  return inquiry?.total ?? product.basePrice + amount;
 }
 
 export function totalOf(purchase: Purchase): Rupiah {
@@ -32,12 +34,12 @@ export function soleDestination({
   return destinations.length === 1 ? destinations[0] : undefined;
 }
 
-export function namesOf({ product, destinations, zoneId }: Purchase) {
+export function namesOf({ product, destinations, zoneId, amount }: Purchase) {
   const [destination = ''] = destinations;
   return nameOrder(
     {
       productCode: product.code,
-      productName: product.name,
+      productName: nameWithAmount(product.name, amount),
       destination,
       zoneId,
     },
@@ -60,7 +62,7 @@ export function toOrder(
   pin: string,
   repeatOf?: string
 ): OrderRequest | BatchRequest {
-  const { product, destinations, zoneId, inquiry } = purchase;
+  const { product, destinations, zoneId, amount, inquiry } = purchase;
   const shared = {
     productCode: product.code,
     expectedPrice: priceEach(purchase),
@@ -68,6 +70,13 @@ export function toOrder(
   };
   const destination = soleDestination(purchase);
   return destination
-    ? { ...shared, destination, zoneId, inquiryId: inquiry?.id, repeatOf }
+    ? {
+        ...shared,
+        destination,
+        zoneId,
+        amount,
+        inquiryId: inquiry?.id,
+        repeatOf,
+      }
     : { ...shared, destinations };
 }

@@ -59,10 +59,14 @@ export function DestinationFields({ category, form }: DestinationFieldsProps) {
           onChoose={form.chooseRecent}
         />
       )}
-      {category.hasNameLookup && (
-        <TypedOwner category={category} control={control} />
-      )}
       <OperatorChoice form={form} isMobile={category.detectsOperator} />
+      {category.hasNameLookup && (
+        <TypedOwner
+          category={category}
+          operator={form.operator}
+          control={control}
+        />
+      )}
       {form.needsZone && (
         <FormField
           mono

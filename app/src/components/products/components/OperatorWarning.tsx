@@ -1,3 +1,4 @@
+import { operatorsServed } from '@topup/contract';
 import { useStrings } from '../../../hooks/useStrings';
 import { productStrings } from '../../../strings/products';
 import { Notice } from '../../common';
@@ -10,7 +11,8 @@ interface OperatorWarningProps {
 export function OperatorWarning({ detected, chosen }: OperatorWarningProps) {
   const strings = useStrings(productStrings);
   const [likeliest] = detected;
-  if (!likeliest || !chosen || detected.includes(chosen)) return null;
+  const isServed = operatorsServed(chosen).some((it) => detected.includes(it));
+  if (!likeliest || !chosen || isServed) return null;
   return (
     <Notice tone="pending" message={strings.otherOperator(likeliest, chosen)} />
   );

@@ -14,10 +14,12 @@ import {
 import { useDestinationForm } from '../hooks/useDestinationForm';
 import {
   groupProducts,
+  productsFor,
   searchProducts,
   toListEntries,
 } from '../utils/productSections';
 import type { ProductListEntry } from '../utils/productSections';
+import { AmountDialog } from './AmountDialog';
 import { DestinationFields } from './DestinationFields';
 import { NoProducts } from './NoProducts';
 import { ProductList } from './ProductList';
@@ -49,10 +51,7 @@ export function ProductPicker({
   const [packageFilter, setPackageFilter] = useState(ALL_PACKAGES);
 
   const offered = useMemo(
-    () =>
-      products.filter(
-        (one) => one.operator === null || one.operator === operator
-      ),
+    () => productsFor(products, operator),
     [products, operator]
   );
   const hasPackages = offered.some(({ callPackage }) => callPackage);
@@ -106,6 +105,13 @@ export function ProductPicker({
       header={
         <>
           <DestinationFields category={category} form={form} />
+          {form.awaitingAmount && (
+            <AmountDialog
+              category={category}
+              {...form.awaitingAmount}
+              onClose={form.stopAwaitingAmount}
+            />
+          )}
           {hasPackages && (
             <PackageControls
               filter={packageFilter}

@@ -4,6 +4,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
+import { useStrings } from '../../../hooks/useStrings';
+import { productStrings } from '../../../strings/products';
 import { colors, radii, spacing } from '../../../theme';
 import { Badge, Text, Touchable } from '../../common';
 import { PackageDetail } from '../../packages';
@@ -21,7 +23,10 @@ export const ProductRow = memo(function ProductChoice({
   product,
   onPress,
 }: ProductRowProps) {
+  const strings = useStrings(productStrings);
   const format = useFormat();
+  const { openAmount } = product;
+  const price = format.rupiah(product.basePrice);
   const isOffline = useIsOffline();
   const isTextLarge = useIsTextLarge();
   const unavailability = useUnavailability(product);
@@ -46,9 +51,17 @@ export const ProductRow = memo(function ProductChoice({
           font="bold"
           color={unavailability ? 'muted' : 'accent'}
         >
-          {format.rupiah(product.basePrice)}
+          {openAmount ? strings.plusFee(price) : price}
         </Text>
       </View>
+      {openAmount && (
+        <Text size="small" color="muted">
+          {strings.amountRange(
+            format.rupiah(openAmount.min),
+            format.rupiah(openAmount.max)
+          )}
+        </Text>
+      )}
       <PackageDetail product={product} />
       {product.description && !product.callPackage ? (
         <Text size="small" color="muted">

@@ -9,13 +9,14 @@ import { OwnerNotice } from './OwnerNotice';
 
 interface TypedOwnerProps {
   category: Category;
+  operator: string | null;
   control: Control<DestinationValues>;
 }
 
 /** Eleven digits are a meter number too, so a twelfth is waited for. */
 const TYPING_PAUSE_MS = 700;
 
-export function TypedOwner({ category, control }: TypedOwnerProps) {
+export function TypedOwner({ category, operator, control }: TypedOwnerProps) {
   const typed = useWatch({ control, name: 'destination' });
   const destination = parseDestination(typed, destinationRule(category));
   const [rested, setRested] = useState(destination);
@@ -25,6 +26,10 @@ export function TypedOwner({ category, control }: TypedOwnerProps) {
     return () => clearTimeout(timer);
   }, [destination]);
 
-  const owner = useOwner(category, rested === destination ? rested : null);
+  const owner = useOwner(
+    category,
+    operator,
+    rested === destination ? rested : null
+  );
   return <OwnerNotice owner={owner} />;
 }

@@ -2,6 +2,7 @@ import {
   destinationRule,
   detectOperators,
   normaliseDestination,
+  operatorsServed,
   parseDestination,
   parseMobile,
   parseZone,
@@ -12,7 +13,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
 import { useStrings } from '../../../hooks/useStrings';
-import type { DestinationValues } from '../../../navigation/routes';
+import type {
+  DestinationValues,
+  PurchaseParams,
+} from '../../../navigation/routes';
 import { productStrings } from '../../../strings/products';
 import { categoryText } from '../../../utils/categories';
 import { operatorsOf } from '../utils/productSections';
@@ -63,8 +67,9 @@ export function useDestinationForm(
     override?.against === detected[0] ? override?.operator : null;
   const only =
     operators.length === 1 && !category.detectsOperator ? operators[0] : null;
-  const operator =
-    overridden ?? recent?.operator ?? detected[0] ?? only ?? null;
+  const served = operatorsServed(recent?.operator ?? null);
+  const lastUsed = served.find((it) => detected.includes(it)) ?? served[0];
+  const operator = overridden ?? lastUsed ?? detected[0] ?? only ?? null;
 
   const zonePattern = useMemo(
     () =>
@@ -85,6 +90,11 @@ export function useDestinationForm(
     filledZone.current = zoneId;
     clearErrors();
   }
+
+  const [awaitingAmount, setAwaitingAmount] = useState<{
+    product: Product;
+    purchase: PurchaseParams;
+  }>();
 
   const buy = useCallback(
     (product: Product) => {
@@ -112,15 +122,14 @@ export function useDestinationForm(
         ? parseZone(values.zoneId, product.zonePattern)
         : undefined;
       if (zoneId === null) return refuse('zoneId', strings.zoneInvalid);
-      startPurchase(
-        {
-          categoryCode: category.code,
-          productCode: product.code,
-          destinations: [destination],
-          zoneId,
-        },
-        product.basePrice
-      );
+      const purchase = {
+        categoryCode: category.code,
+        productCode: product.code,
+        destinations: [destination],
+        zoneId,
+      };
+      if (product.openAmount) setAwaitingAmount({ product, purchase });
+      else startPurchase(purchase, product.basePrice);
     },
     [
       category,
@@ -149,6 +158,8 @@ export function useDestinationForm(
     operator,
     needsZone: Boolean(zonePattern),
     buy,
+    awaitingAmount,
+    stopAwaitingAmount: () => setAwaitingAmount(undefined),
     clearErrors,
     chooseOperator: (chosen: string) =>
       setOverride({ operator: chosen, against: detected[0] }),

@@ -7,19 +7,23 @@ export type Owner =
   | { state: 'notAsked' | 'checking' | 'slow' | 'unknown' | 'unavailable' }
   | ({ state: 'found' } & Lookup);
 
-/** Whose meter a destination is, in the categories that can tell. */
+/** Whose meter or wallet a destination is, where that can be told. */
 export function useOwner(
   category: Category,
+  chosenOperator: string | null,
   destination: string | null | undefined
 ): Owner {
-  const isAsked = category.hasNameLookup && destination;
-  const key = `owner:${category.code}:${destination}`;
+  const { code: categoryCode, hasNameLookup, lookupOperators } = category;
+  const operator = chosenOperator ?? undefined;
+  const canTell = lookupOperators?.includes(operator ?? '') ?? hasNameLookup;
+  const isAsked = canTell && destination;
+  const key = `owner:${categoryCode}:${operator ?? ''}:${destination}`;
   const isSlow = useIsBehind({ key });
   const { data, error } = useResource(
     isAsked
       ? {
           key,
-          load: () => lookUpOwner({ categoryCode: category.code, destination }),
+          load: () => lookUpOwner({ categoryCode, operator, destination }),
           freshForMs: 10 * MINUTE_MS,
         }
       : null

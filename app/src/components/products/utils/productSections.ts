@@ -1,4 +1,8 @@
-import { MOBILE_OPERATORS, cleanPasted } from '@topup/contract';
+import {
+  MOBILE_OPERATORS,
+  cleanPasted,
+  operatorsServed,
+} from '@topup/contract';
 import type { Product } from '@topup/contract';
 
 export type ProductListEntry =
@@ -63,7 +67,21 @@ export function toListEntries(
 
 /** Mobile operators come in their customary order, ahead of any others. */
 export function operatorsOf(products: Product[]): string[] {
-  const present = new Set(products.flatMap(({ operator }) => operator ?? []));
+  const present = new Set(
+    products.flatMap(({ operator }) => operatorsServed(operator))
+  );
   const mobile = MOBILE_OPERATORS.filter((name) => present.has(name));
   return [...new Set([...mobile, ...present])];
+}
+
+/** Those for this operator, and those for none in particular. */
+export function productsFor(
+  products: Product[],
+  operator: string | null
+): Product[] {
+  return products.filter(
+    (one) =>
+      one.operator === null ||
+      operatorsServed(one.operator).includes(operator ?? '')
+  );
 }

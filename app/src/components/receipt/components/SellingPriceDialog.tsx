@@ -20,7 +20,7 @@ import {
   Text,
 } from '../../common';
 import { useSaveSellingPrice } from '../hooks/useSaveSellingPrice';
-import { priceToKeep } from '../utils/keptPrice';
+import { isPricedByFee, priceToKeep } from '../utils/keptPrice';
 import { Margin } from './Margin';
 
 interface SellingPriceDialogProps {
@@ -126,7 +126,7 @@ export function SellingPriceDialog({
       {keepable !== null && (
         <Checkbox
           label={
-            transaction.bill
+            isPricedByFee(transaction)
               ? strings.keepFee(format.rupiah(keepable))
               : strings.keepPrice
           }

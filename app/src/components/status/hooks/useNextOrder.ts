@@ -54,6 +54,7 @@ export function useNextOrder(
     productCode,
     destinations: [destination],
     zoneId: zoneId ?? undefined,
+    amount: sale.amount ?? undefined,
   };
   return {
     label: isSuccess ? strings.buyAgain : common.retry,

@@ -9,6 +9,7 @@ import {
   ProductList,
   groupProducts,
   operatorsOf,
+  productsFor,
   toListEntries,
 } from '../../products';
 
@@ -23,9 +24,7 @@ export function VoucherPicker({ vouchers }: VoucherPickerProps) {
   const operators = operatorsOf(vouchers);
   const [chosen, setChosen] = useState<string>();
   const operator = operators.find((name) => name === chosen) ?? operators[0];
-  const offered = vouchers.filter(
-    (one) => one.operator === null || one.operator === operator
-  );
+  const offered = productsFor(vouchers, operator ?? null);
   const enterSerials = useCallback(
     ({ categoryCode, code }: Product) =>
       navigation.navigate('VoucherSerials', {
