@@ -92,3 +92,45 @@ it('refuses a huge or missing file by name, without reading it through', async (
     output: 'Cannot read absent.csv (ENOENT).\n',
   });
 });
+
+it('asks about a word, and remembers its place for that supplier', async () => {
+  const file = saved(
+    'bare.txt',
+    'Kategori|Kode|Nama|Harga\nPulsa|QX7|7RB|7425.0000'
+  );
+  const load = () =>
+    catalogue(
+      'words',
+      'import',
+      file,
+      '--supplier',
+      'spare',
+      '--markup',
+      '500'
+    );
+  expect(await load()).toEqual({
+    code: 1,
+    output: expect.stringContaining(
+      'Line 2: QX7 7RB is left out: "QX*" needs an operator.'
+    ),
+  });
+  await catalogue(
+    'words',
+    'place',
+    'qx*',
+    '--supplier',
+    'spare',
+    '--category',
+    'Pulsa',
+    '--operator',
+    'xl'
+  );
+  const { output } = await load();
+  expect(output).toContain('QX7: 7RB (credit, XL), cost 7425, price 7925');
+  expect(output).toContain(
+    'used once a supplier of that name is in the settings'
+  );
+  expect((await catalogue('words', 'markup', '2%')).output).toContain(
+    '1 prices changed'
+  );
+});

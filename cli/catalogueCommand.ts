@@ -111,7 +111,10 @@ function apply(planner: Planner, options: Options): Promise<Plan> {
 }
 
 async function preview(planner: Planner, options: Options): Promise<Plan> {
-  if (options.json || !hasDatabase()) return planner(NEW_CATALOGUE);
+  if (options.json || !hasDatabase()) {
+    // Whether a rule is saved is not known here.
+    return { ...(await planner(NEW_CATALOGUE)), newRule: null };
+  }
   return planner(
     await withDatabase(async (db) =>
       loadCatalogue(db, await supplierOf(db, options))
@@ -164,8 +167,8 @@ catalogueCommand
   )
   .option('--markup <rule>', 'price rows that have none: 500, 2.5% or 2%+300')
   .option('--round <rupiah>', 'round marked-up prices up to a multiple of this')
-  .option('--category <code>', 'for the rows whose category cannot be told')
-  .option('--operator <name>', 'for the rows whose operator cannot be told')
+  .option('--category <code>', 'for the rows that name no category')
+  .option('--operator <name>', 'for the rows that name no operator')
   .option('--reason <text>', 'for the audit log', 'topup catalogue import')
   .action(async (path: string, options: Options) => {
     const planner = await readImport(await readLimited(path), options);

@@ -199,3 +199,73 @@ it.each([
     expect(answer.form(action)).toMatchObject(changes);
   }
 );
+
+it('asks where a word belongs, and pages through every change', async () => {
+  const rows = Array.from(
+    { length: 201 },
+    (_, n) => `ZQ${n};${n + 1}RB;${n + 1}.100`
+  );
+  const asked = await office.upload(['Kode;Nama;Harga', ...rows].join('\n'), {
+    markup: '500',
+  });
+  expect(asked.text).toContain('"ZQ*" needs a category. 201 left out');
+  const placed = await office.post('/price-list', {
+    ...asked.form('words placed'),
+    'category:ZQ*': 'credit',
+    'operator:ZQ*': 'three',
+    'reason': 'Asked the supplier',
+  });
+  const { list } = placed.form('price list applied');
+  expect(
+    (await office.open(`/price-list?list=${list}&changes=2`)).text
+  ).toContain('ZQ200 Added 201RB (credit, Tri)');
+  await apply(placed);
+  expect((await product('credit', 'ZQ0')).basePrice).toBe(1600);
+});
+
+it('does not show or sell a hidden category', async () => {
+  const hide = (isHidden) =>
+    office.act('/categories/data', 'category saved', { isHidden });
+  await hide('yes');
+  const { categories } = await user.call('GET', '/catalogue');
+  expect(categories.map(({ code }) => code)).not.toContain('data');
+  expect((await user.order()).code).toBe('out_of_stock');
+  await hide('no');
+  expect((await product('data', 'TSELDATA25')).inStock).toBe(true);
+});
+
+it.each([{ name: ' credit ' }, { 'id.name': 'PULSA' }, { name: 'Pulsa' }])(
+  'refuses a category the name of another (%j)',
+  async (names) => {
+    const { text } = await office.act(
+      '/categories/data',
+      'category saved',
+      names
+    );
+    expect(text).toContain('The category credit already has the name');
+  }
+);
+
+it.each([
+  ['a', '12', '^\\d{12}$', '12 angka'],
+  ['b', '8 to 10 digits', '^\\d{8,10}$', '8 sampai 10 angka'],
+  ['c', '16 atau 13 angka', '^(\\d{13}|\\d{16})$', '13 atau 16 angka'],
+])(
+  'takes a destination as so many digits (%s: %s)',
+  async (letter, typed, destinationPattern, destinationHint) => {
+    const code = `gas_${letter}`;
+    await office.act('/categories/+', 'category added', {
+      code,
+      name: `Gas ${letter}`,
+      destinationLabel: 'Meter',
+      destinationPattern: typed,
+    });
+    await office.act(`/categories/${code}`, 'category saved');
+    const { categories } = await user.call('GET', '/catalogue');
+    expect(categories.find((it) => it.code === code)).toMatchObject({
+      destinationKind: 'digits',
+      destinationPattern,
+      translations: { id: { destinationHint } },
+    });
+  }
+);

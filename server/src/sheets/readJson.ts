@@ -16,6 +16,13 @@ interface Found {
 const isNested = (value: unknown): value is object =>
   typeof value === 'object' && value !== null;
 
+function holdsRecords(value: unknown): boolean {
+  return (
+    isNested(value) &&
+    Object.values(value).some((it) => Array.isArray(it) && isNested(it[0]))
+  );
+}
+
 function cellsOf(record: object): Entry[] {
   return Object.entries(record).flatMap(([key, value]): Entry[] =>
     isNested(value)
@@ -33,14 +40,13 @@ function* recordsIn(
 ): Generator<Found> {
   if (depth > DEPTH_MAX) return;
   const isList = Array.isArray(value);
+  // A parent that has no records today is still not one itself.
+  const isAmongParents = isList && value.some(holdsRecords);
   for (const [key, child] of Object.entries(value)) {
     if (!isNested(child)) continue;
-    const inside = Object.values(child);
     const own = Array.isArray(child) ? [] : cellsOf(child);
-    const holdsRecords = inside.some(
-      (it) => Array.isArray(it) && isNested(it[0])
-    );
-    if (own.length > 1 && !holdsRecords) {
+    const isParent = isAmongParents || holdsRecords(child);
+    if (own.length > 1 && !isParent) {
       yield { title, entries: [...own, ...inherited] };
       continue;
     }

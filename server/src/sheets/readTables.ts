@@ -7,7 +7,7 @@ import { FileError } from './table';
 import type { Table, TableRow } from './table';
 
 const JSON_START = /^\s*(?:\[\s*[[{\]]|\{\s*["}])/;
-const HTML_START = /^\s*(?:<[!?a-z]|document\.write)/i;
+const HTML_START = /^\s*<[!?a-z]/i;
 
 /** The tables of a CSV, XLSX, JSON or HTML file. */
 export async function readTables(

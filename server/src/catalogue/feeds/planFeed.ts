@@ -3,7 +3,7 @@ import type { CurrentCatalogue } from '../priceList/currentCatalogue';
 import { keyOf } from '../priceList/matchRow';
 import { planChanges, withOutcome } from '../priceList/planChanges';
 import type { Plan, PlannedProduct } from '../priceList/planChanges';
-import { withdrawn } from '../priceList/planRow';
+import { withdrawn } from '../priceList/planKnown';
 import { readPriceList } from '../priceList/readPriceList';
 import type { PriceList } from '../priceList/readPriceList';
 

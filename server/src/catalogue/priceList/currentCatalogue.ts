@@ -1,7 +1,7 @@
 import type { Row } from '../../db/tables';
 import { STANDARD_CATEGORIES } from '../../db/standardCategories';
 import type { Entry } from './fields';
-import type { Answer } from './placing/placeRow';
+import type { Answer } from './placing/locateRow';
 import type { Lookup } from './placing/questions';
 import type { Bid, Rules } from './pricing';
 

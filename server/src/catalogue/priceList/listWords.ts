@@ -6,8 +6,8 @@ import type { ListSupplier } from './currentCatalogue';
 import { plainWords } from './placing/brands';
 import { isMobile } from './placing/findOperator';
 import { mobileOperator, operatorsIn } from './placing/mobileOperators';
-import { keyOfWord } from './placing/placeRow';
-import type { Answer } from './placing/placeRow';
+import { keyOfWord } from './placing/locateRow';
+import type { Answer } from './placing/locateRow';
 import { PriceListError, quote } from './problems';
 import { categoryFinder, standardOperator } from './vocabulary';
 

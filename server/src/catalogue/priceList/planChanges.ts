@@ -9,10 +9,10 @@ import { markupText } from './markup';
 import { keyOf, rowMatcher } from './matchRow';
 import { nameOf } from './placing/impliedFields';
 import { rowPlacer } from './placing/placeRow';
-import type { Knowledge } from './placing/placeRow';
+import type { Knowledge } from './placing/locateRow';
 import type { Lookup } from './placing/questions';
 import { planRow } from './planRow';
-import type { PlannedRow } from './planRow';
+import type { PlannedRow } from './planning';
 import { savedRule } from './pricing';
 import { Fault, LeftOut, PriceListError } from './problems';
 import type { PriceList } from './readPriceList';
@@ -150,9 +150,14 @@ export async function planChanges(
   const leftOut: LeftOutRow[] = [];
   const warnings: string[] = [];
   const faults: string[][] = [];
+  let oddCodes = 0;
   await inSlices(rows, (row) => {
     const { place, values, problems } = row;
-    if (problems.length > 0) return void faults.push(problems);
+    if (problems.length > 0) {
+      // Some suppliers let their members choose any text for a code.
+      if (!values.code && values.cost) oddCodes += 1;
+      return void faults.push(problems);
+    }
     try {
       const planned = planOnce(row);
       if (planned instanceof LeftOut) {
@@ -171,7 +176,11 @@ export async function planChanges(
       faults.push([`${place}: ${error.message}`]);
     }
   });
-  if (faults.length > (isPublished ? rows.length * FAULTY_SHARE_MAX : 0)) {
+  const faultsBorne =
+    isPublished && listed.length > 0
+      ? oddCodes + rows.length * FAULTY_SHARE_MAX
+      : 0;
+  if (faults.length > faultsBorne) {
     throw new PriceListError(faults.flat());
   }
   return {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import type { Cell } from '../../sheets/table';
 import { COLUMN_NAMES } from './fields';
@@ -44,6 +45,17 @@ function cellReader(column: Column, { isPublished }: Reading) {
   return DISTINCT.includes(column) ? read : remembering(read);
 }
 
+/** A spreadsheet keeps a time of day as a date. */
+function textFor(column: Column, cell: Cell | undefined): string {
+  if (
+    !(cell instanceof Date) ||
+    (column !== 'closesAt' && column !== 'opensAt')
+  )
+    return cellText(cell);
+  const minute = Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS;
+  return new Date(minute).toISOString().slice(11, 16);
+}
+
 /** Works out the fields that suppliers spread over several columns. */
 function combine(row: ListedRow): void {
   const { values } = row;
@@ -80,7 +92,7 @@ export function rowReader(positions: [Column, number][], rules: Reading) {
       row.problems.push(`${place}, ${COLUMN_NAMES[column]}: ${cause}`);
     for (const { column, at, read } of readers) {
       try {
-        const value = read(cellText(cells[at]));
+        const value = read(textFor(column, cells[at]));
         if (
           value === undefined ||
           (column === 'inStock' && values.inStock === false)

@@ -64,13 +64,13 @@ async function uploadForm(visit: Visit) {
     {
       name: 'category',
       label: 'Category',
-      help: 'For rows that do not tell theirs.',
+      help: 'For rows that name none.',
       choices: { '': 'Ask me', ...(await categoryChoices(visit)) },
     },
     {
       name: 'operator',
       label: 'Operator',
-      help: 'For rows that do not tell theirs.',
+      help: 'For rows that name none.',
     },
   ];
   const inputs: Input[] = [

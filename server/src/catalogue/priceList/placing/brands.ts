@@ -81,14 +81,16 @@ export const GAMES = nameTable({
   'PlayStation': 'playstation|psn',
 });
 
-/** The app has an icon for each of the first six. */
 export const BILLERS = nameTable({
   'PLN': 'pln|listrik',
   'BPJS': 'bpjs',
   'PDAM': 'pdam|perumda|air',
   'Telkom': 'telkom|indihome|speedy',
   'Postpaid mobile':
-    'halo|xl prioritas|(?:hp|pasca ?bayar) (?:pasca ?bayar|telkomsel|indosat|xl|tri|three|smartfren)|(?:telkomsel|indosat|xl|tri|three|smartfren) (?:postpaid|pasca ?bayar)',
+    'halo|xl prioritas|(?:hp|pasca ?bayar) (?:pasca ?bayar|telkomsel|indosat|xl|tri|three|smartfren|fren)|(?:telkomsel|indosat|xl|tri|three|smartfren) (?:postpaid|pasca ?bayar)',
+  'Samsat': 'samsat|tilang',
+  'IPL': 'ipl',
+  'Kartu kredit': 'kartu kredit|cc',
   'Multifinance': 'multi ?finance|finance|cicilan|angsuran|leasing|kredit',
   'PBB': 'pbb',
   'Gas': 'gas|pgn|pertagas',

@@ -8,11 +8,21 @@ const TALK = /\d ?(?:menit|mnt|min|sms)\b/;
 const FACE_VALUE = /\d ?(?:000|rb|ribu|k|jt|juta)\b/;
 const TOKEN = anyOf('token (?:pln|listrik)|(?:pln|listrik) (?:token|prabayar)');
 
+/** A game's voucher, or one that is named after the data, is only a bonus. */
+function isNamedAVoucher(name: string): boolean {
+  const [opening = ''] = name.split(VOLUME);
+  return (
+    WORDS.voucher.test(opening) &&
+    !nameIn(GAMES, opening) &&
+    !WORDS.game.test(opening)
+  );
+}
+
 function mobileKind(shelf: Shelf, name: string): string | undefined {
   const hasVolume = VOLUME.test(name);
   if (shelf.isActivation || /^(?:act|aktivasi|cetak) /.test(name))
     return 'voucher_activation';
-  if (shelf.isVoucher || WORDS.voucher.test(name)) {
+  if (shelf.isVoucher || isNamedAVoucher(name)) {
     // A voucher of airtime is neither credit nor data.
     return hasVolume ||
       shelf.isData ||

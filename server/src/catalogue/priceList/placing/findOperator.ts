@@ -2,6 +2,7 @@ import type { Row } from '../../../db/tables';
 import { standardOperator } from '../vocabulary';
 import { anyOf, BILLERS, CARDS, GAMES, nameIn, WALLETS } from './brands';
 import { mobileOperator } from './mobileOperators';
+import { WORDS } from './readShelf';
 import type { Shelf } from './readShelf';
 
 const DRIVER = anyOf('driver|pengemudi|mitra');
@@ -37,10 +38,10 @@ export function findOperator(
   const { operator } = shelf.labels;
   const written = operator ? standardOperator(operator) : undefined;
   switch (category.code) {
-    case 'e_wallet':
-      return shelf.wallet
-        ? walletOf(shelf, name)
-        : (written ?? walletOf(shelf, name));
+    case 'e_wallet': {
+      const isUnknownBrand = !shelf.wallet && !WORDS.money.test(shelf.narrow);
+      return walletOf(shelf, name) ?? (isUnknownBrand ? written : undefined);
+    }
     case 'e_money':
       return shelf.card ?? nameIn(CARDS, name) ?? written;
     case 'game_voucher': {
@@ -57,7 +58,9 @@ export function findOperator(
       return written === 'PLN' ? written : null;
     case 'bills':
       return (
-        nameIn(BILLERS, name, shelf.narrow, shelf.broad) ?? written ?? null
+        nameIn(BILLERS, name, shelf.narrow, shelf.isMixed ? '' : shelf.broad) ??
+        written ??
+        null
       );
     default:
       return written ?? null;
