@@ -3,6 +3,8 @@ import { QUESTION_PATIENCE_MS, SECOND_MS } from '@topup/contract';
 import pLimit from 'p-limit';
 import type { LimitFunction } from 'p-limit';
 import type { Logger } from 'pino';
+import { raiseAlert } from '../alerts/raiseAlert';
+import { isPurchase } from '../catalogue/lookups';
 import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import type { Report, Subject } from '../suppliers/port';
@@ -13,6 +15,12 @@ const SHARE_OF_CALLS = 3 / 4;
 
 /** In case a callback is lost. */
 const CHECK_GAPS_MS = [3, 5, 8, 12, 15, 15].map((gap) => gap * SECOND_MS);
+
+const NOT_ASKED: Report = {
+  verdict: 'unknown',
+  evidence: 'never_sent',
+  text: 'Not asked',
+};
 
 /** A supplier that can be asked, and its code for the question. */
 export type Route = Pick<
@@ -138,6 +146,12 @@ export class Questioner {
     const line = this.#lines.get(route.supplierId);
     if (!line) return undefined;
     const subject = subjectOf(question, route);
+    if (
+      !line.supplier.dialect.marksAsQuestion(subject) &&
+      (await this.#refuseIfPurchase(line.supplier, route))
+    ) {
+      return NOT_ASKED;
+    }
     const leftMs = () => endMs - performance.now();
     const ask = (kind: 'send' | 'check') =>
       line.limit(() =>
@@ -162,6 +176,15 @@ export class Questioner {
       isFinal = isAnswer(report) && (isLost || isOfQuestion);
     }
     return isFinal ? report : undefined;
+  }
+
+  /** Nobody would have paid for what such a question bought. */
+  async #refuseIfPurchase({ id, settings }: Supplier, { supplierCode }: Route) {
+    const { db, now } = this.records;
+    if (!(await isPurchase(db, id, supplierCode))) return false;
+    const detail = `${supplierCode} at ${settings.name}`;
+    await raiseAlert(db, { kind: 'question_would_buy', detail }, now());
+    return true;
   }
 
   async #turnTo(reference: number, { supplierId, supplierCode }: Route) {

@@ -1,3 +1,4 @@
+import type { Rupiah } from '@topup/contract';
 import type { Database, Trx } from '../db/database';
 import { lockName } from '../db/lockName';
 import type { Row } from '../db/tables';
@@ -76,4 +77,28 @@ export async function operatorsIn(
     .orderBy('operator')
     .execute();
   return rows.flatMap(({ operator }) => operator ?? []);
+}
+
+/** Dearer than any name check. */
+const PURCHASE_FROM: Rupiah = 1000;
+
+/** Whether ordering this code would buy or pay something. */
+export async function isPurchase(
+  db: Database,
+  supplierId: number,
+  supplierCode: string
+): Promise<boolean> {
+  const offer = await db
+    .selectFrom('offers')
+    .innerJoin('products', 'code', 'productCode')
+    .select(['cost', 'inquiryCode', 'openAmount'])
+    .where('supplierId', '=', supplierId)
+    .where(({ eb, fn }) =>
+      eb(fn('upper', ['supplierCode']), '=', supplierCode.toUpperCase())
+    )
+    .executeTakeFirst();
+  return Boolean(
+    offer &&
+    (offer.inquiryCode || offer.openAmount || offer.cost >= PURCHASE_FROM)
+  );
 }

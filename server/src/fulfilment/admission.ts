@@ -58,14 +58,14 @@ export class Queues {
     choices: Choice[],
     lane: Lane = 'single'
   ): Choice[] {
-    const isAway = (choice: Choice) =>
-      Number(this.#supplierOf(choice)?.health.fault === 'no_connection');
+    const doubt = (choice: Choice) =>
+      Number(this.#supplierOf(choice)?.health.isBestAvoided);
     return choices
       .filter((choice) => {
         const load = this.#loadOf(choice, lane);
         return load && this.#roomIn(load) > 0;
       })
-      .sort((one, other) => isAway(one) - isAway(other));
+      .sort((one, other) => doubt(one) - doubt(other));
   }
 
   join(choice: AtSupplier, lane: Lane, count: number): void {

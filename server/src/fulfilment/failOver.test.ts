@@ -1,5 +1,5 @@
 import { DAY_MS } from '@topup/contract';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { randomPhone } from '../../../sandbox/src/testing/client';
 import { sendCallback } from '../../../sandbox/src/testing/supplierLink';
 import { readBooks } from '../books/readBooks';
@@ -281,6 +281,35 @@ describe('a bill', () => {
       [0, 0, 0],
     ]);
   });
+});
+
+test('an inquiry whose code would pay the bill is not sent', async () => {
+  const setCode = (inquiryCode) =>
+    db()
+      .updateTable('offers')
+      .set({ inquiryCode })
+      .where('supplierCode', '=', 'PLNBILL')
+      .execute();
+  await setCode('plnbill');
+  onTestFinished(() => setCode('CEKPLNBILL'));
+  await user.call('POST', '/inquiries', {
+    billerCode: 'PLNBILL',
+    customerId: '530000000006',
+  });
+  expect(suppliers.map(({ link }) => link.calls.length)).toEqual([0, 1, 0]);
+  expect(await openAlertKinds(db())).toContain('question_would_buy');
+});
+
+test('a supplier that has left orders in doubt gets a trial only once a minute, while another can sell', async () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => vi.useRealTimers());
+  first.link.meddle = (call, deliver) => (call.refID ? undefined : deliver());
+  for (let lost = 0; lost < 5; lost += 1) await sent();
+  first.link.meddle = (_, deliver) => deliver();
+  vi.setSystemTime(Date.now() + 59_000);
+  expect((await stateOf(await sent()))[2]).toEqual([0, 1, 0]);
+  vi.setSystemTime(Date.now() + 1000);
+  expect((await stateOf(await sent()))[2]).toEqual([1, 0, 0]);
 });
 
 test('a name is looked up at the next supplier when the first is gone', async () => {

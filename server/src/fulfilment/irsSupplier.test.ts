@@ -28,9 +28,11 @@ test('"buy again" is numbered', async () => {
   ]);
 });
 
-test('a code that is not known decides nothing', async () => {
+test('a code that is not known decides nothing, but five in a row stop the orders', async () => {
   await set({ balance: 0 });
   expect(await stateOf(await sent())).toEqual(['pending', PRICE, [0]]);
+  for (let more = 0; more < 4; more += 1) await sent();
+  expect(sandbox.context.suppliers[0].health.isSound).toBe(false);
 });
 
 test('a bill is asked and paid under two references', async () => {

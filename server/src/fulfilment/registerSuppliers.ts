@@ -1,6 +1,7 @@
 import { offerMeterLookup } from '../catalogue/lookups';
 import type { DbAndClock, Trx } from '../db/database';
 import { lockName } from '../db/lockName';
+import { SUPPLIER_DEFAULTS } from '../suppliers/settings';
 import type { SupplierSettings } from '../suppliers/settings';
 import { Supplier } from '../suppliers/supplier';
 import { SetupError } from '../util/errors';
@@ -26,7 +27,7 @@ async function refuseToAbandon(trx: Trx, names: string[]): Promise<void> {
     .selectFrom('attempts')
     .innerJoin('suppliers', 'id', 'supplierId')
     .select('name')
-    .where('name', 'not in', names)
+    .where((eb) => eb('name', 'not in', names).or('name', 'is', null))
     .where('dueAt', 'is not', null)
     // Always true, but it names the two partial indexes that hold the due rows.
     .where((eb) => eb('step', '=', 'send').or('step', '=', 'check'))
@@ -34,7 +35,7 @@ async function refuseToAbandon(trx: Trx, names: string[]): Promise<void> {
     .executeTakeFirst();
   if (abandoned) {
     throw new SetupError(
-      `Orders are still under way at the supplier "${abandoned.name}". Keep it in the settings, under that name, until they are settled.`
+      `Orders are still under way at the supplier "${abandoned.name ?? SUPPLIER_DEFAULTS.name}". Keep it in the settings, under that name, until they are settled.`
     );
   }
 }

@@ -20,6 +20,9 @@ const TRIAL_EVERY_MS = 5 * SECOND_MS;
 /** A trial puts a customer's order in doubt, so it is rare while a probe sees the fault. */
 const DOUBTED_TRIAL_EVERY_MS = 5 * MINUTE_MS;
 
+/** The same, where another supplier could take that order. */
+const SPARE_TRIAL_EVERY_MS = MINUTE_MS;
+
 const HELD_BACK: Report = {
   verdict: 'unknown',
   evidence: 'never_sent',
@@ -58,6 +61,17 @@ export class Health {
     return (
       this.#breaker.state === CircuitState.Open &&
       Date.now() - this.#openedAtMs >= gapMs
+    );
+  }
+
+  /** An order here would likely wait, or be left in doubt. */
+  get isBestAvoided(): boolean {
+    if (this.fault === 'no_connection') return true;
+    const isRisky = this.fault === 'no_answer' || this.fault === 'error_page';
+    return (
+      isRisky &&
+      !this.isSound &&
+      Date.now() - this.#openedAtMs < SPARE_TRIAL_EVERY_MS
     );
   }
 

@@ -127,6 +127,8 @@ export interface Dialect {
   /** The code under which it tells a meter's owner, with no product. */
   meterLookupCode?: string;
   feed?: Feed;
+  /** Otherwise only its product tells this question from a purchase. */
+  marksAsQuestion(subject: Subject): boolean;
   /** Null where it can't be asked. */
   checkTerms(subject: Subject): CheckTerms | null;
   /** A question that must succeed before this purchase is sent. */

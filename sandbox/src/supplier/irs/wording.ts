@@ -17,7 +17,7 @@ function messageOf(it: Telling, done: string): string {
     return `${subject} sudah pernah dilakukan, status ${status}. Gunakan counter berikutnya. SISA SALDO: ${balance}`;
   }
   if (it.status === 'pending')
-    return `Trx ${it.product} ${it.destination} Under proses... Saldo=${it.balance}`;
+    return `Trx ${it.product} ${it.destination} Under proses... HRG:${it.cost} Saldo=${it.balance}`;
   if (it.status === 'failed') {
     return `${subject} GAGAL, KET: ${it.detail?.toUpperCase()}, SISA SALDO: ${balance} @WAKTU:06/01/2027 21:10:42.`;
   }

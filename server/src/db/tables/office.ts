@@ -7,6 +7,7 @@ export type AlertKind =
   | 'partly_delivered'
   | 'abandoned_delivered'
   | 'feed_unreadable'
+  | 'question_would_buy'
   | 'sn_repeated'
   | 'cost_above_price'
   | 'bill_amount_differs'

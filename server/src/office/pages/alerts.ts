@@ -37,6 +37,10 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
     'A supplier delivered an order that it had failed',
     'The order had moved on to another supplier, so the customer may have got it twice. The user pays once, and the books count this cost as yours. Ask the supplier to take it back.',
   ],
+  question_would_buy: [
+    'An inquiry or look-up code is a product that buys',
+    'It was not sent. Correct the biller’s inquiry code, or the look-up on the supplier’s page.',
+  ],
   feed_unreadable: [
     'A price feed can’t be read',
     'Costs and stock are not being updated. Suppliers has the cause.',

@@ -84,9 +84,7 @@ async function lookupSection(visit: Visit, supplierId: number) {
   const categories = await categoryChoices(visit);
   return section(
     'Name look-ups',
-    hint(
-      'The supplier’s products that tell whose a meter or wallet is. A code that buys something must never go here.'
-    ),
+    hint('The supplier’s products that tell whose a meter or wallet is.'),
     table(await lookupsOf(visit.db, supplierId), 'It has none.', [
       ['Category', (row) => categories[row.categoryCode]],
       ['Operator', (row) => row.operator ?? 'All'],

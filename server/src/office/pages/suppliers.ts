@@ -10,7 +10,7 @@ import { badge, hint, link, message, section, table } from '../view/parts';
 const FAULTS: Record<Fault, string> = {
   no_connection: 'Unreachable',
   no_answer: 'Not answering orders',
-  error_page: 'Answering with an error page',
+  error_page: 'Answering with errors',
   login_refused: 'Refusing our login',
   deposit_empty: 'Out of deposit',
 };

@@ -17,6 +17,7 @@ export function h2h(settings: H2hSettings): Dialect {
   return {
     takesRepeatNumber: settings.repeatField !== null,
     hasBalance: settings.balancePath !== null,
+    marksAsQuestion: () => false,
     checkTerms: () => CHECKS,
     encode: (request) => encode(settings, request),
     readReply: (body, request) =>

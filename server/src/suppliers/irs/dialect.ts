@@ -9,6 +9,7 @@ export function irs(settings: IrsSettings): Dialect {
   return {
     takesRepeatNumber: true,
     hasBalance: false,
+    marksAsQuestion: () => true,
     checkTerms: () => null,
     encode: (request) => encode(settings, request),
     readReply: (body, request) =>

@@ -25,13 +25,21 @@ const LABELS: [RegExp, string][] = [
   [/\bADMIN:[A-Z ]+\//i, 'ADMIN:'],
 ];
 
+/** Its codes must all agree. */
 function meaningOf({ refusalCodes }: IrsSettings, { fields }: Envelope) {
-  const written = fields.get('rc') ?? fields.get('statuscode');
-  if (written === undefined) return undefined;
-  const code = Number(written);
-  return (
-    CODES[code] ?? (refusalCodes.includes(code) ? refused('other') : UNKNOWN)
+  const written = [
+    fields.get('rc'),
+    fields.get('statuscode'),
+    fields.get('status')?.match(/^\d+$/)?.[0],
+  ];
+  const [code, other] = new Set(
+    written.flatMap((it) => (it ? Number(it) : []))
   );
+  if (code === undefined) return undefined;
+  const meaning =
+    CODES[code] ?? (refusalCodes.includes(code) ? refused('other') : UNKNOWN);
+  const isDenied = meaning === DELIVERED && fields.get('success') === 'false';
+  return other !== undefined || isDenied ? UNKNOWN : meaning;
 }
 
 function inquiryDetails({ text, sn }: Envelope): string | undefined {
@@ -60,13 +68,26 @@ export function readOrder(
   if (other.test(envelope.text)) return readAccountReport(envelope);
 
   const { text } = envelope;
+  const meaning = meaningOf(settings, envelope);
   const sn = subject.isQuestion ? inquiryDetails(envelope) : envelope.sn;
+  // On a failure, `sn` may hold the cause.
+  const remark = meaning?.verdict === 'failed' ? envelope.sn : envelope.remark;
   const report = readReport(
-    { ...envelope, text: text.replace(ours, 'SUKSES.'), sn },
-    { meaning: meaningOf(settings, envelope) },
+    { ...envelope, text: text.replace(ours, 'SUKSES.'), sn, remark },
+    { meaning },
     subject
   );
-  const worded = { ...report, text: text || report.text };
+  const isOnlyAccepted =
+    report.verdict === 'success' &&
+    !meaning &&
+    !report.sn &&
+    envelope.fields.has('success');
+  if (isOnlyAccepted) return { ...report, verdict: 'pending' };
+  // It may mean that the deposit is short, and then every order would be left in doubt.
+  const isUnexplained =
+    report.evidence === 'none' && envelope.fields.get('success') === 'false';
+  const fault = report.fault ?? (isUnexplained ? 'error_page' : undefined);
+  const worded: Report = { ...report, fault, text: text || report.text };
   if (!INQUIRY_DONE.test(text)) return worded;
   return {
     ...worded,

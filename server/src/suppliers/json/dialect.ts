@@ -4,7 +4,13 @@ import { secretsMatch } from '../../util/secrets';
 import type { Dialect, Feed } from '../port';
 import { readReference } from '../wire';
 import { dataIn } from './data';
-import { encode, isPostpaid, METER_LOOKUP_CODE, signedCall } from './encode';
+import {
+  encode,
+  isMeterLookup,
+  isPostpaid,
+  METER_LOOKUP_CODE,
+  signedCall,
+} from './encode';
 import type { JsonSettings } from './encode';
 import { readAccount, readOrder } from './read';
 
@@ -32,6 +38,7 @@ export function json(settings: JsonSettings): Dialect {
     paysUnderInquiry: true,
     meterLookupCode: METER_LOOKUP_CODE,
     feed: feedOf(settings),
+    marksAsQuestion: (subject) => isPostpaid(subject) || isMeterLookup(subject),
     // Nobody waits the minute that a question's check would need.
     checkTerms: (subject) =>
       subject.isQuestion

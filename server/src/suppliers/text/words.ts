@@ -96,7 +96,7 @@ export const DUPLICATE_NOTICE = anyOf(
   `tunggu ${ORDER} (?:sblm|sebelum)nya`,
   `${ORDER} (?:dobel|double|ganda|duplikat)`,
   `(?:dobel|double|duplikat|duplicate) (?:${ORDER}|ref ?id)`,
-  `ref ?id (?:${ALREADY} (?:ada|dipakai|digunakan)|dobel|double|ganda|duplikat|duplicated?)`,
+  `(?:ref ?id|id ?trx|counter) (?:${ALREADY} (?:ada|dipakai|digunakan)|dobel|double|ganda|duplikat|duplicated?)`,
   `${ORDER} (?:yang |yg )?sama`,
   `(?<!(?:${NOT}|${NOT_YET}) )pernah (?:dilakukan|diisi|diproses)`,
   `${ALREADY} (?:dilakukan|diisi|diproses|${DONE}) (?:sblm|sebelum)nya`,
