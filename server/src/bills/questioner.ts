@@ -9,6 +9,8 @@ import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import type { Report, Subject } from '../suppliers/port';
 import type { Supplier } from '../suppliers/supplier';
+import { findUnanswered, recordAnswer, turnTo } from './storedQuestions';
+import type { Route } from './storedQuestions';
 
 /** The rest are kept for orders, however slow the answers are. */
 const SHARE_OF_CALLS = 3 / 4;
@@ -21,12 +23,6 @@ const NOT_ASKED: Report = {
   evidence: 'never_sent',
   text: 'Not asked',
 };
-
-/** A supplier that can be asked, and its code for the question. */
-export type Route = Pick<
-  Row<'supplierQuestions'>,
-  'supplierId' | 'supplierCode'
->;
 
 type Asked = Pick<
   Row<'supplierQuestions'>,
@@ -106,10 +102,11 @@ export class Questioner {
     reference: number,
     read: (subject: Subject) => Report
   ) {
-    const question = await this.#unanswered(reference);
+    const question = await findUnanswered(this.records.db, reference);
     if (question?.supplierId !== supplierId) return;
     const report = read(subjectOf(question, question));
-    if (isAnswer(report)) await this.#record(reference, supplierId, report);
+    if (isAnswer(report))
+      await recordAnswer(this.records, reference, supplierId, report);
   }
 
   /** Resolves once the calls under way have ended. */
@@ -122,7 +119,7 @@ export class Questioner {
     const { reference } = question;
     const endMs = performance.now() + QUESTION_PATIENCE_MS;
     for (const [turn, route] of routes.entries()) {
-      if (turn > 0) await this.#turnTo(reference, route);
+      if (turn > 0) await turnTo(this.records.db, reference, route);
       const answer = await this.#askUntilAnswered(
         question,
         route,
@@ -131,7 +128,7 @@ export class Questioner {
       );
       if (!answer) return;
       if (turn === routes.length - 1 || !isSuppliersTrouble(answer)) {
-        return this.#record(reference, route.supplierId, answer);
+        return recordAnswer(this.records, reference, route.supplierId, answer);
       }
     }
   }
@@ -169,7 +166,8 @@ export class Questioner {
     for (const gapMs of gapsMs) {
       if (isFinal || leftMs() < gapMs) break;
       await sleep(gapMs, undefined, { signal });
-      if (!(await this.#unanswered(question.reference))) return undefined;
+      if (!(await findUnanswered(this.records.db, question.reference)))
+        return undefined;
       const isLost = ['not_found', 'throttled'].includes(report.evidence);
       report = await ask(isLost ? 'send' : 'check');
       const isOfQuestion = ['status', 'duplicate'].includes(report.evidence);
@@ -185,52 +183,5 @@ export class Questioner {
     const detail = `${supplierCode} at ${settings.name}`;
     await raiseAlert(db, { kind: 'question_would_buy', detail }, now());
     return true;
-  }
-
-  async #turnTo(reference: number, { supplierId, supplierCode }: Route) {
-    await this.records.db
-      .updateTable('supplierQuestions')
-      .set({ supplierId, supplierCode })
-      .where('reference', '=', reference)
-      .where('answer', 'is', null)
-      .execute();
-  }
-
-  #unanswered(reference: number) {
-    return this.records.db
-      .selectFrom('supplierQuestions')
-      .select([
-        'reference',
-        'supplierId',
-        'supplierCode',
-        'destination',
-        'expects',
-      ])
-      .where('reference', '=', reference)
-      .where('answer', 'is', null)
-      .executeTakeFirst();
-  }
-
-  async #record(
-    reference: number,
-    supplierId: number,
-    answer: Report
-  ): Promise<void> {
-    const { db, now } = this.records;
-    // A duplicate notice repeats what an earlier question cost.
-    if (answer.cost && answer.evidence === 'status') {
-      await db
-        .insertInto('questionFees')
-        .values({ reference, cost: answer.cost, createdAt: now() })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    await db
-      .updateTable('supplierQuestions')
-      .set({ answer })
-      .where('reference', '=', reference)
-      .where('supplierId', '=', supplierId)
-      .where('answer', 'is', null)
-      .execute();
   }
 }

@@ -9,7 +9,8 @@ import type { Admission } from '../fulfilment/admission';
 import type { Report } from '../suppliers/port';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
-import type { Questioner, Route } from './questioner';
+import type { Questioner } from './questioner';
+import type { Route } from './storedQuestions';
 
 /** Something that buys nothing: a bill, or whose a destination is. */
 type Question = Pick<

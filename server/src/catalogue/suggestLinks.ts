@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { inSlices } from '../sheets/inSlices';
 import { describedOffers, kindOf } from './manageOffers';
 import type { DescribedOffer } from './manageOffers';
 
@@ -88,54 +89,50 @@ function groupBy<Item>(
   return groups;
 }
 
+function rank({ supplierPosition, supplierId }: DescribedOffer): number {
+  return supplierPosition ?? 100 + supplierId;
+}
+
+function likeliest(one: Described, others: Described[]) {
+  let best: (Suggestion & { likeness: number }) | undefined;
+  for (const other of others) {
+    const score = likeness(one, other);
+    if (best && score <= best.likeness) continue;
+    best = { offer: one.offer, beside: other.offer, likeness: score };
+  }
+  return best;
+}
+
 /** For each product that only one supplier offers, an earlier supplier's that looks the same. Staff decide. */
 export async function suggestLinks(db: Database): Promise<Suggestion[]> {
   const offers = await describedOffers(db)
     .where('active', '=', true)
     .orderBy('productCode')
     .execute();
+  const described: Described[] = [];
+  await inSlices(offers, (offer) => described.push(describe(offer)));
+  const byKey = groupBy(described, ({ key }) => key);
   const byProduct = groupBy(offers, ({ productCode }) => productCode);
   const offersOf = ({ productCode }: DescribedOffer) =>
     byProduct.get(productCode) ?? [];
-  const rank = ({ supplierPosition, supplierId }: DescribedOffer) =>
-    supplierPosition ?? 100 + supplierId;
+  const mayJoin = (offer: DescribedOffer, beside: DescribedOffer) =>
+    rank(beside) < rank(offer) &&
+    costsAgree(offer, beside) &&
+    !offersOf(beside).some(({ supplierId }) => supplierId === offer.supplierId);
 
-  const suggestions: Suggestion[] = [];
-  const taken = new Set<string>();
-  for (const alike of groupBy(
-    offers.map(describe),
-    ({ key }) => key
-  ).values()) {
-    const pairs = alike
-      .filter(({ offer }) => offersOf(offer).length === 1)
-      .flatMap((one) =>
-        alike
-          .filter(
-            ({ offer: beside }) =>
-              rank(beside) < rank(one.offer) &&
-              costsAgree(one.offer, beside) &&
-              !offersOf(beside).some(
-                ({ supplierId }) => supplierId === one.offer.supplierId
-              )
-          )
-          .map((other) => ({
-            offer: one.offer,
-            beside: other.offer,
-            likeness: likeness(one, other),
-          }))
-      )
-      .sort(
-        (one, other) =>
-          other.likeness - one.likeness || rank(one.beside) - rank(other.beside)
-      );
-    for (const { offer, beside } of pairs) {
-      const seats = [offer, beside].map(
-        ({ productCode }) => `${productCode} ${offer.supplierId}`
-      );
-      if (seats.some((seat) => taken.has(seat))) continue;
-      for (const seat of seats) taken.add(seat);
-      suggestions.push({ offer, beside });
-    }
-  }
-  return suggestions;
+  // A product takes one offer from each supplier.
+  const bySeat = new Map<string, Suggestion & { likeness: number }>();
+  await inSlices(described, (one) => {
+    if (offersOf(one.offer).length > 1) return;
+    const best = likeliest(
+      one,
+      byKey.get(one.key)?.filter(({ offer }) => mayJoin(one.offer, offer)) ?? []
+    );
+    const seat = `${best?.beside.productCode} ${one.offer.supplierId}`;
+    if (best && best.likeness > (bySeat.get(seat)?.likeness ?? -1))
+      bySeat.set(seat, best);
+  });
+  return [...bySeat.values()].sort(
+    (one, other) => other.likeness - one.likeness
+  );
 }
