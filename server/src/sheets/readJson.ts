@@ -1,3 +1,4 @@
+import { tidyLine } from '@topup/contract';
 import { inSlices } from './inSlices';
 import { ROWS_MAX } from './limits';
 import { FileError, tooManyRows } from './table';
@@ -65,7 +66,7 @@ function parse(text: string): object {
     return JSON.parse(text) as object;
   } catch (error) {
     throw new FileError(
-      `The file is cut short, or is not sound JSON: ${(error as Error).message}`
+      `The file is cut short, or is not sound JSON: ${tidyLine((error as Error).message)}`
     );
   }
 }

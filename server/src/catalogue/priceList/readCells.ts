@@ -79,11 +79,21 @@ function code(text: string): string {
   );
 }
 
+/** "7.612E+03" is 7612. A spreadsheet's "7.61E+03" has lost a digit, and stays as it is. */
+function withoutExponent(text: string): string {
+  const [, units, decimals = '', power] =
+    /^(\d)(?:[.,](\d+))?E\+?(\d\d?)$/i.exec(text) ?? [];
+  if (!power || decimals.length < Number(power)) return text;
+  return `${units}${decimals.slice(0, Number(power))}.0000${decimals.slice(Number(power))}`;
+}
+
 function rupiah(text: string): number {
   if (/^\d{1,8}$/.test(text)) return Number(text);
   // A database writes money with four decimals.
   const amount = parseRupiah(
-    text.replace(/\s?(?:idr|rp)$/i, '').replace(/([.,]00)00+$/, '$1')
+    withoutExponent(text)
+      .replace(/\s?(?:idr|rp)$/i, '')
+      .replace(/([.,]00)00+$/, '$1')
   );
   if (amount === null) {
     throw new Fault(

@@ -35,8 +35,13 @@ const TEXT_LABELS: Record<keyof CategoryText, string> = {
 export const LENGTH_HELP =
   'Such as 12 digits, 11 to 12 digits, or 13 or 16 digits. A regular expression works too.';
 
-function lengthText(pattern: string): string {
-  return pattern === MOBILE_PATTERN ? '' : (digitsText(pattern) ?? pattern);
+function lengthText({
+  destinationKind,
+  destinationPattern: pattern,
+}: Category): string {
+  if (destinationKind === 'phone')
+    return pattern === MOBILE_PATTERN ? '' : pattern;
+  return digitsText(pattern) ?? pattern;
 }
 
 function textInputs(category?: Category): Input[] {
@@ -84,7 +89,7 @@ export function categoryInputs(category?: Category): Input[] {
       name: 'destinationPattern',
       label: 'Destination length',
       help: `${LENGTH_HELP} Empty takes what is usual for the kind.`,
-      value: category && lengthText(category.destinationPattern),
+      value: category && lengthText(category),
       isOptional: true,
     },
     flag('isHidden', 'Hidden, and not for sale'),
