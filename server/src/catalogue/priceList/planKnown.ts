@@ -50,7 +50,11 @@ function describedFields(
     };
 
   const { code, categoryCode, operator, group, name, description } = before;
-  const fields: Fields = { ...before, ...values, code, categoryCode, operator };
+  const fields: Fields = Object.assign(toFields(stored), values, {
+    code,
+    categoryCode,
+    operator,
+  });
   fields.supplierCode ??= before.supplierCode;
   if (values.name === undefined && values.description === name)
     fields.description = description;
@@ -70,26 +74,27 @@ function describedFields(
       warning: placed.word && warning,
     };
   }
-  const lacking = Object.entries(placed.implied).filter(
-    ([field, value]) =>
+  for (const [field, value] of Object.entries(placed.implied) as [
+    Field,
+    unknown,
+  ][]) {
+    if (
       value !== undefined &&
-      before[field as Field] === null &&
-      values[field as Field] === undefined
-  );
+      before[field] === null &&
+      values[field] === undefined
+    ) {
+      Object.assign(fields, { [field]: value });
+    }
+  }
   if (
     values.group === null &&
     values.basePrice === undefined &&
     placed.implied.group
   )
     fields.group = placed.implied.group;
-  return {
-    fields: {
-      ...fields,
-      ...Object.fromEntries(lacking),
-      categoryCode: placed.category.code,
-      operator: placed.operator,
-    },
-  };
+  fields.categoryCode = placed.category.code;
+  fields.operator = placed.operator;
+  return { fields };
 }
 
 export function planKnown(

@@ -177,6 +177,7 @@ describe('placing', () => {
     ['Pulsa', 'TELKOMSEL', 'by.U 9.000', 'credit', 'by.U'],
     ['Pulsa', 'XL - Axis', 'XL Axis 9.000', 'credit', 'XL/Axis'],
     ['Pulsa', 'Tri', 'Tri 9.000 masa aktif 9 hari', 'credit', 'Tri'],
+    ['Pulsa', 'XL', 'XL 9.000 bonus 100 MB', 'credit', 'XL'],
     ['Data', 'XL - Axis', 'Axis Bronet 2 GB', 'data', 'Axis'],
     ['Data', 'SMARTFREN', 'Kuota XL 9 GB', undefined, undefined],
     ['Data', 'SMARTFREN', 'Nonstop ukuran XL 9 GB', 'data', 'Smartfren'],
@@ -231,6 +232,15 @@ describe('placing', () => {
     ],
   ])('%s, %s, %s gives %j', async (category, brand, name, fields) => {
     expect(await sold(filed(category, brand, name))).toMatchObject([fields]);
+  });
+
+  it('keeps the category of a row that the seller priced, but for a wallet among cards', async () => {
+    const file =
+      'Kode;Kategori;Operator;Nama;Modal;Jual\nA;Paket Data;XL;Voucher 2 GB;9000;9500\nB;E-Money;OVO;OVO 9.000;9000;9500';
+    expect((await productsOf(file)).map((it) => it.categoryCode)).toEqual([
+      'data',
+      'e_wallet',
+    ]);
   });
 
   it('asks about the word that holds a row back', async () => {

@@ -31,6 +31,14 @@ function mobileKind(shelf: Shelf, name: string): string | undefined {
       : undefined;
   }
   if (shelf.isCalls && !(shelf.isData && hasVolume)) return 'call_sms';
+  const [beforeBonus = ''] = name.split(/\bbonus\b/);
+  const isCreditWithBonus =
+    shelf.isCredit &&
+    !shelf.isData &&
+    beforeBonus !== name &&
+    !VOLUME.test(beforeBonus) &&
+    FACE_VALUE.test(beforeBonus);
+  if (isCreditWithBonus) return 'credit';
   if (hasVolume) return 'data';
   const isTalk = TALK.test(name) || WORDS.calls.test(name);
   if (shelf.isData && !WORDS.credit.test(shelf.broad)) return 'data';

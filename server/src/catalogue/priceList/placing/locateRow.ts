@@ -29,6 +29,11 @@ function codeWord({ values: { code } }: ListedRow): string {
   return `${/^\d*\D+/.exec(code)?.[0] ?? code}${CODES_MARK}`.toUpperCase();
 }
 
+const LOOSELY_HOLDS: Partial<Record<string, string>> = {
+  credit: 'credit_transfer',
+  e_money: 'e_wallet',
+  e_wallet: 'e_money',
+};
 const STANDARD_KINDS =
   /^(?:data|credit(?:_transfer)?|internet_voucher|voucher_activation|call_sms|e_wallet|e_money|game_voucher)$/;
 
@@ -49,7 +54,8 @@ export function rowLocator({ categories, words, fallback }: Knowledge) {
       return walletOf(shelf, name) ? byCode.get('e_wallet') : undefined;
     const isPriced = row.values.basePrice !== undefined;
     const kind = byCode.get(findKind(shelf, name, row.values.code) ?? '');
-    if (isPriced && named && kind && isMobile(kind) !== isMobile(named))
+    // Whoever priced the row chose its category, though perhaps by a supplier's looser name.
+    if (isPriced && named && LOOSELY_HOLDS[named.code] !== kind?.code)
       return named;
     // "E-Money" alone does not say whether an unknown brand takes a card's number or a phone's.
     const isPlain = named && named.code !== 'e_money' && !isMobile(named);
