@@ -4,6 +4,7 @@ import { SetupError } from '../server/src/util/errors';
 import { auditCommand } from './auditCommand';
 import { booksCommand } from './booksCommand';
 import { catalogueCommand } from './catalogueCommand';
+import { paymentsCommand } from './paymentsCommand';
 import { sandboxCommand } from './sandboxCommand';
 import { serveCommand } from './serveCommand';
 import { staffCommand } from './staffCommand';
@@ -15,6 +16,7 @@ try {
     .addCommand(sandboxCommand)
     .addCommand(serveCommand)
     .addCommand(catalogueCommand.addCommand(syncCommand))
+    .addCommand(paymentsCommand)
     .addCommand(staffCommand)
     .addCommand(booksCommand)
     .addCommand(auditCommand)

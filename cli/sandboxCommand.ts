@@ -1,5 +1,8 @@
 import { Command } from 'commander';
 import { startSandbox } from '../sandbox/src/sandbox';
+import { readNotices } from '../server/src/live/depositSettings';
+import { Environment } from '../server/src/live/environment';
+import { SetupError } from '../server/src/util/errors';
 import { createLog } from '../server/src/util/log';
 import {
   browserDir,
@@ -14,12 +17,16 @@ export const sandboxCommand = new Command('sandbox')
   .option('--memory', 'keep nothing after it stops')
   .action(async ({ memory }: { memory?: true }) => {
     const port = portSetting(3000);
+    const env = new Environment(process.env);
+    const notices = readNotices(env);
+    if (env.problems.length > 0) throw new SetupError(env.problems.join('\n'));
     const sandbox = await startSandbox({
       location: memory ? {} : databaseLocation(),
       log: createLog(setting('LOG_LEVEL') ?? 'warn'),
       adjust: (settings) => ({
         ...settings,
         port,
+        deposits: { ...settings.deposits, ...(notices && { notices }) },
         runsWorkers: setting('WORKERS') !== 'off',
         browserDir: browserDir('sandbox'),
       }),

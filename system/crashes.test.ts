@@ -273,11 +273,9 @@ test(
     expect(new Set(rows.map(({ id }) => id))).toEqual(ordered);
     expect(rows.filter((row) => notCharged.has(row.order_key))).toEqual([]);
     const payments = await sql(
-      "select listener_id from payments where status = 'credited' and amount = 10000"
+      "select key from payments p join sightings on payment_id = p.id where status = 'credited' and amount = 10000"
     );
-    expect(payments.map((row) => row.listener_id).sort()).toEqual(
-      credited.sort()
-    );
+    expect(payments.map((row) => row.key).sort()).toEqual(credited.sort());
 
     const purchases = await servers[0].purchases();
     const delivered = new Map(

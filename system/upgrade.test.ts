@@ -14,6 +14,7 @@ import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
 import { sendCallback } from '../sandbox/src/testing/supplierLink';
 import { activate } from '../server/src/fulfilment/testing/activate';
 import { signInToOffice } from '../server/src/office/testing/staffClient';
+import { checkOldPayments, payInEveryWay } from './testing/oldPayments';
 import { usePostgres } from './testing/usePostgres';
 
 const FORMAT_1 = '27d4c04';
@@ -62,6 +63,7 @@ const readAll = (user) =>
 async function trade(env) {
   const old = await launch(env, release);
   await old.setSupplier('hold');
+  const payments = await payInEveryWay(old);
   const user = await old.signUp({ balance: 1_000_000 });
   async function sell(fields, ...results) {
     const sale = await user.buy(fields);
@@ -99,7 +101,7 @@ async function trade(env) {
   sales.unsent = await via(idle, user).buy();
   const stored = await readAll(via(idle, user));
   await idle.stop();
-  return { user, sales, stored };
+  return { user, sales, stored, payments };
 }
 
 test('the embedded database is the one that the release wrote its folders with', () => {
@@ -169,6 +171,8 @@ test.each([
     expect(
       purchases.map(({ reference, sends }) => [reference, sends]).sort()
     ).toEqual(stored[1].items.map(({ reference }) => [reference, 1]).sort());
+
+    await checkOldPayments(sandbox, earlier.payments, env);
 
     const fresh = await user.buy();
     expect(Number(fresh.reference)).toBe(Number(sales.unsent.reference) + 1);

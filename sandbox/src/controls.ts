@@ -26,6 +26,7 @@ const payment = z.object({
   amount: rupiah,
   reference: z.string().nullish(),
   payer: z.string().nullish(),
+  account: z.string().nullish(),
   id: z.string().optional(),
   paidAt: instant.optional(),
 });

@@ -1,4 +1,6 @@
-import { BANK_METHODS } from '@topup/contract';
+import { BANK_METHODS, DEPOSIT_METHODS } from '@topup/contract';
+import { NOTICE_APPS } from '../../server/src/banks/notices/apps';
+import { NOTICE_DAILY_LIMIT } from '../../server/src/payments/receiveNotice';
 import type { Settings } from '../../server/src/settings';
 import { SUPPLIER_DEFAULTS } from '../../server/src/suppliers/settings';
 import { LOOPBACK } from './serveLocally';
@@ -14,6 +16,7 @@ export const SUPPLIER_CREDENTIALS = {
 export const DEMO_STAFF = { username: 'demo', password: 'play-money' };
 export const SMS_PASSWORD = 'sandbox';
 export const CALLBACK_SECRET = 'sandbox-callback-secret';
+export const NOTICE_SECRET = 'sandbox-notice-secret';
 export const HOOK_SECRET = `whsec_${btoa('sandbox-payment-hook-secret')}`;
 
 /** Made up: no acquirer knows this merchant. */
@@ -26,7 +29,12 @@ export function demoSettings(standIns: {
 }): Settings {
   const accounts = BANK_METHODS.map((method, index) => [
     method,
-    { accountNumber: `000123456${index + 1}`, accountHolder: 'PT TOKO CONTOH' },
+    [
+      {
+        accountNumber: `000123456${index + 1}`,
+        accountHolder: 'PT TOKO CONTOH',
+      },
+    ],
   ]);
   return {
     mode: 'sandbox',
@@ -60,6 +68,15 @@ export function demoSettings(standIns: {
       qris: { staticCode: STATIC_QRIS, uniqueAmounts: false },
       store: { chain: 'Contoh Mart', codePrefix: '88' },
       hookSecret: HOOK_SECRET,
+      listenedMethods: DEPOSIT_METHODS,
+      notices: {
+        secret: NOTICE_SECRET,
+        // A QRIS app would turn unique amounts on.
+        apps: [...NOTICE_APPS].flatMap(([app, { method }]) =>
+          method === 'qris' ? [] : [app]
+        ),
+        dailyLimit: NOTICE_DAILY_LIMIT,
+      },
     },
   };
 }

@@ -6,9 +6,11 @@ import { sessionReader } from './accounts/sessionReader';
 import type { Api } from './api/api';
 import { buildApp } from './api/buildApp';
 import { addRoutes } from './api/routes';
+import { SnapBank } from './banks/snap/snapBank';
 import { Questioner } from './bills/questioner';
 import type { Context } from './context';
 import type { OpenDatabase } from './db/database';
+import { expectSources } from './deposits/expectSources';
 import { checkMethods } from './deposits/methods';
 import { Admission } from './fulfilment/admission';
 import { skipLostReceiptNumbers } from './fulfilment/receiptNumbers';
@@ -64,6 +66,7 @@ export async function startServer({
 }: ServerParts): Promise<Server> {
   checkMethods(settings.deposits);
   const { db } = database;
+  await expectSources(db, settings.deposits);
   await skipLostReceiptNumbers(db);
   const suppliers = await registerSuppliers({ db, now }, settings.suppliers);
   const workerId = settings.runsWorkers ? randomUUID() : null;
@@ -72,6 +75,9 @@ export async function startServer({
     now,
     settings,
     log,
+    snapBanks: (settings.deposits.snap ?? []).map(
+      (it) => new SnapBank(it, now)
+    ),
     pins: new PinHasher(settings.secret),
     sessions: sessionReader(db, now),
     turns: new Turns(),

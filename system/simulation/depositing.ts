@@ -3,39 +3,40 @@ import type { Deposit } from '@topup/contract';
 import { withKey } from '../../sandbox/src/testing/client';
 import { isWaiting } from './model';
 import type { ModelDeposit } from './model';
+import { SOURCES } from './sighting';
 import type { Actor, World } from './world';
 
 const LIFETIME_MS = {
   bank_bca: 86_400_000,
+  bank_bri: 86_400_000,
   qris: 1_800_000,
   store_cash: 86_400_000,
 };
 
-/** The money moves now. Its notice may come later, and more than once. */
-async function pay(
-  world: World,
-  deposit: Deposit,
-  modelled: ModelDeposit,
-  id: string
-) {
-  const { dice, model, servers, delayed } = world;
-  const paidAt = world.now();
-  const amount = dice.chance(90)
-    ? deposit.payAmount
-    : deposit.requestedAmount - 1000;
-  const notify = async () => {
-    const expected = model.receive(id, modelled, amount, paidAt);
-    const notice = { id, amount, paidAt: new Date(paidAt) };
-    const targets = dice.chance(30) ? servers : [dice.pick(servers)];
-    for (const { status } of await Promise.all(
-      targets.map((server) => server.pay(deposit, notice))
-    )) {
-      assert.equal(status, expected);
-    }
+/** The money moves now. Any set of sources sees it, in any order, late and more than once. */
+async function pay(world: World, deposit: Deposit, modelled: ModelDeposit) {
+  const { dice, bank, delayed } = world;
+  const isBookedLate = deposit.method === 'bank_bca' && dice.chance(40);
+  const payment = {
+    deposit,
+    modelled,
+    amount: dice.chance(90)
+      ? deposit.payAmount
+      : deposit.requestedAmount - 1000,
+    paidAt: new Date(world.now()),
+    bookedAt: new Date(world.now() + (isBookedLate ? dice.below(2e8) : 0)),
+    payer: `PAYER ${String(bank.payments.length).replace(/\d/g, (digit) => 'ABCDEFGHIJ'.charAt(Number(digit)))}`,
+    seenBy: new Set<string>(),
   };
-  if (dice.chance(70)) await notify();
-  else delayed.push(notify);
-  if (dice.chance(20)) delayed.push(notify);
+  bank.payments.push(payment);
+  const sources = [...SOURCES[deposit.method as keyof typeof SOURCES]];
+  for (let left = 1 + dice.below(sources.length); left > 0; left -= 1) {
+    const [source] = sources.splice(dice.below(sources.length), 1);
+    const report = async () => source?.(world, payment);
+    if (dice.chance(65)) await report();
+    else delayed.push(report);
+    if (dice.chance(20)) delayed.push(report);
+  }
 }
 
 export async function deposit(
@@ -65,13 +66,12 @@ export async function deposit(
     closesAt: world.now() + lifetimeMs,
   };
   account.deposits.push(modelled);
-  if (dice.chance(70)) await pay(world, body, modelled, `${body.id} first`);
+  if (dice.chance(70)) await pay(world, body, modelled);
   if (dice.chance(30)) {
     // Once the hold on an amount has run out, a transfer of it may be anybody's.
     const heldUntil = world.now() + 71 * 3_600_000;
     delayed.push(async () => {
-      if (world.now() < heldUntil)
-        await pay(world, body, modelled, `${body.id} second`);
+      if (world.now() < heldUntil) await pay(world, body, modelled);
     });
   }
   if (dice.chance(25)) {

@@ -125,7 +125,6 @@ export function inquiryEnd(askedAt: number): number {
 
 export class Model {
   readonly orders = new Map<string, ModelOrder>();
-  readonly payments = new Map<string, 'credited' | 'unmatched'>();
   readonly billPayments: { payment: ModelOrder; month: string }[] = [];
 
   place(order: ModelOrder): void {
@@ -195,19 +194,5 @@ export class Model {
         payment.verdict === 'success' && month === billMonth
     );
     return isPaid ? 'bill_already_paid' : undefined;
-  }
-
-  receive(id: string, deposit: ModelDeposit, amount: number, paidAt: number) {
-    if (!this.payments.has(id)) {
-      const matches =
-        !deposit.isPaid &&
-        amount === deposit.payAmount &&
-        paidAt <= deposit.closesAt &&
-        paidAt < (deposit.cancelledAt ?? Infinity);
-      this.payments.set(id, matches ? 'credited' : 'unmatched');
-      deposit.isPaid ||= matches;
-      if (matches) deposit.account.credit(amount);
-    }
-    return this.payments.get(id);
   }
 }

@@ -70,8 +70,14 @@ test.each([
   [
     'payment de-duplication',
     'api/paymentHook.ts',
-    'receivePayment(trx, body,',
-    'receivePayment(trx, { ...body, id: crypto.randomUUID() },',
+    'key: body.id',
+    'key: crypto.randomUUID()',
+  ],
+  [
+    'pairing',
+    'payments/recordSightings.ts',
+    'mayPair ? await readCandidates(db, fresh) : []',
+    '[]',
   ],
 ])(
   'the run fails without %s',

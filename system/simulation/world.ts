@@ -7,6 +7,7 @@ import { startSupplierLink } from '../../sandbox/src/testing/supplierLink';
 import { signInToOffice } from '../../server/src/office/testing/staffClient';
 import type { SupplierSettings } from '../../server/src/suppliers/settings';
 import { copyOffers, startSeparateSupplier } from '../testing/separateSupplier';
+import { startBank } from './bank';
 import { dice } from './dice';
 import { faultyLine } from './faultyLine';
 import { Account, Model } from './model';
@@ -36,6 +37,8 @@ export async function startWorld(url: string, seed: string) {
     callbackUrl: () => '',
   });
   await reserve.set({ supplierMode: 'hold', balance: 1e12 });
+  let bankTime = () => new Date(START_MS);
+  const bank = await startBank(() => bankTime());
   const start = (runsWorkers: boolean) =>
     startTestSandbox({
       location: { url },
@@ -51,10 +54,11 @@ export async function startWorld(url: string, seed: string) {
         const suppliers = runsWorkers
           ? [links[0].lead(main), links[1].lead(other)]
           : [main, other];
-        return { ...settings, runsWorkers, suppliers };
+        return { ...bank.attach(settings), runsWorkers, suppliers };
       },
     });
   const first = await start(true);
+  bankTime = first.context.now;
   const second = await start(false);
   await copyOffers(first.context.db);
   await first.setSupplier('hold', { balance: 1e12 });
@@ -105,6 +109,7 @@ export async function startWorld(url: string, seed: string) {
 
   return {
     model,
+    bank,
     actors,
     results,
     waiting,
@@ -157,6 +162,7 @@ export async function startWorld(url: string, seed: string) {
         reserve.stop(),
         ...links.map((link) => link.setOpen(false)),
       ]);
+      bank.snap.stop();
     },
   };
 }

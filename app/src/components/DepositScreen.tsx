@@ -11,7 +11,9 @@ import {
   Deadline,
   DepositFacts,
   DepositOutcome,
+  DepositPayments,
   PaymentInstructions,
+  shownStatus,
   useDeposit,
 } from './deposit';
 
@@ -36,7 +38,8 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
     );
   }
 
-  if (deposit.status === 'waiting' && !isTimeUp) {
+  const status = shownStatus(deposit);
+  if (status === 'waiting' && !isTimeUp) {
     return (
       <Screen
         key="waiting"
@@ -65,7 +68,7 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
       title={strings.detailTitle}
       onRefresh={refresh}
       footer={
-        deposit.status === 'paid' ? (
+        status === 'paid' || status === 'held' ? (
           <Button label={common.done} onPress={navigation.goBack} />
         ) : (
           <Button
@@ -77,6 +80,7 @@ export function DepositScreen({ navigation, route }: ScreenProps<'Deposit'>) {
       }
     >
       <DepositOutcome deposit={deposit} />
+      <DepositPayments deposit={deposit} />
       <DepositFacts deposit={deposit} />
     </Screen>
   );

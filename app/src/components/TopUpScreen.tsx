@@ -70,6 +70,11 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
     if (method && amount !== null) await create.run({ amount, method });
   });
 
+  function depositInstead(nearest: Rupiah) {
+    setValue('amount', written(nearest));
+    if (method) void create.run({ amount: nearest, method });
+  }
+
   return (
     <Screen
       title={common.topUpBalance}
@@ -85,7 +90,9 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
           {isMethodMissing && !method && (
             <Notice tone="failure" message={strings.chooseMethod} />
           )}
-          {create.error && <DepositRefusal error={create.error} />}
+          {create.error && (
+            <DepositRefusal error={create.error} onDeposit={depositInstead} />
+          )}
           <Button
             label={common.continue}
             busy={create.isRunning}

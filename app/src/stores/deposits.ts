@@ -26,7 +26,7 @@ export function depositResource(id: string): Resource<Deposit> {
   };
 }
 
-/** Staff can credit an expired or cancelled deposit, so only "paid" is final. */
+/** Staff can credit an expired or cancelled deposit, so "paid" comes last. */
 const PROGRESS = { waiting: 0, expired: 1, cancelled: 1, paid: 2 };
 
 export function latestDeposit(listed: Deposit): Deposit {

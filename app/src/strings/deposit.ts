@@ -8,7 +8,7 @@ export const depositStrings = defineStrings({
     shortfall: (amount: string) => `You need ${amount} more for this purchase.`,
     owed: (amount: string) => `You owe ${amount}`,
     owedHelp:
-      'A refunded order was delivered after all. This is taken from the next money that comes in.',
+      'A refunded order was delivered after all, or a deposit was credited by mistake. This is taken from the next money that comes in.',
     covered: 'Your balance now covers this purchase.',
     backToPurchase: 'Back to the purchase',
     payWith: 'Pay with',
@@ -24,6 +24,7 @@ export const depositStrings = defineStrings({
     },
     safeToRetry: 'Trying again will not make a second deposit.',
     seeDeposits: 'See deposits',
+    depositInstead: (amount: string) => `Deposit ${amount} instead`,
 
     detailTitle: 'Deposit detail',
     status: {
@@ -31,6 +32,7 @@ export const depositStrings = defineStrings({
       paid: 'Paid',
       expired: 'Expired',
       cancelled: 'Cancelled',
+      held: 'In review',
     },
     waitingForPayment: 'Waiting for payment',
     payBefore: (when: string) => `Pay before ${when}`,
@@ -50,7 +52,6 @@ export const depositStrings = defineStrings({
     bankSteps: (bank: string, amount: string) => [
       `Open your banking app or an ATM, and transfer to this ${bank} account.`,
       `Enter exactly ${amount} and check the holder’s name.`,
-      'Your balance goes up by itself. No proof is needed.',
     ],
     qrisSteps: (amount: string) => [
       'On this phone, take a screenshot of the code.',
@@ -62,6 +63,10 @@ export const depositStrings = defineStrings({
       `Show the payment code, and pay ${amount} in cash.`,
       'Keep the store’s receipt until your balance goes up.',
     ],
+    creditedByItself: 'Your balance goes up automatically.',
+    creditedByStaff: 'Our staff will credit this deposit',
+    creditedByStaffHelp:
+      'That can take some hours. Keep your proof of payment.',
     cancelDeposit: 'Cancel deposit',
     cancelTitle: 'Cancel this deposit?',
     cancelHelp: 'If you have already paid, keep it and wait for your balance.',
@@ -70,7 +75,7 @@ export const depositStrings = defineStrings({
       paid: { title: 'Deposit paid', message: 'Added to your balance.' },
       expired: {
         title: 'Deposit expired',
-        message: 'No payment arrived in time. Do not pay it now.',
+        message: 'We have found no payment for it so far. Do not pay it now.',
       },
       cancelled: {
         title: 'Deposit cancelled',
@@ -81,7 +86,26 @@ export const depositStrings = defineStrings({
         message:
           'Do not pay it now. We are checking whether a payment arrived.',
       },
+      held: {
+        title: 'Payment in review',
+        message: 'It is not in your balance yet. Do not pay again.',
+      },
     },
+    heldPayment: (amount: string) => `${amount} is waiting for our staff`,
+    holdReasons: {
+      wrong_amount: 'It is not the amount that was asked for.',
+      late: 'It was paid after the deposit expired.',
+      maybe_late: 'The bank did not say whether it was paid in time.',
+      cancelled: 'It was paid after the deposit was cancelled.',
+      already_paid: 'It was reported when the deposit was already paid.',
+      maybe_credited: 'It may be the payment that they have already credited.',
+      unconfirmed: 'They, or the bank, must confirm it first.',
+    },
+    heldOtherwise: 'They will check it against the bank’s records.',
+    alsoCredited: (amount: string) =>
+      `Another ${amount} was added to your balance`,
+    heldHelp: (reference: string, contact: string | undefined) =>
+      `To ask about it, give the reference ${reference} to support${contact ? ` (${contact})` : ''}.`,
     balanceNow: 'Your balance now',
     updating: 'Updating…',
     newDeposit: 'Make a new deposit',
@@ -116,7 +140,7 @@ export const depositStrings = defineStrings({
     shortfall: (amount) => `Saldo Anda kurang ${amount} untuk pembelian ini.`,
     owed: (amount) => `Kurang bayar ${amount}`,
     owedHelp:
-      'Pesanan yang saldonya dikembalikan ternyata berhasil. Jumlah ini dipotong dari dana masuk berikutnya.',
+      'Pesanan yang saldonya dikembalikan ternyata berhasil, atau ada deposit yang salah masuk. Jumlah ini dipotong dari dana masuk berikutnya.',
     covered: 'Saldo Anda kini cukup untuk pembelian ini.',
     backToPurchase: 'Kembali ke pembelian',
     payWith: 'Bayar dengan',
@@ -132,6 +156,7 @@ export const depositStrings = defineStrings({
     },
     safeToRetry: 'Mencoba lagi tidak akan membuat deposit ganda.',
     seeDeposits: 'Lihat deposit',
+    depositInstead: (amount) => `Ganti jadi ${amount}`,
 
     detailTitle: 'Detail deposit',
     status: {
@@ -139,6 +164,7 @@ export const depositStrings = defineStrings({
       paid: 'Dibayar',
       expired: 'Kedaluwarsa',
       cancelled: 'Dibatalkan',
+      held: 'Diperiksa',
     },
     waitingForPayment: 'Menunggu pembayaran',
     payBefore: (when) => `Bayar sebelum ${when}`,
@@ -158,7 +184,6 @@ export const depositStrings = defineStrings({
     bankSteps: (bank, amount) => [
       `Buka mobile banking atau ATM, lalu transfer ke rekening ${bank} ini.`,
       `Masukkan tepat ${amount} dan periksa nama pemilik rekening.`,
-      'Saldo bertambah otomatis. Tidak perlu kirim bukti.',
     ],
     qrisSteps: (amount) => [
       'Di ponsel ini, ambil tangkapan layar kodenya.',
@@ -170,6 +195,10 @@ export const depositStrings = defineStrings({
       `Tunjukkan kode pembayaran, lalu bayar tunai ${amount}.`,
       'Simpan struk dari kasir sampai saldo bertambah.',
     ],
+    creditedByItself: 'Saldo bertambah otomatis.',
+    creditedByStaff: 'Deposit ini akan diproses oleh admin',
+    creditedByStaffHelp:
+      'Bisa perlu beberapa jam. Simpan bukti pembayaran Anda.',
     cancelDeposit: 'Batalkan deposit',
     cancelTitle: 'Batalkan deposit ini?',
     cancelHelp: 'Jika sudah membayar, jangan batalkan. Tunggu saldo masuk.',
@@ -181,7 +210,8 @@ export const depositStrings = defineStrings({
       },
       expired: {
         title: 'Deposit kedaluwarsa',
-        message: 'Pembayaran tidak masuk tepat waktu. Jangan dibayar lagi.',
+        message:
+          'Sejauh ini pembayarannya belum kami temukan. Jangan dibayar lagi.',
       },
       cancelled: {
         title: 'Deposit dibatalkan',
@@ -192,7 +222,25 @@ export const depositStrings = defineStrings({
         message:
           'Jangan dibayar lagi. Kami sedang memeriksa apakah ada pembayaran masuk.',
       },
+      held: {
+        title: 'Pembayaran diperiksa',
+        message: 'Belum masuk ke saldo Anda. Jangan bayar lagi.',
+      },
     },
+    heldPayment: (amount) => `${amount} menunggu diperiksa admin`,
+    holdReasons: {
+      wrong_amount: 'Jumlahnya berbeda dari yang diminta.',
+      late: 'Dibayar setelah deposit kedaluwarsa.',
+      maybe_late: 'Bank tidak menyebut apakah dibayar tepat waktu.',
+      cancelled: 'Dibayar setelah deposit dibatalkan.',
+      already_paid: 'Dilaporkan saat deposit sudah dibayar.',
+      maybe_credited: 'Mungkin ini pembayaran yang sudah dimasukkan admin.',
+      unconfirmed: 'Perlu dipastikan dulu oleh admin atau bank.',
+    },
+    heldOtherwise: 'Admin akan mencocokkannya dengan catatan bank.',
+    alsoCredited: (amount) => `${amount} lainnya juga sudah masuk ke saldo`,
+    heldHelp: (reference, contact) =>
+      `Untuk menanyakannya, sebutkan no. referensi ${reference} ke layanan pelanggan${contact ? ` (${contact})` : ''}.`,
     balanceNow: 'Saldo sekarang',
     updating: 'Memperbarui…',
     newDeposit: 'Buat deposit baru',

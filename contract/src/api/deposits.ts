@@ -32,6 +32,28 @@ export interface DepositRequest {
   method: DepositMethod;
 }
 
+/** Why a payment waits for staff. docs/payments.md explains each. */
+export const HOLD_REASONS = [
+  'wrong_amount',
+  'late',
+  'maybe_late',
+  'cancelled',
+  'already_paid',
+  'maybe_credited',
+  'maybe_reported',
+  'unconfirmed',
+  'ambiguous',
+  'account_closed',
+  'id_reused',
+  'reopened',
+] as const;
+export type HoldReason = (typeof HOLD_REASONS)[number];
+
+export interface HeldPayment {
+  amount: Rupiah;
+  reason: HoldReason;
+}
+
 export interface Deposit {
   id: string;
   userId: string;
@@ -51,6 +73,11 @@ export interface Deposit {
   /** The QRIS merchant, or the store chain. */
   payeeName: string | null;
   status: DepositStatus;
+  /** It is waiting, and a working source will credit its payment with no staff. */
+  isAutomatic: boolean;
+  /** More than one when staff credited a second payment. */
+  creditedPayments: { amount: Rupiah }[];
+  heldPayments: HeldPayment[];
   createdAt: Instant;
   expiresAt: Instant;
   paidAt: Instant | null;

@@ -66,6 +66,8 @@ export interface ErrorDetails {
   balance?: Rupiah;
   /** balance_too_low */
   shortfall?: Rupiah;
+  /** no_unique_code: the nearest amount that has a free total */
+  nearestAmount?: Rupiah;
   /** destination_invalid in a batch, serial_used */
   problems?: SerialProblem[];
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, formatRupiah, PAYOUT_DAYS } from '@topup/contract';
-import type { Payout } from '@topup/contract';
+import type { Payout, Rupiah } from '@topup/contract';
 import { raiseAlert } from '../alerts/raiseAlert';
 import type { Trx } from '../db/database';
-import { lockAccount, writeOffDebts } from '../ledger/debts';
+import { lockAccount, takenFor, writeOffDebts } from '../ledger/debts';
 import { postToLedger } from '../ledger/post';
 import { StaffProblem } from '../util/errors';
 import { newReference } from '../util/secrets';
@@ -26,7 +26,11 @@ export async function emptyIfDeleted(
   if (!deletionRequestedAt) return null;
   for (const { saleId, owed } of await writeOffDebts(trx, userId, now)) {
     const detail = formatRupiah(owed, 'en');
-    await raiseAlert(trx, { kind: 'debt_written_off', saleId, detail }, now);
+    await raiseAlert(
+      trx,
+      { kind: 'debt_written_off', saleId: saleId ?? undefined, detail },
+      now
+    );
   }
   if (amount === 0) return null;
 
@@ -44,8 +48,40 @@ export async function emptyIfDeleted(
   return { reference, amount, dueAt: payoutDueAt(now).toISOString() };
 }
 
-export function markPayoutPaid(trx: Trx, reference: string, now: Date) {
-  return trx
+/** Adds a deleted account's balance to its unpaid payout, whose reference the user has. */
+export async function joinPayout(trx: Trx, userId: string, now: Date) {
+  const { balance } = await lockAccount(trx, userId);
+  const unpaid = await trx
+    .selectFrom('payouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('paidAt', 'is', null)
+    .orderBy('createdAt')
+    .forUpdate()
+    .executeTakeFirst();
+  if (unpaid && balance > 0) {
+    await trx
+      .updateTable('payouts')
+      .set((eb) => ({ amount: eb('amount', '+', balance) }))
+      .where('id', '=', unpaid.id)
+      .execute();
+    const { repeat } = await takenFor(trx, unpaid.id);
+    await postToLedger(
+      trx,
+      [{ userId, type: 'payout', amount: -balance, refId: unpaid.id, repeat }],
+      now
+    );
+  }
+  await emptyIfDeleted(trx, userId, now);
+}
+
+/** `amount` is what staff saw, since a late payment can add to a payout. */
+export async function markPayoutPaid(
+  trx: Trx,
+  { reference, amount }: { reference: string; amount: Rupiah | null },
+  now: Date
+) {
+  const payout = await trx
     .updateTable('payouts')
     .set({ paidAt: now })
     .where('reference', '=', reference)
@@ -54,4 +90,8 @@ export function markPayoutPaid(trx: Trx, reference: string, now: Date) {
     .executeTakeFirstOrThrow(
       () => new StaffProblem('That payout is already marked as paid.')
     );
+  if (payout.amount === amount) return payout;
+  throw new StaffProblem(
+    `A late payment has brought this payout to ${formatRupiah(payout.amount, 'en')}. Transfer the rest, then mark it as paid.`
+  );
 }

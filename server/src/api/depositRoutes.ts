@@ -1,10 +1,12 @@
 import { DEPOSIT_METHODS, IDEMPOTENCY_HEADER } from '@topup/contract';
+import type { Deposit } from '@topup/contract';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { cancelDeposit } from '../deposits/cancelDeposit';
 import { createDeposit } from '../deposits/createDeposit';
-import { findDeposit, listDeposits, toDeposit } from '../deposits/readDeposits';
+import { findDeposit } from '../deposits/readDeposits';
+import { listDeposits, showDeposits } from '../deposits/showDeposits';
 import type { Api } from './api';
 import { idParams, keyHeaders, pageOf, pageQuery, rupiah } from './fields';
 import { answers, deposit } from './models';
@@ -13,7 +15,8 @@ import { customerOf } from './signedIn';
 export function depositRoutes(api: Api, context: Context): void {
   const response = answers(deposit);
   const body = z.object({ amount: rupiah, method: z.enum(DEPOSIT_METHODS) });
-  const shown = (row: Row<'deposits'>) => toDeposit(row, context.now());
+  const shown = async (row: Row<'deposits'>) =>
+    (await showDeposits(context, [row]))[0] as Deposit;
 
   api.post(
     '/deposits',

@@ -4,6 +4,7 @@ import {
   DESTINATION_KINDS,
   ERROR_STATUS,
   FAIL_REASONS,
+  HOLD_REASONS,
   LEDGER_TYPES,
   PIN_RESET_STATES,
   SERIAL_FAULTS,
@@ -212,6 +213,11 @@ export const deposit = model<Api.Deposit>(
     qrString: stringOrNull,
     payeeName: stringOrNull,
     status: z.enum(DEPOSIT_STATUSES),
+    isAutomatic: boolean,
+    creditedPayments: z.array(z.object({ amount: rupiah })),
+    heldPayments: z.array(
+      z.object({ amount: rupiah, reason: z.enum(HOLD_REASONS) })
+    ),
     createdAt: instant,
     expiresAt: instant,
     paidAt: instant.nullable(),
@@ -267,6 +273,7 @@ export const error = model<Api.ErrorBody>(
       price: rupiah.optional(),
       balance: rupiah.optional(),
       shortfall: rupiah.optional(),
+      nearestAmount: rupiah.optional(),
       problems: z.array(serialProblem).optional(),
     }),
   })

@@ -1,10 +1,10 @@
-import { DEPOSIT_METHODS } from '@topup/contract';
+import { DEPOSIT_METHODS, isBankMethod } from '@topup/contract';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import { raiseAlert } from '../alerts/raiseAlert';
+import { accountKey } from '../banks/accountKey';
 import type { Context } from '../context';
-import { commit } from '../db/commit';
-import { receivePayment } from '../payments/receivePayment';
+import { hearPayment } from '../payments/receivePayment';
 import { Refusal } from '../util/errors';
 import { storable } from '../util/storable';
 import type { Api } from './api';
@@ -25,6 +25,7 @@ const notice = z.object({
   method: z.enum(DEPOSIT_METHODS),
   amount: rupiah.min(1).max(1e12),
   paidAt: date,
+  account: note,
   reference: note,
   payer: note,
 });
@@ -62,9 +63,11 @@ export function paymentHook(hook: Api, { db, now, settings }: Context): void {
         await raiseAlert(db, { kind: 'payment_unreadable', detail }, now());
         throw validationError;
       }
-      const { status } = await commit(db, (trx) =>
-        receivePayment(trx, body, now())
-      );
+      const account = isBankMethod(body.method)
+        ? accountKey(body.account ?? '')
+        : '';
+      const report = { ...body, key: body.id, account };
+      const { status } = await hearPayment({ db, now }, 'hook', report);
       return { status };
     }
   );

@@ -9,9 +9,11 @@ import { catalogueRoutes } from './catalogueRoutes';
 import { depositRoutes } from './depositRoutes';
 import { historyRoutes } from './historyRoutes';
 import { answers } from './models';
+import { noticeHook } from './noticeHook';
 import { orderRoutes } from './orderRoutes';
 import { paymentHook } from './paymentHook';
 import { requireSession } from './signedIn';
+import { snapHook } from './snapHook';
 import { supplierHook } from './supplierHook';
 
 const health = z.object({
@@ -28,6 +30,8 @@ export function addRoutes(app: Api, context: Context, workers: Workers): void {
   signInRoutes(app, context);
   app.register(async (hook: Api) => supplierHook(hook, context));
   app.register(async (hook: Api) => paymentHook(hook, context));
+  app.register(async (hook: Api) => noticeHook(hook, context));
+  app.register(async (hook: Api) => snapHook(hook, context));
 
   app.register(async (api: Api) => {
     requireSession(api, context);

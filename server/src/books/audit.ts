@@ -10,14 +10,38 @@ export interface Finding {
   examples: string[];
 }
 
-/** Rows of `expected` and ledger rows of `type` that have no equal on the other side. */
+/** Where rows of `expected` and the ledger rows of `type` do not add up alike, for one cause and user. */
 function unpaired(type: string, expected: string): string {
   return `
-    select coalesce(x.ref_id, e.ref_id) as id
-    from (${expected}) x (ref_id, user_id, amount)
-    full join (select * from ledger_entries where type = '${type}') e on e.ref_id = x.ref_id
-    where (x.user_id, x.amount) is distinct from (e.user_id, e.amount)`;
+    select ref_id as id from (
+      select ref_id, user_id, -amount from ledger_entries where type = '${type}'
+      union all ${expected}
+    ) parts (ref_id, user_id, amount)
+    group by ref_id, user_id having sum(amount) <> 0`;
 }
+
+const SOURCES_OF = (payment: string) =>
+  `array(select source from sightings where payment_id = ${payment}.id)`;
+
+/**
+ * Two credits of one amount that no source tells apart, where one did not pay a
+ * deposit of its own. Either one user got both and one was typed in, or they were
+ * paid to one account within the hour.
+ */
+const CREDITED_TWICE = `
+  select distinct a.id from payments a
+  join payments b on b.amount = a.amount and b.id <> a.id and b.status = 'credited'
+    and b.paid_at between a.paid_at - interval '6 days' and a.paid_at + interval '6 days'
+  left join deposits d on d.id = b.credit_ref
+  where a.status = 'credited' and a.credit_ref = a.id
+    and not a.is_other_money and not b.is_other_money
+    and (d.id is null or d.created_at <= a.received_at)
+    and not array_remove(${SOURCES_OF('a')}, 'hand') && ${SOURCES_OF('b')}
+    and (
+      a.user_id = b.user_id and (${SOURCES_OF('a')} = '{hand}' or ${SOURCES_OF('b')} = '{hand}')
+      or a.method = b.method and abs(extract(epoch from a.paid_at - b.paid_at)) <= 3600
+        and not ${SOURCES_OF('a')} && ${SOURCES_OF('b')}
+    )`;
 
 /** Each query is one snapshot and selects the ids in breach, so it is safe on a running system. */
 const RULES: Record<string, string> = {
@@ -38,12 +62,13 @@ const RULES: Record<string, string> = {
       union all
       select ref_id, user_id, amount from ledger_entries where type in ('purchase', 'refund')
       union all
-      select sale_id, user_id, -amount from debts where kind <> 'written_off'
+      select sale_id, user_id, -amount from debts
+      where kind <> 'written_off' and sale_id is not null
     ) parts (id, user_id, amount)
     group by id, user_id having sum(amount) <> 0`,
   'Only an open account with no balance owes anything': `
     select u.id from debts d join users u on u.id = user_id
-    group by u.id, sale_id
+    group by u.id, sale_id, reversal_id
     having sum(amount) < 0
       or sum(amount) > 0 and (balance > 0 or deletion_requested_at is not null)`,
   "A sale's status is that of its one attempt that has not failed": `
@@ -53,16 +78,21 @@ const RULES: Record<string, string> = {
     end`,
   'Each credited payment, and no other, has one credit of its amount': unpaired(
     'deposit',
-    "select credit_ref, user_id, amount from payments where status = 'credited'"
+    `select credit_ref, user_id, amount from payments where status = 'credited'
+    union all select credit_ref, user_id, amount from credit_reversals`
   ),
-  'Each payout has one debit of its amount': unpaired(
+  'No payment is credited twice': CREDITED_TWICE,
+  'Each payout is debited, for its amount': unpaired(
     'payout',
     'select id, user_id, -amount from payouts'
   ),
-  'Each adjustment has its row in the audit log': unpaired(
+  'Each adjustment is in the audit log, or takes back a credit': unpaired(
     'adjustment',
     `select subject::uuid, user_id, (detail->>'amount')::bigint
-    from audit_log where action = '${ADJUSTED}'`
+    from audit_log where action = '${ADJUSTED}'
+    union all select id, user_id, -amount from credit_reversals
+    union all select reversal_id, user_id, amount from debts
+      where reversal_id is not null and kind <> 'written_off'`
   ),
   'Each paid deposit has its payment': `
     select d.id from deposits d left join payments p on p.credit_ref = d.id

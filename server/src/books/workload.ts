@@ -30,7 +30,9 @@ export function queues({ db, now }: DbAndClock) {
       .selectFrom('payments')
       .selectAll()
       .where('status', '=', 'unmatched')
-      .orderBy('receivedAt'),
+      .orderBy('receivedAt')
+      .orderBy('paidAt')
+      .orderBy('id'),
     openAlerts: openAlerts(db),
     pinResets: db
       .selectFrom('users')

@@ -12,6 +12,7 @@ import { answersToUsers } from './migrations/006-answers-to-users';
 import { attempts } from './migrations/007-attempts';
 import { offers } from './migrations/008-offers';
 import { priceLists } from './migrations/009-price-lists';
+import { sightings } from './migrations/010-sightings';
 import { STANDARD_CATEGORIES } from './standardCategories';
 
 function script(text: string): Migration {
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-attempts': script(attempts),
   '008-offers': script(offers),
   '009-price-lists': script(priceLists),
+  '010-sightings': script(sightings),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

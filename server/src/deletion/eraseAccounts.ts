@@ -76,11 +76,6 @@ async function eraseAccount(db: Database, userId: string, now: Date) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
   await db
-    .updateTable('payments')
-    .set({ payer: null, reference: null })
-    .where('userId', '=', userId)
-    .execute();
-  await db
     .updateTable('users')
     .set({
       phone: '',
@@ -109,6 +104,19 @@ async function eraseStaffNotes(db: Database): Promise<void> {
     .execute();
 }
 
+/** On every run, since a statement can report an erased account's payment later. */
+async function erasePayers(db: Database): Promise<void> {
+  await sql`
+    with own as (
+      select p.id from users u join payments p on p.user_id = u.id where u.erased_at is not null
+    ), seen as (
+      update sightings set payer = null, reference = null
+      where payment_id in (select id from own) and (payer is not null or reference is not null)
+    )
+    update payments set payer = null where id in (select id from own) and payer is not null
+  `.execute(db);
+}
+
 export async function eraseAccounts({ db, now }: DbAndClock): Promise<void> {
   const due = await db
     .selectFrom('users')
@@ -118,5 +126,6 @@ export async function eraseAccounts({ db, now }: DbAndClock): Promise<void> {
     .limit(ACCOUNTS_PER_RUN)
     .execute();
   for (const { id } of due) await eraseAccount(db, id, now());
+  await erasePayers(db);
   await eraseStaffNotes(db);
 }

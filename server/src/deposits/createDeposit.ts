@@ -8,25 +8,33 @@ import {
 import type { DepositRequest } from '@topup/contract';
 import { lockUser } from '../accounts/lockUser';
 import { spendTry } from '../accounts/rateLimit';
+import { qrisBankOf } from '../banks/snap/snapBank';
+import type { SnapBank } from '../banks/snap/snapBank';
 import { commit } from '../db/commit';
 import type { DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
 import { reserveAmount } from '../payments/reservedAmounts';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
+import { withBankCode } from './bankCode';
 import { methodRules } from './methods';
 import type { DepositSettings } from './methods';
-import { depositsOf, waitingDeposits } from './readDeposits';
+import { depositsOf, depositStatus, waitingDeposits } from './readDeposits';
 
 /** A cancelled deposit keeps its amount for days, so one user could use them all up. */
 const DEPOSITS_PER_DAY = 100;
 
-export async function createDeposit(
-  parts: DbAndClock & { settings: { deposits: DepositSettings } },
+interface Parts extends DbAndClock {
+  settings: { deposits: DepositSettings };
+  snapBanks: SnapBank[];
+}
+
+async function writeDeposit(
+  parts: Parts,
   userId: string,
   requestKey: string,
   { amount, method }: DepositRequest
-): Promise<Row<'deposits'>> {
+): Promise<{ row: Row<'deposits'>; isNew: boolean }> {
   if (amount < DEPOSIT_MIN || amount > DEPOSIT_MAX) {
     throw new Refusal('amount_out_of_range');
   }
@@ -39,7 +47,9 @@ export async function createDeposit(
     if (earlier) {
       const isSame =
         earlier.method === method && earlier.requestedAmount === amount;
-      return isSame ? earlier : new Refusal('key_reused');
+      return isSame
+        ? { row: earlier, isNew: false }
+        : new Refusal('key_reused');
     }
 
     const rules = methodRules(parts.settings.deposits, method);
@@ -64,18 +74,35 @@ export async function createDeposit(
       createdAt: now,
       expiresAt: later(now, rules.lifetimeMs),
     };
-    const payAmount = rules.uniqueAmountMax
-      ? await reserveAmount(trx, deposit, rules.uniqueAmountMax)
-      : amount;
-    return trx
+    const { account, payAmount } = rules.uniqueAmountMax
+      ? await reserveAmount(trx, deposit, rules.accounts, rules.uniqueAmountMax)
+      : { account: '', payAmount: amount };
+    const payable = { ...deposit, account, payAmount };
+    const row = await trx
       .insertInto('deposits')
       .values({
-        ...deposit,
+        ...payable,
         uniqueCode: payAmount - amount,
-        payAmount,
-        instructions: rules.instructions(payAmount, deposit.reference),
+        instructions: rules.instructions(payable),
       })
       .returningAll()
       .executeTakeFirstOrThrow();
+    return { row, isNew: true };
   });
+}
+
+export async function createDeposit(
+  parts: Parts,
+  userId: string,
+  requestKey: string,
+  request: DepositRequest
+): Promise<Row<'deposits'>> {
+  const { row, isNew } = await writeDeposit(parts, userId, requestKey, request);
+  const bank = row.method === 'qris' && qrisBankOf(parts.snapBanks);
+  // A repeat keeps the code that the user may have seen.
+  const lacksCode =
+    isNew ||
+    (!row.instructions.qrString &&
+      depositStatus(row, parts.now()) === 'waiting');
+  return bank && lacksCode ? withBankCode(parts, bank, row) : row;
 }

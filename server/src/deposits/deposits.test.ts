@@ -3,7 +3,7 @@ import { HOOK_SECRET } from '../../../sandbox/src/demoSettings';
 import { postPayment } from '../../../sandbox/src/paymentListener';
 import { withKey } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { creditPayment } from '../payments/creditPayment';
+import { holdTotals } from './testing/holdTotals';
 
 const HOUR = 3600;
 const sandbox = useSandbox();
@@ -16,25 +16,18 @@ const create = (amount, method = 'bank_bca', key) =>
   user.send('POST', '/deposits', { amount, method }, withKey(key));
 const read = ({ id }) => user.call('GET', `/deposits/${id}`);
 const cancel = ({ id }) => user.send('POST', `/deposits/${id}/cancel`);
-const recorded = (listenerId) =>
+const recorded = (key) =>
   sandbox.context.db
     .selectFrom('payments')
-    .selectAll()
-    .where('listenerId', 'like', `${listenerId}%`)
-    .orderBy('listenerId')
+    .innerJoin('sightings', 'paymentId', 'payments.id')
+    .selectAll('payments')
+    .where('key', 'like', `${key}%`)
+    .orderBy('key')
     .execute();
 
 /** Leaves `requested + 1` as the only free total. */
-async function holdAllButOne(method, requested) {
-  const reservedUntil = new Date('2100-01-01');
-  const held = Array.from({ length: 998 }, (_, at) => ({
-    method,
-    payAmount: requested + 2 + at,
-    depositId: crypto.randomUUID(),
-    reservedUntil,
-  }));
-  await sandbox.context.db.insertInto('reservedAmounts').values(held).execute();
-}
+const holdAllButOne = (method, requested) =>
+  holdTotals(sandbox, method, requested + 2, requested + 999);
 
 describe('creating', () => {
   test.each([
@@ -95,6 +88,31 @@ describe('creating', () => {
     expect((await create(70_999, 'bank_bni')).code).toBe('no_unique_code');
   });
 
+  test('once the totals run out, the nearest free amount is offered, or the next account used', async () => {
+    await holdTotals(sandbox, 'bank_bca', 100_001, 101_999);
+    const { error } = (await create(100_000)).body;
+    expect(error).toMatchObject({
+      code: 'no_unique_code',
+      nearestAmount: 99_000,
+    });
+    expect((await create(error.nearestAmount)).code).toBe('ok');
+
+    const accounts = sandbox.context.settings.deposits.banks.bank_bca;
+    accounts.push({ accountNumber: '0007770001', accountHolder: 'PT KEDUA' });
+    const deposit = await user.deposit(100_000);
+    accounts.pop();
+    expect(deposit).toMatchObject({
+      accountNumber: '0007770001',
+      accountHolder: 'PT KEDUA',
+    });
+    expect(await sandbox.pay(deposit, { account: '0001234561' })).toEqual({
+      status: 'unmatched',
+    });
+    expect(await sandbox.pay(deposit, { account: '000-777-0001' })).toEqual({
+      status: 'credited',
+    });
+  });
+
   test('only the methods that are set up are offered', async () => {
     delete sandbox.context.settings.deposits.banks.bank_bri;
     expect((await user.call('GET', '/catalogue')).depositMethods).not.toContain(
@@ -143,20 +161,6 @@ describe('payments', () => {
       ]);
     }
   );
-
-  test('money that staff credited without naming its deposit is not credited again', async () => {
-    const deposit = await user.deposit(50_000, 'qris');
-    await sandbox.pay(deposit, { id: 'twin-by-hand', reference: null });
-    const [byHand] = await recorded('twin');
-    const { db, now } = sandbox.context;
-    await db
-      .transaction()
-      .execute((trx) =>
-        creditPayment(trx, byHand.id, { userId: deposit.userId }, now())
-      );
-    expect(await sandbox.pay(deposit)).toEqual({ status: 'unmatched' });
-    expect(await user.balance()).toBe(50_000);
-  });
 
   test('other money under a known id is kept too', async () => {
     await sandbox.pay({ method: 'qris', payAmount: 11_000 }, { id: 'reused' });
@@ -284,6 +288,6 @@ describe('payments', () => {
     });
     expect(
       await sandbox.context.db.selectFrom('alerts').select('kind').execute()
-    ).toEqual([{ kind: 'payment_unreadable' }]);
+    ).toContainEqual({ kind: 'payment_unreadable' });
   });
 });

@@ -6,63 +6,94 @@ import {
   MINUTE_MS,
 } from '@topup/contract';
 import type { BankMethod, DepositMethod, Rupiah } from '@topup/contract';
+import { accountKey } from '../banks/accountKey';
+import { methodsOfApps } from '../banks/notices/apps';
+import type { SnapSettings } from '../banks/snap/settings';
 import type { PayInstructions } from '../db/tables';
+import type { NoticeSettings } from '../payments/receiveNotice';
 import { UNIQUE_CODE_MAX } from '../payments/reservedAmounts';
 import { newReference, randomDigits } from '../util/secrets';
 import { dynamicQris, qrisMerchantName } from './qris';
 
+export interface BankAccount {
+  accountNumber: string;
+  accountHolder: string;
+}
+
 export interface DepositSettings {
-  banks: Partial<
-    Record<BankMethod, { accountNumber: string; accountHolder: string }>
-  >;
-  /** `uniqueAmounts` is for acquirers that do not pass a reference on. */
-  qris?: { staticCode: string; uniqueAmounts: boolean };
+  /** A later account is used once the totals at those before it have run out. */
+  banks: Partial<Record<BankMethod, BankAccount[]>>;
+  /** `uniqueAmounts` is for acquirers that do not pass a reference on. Without a static code, SNAP makes them all. */
+  qris?: { staticCode?: string; uniqueAmounts: boolean };
   store?: { chain: string; codePrefix: string };
   /** A Standard Webhooks secret: whsec_ and base64. */
   hookSecret: string;
+  /** Those that a listener is known to report before it has been heard. */
+  listenedMethods?: readonly DepositMethod[];
+  notices?: NoticeSettings;
+  snap?: SnapSettings[];
+}
+
+interface Payable {
+  account: string;
+  payAmount: Rupiah;
+  reference: string;
 }
 
 export interface MethodRules {
   lifetimeMs: number;
+  accounts: string[];
   /** Set when a payment is known by its amount alone: the highest amount it can take. */
   uniqueAmountMax?: Rupiah;
   newReference(): string;
-  instructions(payAmount: Rupiah, reference: string): PayInstructions;
+  instructions(deposit: Payable): PayInstructions;
 }
 
 const STORE_CODE_DIGITS = 10;
 
 const USUAL = {
   lifetimeMs: 24 * HOUR_MS,
+  accounts: [''],
   newReference: () => newReference('D'),
 };
 
 /** Undefined when the seller has not set the method up. */
 export function methodRules(
-  { banks, qris, store }: DepositSettings,
+  { banks, qris, store, notices }: DepositSettings,
   method: DepositMethod
 ): MethodRules | undefined {
   if (isBankMethod(method)) {
-    const account = banks[method];
+    const accounts = new Map(
+      banks[method]?.map((it) => [accountKey(it.accountNumber), it])
+    );
     return (
-      account && {
+      banks[method] && {
         ...USUAL,
+        accounts: [...accounts.keys()],
         uniqueAmountMax: DEPOSIT_MAX + UNIQUE_CODE_MAX,
-        instructions: () => account,
+        instructions: ({ account }) => accounts.get(account) ?? {},
       }
     );
   }
   if (method === 'qris') {
+    // No app's notification carries the reference.
+    const isUnique =
+      qris?.uniqueAmounts ||
+      methodsOfApps(notices?.apps ?? []).includes('qris');
+    const code = qris?.staticCode;
     return (
       qris && {
         ...USUAL,
         lifetimeMs: 30 * MINUTE_MS,
         // The scheme itself takes no more in one payment.
-        uniqueAmountMax: qris.uniqueAmounts ? DEPOSIT_MAX : undefined,
-        instructions: (payAmount, reference) => ({
-          qrString: dynamicQris(qris.staticCode, payAmount, reference),
-          payeeName: qrisMerchantName(qris.staticCode),
-        }),
+        uniqueAmountMax: isUnique ? DEPOSIT_MAX : undefined,
+        instructions: ({ payAmount, reference }) =>
+          code
+            ? {
+                qrString: dynamicQris(code, payAmount, reference),
+                payeeName: qrisMerchantName(code),
+              }
+            : {},
       }
     );
   }
@@ -71,7 +102,10 @@ export function methodRules(
       ...USUAL,
       newReference: () =>
         store.codePrefix.toUpperCase() + randomDigits(STORE_CODE_DIGITS),
-      instructions: (_, payCode) => ({ payCode, payeeName: store.chain }),
+      instructions: ({ reference }) => ({
+        payCode: reference,
+        payeeName: store.chain,
+      }),
     }
   );
 }
@@ -84,6 +118,10 @@ export function offeredMethods(settings: DepositSettings): DepositMethod[] {
 export function checkMethods(settings: DepositSettings): void {
   for (const method of DEPOSIT_METHODS) {
     const rules = methodRules(settings, method);
-    rules?.instructions(DEPOSIT_MAX, rules.newReference());
+    rules?.instructions({
+      account: '',
+      payAmount: DEPOSIT_MAX,
+      reference: rules.newReference(),
+    });
   }
 }

@@ -66,8 +66,13 @@ function readStatic(code: string): Tags {
   return tags;
 }
 
-export function qrisMerchantName(staticCode: string): string {
-  return readStatic(staticCode).get(MERCHANT_NAME) as string;
+/** Null for a code that cannot be read, which a bank's app may still take. */
+export function qrisMerchantName(code: string): string | null {
+  try {
+    return readTags(code).get(MERCHANT_NAME) ?? null;
+  } catch {
+    return null;
+  }
 }
 
 /** The seller's static code, made into one that carries an amount and a reference. */

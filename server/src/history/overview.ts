@@ -3,7 +3,8 @@ import type { Overview, RecentSale } from '@topup/contract';
 import { sql } from 'kysely';
 import { readUser } from '../accounts/profile';
 import type { Database, DbAndClock } from '../db/database';
-import { toDeposit, waitingDeposits } from '../deposits/readDeposits';
+import { waitingDeposits } from '../deposits/readDeposits';
+import { showDeposits } from '../deposits/showDeposits';
 import { toTransaction } from '../orders/toTransaction';
 import { later } from '../util/time';
 import { newestFirst, salesOf } from './listTransactions';
@@ -69,7 +70,7 @@ export async function readOverview(
     recent,
     corrected,
     pendingCount,
-    waitingDeposits: deposits.map((row) => toDeposit(row, now())),
+    waitingDeposits: await showDeposits(parts, deposits),
     user: await readUser(parts, userId),
   };
 }

@@ -3,12 +3,15 @@ import type { Database, Trx } from '../db/database';
 import type { Row } from '../db/tables';
 import { postToLedger } from './post';
 
-type Debtor = Pick<Row<'debts'>, 'userId' | 'saleId'>;
+/** A debt comes from a sale that was charged again, or a credit that was taken back. */
+type Debtor = { userId: string } & Partial<
+  Pick<Row<'debts'>, 'saleId' | 'reversalId'>
+>;
 
 /** The amount is what it adds to the debt. */
 export async function recordDebt(
   trx: Trx,
-  { userId, saleId }: Debtor,
+  { userId, saleId, reversalId }: Debtor,
   kind: Row<'debts'>['kind'],
   amount: Rupiah,
   at: Date
@@ -16,21 +19,26 @@ export async function recordDebt(
   if (amount === 0) return;
   await trx
     .insertInto('debts')
-    .values({ userId, saleId, kind, amount, createdAt: at })
+    .values({ userId, saleId, reversalId, kind, amount, createdAt: at })
     .execute();
 }
 
-/** What a user still owes on each sale, oldest first. */
-function debtsOf(db: Database, userId: string) {
+function sumsByCause(db: Database, userId: string) {
   return db
     .selectFrom('debts')
     .select(({ fn }) => [
       'userId',
       'saleId',
+      'reversalId',
       fn.sum<number>('amount').as('owed'),
     ])
     .where('userId', '=', userId)
-    .groupBy(['userId', 'saleId'])
+    .groupBy(['userId', 'saleId', 'reversalId']);
+}
+
+/** What a user still owes for each cause, oldest first. */
+function debtsOf(db: Database, userId: string) {
+  return sumsByCause(db, userId)
     .having(({ fn }) => fn.sum('amount'), '>', 0)
     .orderBy(({ fn }) => fn.min('id'))
     .execute();
@@ -55,11 +63,11 @@ export function usersWithDebts(db: Database) {
 }
 
 /** What has been taken for a sale, and the repeat that its next ledger row gets. */
-export async function takenFor(trx: Trx, saleId: string) {
+export async function takenFor(trx: Trx, refId: string) {
   const rows = await trx
     .selectFrom('ledgerEntries')
     .select('amount')
-    .where('refId', '=', saleId)
+    .where('refId', '=', refId)
     .execute();
   const taken = rows.reduce((sum, { amount }) => sum - amount, 0);
   return { taken, repeat: rows.length };
@@ -73,18 +81,12 @@ export async function collectDebts(trx: Trx, userId: string, at: Date) {
       (await lockAccount(trx, userId)).balance
     );
     if (amount === 0) return;
-    const { repeat } = await takenFor(trx, debt.saleId);
+    const refId = (debt.saleId ?? debt.reversalId) as string;
+    const type = debt.saleId ? 'purchase' : 'adjustment';
+    const { repeat } = await takenFor(trx, refId);
     await postToLedger(
       trx,
-      [
-        {
-          userId,
-          type: 'purchase',
-          amount: -amount,
-          refId: debt.saleId,
-          repeat,
-        },
-      ],
+      [{ userId, type, amount: -amount, refId, repeat }],
       at
     );
     await recordDebt(trx, debt, 'collected', -amount, at);
@@ -98,6 +100,16 @@ export async function writeOffDebts(trx: Trx, userId: string, at: Date) {
     await recordDebt(trx, debt, 'written_off', -debt.owed, at);
   }
   return debts;
+}
+
+/** For money that was a user's before their debts were written off. */
+export async function reviveDebts(trx: Trx, userId: string, at: Date) {
+  const losses = await sumsByCause(trx, userId)
+    .where('kind', '=', 'written_off')
+    .execute();
+  for (const loss of losses) {
+    await recordDebt(trx, loss, 'written_off', -loss.owed, at);
+  }
 }
 
 /** Locks a user's row, even that of a deleted account. */

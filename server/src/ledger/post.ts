@@ -9,7 +9,7 @@ export interface Posting {
   amount: Rupiah;
   /** The database takes one row for each refId, type and repeat. */
   refId: string;
-  /** Above 0 only when a sale has been corrected. */
+  /** Above 0 only after a correction. */
   repeat?: number;
 }
 

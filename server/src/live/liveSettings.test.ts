@@ -43,7 +43,7 @@ it('stays on loopback behind a proxy, with limits on and no metrics', () => {
     mode: 'live',
     host: '127.0.0.1',
     sms: { dailyBudget: 2000, hourlyPerAddress: 60 },
-    deposits: { banks: { bank_bca: { accountNumber: '0001234567' } } },
+    deposits: { banks: { bank_bca: [{ accountNumber: '0001234567' }] } },
   });
   expect(metricsToken).toBeUndefined();
 });

@@ -18,6 +18,10 @@ export class AlreadyDone extends Error {}
 
 type Effect = Pick<AuditEntry, 'userId' | 'subject' | 'detail'>;
 
+export function readReason({ form }: Pick<Visit, 'form'>): string {
+  return readText(form.reason, 'a reason', REASON_MAX_LENGTH);
+}
+
 /** Every action runs here: once for its form, with a reason, in one commit with its audit rows. */
 export async function perform(
   { db, now, form, staff }: Visit,
@@ -25,7 +29,7 @@ export async function perform(
 ): Promise<void> {
   const { formId = '', action = '' } = form;
   if (!isUuid(formId)) throw new StaffProblem('Send the form again.');
-  const reason = readText(form.reason, 'a reason', REASON_MAX_LENGTH);
+  const reason = readReason({ form });
   await commit(db, async (trx) => {
     await lockName(trx, `form:${formId}`);
     if (await actionOfForm(trx, formId)) throw new AlreadyDone();

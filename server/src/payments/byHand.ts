@@ -1,104 +1,134 @@
-import {
-  DAY_MS,
-  formatRupiah,
-  parseMobile,
-  toE164,
-  withoutSeparators,
-} from '@topup/contract';
+import { DAY_MS, formatRupiah } from '@topup/contract';
 import type { Database, Trx } from '../db/database';
-import { lockName } from '../db/lockName';
+import type { Row } from '../db/tables';
+import { lockAccount } from '../ledger/debts';
 import { StaffProblem } from '../util/errors';
 import { jakartaTime, later } from '../util/time';
-import { creditPayment } from './creditPayment';
+import { findBeneficiary } from './beneficiary';
+import type { Naming } from './beneficiary';
+import { creditPayment, takeCreditBack } from './creditPayment';
 import type { Beneficiary } from './creditPayment';
-import { receivePayment } from './receivePayment';
-import type { PaymentNotice } from './receivePayment';
+import { lockPayment, sightingsOf } from './matchPayment';
+import { paymentSeenAs, receivePayment } from './receivePayment';
+import { BOOKING_LAG_MS, lockAmounts } from './sighting';
+import type { PaymentReport } from './sighting';
 
-const LOOK_ALIKE_WITHIN_MS = DAY_MS;
+type Payment = Row<'payments'>;
 
-/** The same money can be reported twice: by the listener, and by hand. */
+/** Whatever their bank, since a record by hand may name the wrong one. */
 export function lookAlikes(
   db: Database,
-  {
-    method,
-    amount,
-    paidAt,
-  }: Pick<PaymentNotice, 'method' | 'amount' | 'paidAt'>
+  { amount, paidAt }: Pick<Payment, 'amount' | 'paidAt'>,
+  withinMs = BOOKING_LAG_MS + DAY_MS
 ) {
   return db
     .selectFrom('payments')
     .selectAll()
-    .where('method', '=', method)
     .where('amount', '=', amount)
-    .where('paidAt', '>', later(paidAt, -LOOK_ALIKE_WITHIN_MS))
-    .where('paidAt', '<', later(paidAt, LOOK_ALIKE_WITHIN_MS))
+    .where('paidAt', '>', later(paidAt, -withinMs))
+    .where('paidAt', '<', later(paidAt, withinMs))
     .orderBy('paidAt');
+}
+
+function describe({ amount, paidAt }: Payment): string {
+  return `A payment of ${formatRupiah(amount, 'en')} at ${jakartaTime(paidAt)}`;
 }
 
 export async function recordByHand(
   trx: Trx,
-  notice: PaymentNotice,
+  report: PaymentReport,
   { mayHaveTwin }: { mayHaveTwin: boolean },
   now: Date
 ) {
-  await lockName(trx, 'payments by hand');
-  const known = await trx
-    .selectFrom('payments')
-    .select('id')
-    .where('listenerId', '=', notice.id)
+  await lockAmounts(trx, [report.amount]);
+  if (await paymentSeenAs(trx, 'hand', report.key).executeTakeFirst()) {
+    throw new StaffProblem('That statement id is already recorded.');
+  }
+  const twin = await lookAlikes(trx, report, DAY_MS)
+    .where('method', '=', report.method)
+    .limit(1)
     .executeTakeFirst();
-  if (known) throw new StaffProblem('That statement id is already recorded.');
-  const twin = await lookAlikes(trx, notice).limit(1).executeTakeFirst();
   if (twin && !mayHaveTwin) {
     throw new StaffProblem(
-      `A payment of ${formatRupiah(twin.amount, 'en')} by that method at ${jakartaTime(twin.paidAt)} is already recorded (${twin.status}). If the statement shows both, choose “Record it too”.`
+      `${describe(twin)} by that method is already recorded (${twin.status}). If the statement shows both, choose “Record it too”.`
     );
   }
-  return receivePayment(trx, notice, now);
+  const isOtherMoney = twin !== undefined;
+  return receivePayment(trx, 'hand', report, now, { isOtherMoney });
 }
 
-function alreadyHandled() {
-  return new StaffProblem(
+async function lockIn(trx: Trx, id: string, status: Payment['status']) {
+  const payment = await lockPayment(trx, id);
+  if (payment.status === status) return payment;
+  throw new StaffProblem(
     'This payment has already been dealt with. Nothing was changed.'
   );
 }
 
-async function findBeneficiary(
-  db: Database,
-  typed: string
-): Promise<Beneficiary> {
-  const deposit = await db
+/** Why this may be money that has been credited before. */
+async function doubtAbout(
+  trx: Trx,
+  payment: Payment,
+  { userId, depositId }: Beneficiary
+): Promise<string | undefined> {
+  const deposit = await trx
     .selectFrom('deposits')
-    .select(['userId', 'id as depositId'])
-    .where('reference', '=', withoutSeparators(typed).toUpperCase())
+    .select(['reference', 'paidAt'])
+    .where('id', '=', depositId)
     .executeTakeFirst();
-  if (deposit) return deposit;
-  const phone = parseMobile(typed);
-  return db
-    .selectFrom('users')
-    .select('id as userId')
-    .where('phone', '=', phone && toE164(phone))
-    .where('deletionRequestedAt', 'is', null)
-    .executeTakeFirstOrThrow(
-      () => new StaffProblem('No deposit or open account matches that.')
-    );
+  if (deposit?.paidAt) return `Deposit ${deposit.reference} is already paid.`;
+  if (
+    ['already_paid', 'maybe_credited', 'maybe_reported'].includes(
+      payment.unmatchedReason ?? ''
+    )
+  ) {
+    return 'This may be a payment that is already credited.';
+  }
+  // One source never reports the same money under two ids, unless it is a person.
+  const sources = (await sightingsOf(trx, payment.id))
+    .map(({ source }) => source)
+    .filter((source) => source !== 'hand');
+  const twins = await lookAlikes(trx, payment)
+    .where((eb) => eb.and({ userId, status: 'credited' }))
+    .execute();
+  for (const twin of twins) {
+    const seen = await sightingsOf(trx, twin.id);
+    if (!seen.some(({ source }) => sources.some((it) => it === source))) {
+      return `${describe(twin)} is already credited to this user.`;
+    }
+  }
+  return undefined;
 }
 
-/** To the owner of a deposit's reference, or of a phone number. */
-export async function creditByHand(
+export interface CreditOrder extends Naming {
+  isOtherMoney: boolean;
+}
+
+async function creditTo(
   trx: Trx,
-  id: string,
-  to: string,
+  payment: Payment,
+  beneficiary: Beneficiary,
+  isOtherMoney: boolean,
   now: Date
 ) {
-  const beneficiary = await findBeneficiary(trx, to);
-  const outcome = await creditPayment(trx, id, beneficiary, now);
-  if (outcome === 'already_handled') throw alreadyHandled();
-  if (outcome === 'account_closed') {
+  const { id } = payment;
+  const { deletionRequestedAt } = await lockAccount(trx, beneficiary.userId);
+  const sightings = await sightingsOf(trx, id);
+  if (
+    deletionRequestedAt &&
+    sightings.every(({ paidFrom }) => paidFrom >= deletionRequestedAt)
+  ) {
     throw new StaffProblem(
       'That account has been deleted. Credit the owner’s new account by phone number, or return the money and dismiss the payment.'
     );
   }
+  const doubt = await doubtAbout(trx, payment, beneficiary);
+  if (doubt && !isOtherMoney) {
+    throw new StaffProblem(
+      `${doubt} Nothing was changed. If the bank’s statement shows both payments, choose “It is other money”.`
+    );
+  }
+  await creditPayment(trx, payment, beneficiary, now);
   // Earlier notes on this payment are about this user, and are erased with them.
   await trx
     .updateTable('auditLog')
@@ -106,19 +136,103 @@ export async function creditByHand(
     .where('subject', '=', id)
     .where('userId', 'is', null)
     .execute();
+  return change(trx, id, {
+    isOtherMoney: isOtherMoney || payment.isOtherMoney,
+  });
+}
+
+function change(trx: Trx, id: string, changes: Partial<Payment>) {
   return trx
-    .selectFrom('payments')
-    .selectAll()
+    .updateTable('payments')
+    .set(changes)
     .where('id', '=', id)
+    .returningAll()
     .executeTakeFirstOrThrow();
 }
 
-export function dismissPayment(trx: Trx, id: string) {
-  return trx
-    .updateTable('payments')
-    .set({ status: 'dismissed' })
-    .where('id', '=', id)
-    .where('status', '=', 'unmatched')
-    .returningAll()
-    .executeTakeFirstOrThrow(alreadyHandled);
+export async function creditByHand(
+  trx: Trx,
+  id: string,
+  order: CreditOrder,
+  now: Date
+): Promise<Payment> {
+  const payment = await lockIn(trx, id, 'unmatched');
+  const beneficiary = await findBeneficiary(trx, order);
+  return creditTo(trx, payment, beneficiary, order.isOtherMoney, now);
+}
+
+/** `holder` is the user that staff saw it credited to. */
+async function lockCredit(trx: Trx, id: string, holder: string) {
+  const payment = await lockIn(trx, id, 'credited');
+  if (payment.userId === holder) return payment;
+  throw new StaffProblem(
+    'This credit was moved after you opened the page. Nothing was changed.'
+  );
+}
+
+/** Gives the payment as it was. */
+export async function takeBackByHand(
+  trx: Trx,
+  id: string,
+  holder: string,
+  now: Date
+): Promise<Payment> {
+  const payment = await lockCredit(trx, id, holder);
+  await takeCreditBack(trx, payment, now);
+  return payment;
+}
+
+/** Gives the payment as it was, and as it is. */
+export async function moveCredit(
+  trx: Trx,
+  id: string,
+  holder: string,
+  order: CreditOrder,
+  now: Date
+): Promise<Payment[]> {
+  const payment = await lockCredit(trx, id, holder);
+  const beneficiary = await findBeneficiary(trx, order);
+  if (beneficiary.userId === holder) {
+    throw new StaffProblem('That user already has this credit.');
+  }
+  for (const userId of [holder, beneficiary.userId].sort()) {
+    await lockAccount(trx, userId);
+  }
+  await takeCreditBack(trx, payment, now);
+  const freed = await lockIn(trx, id, 'unmatched');
+  return [
+    payment,
+    await creditTo(trx, freed, beneficiary, order.isOtherMoney, now),
+  ];
+}
+
+export async function confirmOtherMoney(trx: Trx, id: string) {
+  await lockIn(trx, id, 'credited');
+  return change(trx, id, { isOtherMoney: true });
+}
+
+export async function dismissPayments(trx: Trx, ids: string[]) {
+  const payments = await trx
+    .selectFrom('payments')
+    .select('amount')
+    .where('id', 'in', ids)
+    .execute();
+  await lockAmounts(
+    trx,
+    payments.map(({ amount }) => amount)
+  );
+  const dismissed = [];
+  for (const id of ids) {
+    await lockIn(trx, id, 'unmatched');
+    dismissed.push(
+      await change(trx, id, { status: 'dismissed', isDue: false })
+    );
+  }
+  return dismissed;
+}
+
+/** It waits for staff again, and is never credited by itself. */
+export async function reopenPayment(trx: Trx, id: string) {
+  await lockIn(trx, id, 'dismissed');
+  return change(trx, id, { status: 'unmatched', unmatchedReason: 'reopened' });
 }

@@ -32,3 +32,7 @@ export function auditEntries(db: Database, userId?: string) {
   const entries = db.selectFrom('auditLog').selectAll().orderBy('id', 'desc');
   return userId ? entries.where('userId', '=', userId) : entries;
 }
+
+export function latestOfAction(db: Database, action: string, limit: number) {
+  return auditEntries(db).where('action', '=', action).limit(limit).execute();
+}

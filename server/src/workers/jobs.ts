@@ -4,6 +4,7 @@ import { syncIfDue } from '../catalogue/syncFeeds';
 import type { Context } from '../context';
 import { eraseAccounts } from '../deletion/eraseAccounts';
 import { skipLostReceiptNumbers } from '../fulfilment/receiptNumbers';
+import { PAYMENT_JOBS } from './paymentJobs';
 import { sweepExpired } from './sweepExpired';
 
 export interface Job {
@@ -13,6 +14,7 @@ export interface Job {
 }
 
 export const JOBS: Job[] = [
+  ...PAYMENT_JOBS,
   {
     name: 'skip-lost-receipts',
     everyMs: 5 * SECOND_MS,

@@ -46,7 +46,9 @@ export interface AccountTables {
   debts: {
     id: Generated<number>;
     userId: string;
-    saleId: string;
+    /** One of these two is the cause. */
+    saleId: string | null;
+    reversalId: string | null;
     kind: 'incurred' | 'collected' | 'cancelled' | 'written_off';
     amount: Rupiah;
     createdAt: Date;

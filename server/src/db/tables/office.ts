@@ -16,6 +16,10 @@ export type AlertKind =
   | 'supplier_balance_empty'
   | 'supplier_refused'
   | 'feed_held'
+  | 'source_quiet'
+  | 'notice_unread'
+  | 'statement_cut'
+  | 'payment_refunded'
   | 'payment_unreadable';
 
 /** How somebody says that a sale ended. */

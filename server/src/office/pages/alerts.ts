@@ -77,6 +77,22 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
     'The supplier refused our credentials',
     'Check the member ID, PIN and password, and that this server’s address is allowed.',
   ],
+  source_quiet: [
+    'A source of payments has fallen quiet while deposits wait',
+    'Check the phone, the listener or the bank’s connection under Payment sources, and load a statement meanwhile. If nobody has paid, nothing is wrong. This closes when the source is heard again.',
+  ],
+  notice_unread: [
+    'A notification could not be read',
+    'This app’s wording is not known. Read it under Payment sources, check the account, and record any payment by hand.',
+  ],
+  statement_cut: [
+    'The bank gave only part of a day’s statement',
+    'Export that day from the bank, and load it under Statements.',
+  ],
+  payment_refunded: [
+    'The bank refunded a QRIS payment',
+    'Find the deposit under Deposits. If its payment was credited, take the credit back and dismiss it.',
+  ],
   payment_unreadable: [
     'A payment notice could not be read',
     'Find the payment on the statement, and record it by hand under Payments.',

@@ -3,6 +3,7 @@ import { alertsPage } from './alerts';
 import { auditPage } from './audit';
 import { categoriesPage } from './categories';
 import { categoryPage, newCategoryPage } from './category';
+import { depositsPage } from './deposits';
 import { offersPage } from './offers';
 import { offerSuggestionsPage } from './offerSuggestions';
 import { orderPage } from './order';
@@ -13,6 +14,8 @@ import { payoutsPage } from './payouts';
 import { PRICE_LIST_PAGES } from './priceList';
 import { newProductPage, productPage } from './product';
 import { productsPage } from './products';
+import { sourcesPage } from './sources';
+import { statementsPage } from './statements';
 import { supplierPage } from './supplier';
 import { suppliersPage } from './suppliers';
 import { todayPage } from './today';
@@ -25,6 +28,9 @@ export const PAGES: Page[] = [
   orderPage,
   paymentsPage,
   paymentPage,
+  depositsPage,
+  statementsPage,
+  sourcesPage,
   alertsPage,
   usersPage,
   userPage,

@@ -1,99 +1,123 @@
 import { html } from '@remix-run/html-template';
+import type { Miss } from '../../books/nearMisses';
 import { readPaymentRecord } from '../../books/paymentRecord';
-import type { Trx } from '../../db/database';
-import type { Row } from '../../db/tables';
+import type { PaymentRecord } from '../../books/paymentRecord';
 import { depositStatus } from '../../deposits/readDeposits';
-import { creditByHand, dismissPayment } from '../../payments/byHand';
 import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
-import { perform } from '../perform';
 import { requireUuid } from '../readForm';
 import { methodName, rupiah } from '../view/format';
-import { actionForm } from '../view/forms';
-import { facts, hint, identifier, section, userLink } from '../view/parts';
-import { paymentBadge, paymentsTable } from './payments';
+import {
+  facts,
+  hint,
+  identifier,
+  link,
+  section,
+  table,
+  userLink,
+} from '../view/parts';
+import { paymentActions, paymentForms } from './paymentActions';
+import {
+  paidTime,
+  paymentBadge,
+  paymentsTable,
+  SOURCE_NAMES,
+} from './paymentParts';
 
-const CREDITED = 'payment credited';
-const DISMISSED = 'payment dismissed';
+const MISSES: Record<Miss, string> = {
+  rounded: 'The total was rounded or mistyped',
+  elsewhere: 'The same total, at another bank or account',
+  other_time: 'The same total, at another time',
+  same_total: 'The same total',
+};
 
-function decide(
-  visit: Visit,
-  work: (trx: Trx, id: string) => Promise<Row<'payments'>>
+function suggestionsSection(
+  { now }: Visit,
+  { payment, suggestions }: PaymentRecord
 ) {
-  const id = requireUuid(visit.id);
-  return perform(visit, async (trx) => {
-    const { userId, amount } = await work(trx, id);
-    return { userId, subject: id, detail: { amount } };
-  });
+  if (suggestions.length === 0) return null;
+  return section(
+    'Suggested deposits',
+    hint(
+      'Near misses, likeliest first. Check the payer, or ask for proof, before you choose one.'
+    ),
+    table(suggestions, '', [
+      ['User', userLink],
+      ['Deposit', (row) => identifier(row.reference)],
+      ['To pay', (row) => rupiah(row.payAmount), 'figure'],
+      ['Method', (row) => methodName(row.method)],
+      [
+        'Created',
+        (row) => `${jakartaTime(row.createdAt)}, ${depositStatus(row, now())}`,
+      ],
+      [
+        'Why',
+        (row) =>
+          MISSES[row.miss] +
+          (row.isNamed ? ', and the payment names it or its user' : ''),
+      ],
+      [
+        'Action',
+        (row) => link(`/payments/${payment.id}?to=${row.reference}`, 'Choose'),
+      ],
+    ])
+  );
 }
 
-function decisionForms(visit: Visit, amount: string, likeliest?: string) {
-  const beneficiary = {
-    name: 'beneficiary',
-    label: 'Deposit reference or phone number',
-    help: 'Naming the deposit also marks it as paid.',
-    value: likeliest,
-  };
-  return [
-    section(
-      'Credit it',
-      actionForm(visit, {
-        action: CREDITED,
-        button: `Credit ${amount}`,
-        inputs: [beneficiary],
-      })
-    ),
-    section(
-      'Dismiss it',
-      hint('For money that was returned, reported twice, or not a deposit.'),
-      actionForm(visit, { action: DISMISSED, button: 'Dismiss' })
-    ),
-  ];
+function sightingsSection({ sightings }: PaymentRecord) {
+  return section(
+    'Seen by',
+    table(sightings, '', [
+      ['Source', (row) => SOURCE_NAMES[row.source]],
+      ['Paid', paidTime],
+      ['Reported', (row) => jakartaTime(row.seenAt)],
+      ['Account', (row) => identifier(row.account)],
+      // Other sources' keys are digests.
+      [
+        'Id',
+        (row) =>
+          ['hook', 'hand'].includes(row.source) ? identifier(row.key) : null,
+      ],
+      ['Reference', (row) => identifier(row.reference)],
+      ['Text', (row) => row.payer],
+    ])
+  );
+}
+
+function twinsSection({ twins }: PaymentRecord) {
+  if (twins.length === 0) return null;
+  return section(
+    'Payments like it',
+    hint('Check on the statement that this is not the same money again.'),
+    paymentsTable(twins, '')
+  );
 }
 
 export const paymentPage: Page = {
   path: '/payments/:id',
   async render(visit) {
-    const { db, now } = visit;
-    const { payment, deposit, twins } = await readPaymentRecord(
-      db,
-      requireUuid(visit.id)
-    );
-    const { userId, name } = payment;
-    const amount = rupiah(payment.amount);
-    const isOpen = payment.status === 'unmatched';
-    const twinsSection = section(
-      'Payments like it',
-      hint('Check on the statement that this is not the same money again.'),
-      paymentsTable(twins, '')
-    );
+    const record = await readPaymentRecord(visit.db, requireUuid(visit.id));
+    const { payment, deposit } = record;
+    const { userId, name, status } = payment;
     return {
-      title: `Payment of ${amount}`,
+      title: `Payment of ${rupiah(payment.amount)}`,
       body: html`${[
         facts({
-          'Status': paymentBadge(payment),
-          'Method': methodName(payment.method),
-          'Paid': jakartaTime(payment.paidAt),
-          'Reported': jakartaTime(payment.receivedAt),
-          'Listener’s id': identifier(payment.listenerId),
-          'Reference': identifier(payment.reference),
-          'Payer': payment.payer,
-          [payment.status === 'credited' ? 'Credited to' : 'Likeliest user']:
+          Status: paymentBadge(payment),
+          Method: methodName(payment.method),
+          Payer: payment.payer,
+          [status === 'credited' ? 'Credited to' : 'Likeliest user']:
             userId && userLink({ userId, name: name ?? '' }),
-          'Deposit':
+          Deposit:
             deposit &&
-            `${deposit.reference} for ${rupiah(deposit.payAmount)}, ${depositStatus(deposit, now())}`,
+            `${deposit.reference} for ${rupiah(deposit.payAmount)}, ${depositStatus(deposit, visit.now())}`,
         }),
-        isOpen && twins.length > 0 ? twinsSection : null,
-        isOpen ? decisionForms(visit, amount, deposit?.reference) : null,
+        sightingsSection(record),
+        twinsSection(record),
+        status === 'unmatched' ? suggestionsSection(visit, record) : null,
+        await paymentForms(visit, record),
       ]}`,
     };
   },
-  actions: {
-    [CREDITED]: (visit) =>
-      decide(visit, (trx, id) =>
-        creditByHand(trx, id, visit.form.beneficiary ?? '', visit.now())
-      ),
-    [DISMISSED]: (visit) => decide(visit, dismissPayment),
-  },
+  actions: paymentActions,
 };

@@ -1,50 +1,28 @@
 import { html } from '@remix-run/html-template';
 import { DEPOSIT_METHODS, withoutSeparators } from '@topup/contract';
+import { matchingPayments } from '../../books/paymentRecord';
 import { queues } from '../../books/workload';
-import type { Row, UnmatchedReason } from '../../db/tables';
-import { recordByHand } from '../../payments/byHand';
+import { dismissPayments, recordByHand } from '../../payments/byHand';
 import { StaffProblem } from '../../util/errors';
-import { jakartaTime, parseJakartaTime } from '../../util/time';
+import { isUuid } from '../../util/identifiers';
+import { parseJakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { readAmount, readChoice, readOptionalText } from '../readForm';
-import { methodName, rupiah } from '../view/format';
-import { actionForm } from '../view/forms';
-import { badge, hint, link, paged, section, table } from '../view/parts';
-
-type Payment = Row<'payments'>;
+import { methodName } from '../view/format';
+import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
+import { hint, link, paged, section } from '../view/parts';
+import { effectOf, paymentsTable } from './paymentParts';
 
 const RECORDED = 'payment recorded';
+const DISMISSED = 'payments dismissed';
 
-const UNMATCHED: Record<UnmatchedReason, string> = {
-  no_deposit: 'No deposit matches',
-  wrong_amount: 'Wrong amount',
-  late: 'Paid after expiry',
-  cancelled: 'Deposit was cancelled',
-  already_paid: 'Deposit was already paid',
-  account_closed: 'Account was deleted',
-  id_reused: 'The listener reused an id',
+const STATUSES = {
+  '': 'Unmatched',
+  'credited': 'Credited',
+  'dismissed': 'Dismissed',
+  'any': 'Any',
 };
-
-export function paymentBadge({ status, unmatchedReason }: Payment) {
-  if (status === 'credited') return badge('Credited', 'good');
-  if (status === 'dismissed') return badge('Dismissed', 'bad');
-  return badge(UNMATCHED[unmatchedReason ?? 'no_deposit'], 'waiting');
-}
-
-export function paymentsTable(payments: Payment[], whenEmpty: string) {
-  return table(payments, whenEmpty, [
-    ['Paid', (row) => jakartaTime(row.paidAt)],
-    ['Method', (row) => methodName(row.method)],
-    [
-      'Amount',
-      (row) => link(`/payments/${row.id}`, rupiah(row.amount)),
-      'figure',
-    ],
-    ['Payer', (row) => row.payer],
-    ['Status', paymentBadge],
-  ]);
-}
 
 function readNotice({ form, now }: Visit) {
   const method = readChoice(form.method, DEPOSIT_METHODS, 'a method');
@@ -60,7 +38,7 @@ function readNotice({ form, now }: Visit) {
     throw new StaffProblem('Give the statement’s id: 3 to 80 characters.');
   }
   return {
-    id: `by hand: ${method} ${statementId}`,
+    key: `by hand: ${method} ${statementId}`,
     method,
     amount,
     paidAt,
@@ -120,30 +98,67 @@ function recordForm(visit: Visit) {
   });
 }
 
+function listed(visit: Visit) {
+  const { status = '', q = '' } = visit.query;
+  if (!status && !q.trim()) return queues(visit).unmatchedPayments;
+  const wanted =
+    status === 'credited' || status === 'dismissed' ? status : 'unmatched';
+  return matchingPayments(
+    visit.db,
+    status === 'any' ? undefined : wanted,
+    q.trim()
+  );
+}
+
+async function listSection(visit: Visit) {
+  const { items, pager } = await paged(visit, listed(visit));
+  const filter = filterForm(visit, 'Find', [
+    { name: 'q', label: 'Amount, payer, reference or phone', type: 'search' },
+    { name: 'status', label: 'Status', choices: STATUSES },
+  ]);
+  if (visit.query.status || items.length === 0) {
+    const isQueue = !visit.query.status && !visit.query.q;
+    const whenEmpty = isQueue
+      ? 'No payment is waiting.'
+      : 'No payment matches.';
+    return [filter, paymentsTable(items, whenEmpty), pager];
+  }
+  const dismissForm = actionForm(visit, {
+    action: DISMISSED,
+    button: 'Dismiss the ticked payments',
+    above: [
+      paymentsTable(items, '', ['Tick', (row) => tickBox(visit, row.id)]),
+      pager,
+    ],
+  });
+  return [filter, dismissForm];
+}
+
+function dismissTicked(visit: Visit) {
+  const ids = tickedIn(visit.form).filter(isUuid);
+  if (ids.length === 0) throw new StaffProblem('Tick at least one payment.');
+  return perform(visit, async (trx) =>
+    (await dismissPayments(trx, ids)).map(effectOf)
+  );
+}
+
 export const paymentsPage: Page = {
   path: '/payments',
-  async render(visit) {
-    const { items, pager } = await paged(
-      visit,
-      queues(visit).unmatchedPayments
-    );
-    return {
-      title: 'Payments',
-      body: html`${[
-        section(
-          'Unmatched',
-          paymentsTable(items, 'No payment is waiting.'),
-          pager
+  render: async (visit) => ({
+    title: 'Payments',
+    body: html`${[
+      hint(
+        link('/payments/sources', 'Payment sources, and setting up a phone')
+      ),
+      await listSection(visit),
+      section(
+        'Record a payment by hand',
+        hint(
+          'For money that no source has reported. An exact match is credited at once.'
         ),
-        section(
-          'Record a payment by hand',
-          hint(
-            'For money on the statement that the listener missed. An exact match is credited at once.'
-          ),
-          recordForm(visit)
-        ),
-      ]}`,
-    };
-  },
-  actions: { [RECORDED]: recordPayment },
+        recordForm(visit)
+      ),
+    ]}`,
+  }),
+  actions: { [RECORDED]: recordPayment, [DISMISSED]: dismissTicked },
 };

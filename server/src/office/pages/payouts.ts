@@ -1,6 +1,7 @@
 import { html } from '@remix-run/html-template';
 import { markPayoutPaid, payoutDueAt } from '../../accounts/payouts';
 import { queues } from '../../books/workload';
+import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
 import type { Page } from '../page';
 import { perform } from '../perform';
@@ -40,6 +41,7 @@ export const payoutsPage: Page = {
           action: PAID,
           button: 'Mark as paid',
           target: payout.reference,
+          hidden: { amount: String(payout.amount) },
           reasonHelp: 'The transfer’s reference. Leave out names and numbers.',
         })
       )
@@ -60,7 +62,10 @@ export const payoutsPage: Page = {
       perform(visit, async (trx) => {
         const { userId, reference, amount } = await markPayoutPaid(
           trx,
-          visit.form.target ?? '',
+          {
+            reference: visit.form.target ?? '',
+            amount: parseSerial(visit.form.amount),
+          },
           visit.now()
         );
         return { userId, subject: reference, detail: { amount } };

@@ -85,14 +85,18 @@ export function officeClient(url: string, cookie: string) {
     fill,
     act: async (path: string, action: string, changes?: Fields) =>
       post(path, await fill(path, action, changes)),
-    async upload(file: string | Buffer, fields: Fields = {}) {
+    async upload(
+      file: string | Buffer,
+      fields: Fields = {},
+      path = '/price-list'
+    ) {
       const body = new FormData();
-      const { csrf } = await open('/price-list');
+      const { csrf } = await open(path);
       for (const [name, value] of Object.entries({ csrf, ...fields })) {
         body.set(name, value);
       }
       body.set('file', new Blob([file]), 'prices.csv');
-      return send('/price-list', body);
+      return send(path, body);
     },
   };
 }

@@ -8,7 +8,9 @@ import type { Content } from './parts';
 const MENU = {
   '': 'Today',
   '/orders': 'Orders',
+  '/deposits': 'Deposits',
   '/payments': 'Payments',
+  '/statements': 'Statements',
   '/alerts': 'Alerts',
   '/users': 'Users',
   '/payouts': 'Payouts',

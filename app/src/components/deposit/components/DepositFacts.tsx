@@ -5,6 +5,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { depositStrings } from '../../../strings/deposit';
 import { Card, DetailRow, Notice } from '../../common';
 import { methodName } from '../utils/methods';
+import { heldPaymentsOf } from '../utils/payments';
 
 interface DepositFactsProps {
   deposit: Deposit;
@@ -16,6 +17,7 @@ export function DepositFacts({ deposit }: DepositFactsProps) {
   const format = useFormat();
   const contact = useCatalogue().data?.supportContact;
   const { reference, paidAt } = deposit;
+  const hasHeld = heldPaymentsOf(deposit).length > 0;
   return (
     <>
       <Card>
@@ -37,7 +39,10 @@ export function DepositFacts({ deposit }: DepositFactsProps) {
           value={paidAt && format.dateTime(paidAt)}
         />
       </Card>
-      {deposit.status !== 'paid' && (
+      {hasHeld && (
+        <Notice icon="help" message={strings.heldHelp(reference, contact)} />
+      )}
+      {deposit.status !== 'paid' && !hasHeld && (
         <Notice
           icon="help"
           title={strings.wrongPayment}

@@ -6,6 +6,7 @@ import { useStrings } from '../../../hooks/useStrings';
 import { depositStrings } from '../../../strings/deposit';
 import { spacing } from '../../../theme';
 import { BigAmount, Card, DetailRow, IconTile, Text } from '../../common';
+import { shownStatus } from '../utils/payments';
 import { DEPOSIT_LOOKS } from '../utils/statusLooks';
 
 interface DepositOutcomeProps {
@@ -35,9 +36,9 @@ function BalanceNow() {
 }
 
 export function DepositOutcome({ deposit }: DepositOutcomeProps) {
-  const { title, message } =
-    useStrings(depositStrings).outcomes[deposit.status];
-  const { icon, tone } = DEPOSIT_LOOKS[deposit.status];
+  const status = shownStatus(deposit);
+  const { title, message } = useStrings(depositStrings).outcomes[status];
+  const { icon, tone } = DEPOSIT_LOOKS[status];
   const isPaid = deposit.status === 'paid';
   return (
     <>

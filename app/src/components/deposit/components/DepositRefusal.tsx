@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Rupiah } from '@topup/contract';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ApiError } from '../../../services/api/ApiError';
@@ -7,12 +8,15 @@ import { Button, Notice } from '../../common';
 
 interface DepositRefusalProps {
   error: ApiError;
+  onDeposit: (amount: Rupiah) => void;
 }
 
-export function DepositRefusal({ error }: DepositRefusalProps) {
+export function DepositRefusal({ error, onDeposit }: DepositRefusalProps) {
   const strings = useStrings(depositStrings);
   const navigation = useNavigation();
-  const reason = useFormat().error(error);
+  const format = useFormat();
+  const reason = format.error(error);
+  const { nearestAmount } = error.details;
   const isUnanswered = ['unreachable', 'outcome_unknown'].includes(error.code);
   return (
     <Notice
@@ -25,6 +29,14 @@ export function DepositRefusal({ error }: DepositRefusalProps) {
           variant="secondary"
           label={strings.seeDeposits}
           onPress={() => navigation.navigate('Deposits')}
+        />
+      )}
+      {nearestAmount !== undefined && (
+        <Button
+          compact
+          variant="secondary"
+          label={strings.depositInstead(format.rupiah(nearestAmount))}
+          onPress={() => onDeposit(nearestAmount)}
         />
       )}
     </Notice>

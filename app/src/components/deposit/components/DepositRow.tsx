@@ -7,6 +7,7 @@ import { Badge, MoneyRow } from '../../common';
 import { useKnownDeposit } from '../hooks/useKnownDeposit';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodIcon, methodName } from '../utils/methods';
+import { shownStatus } from '../utils/payments';
 import { DEPOSIT_LOOKS } from '../utils/statusLooks';
 
 interface DepositRowProps {
@@ -19,7 +20,8 @@ export const DepositRow = memo(function ListedDeposit({
   const deposit = useKnownDeposit(listed);
   const strings = useStrings(depositStrings);
   const format = useFormat();
-  const { method, status } = deposit;
+  const { method } = deposit;
+  const status = shownStatus(deposit);
   return (
     <MoneyRow
       icon={methodIcon(method)}

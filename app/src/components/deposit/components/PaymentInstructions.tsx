@@ -29,7 +29,10 @@ export function PaymentInstructions({ deposit }: PaymentInstructionsProps) {
           what={strings.accountNumberName}
           note={accountHolder && strings.heldBy(accountHolder)}
         />
-        <Steps steps={strings.bankSteps(BANK_NAMES[method], amount)} />
+        <Steps
+          isAutomatic={deposit.isAutomatic}
+          steps={strings.bankSteps(BANK_NAMES[method], amount)}
+        />
       </>
     );
   }
@@ -41,7 +44,10 @@ export function PaymentInstructions({ deposit }: PaymentInstructionsProps) {
           merchant={payeeName}
           amount={deposit.payAmount}
         />
-        <Steps steps={strings.qrisSteps(amount)} />
+        <Steps
+          isAutomatic={deposit.isAutomatic}
+          steps={strings.qrisSteps(amount)}
+        />
       </>
     );
   }
@@ -55,7 +61,10 @@ export function PaymentInstructions({ deposit }: PaymentInstructionsProps) {
           note={payeeName}
         />
         <PayAmount deposit={deposit} />
-        <Steps steps={strings.storeSteps(payeeName ?? '', seller, amount)} />
+        <Steps
+          isAutomatic={deposit.isAutomatic}
+          steps={strings.storeSteps(payeeName ?? '', seller, amount)}
+        />
       </>
     );
   }

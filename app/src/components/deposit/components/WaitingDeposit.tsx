@@ -9,6 +9,7 @@ import { Countdown, Icon, Text, Touchable } from '../../common';
 import { useKnownDeposit } from '../hooks/useKnownDeposit';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodName } from '../utils/methods';
+import { shownStatus } from '../utils/payments';
 
 interface WaitingDepositProps {
   deposit: Deposit;
@@ -22,24 +23,27 @@ export function WaitingDeposit({ deposit: listed }: WaitingDepositProps) {
   const open = useOpenDeposit(deposit);
   const isTimeUp = useHasPassed(deposit.expiresAt);
   if (deposit.status !== 'waiting' || isTimeUp) return null;
+  const isHeld = shownStatus(deposit) === 'held';
   return (
     <Touchable onPress={open} style={styles.row}>
       <Icon name="clock" color="pending" />
       <View style={styles.words}>
         <Text size="small" font="bold">
-          {strings.waitingForPayment}
+          {isHeld ? strings.outcomes.held.title : strings.waitingForPayment}
         </Text>
         <Text size="small" color="secondary">
           {format.rupiah(deposit.payAmount)} ·{' '}
           {methodName(deposit.method, strings)}
         </Text>
-        <Countdown
-          until={deposit.expiresAt}
-          phrase={strings.timeLeft}
-          size="caption"
-          font="semibold"
-          color="pending"
-        />
+        {!isHeld && (
+          <Countdown
+            until={deposit.expiresAt}
+            phrase={strings.timeLeft}
+            size="caption"
+            font="semibold"
+            color="pending"
+          />
+        )}
       </View>
       <Icon name="chevronRight" color="pending" size={18} />
     </Touchable>

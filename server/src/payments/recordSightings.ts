@@ -1,0 +1,220 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, isBankMethod } from '@topup/contract';
+import { sql } from 'kysely';
+import type { Database, Trx } from '../db/database';
+import { recordColumns } from '../db/recordColumns';
+import type { Row, UnmatchedReason } from '../db/tables';
+import { groupBy } from '../util/groupBy';
+import { readMeantDeposits, spanOf } from './meantDeposits';
+import { pair } from './pair';
+import type { Arrival, Candidate } from './pair';
+import {
+  bestTimed,
+  BOOKING_LAG_MS,
+  lockAmounts,
+  SAME_MOMENT_MS,
+} from './sighting';
+import type { Sighting } from './sighting';
+
+const ROWS_PER_INSERT = 2000;
+const FOR_STAFF_ALONE: (UnmatchedReason | null)[] = ['id_reused', 'reopened'];
+
+const PAYMENT = recordColumns<Row<'payments'>>()({
+  id: 'uuid',
+  method: 'text',
+  amount: 'bigint',
+  payer: 'text',
+  paidAt: 'timestamptz',
+  receivedAt: 'timestamptz',
+  status: 'text',
+  unmatchedReason: 'text',
+  isDue: 'boolean',
+  isOtherMoney: 'boolean',
+});
+
+const SIGHTING = recordColumns<Row<'sightings'>>()({
+  paymentId: 'uuid',
+  source: 'text',
+  layout: 'text',
+  key: 'text',
+  account: 'text',
+  paidFrom: 'timestamptz',
+  paidUntil: 'timestamptz',
+  isDayOnly: 'boolean',
+  isBooking: 'boolean',
+  reference: 'text',
+  payer: 'text',
+  depositId: 'uuid',
+  seenAt: 'timestamptz',
+});
+
+async function insertAll<Key extends string>(
+  trx: Trx,
+  table: string,
+  shape: { keys: Key[]; columns: string; fields: string; types: string },
+  rows: Record<NoInfer<Key>, unknown>[]
+) {
+  for (let at = 0; at < rows.length; at += ROWS_PER_INSERT) {
+    const json = JSON.stringify(rows.slice(at, at + ROWS_PER_INSERT));
+    await sql`
+      insert into ${sql.table(table)} (${sql.raw(shape.columns)})
+      select ${sql.raw(shape.fields)} from json_to_recordset(${json}::text::json) as n (${sql.raw(shape.types)})
+    `.execute(trx);
+  }
+}
+
+async function withoutRepeats(db: Database, sightings: Sighting[]) {
+  const keys = sightings.map(({ key }) => key);
+  const stored = await db
+    .selectFrom('sightings')
+    .select('key')
+    .where('source', '=', (sightings[0] as Sighting).source)
+    .where('key', '=', sql<string>`any(${keys}::text[])`)
+    .execute();
+  const known = new Set(stored.map(({ key }) => key));
+  return sightings.filter(({ key }) => !known.has(key));
+}
+
+async function readCandidates(
+  db: Database,
+  fresh: Sighting[]
+): Promise<Candidate[]> {
+  const { method, source, layout } = fresh[0] as Sighting;
+  const { from, until } = spanOf(
+    fresh,
+    isBankMethod(method) ? BOOKING_LAG_MS + DAY_MS : 2 * SAME_MOMENT_MS
+  );
+  const amounts = [...new Set(fresh.map(({ amount }) => amount))];
+  const payments = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where('amount', '=', sql<number>`any(${amounts}::bigint[])`)
+    .where('method', '=', method)
+    .where((eb) => eb.between('paidAt', from, until))
+    // As a scalar, this is looked up for each payment, and never planned as a scan.
+    .where(
+      sql<boolean>`(select bool_and((source, layout) <> (${source}, ${layout})) from sightings where payment_id = payments.id)`
+    )
+    .execute();
+  if (payments.length === 0) return [];
+  const ids = payments.map(({ id }) => id);
+  const sightings = groupBy(
+    await db
+      .selectFrom('sightings')
+      .selectAll()
+      .where('paymentId', '=', sql<string>`any(${ids}::uuid[])`)
+      .execute(),
+    ({ paymentId }) => paymentId
+  );
+  return payments.map((it) => ({
+    ...it,
+    sightings: sightings.get(it.id) ?? [],
+  }));
+}
+
+/** What would become of sightings that share a source, a layout and a method. Writes nothing. */
+export async function planSightings(
+  db: Database,
+  sightings: Sighting[],
+  { mayPair = true } = {}
+): Promise<Arrival[]> {
+  const fresh = await withoutRepeats(db, sightings);
+  if (fresh.length === 0) return [];
+  const meantBy = await readMeantDeposits(db, fresh);
+  const arrivals = fresh.map((sighting) => ({
+    sighting,
+    meant: meantBy(sighting),
+  }));
+  const candidates = mayPair ? await readCandidates(db, fresh) : [];
+  const byAmount = groupBy(arrivals, ({ sighting }) => sighting.amount);
+  for (const [amount, payments] of groupBy(candidates, (it) => it.amount)) {
+    pair(byAmount.get(amount) ?? [], payments);
+  }
+  return arrivals;
+}
+
+/** Staff may have dismissed it for want of the bank's own word, which has now come. */
+function isDismissalInDoubt(payment: Candidate, { source }: Sighting): boolean {
+  const isWeak = (it: string) => it === 'notice' || it === 'hand';
+  return (
+    payment.status === 'dismissed' &&
+    payment.unmatchedReason !== 'already_paid' &&
+    payment.unmatchedReason !== 'maybe_credited' &&
+    payment.sightings.every((seen) => isWeak(seen.source)) &&
+    !isWeak(source)
+  );
+}
+
+/** Gives whether the payment is to be matched again. */
+async function addTo(trx: Trx, payment: Candidate, sighting: Sighting) {
+  const isReopened = isDismissalInDoubt(payment, sighting);
+  if (payment.status !== 'unmatched' && !isReopened) return false;
+  const isDue =
+    !isReopened && !FOR_STAFF_ALONE.includes(payment.unmatchedReason);
+  await trx
+    .updateTable('payments')
+    .set({
+      isDue,
+      payer: payment.payer ?? sighting.payer,
+      paidAt: bestTimed([...payment.sightings, sighting]).paidUntil,
+      ...(isReopened && { status: 'unmatched', unmatchedReason: 'reopened' }),
+    })
+    .where('id', '=', payment.id)
+    .execute();
+  return isDue;
+}
+
+export interface Recording {
+  /** Staff have stated that it is none of the payments like it. */
+  isOtherMoney?: boolean;
+  /** Keeps it apart, and for staff. */
+  holdAs?: UnmatchedReason;
+}
+
+/**
+ * The one way that a sighting is stored: once, as one more sighting of a known
+ * payment or as a new payment. Gives the payments that are now due to be matched.
+ */
+export async function recordSightings(
+  trx: Trx,
+  sightings: Sighting[],
+  now: Date,
+  { isOtherMoney = false, holdAs }: Recording = {}
+): Promise<{ arrivals: Arrival[]; due: string[] }> {
+  await lockAmounts(
+    trx,
+    sightings.map(({ amount }) => amount)
+  );
+  const mayPair = !isOtherMoney && !holdAs;
+  const arrivals = await planSightings(trx, sightings, { mayPair });
+  const payments = [];
+  const seen = [];
+  const due: string[] = [];
+  for (const { sighting, meant, payment, isInDoubt } of arrivals) {
+    const id = payment?.id ?? randomUUID();
+    const [only, another] = meant.deposits;
+    const depositId = only && !another ? only.id : null;
+    seen.push({ ...sighting, paymentId: id, depositId, seenAt: now });
+    if (payment) {
+      if (await addTo(trx, payment, sighting)) due.push(id);
+      continue;
+    }
+    const isDue = only !== undefined && !holdAs;
+    if (isDue) due.push(id);
+    payments.push({
+      id,
+      method: sighting.method,
+      amount: sighting.amount,
+      payer: sighting.payer,
+      paidAt: sighting.paidUntil,
+      receivedAt: now,
+      status: 'unmatched',
+      unmatchedReason: holdAs ?? (isInDoubt ? 'maybe_reported' : 'no_deposit'),
+      isDue,
+      isOtherMoney,
+    });
+  }
+  await insertAll(trx, 'payments', PAYMENT, payments);
+  await insertAll(trx, 'sightings', SIGHTING, seen);
+  return { arrivals, due };
+}
