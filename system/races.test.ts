@@ -1,6 +1,13 @@
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import {
+  briStatement,
+  forwardNotice,
+  NOTIFICATIONS,
+  wib,
+} from '../sandbox/src/bank/transfers';
+import { NOTICE_SECRET } from '../sandbox/src/demoSettings';
+import {
   customerClient,
   eventually,
   PIN,
@@ -10,6 +17,7 @@ import {
 import { launchSandbox, spawnTopup } from '../sandbox/src/testing/launch';
 import { connectPostgres } from '../server/src/db/database';
 import { settleTogether } from '../server/src/fulfilment/settle';
+import { signInToOffice } from '../server/src/office/testing/staffClient';
 import { query } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
 
@@ -187,6 +195,51 @@ test('one payment, notified to both processes, is credited once', async () => {
   expect(await user.balance()).toBe(deposit.payAmount);
 });
 
+test('one transfer, seen at once by every source in both processes, is credited once', async () => {
+  const offices = await Promise.all(
+    servers.map(({ url }) => signInToOffice(url))
+  );
+  for (let round = 0; round < 12; round += 1) {
+    const user = await signUp(0);
+    const deposit = await user.deposit(60_000, 'bank_bri');
+    const { accountNumber, payAmount: amount } = deposit;
+    const paid = { amount, paidAt: await servers[0].now() };
+    const reports = await Promise.all(
+      offices.map(async (office, at) => {
+        const preview = await office.upload(
+          briStatement(accountNumber, [paid]),
+          {},
+          '/statements'
+        );
+        const load = { ...preview.form('statement imported'), reason: 'Daily' };
+        const record = await office.fill('/payments', 'payment recorded', {
+          method: 'bank_bri',
+          amount: String(amount),
+          paidAt: wib(paid.paidAt).slice(0, 16),
+          statementId: `${deposit.reference}-${at}`,
+        });
+        return [
+          () => office.post('/statements', load),
+          () => office.post('/payments', record),
+          () => servers[at].pay(deposit, { id: deposit.id }),
+          () =>
+            forwardNotice(
+              servers[at].url,
+              NOTICE_SECRET,
+              NOTIFICATIONS.bank_bri(paid, accountNumber)
+            ),
+        ];
+      })
+    );
+    await Promise.all(reports.flat().map((report) => report()));
+    expect(await user.call('GET', `/deposits/${deposit.id}`)).toMatchObject({
+      creditedPayments: [{ amount }],
+      heldPayments: [],
+    });
+    expect(await user.balance()).toBe(amount);
+  }
+});
+
 test('parallel deposits never share a pay amount, and running out is a clear refusal', async () => {
   const users = [];
   while (users.length < 360)
@@ -219,6 +272,13 @@ test('parallel deposits never share a pay amount, and running out is a clear ref
   );
   expect(new Set(amounts).size).toBe(amounts.length);
   expect(amounts.filter((amount) => amount < 51_000)).toHaveLength(999);
+
+  const user = await signUp(0);
+  const { nearestAmount } = (await deposit(user, 50_000)).body.error;
+  expect([nearestAmount, (await deposit(user, nearestAmount)).code]).toEqual([
+    51_000,
+    'ok',
+  ]);
 });
 
 test('a stuck account is told that nothing was charged, and holds up nobody else', async () => {

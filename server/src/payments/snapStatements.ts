@@ -9,7 +9,7 @@ import { jakartaDate, later } from '../util/time';
 import { importStatement } from './importStatement';
 import { noteFault, noteHeard, unpaidDeposits } from './sources';
 
-const BUSY_EVERY_MS = MINUTE_MS;
+const BUSY_EVERY_MS = MINUTE_MS / 2;
 const IDLE_EVERY_MS = 15 * MINUTE_MS;
 /** A row can show some time after its payment. */
 const LINGER_MS = HOUR_MS;
@@ -59,7 +59,7 @@ async function pollAccount(
   return 'read';
 }
 
-/** Reads each account's new credits: every minute while a deposit waits, and seldom otherwise. */
+/** Reads each account's new credits: often while a deposit waits, and seldom otherwise. */
 export async function pollStatements(
   parts: DbAndClock,
   bank: SnapBank,
