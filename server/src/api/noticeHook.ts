@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
 import type { Context } from '../context';
 import { receiveNotice } from '../payments/receiveNotice';
 import { Refusal } from '../util/errors';
@@ -41,10 +42,19 @@ const receipt = z.object({
   status: z.enum(['credited', 'unmatched', 'dismissed', 'ignored']),
 });
 
-/** A forwarder's template pastes a notification's line breaks into its JSON as they are. */
-function parseLoosely(body: unknown): unknown {
+/**
+ * A forwarder's template may paste a notification into its JSON as it is. Line
+ * breaks do no harm, but a payer's quotation marks could add a second `text`.
+ */
+function parseTemplate(body: unknown): unknown {
+  const json = String(body).replace(/[\r\n\t]/g, ' ');
   try {
-    return JSON.parse(String(body).replace(/[\r\n\t]/g, ' '));
+    const parsed: unknown = JSON.parse(json);
+    const names = [...json.matchAll(/("(?:[^"\\]|\\.)*")( *:)?/gs)].flatMap(
+      ([, name = '', colon]) => (colon ? [JSON.parse(name) as string] : [])
+    );
+    const known = names.filter((name) => Object.hasOwn(notice.shape, name));
+    return new Set(known).size === known.length ? parsed : body;
   } catch {
     return body;
   }
@@ -58,6 +68,7 @@ export function noticeHook(hook: Api, context: Context): void {
     '/hooks/notices',
     {
       schema: { body: notice, response: answers(receipt) },
+      attachValidation: true,
       async onRequest({ headers }) {
         const token = /^Bearer\s+(.*)$/i.exec(headers.authorization ?? '')?.[1];
         if (!secretsMatch(token ?? '', settings.secret)) {
@@ -65,11 +76,19 @@ export function noticeHook(hook: Api, context: Context): void {
         }
       },
       async preValidation(request) {
-        request.body = parseLoosely(request.body) as typeof request.body;
+        request.body = parseTemplate(request.body) as typeof request.body;
       },
     },
-    async ({ body }) => ({
-      status: await receiveNotice(context, settings, body),
-    })
+    async ({ body, validationError }) => {
+      if (validationError) {
+        const alert = {
+          kind: 'notice_unread',
+          detail: 'Its JSON is broken',
+        } as const;
+        await raiseAlert(context.db, alert, context.now());
+        throw validationError;
+      }
+      return { status: await receiveNotice(context, settings, body) };
+    }
   );
 }

@@ -1,38 +1,29 @@
 import type { Deposit, HoldReason, Page } from '@topup/contract';
 import type { Database, DbAndClock } from '../db/database';
 import type { Row } from '../db/tables';
+import { noticeAllowance } from '../payments/matchPayment';
+import { hasBankCode } from '../payments/snapQris';
 import { isWorking, readSources } from '../payments/sources';
 import { toPage } from '../util/paging';
 import type { PageRequest } from '../util/paging';
 import { instantOrNull } from '../util/time';
 import { depositsOf, depositStatus } from './readDeposits';
 
-/** The waiting deposits whose payment a working source would credit with no staff. */
-async function automaticAmong(db: Database, waiting: Row<'deposits'>[]) {
-  if (waiting.length === 0) return [];
-  const sources = (await readSources(db)).filter(isWorking);
-  const bankCodes = await db
-    .selectFrom('qrisCodes')
-    .select('depositId')
-    .where(
-      'depositId',
-      'in',
-      waiting.map(({ id }) => id)
-    )
-    .execute();
-  return waiting.filter(({ id, method, payAmount, uniqueCode }) => {
-    const sees = {
-      hook: true,
-      notice: uniqueCode > 0,
-      snap: method !== 'qris' || bankCodes.some((it) => it.depositId === id),
-    };
-    return sources.some(
-      (it) =>
-        it.method === method &&
-        sees[it.source] &&
-        payAmount <= (it.amountMax ?? Infinity)
-    );
-  });
+/** Whether a working source would credit this deposit's payment with no staff. */
+async function isAutomatic(db: Database, deposit: Row<'deposits'>, now: Date) {
+  const { id, method, payAmount, uniqueCode } = deposit;
+  if (depositStatus(deposit, now) !== 'waiting') return false;
+  const sees = {
+    hook: () => true,
+    notice: async () =>
+      uniqueCode > 0 && payAmount <= (await noticeAllowance(db, deposit, now)),
+    snap: () => method !== 'qris' || hasBankCode(db, id),
+  };
+  for (const known of await readSources(db)) {
+    const isOwn = known.method === method && isWorking(known);
+    if (isOwn && (await sees[known.source]())) return true;
+  }
+  return false;
 }
 
 /** Deposits as their owner sees them, each with every payment that is tied to it. */
@@ -42,9 +33,8 @@ export async function showDeposits(
 ): Promise<Deposit[]> {
   if (rows.length === 0) return [];
   const at = now();
-  const automatic = await automaticAmong(
-    db,
-    rows.filter((row) => depositStatus(row, at) === 'waiting')
+  const automatic = await Promise.all(
+    rows.map((row) => isAutomatic(db, row, at))
   );
   const payments = await db
     .selectFrom('payments')
@@ -57,7 +47,7 @@ export async function showDeposits(
     .orderBy('receivedAt')
     .execute();
 
-  return rows.map((row): Deposit => {
+  return rows.map((row, index): Deposit => {
     const status = depositStatus(row, at);
     const tied = (wanted: Row<'payments'>['status']) =>
       payments.filter((it) => it.depositId === row.id && it.status === wanted);
@@ -77,7 +67,7 @@ export async function showDeposits(
       payeeName: null,
       ...(status === 'waiting' && row.instructions),
       status,
-      isAutomatic: automatic.includes(row),
+      isAutomatic: automatic[index] === true,
       creditedPayments: tied('credited').map(({ amount }) => ({ amount })),
       heldPayments: tied('unmatched').map(({ amount, unmatchedReason }) => ({
         amount,

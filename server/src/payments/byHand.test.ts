@@ -66,6 +66,10 @@ test('a second record of a paid deposit is refused, unless staff state that it i
   expect((await creditByPhone(path, user)).done.text).toContain(
     'already credited to this user'
   );
+  const stranger = await sandbox.signUp();
+  expect((await creditByPhone(path, stranger)).done.text).toContain(
+    'already credited to another user'
+  );
   expect(await user.balance()).toBe(deposit.payAmount);
 
   await staff.act(path, CREDITED, { beneficiary, ifCredited: 'other' });
@@ -241,6 +245,14 @@ test('a dismissed payment can be reopened and credited', async () => {
   await staff.act(path, 'payment reopened');
   await staff.act(path, CREDITED);
   expect(await user.balance()).toBe(35_500);
+});
+
+test('a dismissed payment comes back when another source names its deposit', async () => {
+  const deposit = await (await sandbox.signUp()).deposit(35_700, 'qris');
+  const { path } = await record(deposit);
+  await (await office()).act(path, 'payment dismissed');
+  await sandbox.pay(deposit);
+  expect(await outcomesOf(35_700)).toEqual(['reopened']);
 });
 
 test('a moved credit is owed where it was spent, and the statement does not bring it back', async () => {

@@ -89,12 +89,14 @@ async function doubtAbout(
     .map(({ source }) => source)
     .filter((source) => source !== 'hand');
   const twins = await lookAlikes(trx, payment)
-    .where((eb) => eb.and({ userId, status: 'credited' }))
+    .where('status', '=', 'credited')
+    // Many people send a round sum, but a unique total is one person's.
+    .$if(payment.amount % 1000 === 0, (all) => all.where('userId', '=', userId))
     .execute();
   for (const twin of twins) {
     const seen = await sightingsOf(trx, twin.id);
     if (!seen.some(({ source }) => sources.some((it) => it === source))) {
-      return `${describe(twin)} is already credited to this user.`;
+      return `${describe(twin)} is already credited to ${twin.userId === userId ? 'this' : 'another'} user.`;
     }
   }
   return undefined;

@@ -5,6 +5,7 @@ import { accountKey } from '../banks/accountKey';
 import { whyNotDeposit } from '../banks/statements/creditRow';
 import type { CreditRow, Statement } from '../banks/statements/creditRow';
 import type { DbAndClock } from '../db/database';
+import { inSlices } from '../sheets/inSlices';
 import { FileError } from '../sheets/table';
 import { groupBy } from '../util/groupBy';
 import { storable } from '../util/storable';
@@ -92,7 +93,7 @@ function identityOf({ account, day, time, paidOn, sen, text, id }: CreditRow) {
 
 type RowSource = 'statement' | 'snap';
 
-function toSightings(
+async function toSightings(
   { method, layout, credits }: Statement,
   source: RowSource,
   now: Date
@@ -108,7 +109,7 @@ function toSightings(
   const sightings: Sighting[] = [];
   // Identical rows are separate payments.
   const occurrences = new Map<string, number>();
-  for (const row of credits) {
+  await inSlices(credits, (row) => {
     if (whyNotDeposit(row)) tally.notDeposit += 1;
     else if (!row.day && !row.paidOn) tally.pending += 1;
     else {
@@ -132,7 +133,7 @@ function toSightings(
         payer: storable(row.text, TEXT_MAX_LENGTH),
       });
     }
-  }
+  });
   return { tally, sightings };
 }
 
@@ -170,7 +171,7 @@ export async function previewStatement(
   { db, now }: DbAndClock,
   statement: Statement
 ): Promise<{ tally: Tally; rows: PreviewRow[] }> {
-  const { tally, sightings } = toSightings(statement, 'statement', now());
+  const { tally, sightings } = await toSightings(statement, 'statement', now());
   const rows: PreviewRow[] = [];
   const taken = new Set<string>();
   for (const step of inSteps(sightings)) {
@@ -200,7 +201,7 @@ export async function importStatement(
   source: RowSource = 'statement'
 ): Promise<Tally> {
   const { db, now } = parts;
-  const { tally, sightings } = toSightings(statement, source, now());
+  const { tally, sightings } = await toSightings(statement, source, now());
   for (const step of inSteps(sightings)) {
     const { arrivals, due } = await db
       .transaction()

@@ -71,17 +71,18 @@ function findHandTwin(
     .executeTakeFirst();
 }
 
-async function noticeAllowance(
-  trx: Trx,
+/** What notifications alone may still credit this deposit's user today. */
+export async function noticeAllowance(
+  db: Database,
   { userId, method }: Deposit,
   now: Date
 ): Promise<Rupiah> {
-  const source = await trx
+  const source = await db
     .selectFrom('paymentSources')
     .select('amountMax')
     .where((eb) => eb.and({ source: 'notice', method }))
     .executeTakeFirst();
-  const { used } = await trx
+  const { used } = await db
     .selectFrom('payments')
     .select(({ fn }) => fn.sum<number | null>('amount').as('used'))
     .where((eb) => eb.and({ userId, status: 'credited' }))

@@ -12,7 +12,7 @@ import type { NoticeOutcome } from '../db/tables';
 import { storable } from '../util/storable';
 import { later } from '../util/time';
 import { receivePayment } from './receivePayment';
-import { lockAmounts, SAME_MOMENT_MS } from './sighting';
+import { BOOKING_LAG_MS, lockAmounts } from './sighting';
 import { noteHeard, readOwnAccounts } from './sources';
 
 export interface NoticeSettings {
@@ -62,9 +62,7 @@ async function keyOf(trx: Trx, app: string, read: NoticedPayment, at: Date) {
     .innerJoin('payments', 'payments.id', 'paymentId')
     .select('key')
     .where((eb) => eb.and({ amount, source: 'notice' }))
-    .where((eb) =>
-      eb.between('paidAt', later(at, -7 * DAY_MS), later(at, DAY_MS))
-    )
+    .where('paidAt', '>', later(at, -BOOKING_LAG_MS))
     .where((eb) =>
       eb.between(
         'paidFrom',
@@ -86,7 +84,7 @@ async function sight(
   const read = { ...noticed, account: noticed.account ?? notice.account };
   // A phone's clock can be ahead, but the money had come by now.
   const named = read.paidAt ?? notice.at ?? now;
-  const paidAt = +named > +now + SAME_MOMENT_MS ? now : named;
+  const paidAt = named > now ? now : named;
   await lockAmounts(trx, [read.amount]);
   const report = {
     key: await keyOf(trx, notice.app, read, paidAt),

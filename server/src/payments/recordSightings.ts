@@ -3,7 +3,7 @@ import { DAY_MS, isBankMethod } from '@topup/contract';
 import { sql } from 'kysely';
 import type { Database, Trx } from '../db/database';
 import { recordColumns } from '../db/recordColumns';
-import type { Row, UnmatchedReason } from '../db/tables';
+import type { Row, Source, UnmatchedReason } from '../db/tables';
 import { groupBy } from '../util/groupBy';
 import { readMeantDeposits, spanOf } from './meantDeposits';
 import { pair } from './pair';
@@ -133,21 +133,21 @@ export async function planSightings(
   return arrivals;
 }
 
-/** Staff may have dismissed it for want of the bank's own word, which has now come. */
-function isDismissalInDoubt(payment: Candidate, { source }: Sighting): boolean {
-  const isWeak = (it: string) => it === 'notice' || it === 'hand';
-  return (
-    payment.status === 'dismissed' &&
-    payment.unmatchedReason !== 'already_paid' &&
-    payment.unmatchedReason !== 'maybe_credited' &&
-    payment.sightings.every((seen) => isWeak(seen.source)) &&
-    !isWeak(source)
-  );
+/** Staff may have dismissed it for want of what has now come: the bank's own word, or its deposit. */
+function isDismissalInDoubt(payment: Candidate, { sighting, meant }: Arrival) {
+  const { status, unmatchedReason: reason, sightings } = payment;
+  const isWeak = ({ source }: { source: Source }) =>
+    source === 'notice' || source === 'hand';
+  if (status !== 'dismissed') return false;
+  if (reason === 'no_deposit' && meant.deposits.length > 0) return true;
+  const wasRepeat = reason === 'already_paid' || reason === 'maybe_credited';
+  return !wasRepeat && sightings.every(isWeak) && !isWeak(sighting);
 }
 
 /** Gives whether the payment is to be matched again. */
-async function addTo(trx: Trx, payment: Candidate, sighting: Sighting) {
-  const isReopened = isDismissalInDoubt(payment, sighting);
+async function addTo(trx: Trx, payment: Candidate, arrival: Arrival) {
+  const { sighting } = arrival;
+  const isReopened = isDismissalInDoubt(payment, arrival);
   if (payment.status !== 'unmatched' && !isReopened) return false;
   const isDue =
     !isReopened && !FOR_STAFF_ALONE.includes(payment.unmatchedReason);
@@ -190,13 +190,14 @@ export async function recordSightings(
   const payments = [];
   const seen = [];
   const due: string[] = [];
-  for (const { sighting, meant, payment, isInDoubt } of arrivals) {
+  for (const arrival of arrivals) {
+    const { sighting, meant, payment, isInDoubt } = arrival;
     const id = payment?.id ?? randomUUID();
     const [only, another] = meant.deposits;
     const depositId = only && !another ? only.id : null;
     seen.push({ ...sighting, paymentId: id, depositId, seenAt: now });
     if (payment) {
-      if (await addTo(trx, payment, sighting)) due.push(id);
+      if (await addTo(trx, payment, arrival)) due.push(id);
       continue;
     }
     const isDue = only !== undefined && !holdAs;

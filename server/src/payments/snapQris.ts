@@ -35,10 +35,17 @@ function codes(db: Database) {
 
 type Code = Awaited<ReturnType<ReturnType<typeof codes>['execute']>>[number];
 
-function queryNext(db: Database, { depositId }: Code, queryAt: Date | null) {
+export async function hasBankCode(db: Database, depositId: string) {
+  const code = await codes(db)
+    .where('depositId', '=', depositId)
+    .executeTakeFirst();
+  return code !== undefined;
+}
+
+function stopAsking(db: Database, { depositId }: Code) {
   return db
     .updateTable('qrisCodes')
-    .set({ queryAt })
+    .set({ queryAt: null })
     .where('depositId', '=', depositId)
     .execute();
 }
@@ -48,7 +55,7 @@ async function weigh(parts: DbAndClock, code: Code, state: QrisState) {
   const { status, sen, paidAt } = state;
   if (status === PAID) {
     await hearPayment(parts, 'snap', {
-      key: `qris ${code.bankReference}`,
+      key: `code ${code.partnerReference}`,
       method: 'qris',
       // The code fixes the amount, and the bank takes no payment after its time.
       amount: wholeRupiah(sen ?? null) ?? code.payAmount,
@@ -62,7 +69,7 @@ async function weigh(parts: DbAndClock, code: Code, state: QrisState) {
   const expiredMs = +now() - +code.expiresAt;
   const isOver = expiredMs > EXPIRED_QUERY_EVERY_MS && AT_REST.includes(status);
   if (status === PAID || status === REFUNDED || isOver) {
-    await queryNext(db, code, null);
+    await stopAsking(db, code);
   }
 }
 

@@ -54,8 +54,11 @@ async function pollAccount(
       const detail = `${BANK_NAMES[method]}, ${day}`;
       await raiseAlert(db, { kind: 'statement_cut', detail }, now());
     }
+    const endMs = Date.parse(`${day}T00:00+07:00`) + DAY_MS;
+    await own
+      .set({ readUntil: new Date(Math.min(endMs, +startedAt)) })
+      .execute();
   }
-  await own.set({ readUntil: startedAt }).execute();
   return 'read';
 }
 

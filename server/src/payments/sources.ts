@@ -130,7 +130,8 @@ export function unpaidDeposits(db: Database, method: DepositMethod, now: Date) {
 
 /** Tells staff, once, of a source that has said nothing for long while a deposit waited. */
 export async function watchSources({ db, now }: DbAndClock): Promise<void> {
-  for (const { source, method, heardAt, quietSince } of await readSources(db)) {
+  for (const known of await readSources(db)) {
+    const { source, method, heardAt, quietSince, fault } = known;
     const since = later(now(), -QUIET_AFTER_MS[source]);
     if (quietSince || (heardAt && heardAt > since)) continue;
     const waiting = await unpaidDeposits(db, method, now())
@@ -142,7 +143,8 @@ export async function watchSources({ db, now }: DbAndClock): Promise<void> {
       )
       .limit(1)
       .executeTakeFirst();
-    if (!waiting) continue;
+    // A deposit that the bank made no code for is refused, and so never waits.
+    if (!waiting && !(fault && method === 'qris')) continue;
     await db.transaction().execute(async (trx) => {
       const quiet = await trx
         .updateTable('paymentSources')

@@ -33,7 +33,7 @@ const time = z
   .pipe(z.date());
 
 export const generated = z.object({
-  referenceNo: text,
+  referenceNo: text.pipe(z.string().min(1)),
   qrContent: z.string().min(1),
 });
 

@@ -1,3 +1,4 @@
+import { inSlices } from '../../sheets/inSlices';
 import { HEADING_SEARCH_ROWS } from '../../sheets/limits';
 import { readTables } from '../../sheets/readTables';
 import { FileError } from '../../sheets/table';
@@ -49,7 +50,7 @@ function asLabelled({ cells }: TableRow) {
   return { label, value, count: textOf(count) };
 }
 
-function readTable(rows: TableRow[], today: string): Statement {
+async function readTable(rows: TableRow[], today: string): Promise<Statement> {
   const headingAt = headingIndex(rows);
   const heading = asHeading(rows[headingAt] as TableRow) as Heading;
   const latestDay = addDays(today, BOOKED_AHEAD_DAYS);
@@ -58,7 +59,7 @@ function readTable(rows: TableRow[], today: string): Statement {
   let movements: Movement[] = [];
   let totals: Totals = {};
 
-  for (const [at, row] of rows.entries()) {
+  await inSlices(rows.entries(), ([at, row]) => {
     const { place } = row;
     const said = asLabelled(row);
     const text = textOf(said?.value);
@@ -83,7 +84,7 @@ function readTable(rows: TableRow[], today: string): Statement {
         count: /^\d+$/.test(said.count) ? Number(said.count) : undefined,
       };
     }
-  }
+  });
   checkTotals(movements, totals);
   return {
     method: heading.layout.method,

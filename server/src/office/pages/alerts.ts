@@ -78,12 +78,12 @@ const ADVICE: Record<AlertKind, [heading: string, advice: string]> = {
     'Check the member ID, PIN and password, and that this server’s address is allowed.',
   ],
   source_quiet: [
-    'A source of payments has fallen quiet while deposits wait',
+    'A source of payments has fallen quiet',
     'Check the phone, the listener or the bank’s connection under Payment sources, and load a statement meanwhile. If nobody has paid, nothing is wrong. This closes when the source is heard again.',
   ],
   notice_unread: [
     'A notification could not be read',
-    'This app’s wording is not known. Read it under Payment sources, check the account, and record any payment by hand.',
+    'Its app’s wording is not known, or the phone did not send it as JSON. Check the account, and load its statement or record the payment by hand.',
   ],
   statement_cut: [
     'The bank gave only part of a day’s statement',

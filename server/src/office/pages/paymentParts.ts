@@ -49,7 +49,7 @@ export function paymentsTable(
 ) {
   return table(payments, whenEmpty, [
     ...before,
-    ['Paid by', (row) => jakartaTime(row.paidAt)],
+    ['Paid', (row) => jakartaTime(row.paidAt)],
     ['Method', (row) => methodName(row.method)],
     [
       'Amount',

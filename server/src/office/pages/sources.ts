@@ -22,7 +22,7 @@ const TEMPLATE =
 
 function state({ fault, quietSince, heardAt }: PaymentSource) {
   if (fault) return badge(fault, 'bad');
-  if (quietSince) return badge('Quiet while deposits wait', 'bad');
+  if (quietSince) return badge('Quiet', 'bad');
   return heardAt ? badge('Working', 'good') : badge('Not yet heard', 'waiting');
 }
 

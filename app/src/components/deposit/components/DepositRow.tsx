@@ -7,7 +7,7 @@ import { Badge, MoneyRow } from '../../common';
 import { useKnownDeposit } from '../hooks/useKnownDeposit';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodIcon, methodName } from '../utils/methods';
-import { shownStatus } from '../utils/payments';
+import { shownAmount, shownStatus } from '../utils/payments';
 import { DEPOSIT_LOOKS } from '../utils/statusLooks';
 
 interface DepositRowProps {
@@ -26,7 +26,7 @@ export const DepositRow = memo(function ListedDeposit({
     <MoneyRow
       icon={methodIcon(method)}
       title={methodName(method, strings)}
-      amount={format.rupiah(deposit.creditedAmount ?? deposit.payAmount)}
+      amount={format.rupiah(shownAmount(deposit))}
       isMoneyIn={status === 'paid'}
       date={format.shortDateTime(deposit.createdAt)}
       note={<Badge {...DEPOSIT_LOOKS[status]} label={strings.status[status]} />}

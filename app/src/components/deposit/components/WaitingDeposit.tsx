@@ -9,7 +9,7 @@ import { Countdown, Icon, Text, Touchable } from '../../common';
 import { useKnownDeposit } from '../hooks/useKnownDeposit';
 import { useOpenDeposit } from '../hooks/useOpenDeposit';
 import { methodName } from '../utils/methods';
-import { shownStatus } from '../utils/payments';
+import { shownAmount, shownStatus } from '../utils/payments';
 
 interface WaitingDepositProps {
   deposit: Deposit;
@@ -32,7 +32,7 @@ export function WaitingDeposit({ deposit: listed }: WaitingDepositProps) {
           {isHeld ? strings.outcomes.held.title : strings.waitingForPayment}
         </Text>
         <Text size="small" color="secondary">
-          {format.rupiah(deposit.payAmount)} ·{' '}
+          {format.rupiah(shownAmount(deposit))} ·{' '}
           {methodName(deposit.method, strings)}
         </Text>
         {!isHeld && (

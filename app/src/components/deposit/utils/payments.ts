@@ -1,4 +1,4 @@
-import type { Deposit, HeldPayment } from '@topup/contract';
+import type { Deposit, HeldPayment, Rupiah } from '@topup/contract';
 
 /** A copy that an older release cached has none. */
 export function heldPaymentsOf(deposit: Partial<Deposit>): HeldPayment[] {
@@ -10,4 +10,13 @@ export function shownStatus(deposit: Deposit) {
   const isHeld =
     deposit.status !== 'paid' && heldPaymentsOf(deposit).length > 0;
   return isHeld ? 'held' : deposit.status;
+}
+
+/** What came, or else what is to be paid. */
+export function shownAmount(deposit: Deposit): Rupiah {
+  return (
+    deposit.creditedAmount ??
+    heldPaymentsOf(deposit)[0]?.amount ??
+    deposit.payAmount
+  );
 }
