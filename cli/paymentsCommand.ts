@@ -18,7 +18,6 @@ import {
 } from '../server/src/payments/importStatement';
 import { readOwnAccounts } from '../server/src/payments/sources';
 import { COMMAND_LINE, recordAudit } from '../server/src/staff/auditLog';
-import { SetupError } from '../server/src/util/errors';
 import { withDatabase } from './environment';
 import { readLimited } from './readLimited';
 
@@ -33,7 +32,7 @@ interface ImportOptions {
 async function accountsOf(db: Database) {
   const env = new Environment(process.env);
   const banks = readBanks(env);
-  if (env.problems.length > 0) throw new SetupError(env.problems.join('\n'));
+  env.refuseIfFaulty('The statement cannot be loaded:');
   const named = ownAccounts(banks);
   return named.length > 0 ? named : readOwnAccounts(db);
 }

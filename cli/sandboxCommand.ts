@@ -2,7 +2,6 @@ import { Command } from 'commander';
 import { startSandbox } from '../sandbox/src/sandbox';
 import { readNotices } from '../server/src/live/depositSettings';
 import { Environment } from '../server/src/live/environment';
-import { SetupError } from '../server/src/util/errors';
 import { createLog } from '../server/src/util/log';
 import {
   browserDir,
@@ -19,7 +18,7 @@ export const sandboxCommand = new Command('sandbox')
     const port = portSetting(3000);
     const env = new Environment(process.env);
     const notices = readNotices(env);
-    if (env.problems.length > 0) throw new SetupError(env.problems.join('\n'));
+    env.refuseIfFaulty('The sandbox cannot start:');
     const sandbox = await startSandbox({
       location: memory ? {} : databaseLocation(),
       log: createLog(setting('LOG_LEVEL') ?? 'warn'),

@@ -146,8 +146,31 @@ it('reads no setting that the go-live page leaves out', () => {
   const names = [...read].map((name) =>
     name
       .replace(/(?<=SUPPLIER_)\d_/, '')
-      .replace(/(?<=BANK_\w+_)(ACCOUNT|HOLDER)/, '')
+      .replace(/(?<=BANK_[A-Z]+_)(\d_)?(ACCOUNT|HOLDER)/, '')
+      .replace(/(?<=^SNAP_).*/, '')
   );
   expect(names.length).toBeGreaterThan(30);
   expect(names.filter((name) => !page.includes(`\`${name}`))).toEqual([]);
+});
+
+it('names what is wrong with the sources of payments', () => {
+  const variables = {
+    ...soundVariables(),
+    BANK_BCA_2_ACCOUNT: '1234567',
+    NOTICE_APPS: 'BRImo',
+    SNAP_BRI_URL: 'http://bank.example',
+    SNAP_BRI_PRIVATE_KEY_FILE: 'package.json',
+    SNAP_BRI_STATEMENT_PARTNER_ID: 'CORP',
+  };
+  for (const problem of [
+    'BANK_BCA_2_ACCOUNT repeats another account',
+    'NOTICE_HOOK_SECRET is missing',
+    'NOTICE_APPS must list package names',
+    'SNAP_BRI_URL must be an https://',
+    'SNAP_BRI_PRIVATE_KEY_FILE must name an RSA private key',
+    'SNAP_BRI_STATEMENT_CHANNEL_ID is missing',
+    'needs BANK_BRI_ACCOUNT',
+  ]) {
+    expect(() => readLiveSettings(variables)).toThrow(problem);
+  }
 });

@@ -29,6 +29,10 @@ export function readSen(place: string, cell: Cell | undefined): number | null {
   const text = textOf(cell);
   const figure = text.replace(/^(-?)(?:rp\.?|idr) ?| ?idr$/gi, '$1');
   if (figure === '' || figure === '-') return null;
+  // With fewer digits than this, a spreadsheet has rounded it.
+  const [, digits, power] = /^\d\.(\d+)E\+?(\d+)$/i.exec(figure) ?? [];
+  if (digits && digits.length >= Number(power))
+    return Math.round(Number(figure) * 100);
   const negative = /^-(.*)$|^\((.*)\)$/.exec(figure);
   const sen = parseSen(negative ? (negative[1] ?? negative[2] ?? '') : figure);
   if (sen === null) throw cannotRead(place, 'an amount', text);

@@ -21,6 +21,8 @@ export interface Layout {
   required: Column[];
   /** CR or DB follows the amount in a column of its own, and commas in the text are not quoted. */
   hasMarkColumn?: boolean;
+  /** The bank never writes 05/01, so a spreadsheet did, in an order of its own. */
+  hasPlainDates?: boolean;
 }
 
 const BCA_COLUMNS = {
@@ -66,6 +68,7 @@ export const LAYOUTS: Layout[] = [
   },
   {
     name: 'Mandiri, with times',
+    hasPlainDates: true,
     method: 'bank_mandiri',
     columns: {
       account: ['accountno'],
@@ -92,6 +95,7 @@ export const LAYOUTS: Layout[] = [
   },
   {
     name: 'BRI',
+    hasPlainDates: true,
     method: 'bank_bri',
     columns: {
       account: ['norek'],

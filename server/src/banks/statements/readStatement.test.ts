@@ -77,6 +77,12 @@ test.each([
   ],
   ['dates without a year', 'bca-personal-later.csv', /\/2027/g, ''],
   ['Indonesian months', 'mandiri-semicolon.csv', /December/g, 'Desember'],
+  [
+    'dates that a spreadsheet wrote day first',
+    'mandiri-semicolon.csv',
+    /(\d\d) (December|January) /g,
+    (_, day, month) => `${day}/${month === 'January' ? 1 : 12}/`,
+  ],
   ['no trailing commas', 'bni.csv', /,$/gm, ''],
   [
     'Indonesian figures',
@@ -150,6 +156,14 @@ test.each([
     ';60129.00',
     /Line 5: the totals disagree/,
   ],
+  [
+    'dates that could be either way round',
+    'bri.csv',
+    /2027-(\d\d)-(\d\d)/g,
+    '$1/$2/2027',
+    /Line 2: .*cannot be told from its month/,
+  ],
+  ['a rounded amount', 'bni.csv', /75,106\.00/, '7.51E+04', /not an amount/],
   ['dollars', 'mandiri-semicolon.csv', /IDR/g, 'USD', /not in rupiah/],
   [
     'a month-first date',

@@ -50,9 +50,27 @@ function asLabelled({ cells }: TableRow) {
   return { label, value, count: textOf(count) };
 }
 
+/** Only a day past the 12th shows which way round a spreadsheet wrote its dates. */
+function checkDayOrder(rows: TableRow[], { layout, places }: Heading): void {
+  if (!layout.hasPlainDates) return;
+  const dates = rows.flatMap(({ place, cells }) => {
+    const text = textOf(cells[places.date?.[0] ?? 0]);
+    const [, first, second] = /^(\d\d?)[-/.](\d\d?)\b/.exec(text) ?? [];
+    return first
+      ? [{ place, text, day: Number(first), month: Number(second) }]
+      : [];
+  });
+  const doubt = dates.find(({ day, month }) => day !== month);
+  if (!doubt || dates.some(({ day }) => day > 12)) return;
+  throw new FileError(
+    `${doubt.place}: a spreadsheet has rewritten the date "${doubt.text}", and its day cannot be told from its month. Use the file as the bank gives it.`
+  );
+}
+
 async function readTable(rows: TableRow[], today: string): Promise<Statement> {
   const headingAt = headingIndex(rows);
   const heading = asHeading(rows[headingAt] as TableRow) as Heading;
+  checkDayOrder(rows, heading);
   const latestDay = addDays(today, BOOKED_AHEAD_DAYS);
   const setting: RowSetting = { ...heading, account: '', latestDay };
   const credits: CreditRow[] = [];
