@@ -31,6 +31,7 @@ test('only signing in, health and the hooks are open without a session', async (
     '/auth/otp',
     '/auth/verify',
     '/health',
+    '/hooks/notices',
     '/hooks/payments',
     '/hooks/supplier/{secret}',
   ]);

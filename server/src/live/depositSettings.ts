@@ -35,7 +35,7 @@ function readAccounts(env: Environment, bank: string): BankAccount[] {
   const accountNumber = (value: string) => {
     const digits = value.replace(/[\s.-]/g, '');
     const isKnown = (it: BankAccount) =>
-      accountKey(it.accountNumber ?? '') === accountKey(digits);
+      accountKey(it.accountNumber) === accountKey(digits);
     if (accounts.some(isKnown)) refuse('repeats another account');
     return matching(/^\d{6,20}$/, '6 to 20 digits')(digits);
   };
@@ -43,7 +43,8 @@ function readAccounts(env: Environment, bank: string): BankAccount[] {
     const name = number === 1 ? bank : `${bank}_${number}`;
     if (!env.has(`${name}_ACCOUNT`, `${name}_HOLDER`)) continue;
     accounts.push({
-      accountNumber: env.required(`${name}_ACCOUNT`, accountNumber),
+      // A faulty one is named among the problems, and the rest is still read.
+      accountNumber: env.required(`${name}_ACCOUNT`, accountNumber) ?? '',
       accountHolder: env.required(`${name}_HOLDER`, text),
     });
   }
