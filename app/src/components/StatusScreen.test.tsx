@@ -8,7 +8,7 @@ import {
   type,
   withSandbox,
 } from '../testing/appDriver';
-import { hang, intercept, setOnline } from '../testing/network';
+import { hang, intercept, rewrite, setOnline } from '../testing/network';
 import { phone } from '../testing/phone';
 
 const sandbox = withSandbox();
@@ -79,6 +79,21 @@ test('an SN that comes after the success appears by itself, and copies without i
   await sandbox.sendResult(order.id, 'success', { sn: '0425000000021112' });
   await tap('Copy SN');
   expect(phone.clipboard).toBe('0425000000021112');
+});
+
+test('a sale in a hidden category keeps its notice, and is not offered again', async () => {
+  await sandbox.setSupplier('auto');
+  intercept(
+    'GET /catalogue',
+    rewrite(({ categories, ...rest }) => ({
+      ...rest,
+      categories: [],
+      hiddenCategories: categories,
+    }))
+  );
+  await openOrder({ productCode: 'BRIZZI20', destination: '6013500000000001' });
+  await see(/tap the card on an NFC phone/);
+  expect(screen.queryByRole('button', { name: 'Buy again' })).toBeNull();
 });
 
 test('a redeemable code is shown, but never kept on the phone', async () => {

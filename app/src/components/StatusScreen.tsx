@@ -1,4 +1,4 @@
-import { useCategory } from '../hooks/useCatalogue';
+import { useCategory, useCategoryOfSale } from '../hooks/useCatalogue';
 import { useLanguage } from '../hooks/useLanguage';
 import { useMarkSeen } from '../hooks/useMarkSeen';
 import { useStrings } from '../hooks/useStrings';
@@ -26,7 +26,8 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
     error,
     refresh,
   } = useTransaction(route.params.transactionId);
-  const category = useCategory(transaction?.categoryCode);
+  const category = useCategoryOfSale(transaction?.categoryCode);
+  const onSale = useCategory(transaction?.categoryCode);
   useMarkSeen(transaction && [transaction]);
 
   if (!transaction) {
@@ -44,7 +45,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       title={strings.statusTitle}
       onRefresh={refresh}
       tells={({ id }) => id === transaction.id}
-      footer={<StatusActions transaction={transaction} category={category} />}
+      footer={<StatusActions transaction={transaction} category={onSale} />}
     >
       <StatusHero transaction={transaction} />
       <CorrectionNotice transaction={transaction} />

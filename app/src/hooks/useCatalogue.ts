@@ -12,6 +12,14 @@ export function useCategory(code: string | undefined): Category | undefined {
   return useCatalogue().data?.categories.find((one) => one.code === code);
 }
 
+/** For a sale's labels, which outlast its category's being on sale. */
+export function useCategoryOfSale(
+  code: string | undefined
+): Category | undefined {
+  const hidden = useCatalogue().data?.hiddenCategories;
+  return useCategory(code) ?? hidden?.find((one) => one.code === code);
+}
+
 export function useProducts(categoryCode: string): ResourceView<Product[]> {
   const view = useResource(productsResource(categoryCode));
   return { ...view, data: view.data?.data.products };

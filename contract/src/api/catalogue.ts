@@ -80,6 +80,8 @@ export interface Product {
 /** GET /catalogue. Both catalogue routes send an ETag and honour If-None-Match. */
 export interface Catalogue {
   categories: Category[];
+  /** Not on sale. Earlier sales still take their labels from these. A catalogue that a phone has kept may lack it. */
+  hiddenCategories?: Category[];
   depositMethods: DepositMethod[];
   sellerName: string;
   supportContact: string;

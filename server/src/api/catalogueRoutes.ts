@@ -30,6 +30,7 @@ import { slowAnswers, whenAnswered } from './slowAnswers';
 
 const catalogue = z.object({
   categories: z.array(category),
+  hiddenCategories: z.array(category),
   depositMethods: z.array(z.enum(DEPOSIT_METHODS)),
   sellerName: z.string(),
   supportContact: z.string(),

@@ -7,7 +7,7 @@ import { liveLookups } from './lookups';
 import { availability, LIVE_OFFERS, withinPrice } from './offers';
 import type { Offer } from './offers';
 
-type SellerDetails = Omit<Catalogue, 'categories'>;
+type SellerDetails = Omit<Catalogue, 'categories' | 'hiddenCategories'>;
 
 /** Changes whenever either catalogue route's answer does. */
 export async function catalogueTag(
@@ -24,7 +24,7 @@ export async function catalogueTag(
 export async function readCatalogue(
   db: Database,
   seller: SellerDetails
-): Promise<Catalogue> {
+): Promise<Required<Catalogue>> {
   const categories = await db
     .selectFrom('categories')
     .select([
@@ -38,27 +38,30 @@ export async function readCatalogue(
       'destinationKind',
       'destinationPattern',
       'detectsOperator',
+      'isHidden',
     ])
-    .where('isHidden', '=', false)
     .orderBy('position')
     .orderBy('code')
     .execute();
   const lookups = await liveLookups(db).execute();
-  return {
-    categories: categories.map((category) => {
-      const operators = lookups
-        .filter(({ categoryCode }) => categoryCode === category.code)
-        .map(({ operator }) => operator);
-      const isForSome =
-        operators.length > 0 && operators.every((it) => it !== null);
-      return {
-        ...category,
-        hasNameLookup: operators.length > 0,
-        lookupOperators: isForSome ? [...new Set(operators)].sort() : null,
-      };
-    }),
+  const answer: Required<Catalogue> = {
+    categories: [],
+    hiddenCategories: [],
     ...seller,
   };
+  for (const { isHidden, ...category } of categories) {
+    const operators = lookups
+      .filter(({ categoryCode }) => categoryCode === category.code)
+      .map(({ operator }) => operator);
+    const isForSome =
+      operators.length > 0 && operators.every((it) => it !== null);
+    answer[isHidden ? 'hiddenCategories' : 'categories'].push({
+      ...category,
+      hasNameLookup: operators.length > 0,
+      lookupOperators: isForSome ? [...new Set(operators)].sort() : null,
+    });
+  }
+  return answer;
 }
 
 export async function readProducts(

@@ -227,8 +227,9 @@ it('does not show or sell a hidden category', async () => {
   const hide = (isHidden) =>
     office.act('/categories/data', 'category saved', { isHidden });
   await hide('yes');
-  const { categories } = await user.call('GET', '/catalogue');
+  const { categories, hiddenCategories } = await user.call('GET', '/catalogue');
   expect(categories.map(({ code }) => code)).not.toContain('data');
+  expect(hiddenCategories).toMatchObject([{ code: 'data' }]);
   expect((await user.order()).code).toBe('out_of_stock');
   await hide('no');
   expect((await product('data', 'TSELDATA25')).inStock).toBe(true);

@@ -100,9 +100,49 @@ test('a ticked suggestion is linked, and can be linked back', async () => {
   ]).toEqual([true, true, 'TSEL10']);
 });
 
+test('a price that follows its mark-up moves up while the cheaper offer is paused', async () => {
+  const { db } = sandbox.context;
+  const priceOf = async () =>
+    (
+      await db
+        .selectFrom('products')
+        .select('basePrice')
+        .where('code', '=', 'TSEL5')
+        .executeTakeFirst()
+    ).basePrice;
+  const change = (what) =>
+    office.act('/offers?q=TSEL5', 'offers changed', {
+      change: what,
+      [`ticked:TSEL5 ${otherId}`]: 'on',
+    });
+  const ownMarkup = { basisPoints: 0, amount: 50, roundUpTo: 1 };
+  await db
+    .updateTable('suppliers')
+    .set({ position: 2 })
+    .where('id', '=', otherId)
+    .execute();
+  await db
+    .updateTable('products')
+    .set({ followsMarkup: true, ownMarkup })
+    .where('code', '=', 'TSEL5')
+    .execute();
+  await db
+    .updateTable('offers')
+    .set({ cost: 5400 })
+    .where('productCode', '=', 'TSEL5')
+    .execute();
+
+  await linkByHand('S5', 'TSEL5');
+  expect(await priceOf()).toBe(5250);
+  await change('pause');
+  expect(await priceOf()).toBe(5450);
+  await change('resume');
+  expect(await priceOf()).toBe(5250);
+});
+
 test.each([
   ['S10', 'NOSUCH', 'There is no product NOSUCH'],
-  ['S10', 'S5', 'S5 already has an offer from other'],
+  ['S10', 'S11', 'S11 already has an offer from other'],
   ['S10', 'DANA10', 'differ in category'],
   ['D20', 'DANABEBAS', 'differ in category'],
 ])('linking %s to %s is refused', async (from, to, cause) => {

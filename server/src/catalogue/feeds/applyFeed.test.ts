@@ -217,6 +217,10 @@ describe('several suppliers', () => {
     expect(
       (await load('code,cost\nPLN20,100', { supplier: 'six' })).leftOut
     ).toMatchObject([{ code: 'PLN20' }]);
+    await load('code,cost\nPLN100,100100', { supplier: 'six' });
+    expect((await offersOf('PLN100')).map(({ cost }) => cost)).toEqual([
+      100_250, 100_100,
+    ]);
 
     await load(list(row('F2-2', 5000, { keterangan: 'Tri 5.000' })));
     expect(await offersOf('F2-2')).toMatchObject([{ name: 'Tri 70.000' }]);

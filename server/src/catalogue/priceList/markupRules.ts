@@ -3,7 +3,9 @@ import type { Trx } from '../../db/database';
 import { lockName } from '../../db/lockName';
 import type { Markup } from '../../db/tables';
 import { bidsOf } from './currentCatalogue';
+import type { Product } from './fields';
 import { followingPrice } from './pricing';
+import type { Rules } from './pricing';
 import { PriceListError } from './problems';
 import { saveProductRows } from './saveRows';
 import { loadCatalogue } from './storedCatalogue';
@@ -28,16 +30,28 @@ export async function saveRule(
       .values({ categoryCode, markup })
       .execute();
 
-  const { products, rules } = await loadCatalogue(trx);
-  const isCovered = (code: string) =>
+  const isCovered = (code: string, rules: Rules) =>
     categoryCode
       ? code === categoryCode
       : !rules.some((rule) => rule.categoryCode === code);
+  return reprice(trx, (product, rules) =>
+    markup && isCovered(product.categoryCode, rules) ? null : product.ownMarkup
+  );
+}
+
+/** Moves the prices that follow a mark-up to their offers as those now stand. Gives their count. */
+export async function reprice(
+  trx: Trx,
+  ownMarkupOf: (product: Product, rules: Rules) => Markup | null = ({
+    ownMarkup,
+  }) => ownMarkup
+): Promise<number> {
+  const { products, rules } = await loadCatalogue(trx);
   let repriced = 0;
   const changed = products.flatMap((entry) => {
     const { product: was } = entry;
-    if (!was.followsMarkup || !isCovered(was.categoryCode)) return [];
-    const product = { ...was, ownMarkup: markup ? null : was.ownMarkup };
+    if (!was.followsMarkup) return [];
+    const product = { ...was, ownMarkup: ownMarkupOf(was, rules) };
     product.basePrice =
       followingPrice(product, bidsOf(entry), rules) ?? was.basePrice;
     if (product.basePrice > SELL_PRICE_MAX) {

@@ -77,13 +77,13 @@ export async function rowMatcher(
     return isTwin ? stored : undefined;
   }
 
-  const isTaken = (code: string) => byCode.has(keyOf(code));
+  const withCode = (code: string) => byCode.get(keyOf(code));
 
   function freeCode(code: string): string {
     let free = code;
     for (
       let count = 2;
-      isTaken(free) ||
+      withCode(free) ||
       (free !== code &&
         (listedKeys.has(keyOf(free)) || codesMade.has(keyOf(free))));
       count += 1
@@ -106,5 +106,5 @@ export async function rowMatcher(
     offersClaimed.set(key, productCode);
   }
 
-  return { match, twinOf, isTaken, freeCode, claimOffer };
+  return { match, twinOf, withCode, freeCode, claimOffer };
 }

@@ -43,7 +43,20 @@ export function planNew(
     return new LeftOut(`a new product needs ${what}`);
   }
   const name = nameOf(row);
-  if (!name && matcher.isTaken(values.code)) {
+  const namesake = !name && matcher.withCode(values.code);
+  if (namesake) {
+    // With no words, the code can only be ours, unless the cost shows it to be another thing's.
+    const isOurs =
+      !planning.isFeed &&
+      !namesake.offer &&
+      (values.cost ?? 0) >= namesake.product.basePrice / 2;
+    const terms = { ...values, supplierCode: values.code };
+    if (isOurs)
+      return planKnown(
+        { ...row, values: terms },
+        { stored: namesake, isOwn: true },
+        planning
+      );
     return new LeftOut(
       'one of our products has this code, and may be something else. To join them, add a supplier_code column'
     );

@@ -1,5 +1,6 @@
 import { html } from '@remix-run/html-template';
 import { linkOffer } from '../../catalogue/manageOffers';
+import { reprice } from '../../catalogue/priceList/markupRules';
 import { suggestLinks } from '../../catalogue/suggestLinks';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
@@ -18,6 +19,7 @@ function linkTicked(visit: Visit) {
   return perform(visit, async (trx) => {
     for (const { supplierId, productCode, to } of links)
       await linkOffer(trx, supplierId, productCode, to);
+    await reprice(trx);
     return links.map(({ productCode, ...detail }) => ({
       subject: productCode,
       detail,

@@ -7,6 +7,7 @@ import {
   pauseOffers,
 } from '../../catalogue/manageOffers';
 import type { DescribedOffer } from '../../catalogue/manageOffers';
+import { reprice } from '../../catalogue/priceList/markupRules';
 import { StaffProblem } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
 import type { Page, Visit } from '../page';
@@ -65,6 +66,7 @@ function changeOffers(visit: Visit) {
         ? linkOffer(trx, supplierId, productCode, to)
         : pauseOffers(trx, supplierId, [productCode], change === 'pause'));
     }
+    await reprice(trx);
     return ticked.map(({ supplierId, productCode }) => ({
       subject: productCode,
       detail: { supplierId, change, to },

@@ -4,6 +4,7 @@ import { findCategory } from '../../catalogue/categories';
 import { feedPartsOf } from '../../catalogue/feedParts';
 import { lookupsOf, operatorsIn, setLookup } from '../../catalogue/lookups';
 import { pauseSupplier } from '../../catalogue/manageOffers';
+import { reprice } from '../../catalogue/priceList/markupRules';
 import { notFound, StaffProblem } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
@@ -35,6 +36,7 @@ function setPaused(isPaused: boolean) {
         parseSerial(visit.id) ?? 0,
         isPaused
       );
+      await reprice(trx);
       return { subject: name ?? '' };
     });
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '@topup/contract';
-import { useCategory } from '../../../hooks/useCatalogue';
+import { useCategoryOfSale } from '../../../hooks/useCatalogue';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
 import { useUser } from '../../../hooks/useUser';
@@ -12,7 +12,7 @@ import type { Receipt } from '../utils/receiptModel';
 export function useReceipt(sale: Transaction): Receipt {
   const words = useStrings(receiptStrings);
   const language = useLanguage();
-  const category = useCategory(sale.categoryCode);
+  const category = useCategoryOfSale(sale.categoryCode);
   const text = category && categoryText(category, language);
   return buildReceipt(sale, {
     shop: useUser() ?? { shopName: '', receiptFooter: '' },
