@@ -209,17 +209,11 @@ export async function importStatement(
     const paired = new Set(
       arrivals.flatMap(({ payment }) => payment?.id ?? [])
     );
-    const confirmed = await matchEach(
-      parts,
-      due.filter((id) => paired.has(id))
-    );
-    const fresh = await matchEach(
-      parts,
-      due.filter((id) => !paired.has(id))
-    );
-    tally.credited += confirmed + fresh;
+    const credited = await matchEach(parts, due);
+    const confirmed = credited.filter((id) => paired.has(id)).length;
+    tally.credited += credited.length;
     tally.paired += paired.size - confirmed;
-    tally.held += arrivals.length - paired.size - fresh;
+    tally.held += arrivals.length - paired.size - (credited.length - confirmed);
     tally.known += step.length - arrivals.length;
   }
   return tally;

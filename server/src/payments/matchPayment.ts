@@ -1,9 +1,11 @@
 import { DAY_MS, startOfJakartaDayMs } from '@topup/contract';
 import type { HoldReason, Rupiah } from '@topup/contract';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Database, DbAndClock, Trx } from '../db/database';
 import type { Row, Source, UnmatchedReason } from '../db/tables';
 import { lockAccount } from '../ledger/debts';
+import { groupBy } from '../util/groupBy';
 import { later } from '../util/time';
 import { creditPayment } from './creditPayment';
 import { readMeantDeposits } from './meantDeposits';
@@ -15,6 +17,8 @@ type Deposit = Row<'deposits'>;
 
 const HAND_TWIN_WITHIN_MS = 3 * DAY_MS;
 const DUE_PER_RUN = 500;
+/** Leaves most of a process's connections to its buyers. */
+const MATCHED_AT_ONCE = 4;
 
 function isSeenOnlyBy(source: Source) {
   return sql<boolean>`(select bool_and(source = ${source}) from sightings where payment_id = payments.id)`;
@@ -180,15 +184,20 @@ export async function matchPayment(
   return 'credited';
 }
 
-/** Each in a commit of its own, so that no user's row stays locked for long. Gives the number credited. */
-export async function matchEach({ db, now }: DbAndClock, ids: string[]) {
-  let credited = 0;
-  for (const id of ids) {
-    const outcome = await db
-      .transaction()
-      .execute((trx) => matchPayment(trx, id, now()));
-    if (outcome === 'credited') credited += 1;
-  }
+export type DuePayment = Pick<Payment, 'id' | 'amount'>;
+
+/** Each in a commit of its own, so that no user's row stays locked for long. Gives those credited. */
+export async function matchEach({ db, now }: DbAndClock, due: DuePayment[]) {
+  const credited: string[] = [];
+  const byAmount = groupBy(due, ({ amount }) => amount).values();
+  await pLimit(MATCHED_AT_ONCE).map(byAmount, async (inTurn) => {
+    for (const { id } of inTurn) {
+      const outcome = await db
+        .transaction()
+        .execute((trx) => matchPayment(trx, id, now()));
+      if (outcome === 'credited') credited.push(id);
+    }
+  });
   return credited;
 }
 
@@ -196,13 +205,10 @@ export async function matchEach({ db, now }: DbAndClock, ids: string[]) {
 export async function matchDuePayments(parts: DbAndClock): Promise<void> {
   const due = await parts.db
     .selectFrom('payments')
-    .select('id')
+    .select(['id', 'amount'])
     .where('isDue', '=', (eb) => eb.lit(true))
     .orderBy('receivedAt')
     .limit(DUE_PER_RUN)
     .execute();
-  await matchEach(
-    parts,
-    due.map(({ id }) => id)
-  );
+  await matchEach(parts, due);
 }

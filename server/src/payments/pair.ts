@@ -1,9 +1,9 @@
-import { DAY_MS } from '@topup/contract';
+import { SECOND_MS } from '@topup/contract';
 import type { Row } from '../db/tables';
 import { groupBy } from '../util/groupBy';
 import type { Meant } from './meantDeposits';
 import { BOOKING_LAG_MS, mayBeOneAccount, SAME_MOMENT_MS } from './sighting';
-import type { Sighting } from './sighting';
+import type { PaidTime, Sighting } from './sighting';
 
 /** A payment that this source has not yet reported. */
 export type Candidate = Row<'payments'> & { sightings: Row<'sightings'>[] };
@@ -59,47 +59,70 @@ function mayBeLateBooking(fresh: Sighting, { sightings }: Candidate): boolean {
   return isVague(fresh) || sightings.every(isVague);
 }
 
-const dayOf = (at: Date) => Math.floor(+at / DAY_MS);
+/** Pairing widens its reach by half each round, so the nearest pair first with no list of all pairs. */
+const REACHES_MS = [0, SAME_MOMENT_MS, BOOKING_LAG_MS];
+for (let ms = SECOND_MS; ms < BOOKING_LAG_MS; ms *= 1.5) REACHES_MS.push(ms);
+REACHES_MS.sort((a, b) => a - b);
 
-/** Every pair within reach, nearest first. */
-function pairsWithin(
-  reachMs: number,
-  arrivals: Arrival[],
-  candidates: Candidate[]
-) {
-  const byDay = groupBy(candidates, ({ paidAt }) => dayOf(paidAt));
-  const days = Math.ceil(reachMs / DAY_MS) + 1;
-  const pairs = [];
-  for (const arrival of arrivals) {
-    const day = dayOf(arrival.sighting.paidUntil);
-    for (let near = day - days; near <= day + days; near += 1) {
-      for (const payment of byDay.get(near) ?? []) {
-        const ms = distanceMs(arrival.sighting, payment);
-        if (ms <= reachMs) pairs.push({ arrival, payment, ms });
-      }
-    }
-  }
-  return pairs.sort(
-    (a, b) => a.ms - b.ms || +a.payment.paidAt - +b.payment.paidAt
+type Timed = { sighting: PaidTime & { account: string } };
+
+/** Runs of sightings that are timed alike, each in order of time. */
+function inLanes<Item extends Timed>(items: Item[]): Item[][] {
+  const lanes = groupBy(
+    items.toSorted((a, b) => +a.sighting.paidFrom - +b.sighting.paidFrom),
+    ({ sighting: it }) => [it.isDayOnly, it.isBooking, it.account].join()
   );
+  return [...lanes.values()];
 }
 
 /** Pairs sightings with payments of the same method and amount: one to one, nearest first. */
 export function pair(arrivals: Arrival[], candidates: Candidate[]): void {
   const free = new Set(candidates);
-  const doubts = [];
-  // Most pair within the hour, which leaves few for the wider search.
-  for (const reachMs of [SAME_MOMENT_MS, BOOKING_LAG_MS]) {
-    const single = arrivals.filter(({ payment }) => !payment);
-    for (const found of pairsWithin(reachMs, single, [...free])) {
-      const { arrival, payment } = found;
-      if (arrival.payment || !free.has(payment)) continue;
-      if (!isForAnotherDeposit(arrival.meant, payment)) {
-        arrival.payment = payment;
-        free.delete(payment);
-      } else if (mayBeLateBooking(arrival.sighting, payment)) {
-        doubts.push(found);
+  const doubts: { arrival: Arrival; payment: Candidate }[] = [];
+  const seenLanes = inLanes(
+    candidates.flatMap((payment) =>
+      payment.sightings.map((sighting) => ({ sighting, payment }))
+    )
+  );
+
+  function sweep(
+    fresh: Arrival[],
+    seen: (typeof seenLanes)[number],
+    reachMs: number
+  ) {
+    const reachOf = (later?: Timed) =>
+      Math.min(
+        reachMs,
+        later?.sighting.isBooking ? BOOKING_LAG_MS : SAME_MOMENT_MS
+      );
+    let start = 0;
+    for (const arrival of fresh) {
+      const { sighting, meant } = arrival;
+      const fromMs = +sighting.paidFrom - reachOf(arrival);
+      const untilMs = +sighting.paidUntil + reachOf(seen[0]);
+      for (let at = start; !arrival.payment; at += 1) {
+        const next = seen[at];
+        if (!next || +next.sighting.paidFrom > untilMs) break;
+        if (!mayBeOneAccount(next.sighting.account, sighting.account)) return;
+        const { payment } = next;
+        if (!free.has(payment) || +next.sighting.paidUntil < fromMs) {
+          if (at === start) start += 1;
+        } else if (distanceMs(sighting, payment) <= reachMs) {
+          if (!isForAnotherDeposit(meant, payment)) {
+            arrival.payment = payment;
+            free.delete(payment);
+          } else if (mayBeLateBooking(sighting, payment)) {
+            doubts.push({ arrival, payment });
+          }
+        }
       }
+    }
+  }
+
+  const freshLanes = inLanes(arrivals);
+  for (const reachMs of REACHES_MS) {
+    for (const fresh of freshLanes) {
+      for (const seen of seenLanes) sweep(fresh, seen, reachMs);
     }
   }
   for (const { arrival, payment } of doubts) {

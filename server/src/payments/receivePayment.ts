@@ -27,7 +27,7 @@ export async function receivePayment(
   async function record(key: string, how?: Recording) {
     const sighting = sightingOf(source, { ...report, key });
     const { due } = await recordSightings(trx, [sighting], now, how);
-    for (const id of due) await matchPayment(trx, id, now);
+    for (const { id } of due) await matchPayment(trx, id, now);
     return paymentSeenAs(trx, source, key).executeTakeFirstOrThrow();
   }
 

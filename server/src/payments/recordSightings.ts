@@ -5,6 +5,7 @@ import type { Database, Trx } from '../db/database';
 import { recordColumns } from '../db/recordColumns';
 import type { Row, Source, UnmatchedReason } from '../db/tables';
 import { groupBy } from '../util/groupBy';
+import type { DuePayment } from './matchPayment';
 import { readMeantDeposits, spanOf } from './meantDeposits';
 import { pair } from './pair';
 import type { Arrival, Candidate } from './pair';
@@ -16,7 +17,7 @@ import {
 } from './sighting';
 import type { Sighting } from './sighting';
 
-const ROWS_PER_INSERT = 2000;
+const ROWS_PER_WRITE = 2000;
 const FOR_STAFF_ALONE: (UnmatchedReason | null)[] = ['id_reused', 'reopened'];
 
 const PAYMENT = recordColumns<Row<'payments'>>()({
@@ -48,19 +49,39 @@ const SIGHTING = recordColumns<Row<'sightings'>>()({
   seenAt: 'timestamptz',
 });
 
-async function insertAll<Key extends string>(
+const CHANGE = recordColumns<Row<'payments'>>()({
+  id: 'uuid',
+  unmatchedReason: 'text',
+  isDue: 'boolean',
+  payer: 'text',
+  paidAt: 'timestamptz',
+});
+
+interface Shape<Key> {
+  keys: Key[];
+  columns: string;
+  fields: string;
+  types: string;
+}
+
+/** Runs a statement on the rows, as `n`, a slice at a time. */
+async function writeAll<Key extends string>(
   trx: Trx,
-  table: string,
-  shape: { keys: Key[]; columns: string; fields: string; types: string },
-  rows: Record<NoInfer<Key>, unknown>[]
+  shape: Shape<Key>,
+  rows: Record<NoInfer<Key>, unknown>[],
+  before: string,
+  after = ''
 ) {
-  for (let at = 0; at < rows.length; at += ROWS_PER_INSERT) {
-    const json = JSON.stringify(rows.slice(at, at + ROWS_PER_INSERT));
-    await sql`
-      insert into ${sql.table(table)} (${sql.raw(shape.columns)})
-      select ${sql.raw(shape.fields)} from json_to_recordset(${json}::text::json) as n (${sql.raw(shape.types)})
-    `.execute(trx);
+  for (let at = 0; at < rows.length; at += ROWS_PER_WRITE) {
+    const json = JSON.stringify(rows.slice(at, at + ROWS_PER_WRITE));
+    await sql`${sql.raw(before)} from json_to_recordset(${json}::text::json) as n (${sql.raw(shape.types)}) ${sql.raw(after)}`.execute(
+      trx
+    );
   }
+}
+
+function insertInto(table: string, { columns, fields }: Shape<string>): string {
+  return `insert into ${table} (${columns}) select ${fields}`;
 }
 
 async function withoutRepeats(db: Database, sightings: Sighting[]) {
@@ -144,24 +165,23 @@ function isDismissalInDoubt(payment: Candidate, { sighting, meant }: Arrival) {
   return !wasRepeat && sightings.every(isWeak) && !isWeak(sighting);
 }
 
-/** Gives whether the payment is to be matched again. */
-async function addTo(trx: Trx, payment: Candidate, arrival: Arrival) {
-  const { sighting } = arrival;
+/** What one more sighting changes of a payment that is not yet credited. */
+function changesTo(payment: Candidate, arrival: Arrival) {
+  const { sighting, meant } = arrival;
   const isReopened = isDismissalInDoubt(payment, arrival);
-  if (payment.status !== 'unmatched' && !isReopened) return false;
-  const isDue =
-    !isReopened && !FOR_STAFF_ALONE.includes(payment.unmatchedReason);
-  await trx
-    .updateTable('payments')
-    .set({
-      isDue,
-      payer: payment.payer ?? sighting.payer,
-      paidAt: bestTimed([...payment.sightings, sighting]).paidUntil,
-      ...(isReopened && { status: 'unmatched', unmatchedReason: 'reopened' }),
-    })
-    .where('id', '=', payment.id)
-    .execute();
-  return isDue;
+  if (payment.status !== 'unmatched' && !isReopened) return undefined;
+  const unmatchedReason = isReopened ? 'reopened' : payment.unmatchedReason;
+  const mayMatch =
+    unmatchedReason === 'no_deposit'
+      ? meant.deposits.length > 0 || payment.isDue
+      : !FOR_STAFF_ALONE.includes(unmatchedReason);
+  return {
+    id: payment.id,
+    unmatchedReason,
+    isDue: mayMatch,
+    payer: payment.payer ?? sighting.payer,
+    paidAt: bestTimed([...payment.sightings, sighting]).paidUntil,
+  };
 }
 
 export interface Recording {
@@ -180,7 +200,7 @@ export async function recordSightings(
   sightings: Sighting[],
   now: Date,
   { isOtherMoney = false, holdAs }: Recording = {}
-): Promise<{ arrivals: Arrival[]; due: string[] }> {
+): Promise<{ arrivals: Arrival[]; due: DuePayment[] }> {
   await lockAmounts(
     trx,
     sightings.map(({ amount }) => amount)
@@ -188,8 +208,9 @@ export async function recordSightings(
   const mayPair = !isOtherMoney && !holdAs;
   const arrivals = await planSightings(trx, sightings, { mayPair });
   const payments = [];
+  const changes = [];
   const seen = [];
-  const due: string[] = [];
+  const due: DuePayment[] = [];
   for (const arrival of arrivals) {
     const { sighting, meant, payment, isInDoubt } = arrival;
     const id = payment?.id ?? randomUUID();
@@ -197,11 +218,13 @@ export async function recordSightings(
     const depositId = only && !another ? only.id : null;
     seen.push({ ...sighting, paymentId: id, depositId, seenAt: now });
     if (payment) {
-      if (await addTo(trx, payment, arrival)) due.push(id);
+      const change = changesTo(payment, arrival);
+      if (change) changes.push(change);
+      if (change?.isDue) due.push(payment);
       continue;
     }
     const isDue = only !== undefined && !holdAs;
-    if (isDue) due.push(id);
+    if (isDue) due.push({ id, amount: sighting.amount });
     payments.push({
       id,
       method: sighting.method,
@@ -215,7 +238,14 @@ export async function recordSightings(
       isOtherMoney,
     });
   }
-  await insertAll(trx, 'payments', PAYMENT, payments);
-  await insertAll(trx, 'sightings', SIGHTING, seen);
+  await writeAll(trx, PAYMENT, payments, insertInto('payments', PAYMENT));
+  await writeAll(trx, SIGHTING, seen, insertInto('sightings', SIGHTING));
+  await writeAll(
+    trx,
+    CHANGE,
+    changes,
+    `update payments p set (status, ${CHANGE.columns}) = ('unmatched', ${CHANGE.fields})`,
+    'where p.id = n.id'
+  );
   return { arrivals, due };
 }
