@@ -14,6 +14,8 @@ test.describe('on a small phone, in Indonesian', () => {
     customer,
     sandbox,
   }) => {
+    // An earlier test's unpaid deposit may have left the listener quiet.
+    await sandbox.signUp({ balance: 10_000 });
     await app.tap('Isi Saldo');
     await app.field('Jumlah').fill('10.000.000');
     await app.option(/^QRIS/).click();

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   bcaStatement,
   briStatement,
+  wib,
 } from '../../../sandbox/src/bank/transfers';
 import { readStatement } from '../banks/statements/readStatement';
 import { holdTotals } from '../deposits/testing/holdTotals';
@@ -111,6 +112,21 @@ test('a file that names no account needs one, where the bank has several', async
   expect(forOwnAccounts(statement, accounts, '0022').credits[0].account).toBe(
     '22'
   );
+});
+
+test('rows that a spreadsheet has saved again, or another layout words, are the same payments', async () => {
+  const { amount, transfer } = await paying(42_500, 'bank_mandiri');
+  const [year, month, day, time] = wib(transfer.paidAt).split(/[-T]/);
+  const timed = (at, text) =>
+    `AccountNo;Ccy;PostDate;Remarks;AdditionalDesc;Credit Amount;Debit Amount;Close Balance\n1234562;IDR;${year}-${month}-${day} ${at};${text};;${amount};0;${amount}`;
+  await load(timed(time, 'MCM  DARI SITI'));
+  expect(
+    (await load(timed(time.slice(0, 5), 'MCM DARI SITI '))).preview
+  ).toContain('1 already imported');
+  await load(
+    `Account No,Date,Description,Debit,Credit\n0001234562,${day}/${month}/${year},DARI SITI,.00,${amount}.00`
+  );
+  expect(await outcomesOf(amount)).toEqual(['credited']);
 });
 
 test('a pending row credits, and its booking days later does not', async () => {

@@ -1,23 +1,20 @@
-import { hash } from 'node:crypto';
-import { BANK_NAMES, DAY_MS } from '@topup/contract';
+import { BANK_NAMES } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import { accountKey } from '../banks/accountKey';
-import { whyNotDeposit } from '../banks/statements/creditRow';
-import type { CreditRow, Statement } from '../banks/statements/creditRow';
+import type { Statement } from '../banks/statements/creditRow';
 import type { DbAndClock } from '../db/database';
-import { inSlices } from '../sheets/inSlices';
 import { FileError } from '../sheets/table';
 import { groupBy } from '../util/groupBy';
-import { storable } from '../util/storable';
 import { matchEach, mismatch } from './matchPayment';
 import type { Arrival } from './pair';
 import { planSightings, recordSightings } from './recordSightings';
-import type { PaidTime, Sighting } from './sighting';
+import { rowSightings } from './rowSightings';
+import type { RowSource } from './rowSightings';
+import type { Sighting } from './sighting';
 import type { OwnAccount } from './sources';
 
 /** Each is a lock, held for one short commit. */
 const AMOUNTS_PER_STEP = 250;
-const TEXT_MAX_LENGTH = 200;
 
 export const STATEMENT_IMPORTED = 'statement imported';
 
@@ -31,6 +28,8 @@ export const OUTCOMES = {
 } as const;
 export type Outcome = keyof typeof OUTCOMES;
 export type Tally = Record<Outcome, number>;
+
+const NOTHING_YET = { credited: 0, held: 0, paired: 0, known: 0 };
 
 export function describeTally(tally: Tally): string {
   const parts = Object.entries(OUTCOMES).flatMap(([outcome, words]) => {
@@ -71,72 +70,6 @@ export function forOwnAccounts(
   return { ...statement, credits };
 }
 
-function paidTime({ day, time, paidOn }: CreditRow, now: Date): PaidTime {
-  if (time && (paidOn ?? day) === day) {
-    const at = new Date(`${day}T${time}+07:00`);
-    return { paidFrom: at, paidUntil: at, isDayOnly: false, isBooking: true };
-  }
-  const paidFrom = new Date(`${paidOn ?? day}T00:00+07:00`);
-  // It had been paid by the time that it was first seen.
-  const untilMs = Math.min(+paidFrom + DAY_MS - 1, +now);
-  const paidUntil = new Date(Math.max(untilMs, +paidFrom));
-  return { paidFrom, paidUntil, isDayOnly: true, isBooking: !paidOn };
-}
-
-/** What saving a file again cannot change: a spreadsheet drops seconds, zeros and spaces. */
-function identityOf({ account, day, time, paidOn, sen, text, id }: CreditRow) {
-  const letters = text.toUpperCase().replace(/[^A-Z]/g, '');
-  const digits = text.replace(/[^1-9]/g, '');
-  const parts = [account, day ?? paidOn, time?.slice(0, 5), sen, id];
-  return [...parts, letters, digits].join();
-}
-
-type RowSource = 'statement' | 'snap';
-
-async function toSightings(
-  { method, layout, credits }: Statement,
-  source: RowSource,
-  now: Date
-) {
-  const tally: Tally = {
-    credited: 0,
-    held: 0,
-    paired: 0,
-    known: 0,
-    pending: 0,
-    notDeposit: 0,
-  };
-  const sightings: Sighting[] = [];
-  // Identical rows are separate payments.
-  const occurrences = new Map<string, number>();
-  await inSlices(credits, (row) => {
-    if (whyNotDeposit(row)) tally.notDeposit += 1;
-    else if (!row.day && !row.paidOn) tally.pending += 1;
-    else {
-      const kind = row.day ? source : 'pending_row';
-      const identity = hash(
-        'sha1',
-        [kind, method, layout, identityOf(row)].join(),
-        'base64url'
-      );
-      const occurrence = (occurrences.get(identity) ?? 0) + 1;
-      occurrences.set(identity, occurrence);
-      sightings.push({
-        source: kind,
-        layout,
-        key: `${identity}#${occurrence}`,
-        method,
-        account: row.account,
-        amount: row.sen / 100,
-        ...paidTime(row, now),
-        reference: null,
-        payer: storable(row.text, TEXT_MAX_LENGTH),
-      });
-    }
-  });
-  return { tally, sightings };
-}
-
 /** Rows of one amount stay together, so that each pairs with the payment nearest to it. */
 function* inSteps(sightings: Sighting[]): Generator<Sighting[]> {
   for (const own of groupBy(sightings, ({ source }) => source).values()) {
@@ -171,7 +104,12 @@ export async function previewStatement(
   { db, now }: DbAndClock,
   statement: Statement
 ): Promise<{ tally: Tally; rows: PreviewRow[] }> {
-  const { tally, sightings } = await toSightings(statement, 'statement', now());
+  const { leftOut, sightings } = await rowSightings(
+    statement,
+    'statement',
+    now()
+  );
+  const tally = { ...NOTHING_YET, ...leftOut };
   const rows: PreviewRow[] = [];
   const taken = new Set<string>();
   for (const step of inSteps(sightings)) {
@@ -201,7 +139,8 @@ export async function importStatement(
   source: RowSource = 'statement'
 ): Promise<Tally> {
   const { db, now } = parts;
-  const { tally, sightings } = await toSightings(statement, source, now());
+  const { leftOut, sightings } = await rowSightings(statement, source, now());
+  const tally = { ...NOTHING_YET, ...leftOut };
   for (const step of inSteps(sightings)) {
     const { arrivals, due } = await db
       .transaction()

@@ -1,4 +1,4 @@
-import { commit } from '../db/commit';
+import { commit, orBusy } from '../db/commit';
 import type { DbAndClock, Trx } from '../db/database';
 import type { Row, Source } from '../db/tables';
 import { matchPayment } from './matchPayment';
@@ -44,6 +44,6 @@ export async function hearPayment(
   source: 'hook' | 'snap',
   report: PaymentReport
 ): Promise<Row<'payments'>> {
-  await noteHeard(db, { source, method: report.method }, now());
+  await orBusy(noteHeard(db, { source, method: report.method }, now()));
   return commit(db, (trx) => receivePayment(trx, source, report, now()));
 }

@@ -113,5 +113,7 @@ export function parseWhen(
     ? dayIfReal(Number(year.padStart(4, '20')), month, Number(parts.day))
     : lastDayUpTo(latest, month, Number(parts.day));
   const time = clock && readClock(clock);
-  return day && time !== undefined ? { day, time } : null;
+  if (!day || time === undefined) return null;
+  // Midnight is what a bank or a spreadsheet writes for a day with no time.
+  return { day, time: time === '00:00:00' ? null : time };
 }

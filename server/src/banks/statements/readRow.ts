@@ -48,7 +48,7 @@ function readAmounts(
     const [credit, debit] = [places.credit, places.debit].map(([at = 0] = []) =>
       readSen(place, cells[at])
     );
-    if (credit === null && debit === null) {
+    if (!credit && !debit && (credit === null || debit === null)) {
       throw new FileError(`${place}: the row has no amount.`);
     }
     return { credit: credit ?? 0, debit: Math.abs(debit ?? 0) };

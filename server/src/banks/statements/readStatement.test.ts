@@ -164,6 +164,13 @@ test.each([
     /Line 2: .*cannot be told from its month/,
   ],
   ['a rounded amount', 'bni.csv', /75,106\.00/, '7.51E+04', /not an amount/],
+  [
+    'an emptied amount',
+    'mandiri-semicolon.csv',
+    /;200163\.00/,
+    ';',
+    /Line 2: the row has no amount/,
+  ],
   ['dollars', 'mandiri-semicolon.csv', /IDR/g, 'USD', /not in rupiah/],
   [
     'a month-first date',
