@@ -1,5 +1,6 @@
 import type { Database } from '../db/database';
 import { inSlices } from '../sheets/inSlices';
+import { groupBy } from '../util/groupBy';
 import { describedOffers, kindOf } from './manageOffers';
 import type { DescribedOffer } from './manageOffers';
 
@@ -74,19 +75,6 @@ function costsAgree(one: DescribedOffer, other: DescribedOffer): boolean {
     Math.max(one.cost, other.cost) <=
     COST_RATIO_MAX * Math.min(one.cost, other.cost)
   );
-}
-
-function groupBy<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)?.push(item);
-  }
-  return groups;
 }
 
 function rank({ supplierPosition, supplierId }: DescribedOffer): number {
