@@ -1,6 +1,4 @@
-import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import { Command } from 'commander';
 import { applyPlan } from '../server/src/catalogue/priceList/applyPlan';
 import { NEW_CATALOGUE } from '../server/src/catalogue/priceList/currentCatalogue';
@@ -37,6 +35,7 @@ import type { ListChoices } from '../server/src/db/tables';
 import { COMMAND_LINE, recordAudit } from '../server/src/staff/auditLog';
 import { SetupError } from '../server/src/util/errors';
 import { hasDatabase, setting, withDatabase } from './environment';
+import { readLimited } from './readLimited';
 
 interface Options extends ListChoices {
   dryRun?: true;
@@ -49,19 +48,6 @@ const SUPPLIER_OPTION = [
   '--supplier <name>',
   'whose it is; the first supplier by default',
 ] as const;
-
-function fileProblem(verb: string, path: string) {
-  return (error: NodeJS.ErrnoException): never => {
-    throw new SetupError(`Cannot ${verb} ${path} (${error.code}).`);
-  };
-}
-
-/** Reads one byte past the limit and no more, which is enough to refuse the file. */
-function readLimited(path: string): Promise<Buffer> {
-  return buffer(createReadStream(path, { end: FILE_MAX_BYTES })).catch(
-    fileProblem('read', path)
-  );
-}
 
 function supplierOf(db: Database, { supplier }: ListChoices) {
   return findSupplier(db, supplier, setting('SUPPLIER_NAME'));
@@ -171,7 +157,10 @@ catalogueCommand
   .option('--operator <name>', 'for the rows that name no operator')
   .option('--reason <text>', 'for the audit log', 'topup catalogue import')
   .action(async (path: string, options: Options) => {
-    const planner = await readImport(await readLimited(path), options);
+    const planner = await readImport(
+      await readLimited(path, FILE_MAX_BYTES),
+      options
+    );
     printPlan(
       await (options.dryRun ? preview : apply)(planner, options),
       options
@@ -253,6 +242,8 @@ catalogueCommand
     if (supplier.id === null)
       throw new SetupError(`There is no supplier ${supplier.name}.`);
     const csv = writePriceList(products);
-    if (path) await writeFile(path, csv).catch(fileProblem('write', path));
-    else process.stdout.write(csv);
+    if (!path) return void process.stdout.write(csv);
+    await writeFile(path, csv).catch(({ code }: NodeJS.ErrnoException) => {
+      throw new SetupError(`Cannot write ${path} (${code}).`);
+    });
   });

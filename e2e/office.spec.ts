@@ -200,7 +200,7 @@ test('every page of the menu passes the accessibility rules', async ({
 }) => {
   await signIn(page);
   const links = await page.getByRole('navigation').getByRole('link').all();
-  expect(links).toHaveLength(10);
+  expect(links).toHaveLength(14);
   for (const link of links) {
     await page.goto(await link.getAttribute('href'));
     const { violations } = await new AxeBuilder({ page }).analyze();
