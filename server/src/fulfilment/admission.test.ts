@@ -36,11 +36,7 @@ async function cutLink() {
 
 describe('while the balance route answers', () => {
   test.each([
-    [
-      'serves a page',
-      () => sandbox.setSupplier('maintenance'),
-      'an error page',
-    ],
+    ['serves a page', () => sandbox.setSupplier('maintenance'), 'with errors'],
     ['gives no answer', () => (link.meddle = () => undefined), 'Not answering'],
     [
       'refuses our login',

@@ -6,6 +6,7 @@ import { later } from '../util/time';
 import { IS_INHERITED } from './caseFile';
 import type { Dispatcher } from './dispatch';
 import { isTakingOrders } from './failOver';
+import { capacityOf } from './presence';
 import { SEND_WITHIN_MS } from './schedule';
 
 /** How long a customer is kept waiting for a supplier that is known to be failing. */
@@ -43,7 +44,8 @@ const selectMovable = prepared<[number], { reference: number }>(
 /** Ends the attempts that no send can have reached the supplier with, and that can wait no longer or need not. */
 export async function expireUnsent({ db, now, supplier, settle }: Dispatcher) {
   const giveUp = { source: 'expiry', read: () => NEVER_SENT } as const;
-  if (!supplier.isTakingOrders) {
+  // While a trial is due, one of them is about to be it.
+  if (capacityOf(supplier, 'single') === 0) {
     for (const { reference } of await selectMovable(db, supplier.id)) {
       await settle({ ...giveUp, reference, isOnlyToMove: true });
     }
