@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { DEMO_STAFF } from '../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../sandbox/src/demoStaff';
 import { serveLocally } from '../sandbox/src/serveLocally';
 import { expect, test } from './testing/fixtures';
 

@@ -1,5 +1,5 @@
 import { bcaStatement } from '../sandbox/src/bank/transfers';
-import { DEMO_STAFF } from '../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../sandbox/src/demoStaff';
 import { expect, test } from './testing/fixtures';
 
 test.describe('on a small phone, in Indonesian', () => {

@@ -4,7 +4,7 @@ import { delimiter, dirname, join, resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 import { Agent, setGlobalDispatcher } from 'undici';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { DEMO_STAFF } from '../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../sandbox/src/demoStaff';
 import { postPayment } from '../sandbox/src/paymentListener';
 import {
   customerClient,

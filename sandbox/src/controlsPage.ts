@@ -1,5 +1,5 @@
 import { DEPOSIT_METHODS } from '@topup/contract';
-import { DEMO_STAFF } from './demoSettings';
+import { DEMO_STAFF } from './demoStaff';
 import { SUPPLIER_MODES } from './supplier/badDays';
 import { SCRIPTS } from './supplier/scripts';
 import { WORDING_NAMES } from './supplier/h2h/wordings';

@@ -13,7 +13,6 @@ export const SUPPLIER_CREDENTIALS = {
   pin: '1234',
   password: 'sandbox',
 };
-export const DEMO_STAFF = { username: 'demo', password: 'play-money' };
 export const SMS_PASSWORD = 'sandbox';
 export const CALLBACK_SECRET = 'sandbox-callback-secret';
 export const NOTICE_SECRET = 'sandbox-notice-secret';

@@ -5,7 +5,7 @@ import type { Database, Trx } from '../../server/src/db/database';
 import { lockName } from '../../server/src/db/lockName';
 import { hashPassword } from '../../server/src/staff/accounts';
 import { loadDemoCatalogue } from './catalogue/demoCatalogue';
-import { DEMO_STAFF } from './demoSettings';
+import { DEMO_STAFF } from './demoStaff';
 import type { SupplierMode } from './supplier/badDays';
 import type { WordingName } from './supplier/h2h/wordings';
 

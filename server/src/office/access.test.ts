@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DEMO_STAFF } from '../../../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../../../sandbox/src/demoStaff';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
 import { addStaff, disableStaff, resetStaff } from '../staff/accounts';
 import { PAGES } from './pages';

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import {
   CALLBACK_SECRET,
-  DEMO_STAFF,
   HOOK_SECRET,
 } from '../../../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../../../sandbox/src/demoStaff';
 import { postPayment } from '../../../sandbox/src/paymentListener';
 import { httpClient, PIN } from '../../../sandbox/src/testing/client';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';

@@ -1,4 +1,4 @@
-import { DEMO_STAFF } from '../../../../sandbox/src/demoSettings';
+import { DEMO_STAFF } from '../../../../sandbox/src/demoStaff';
 
 type Fields = Record<string, string>;
 
