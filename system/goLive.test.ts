@@ -193,7 +193,9 @@ describe('following the go-live page', () => {
     expect(metrics).toContain(
       'topup_waiting_for_staff{queue="flaggedOrders"} 0'
     );
-    expect(metrics).toMatch(/topup_supplier_balance_rupiah \d+/);
+    expect(metrics).toMatch(
+      /topup_supplier_balance_rupiah\{supplier="main"\} \d+/
+    );
     expect(metrics).not.toContain(settings.SUPPLIER_CALLBACK_SECRET);
   });
 
