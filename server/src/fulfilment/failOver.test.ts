@@ -1,6 +1,6 @@
 import { DAY_MS } from '@topup/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { randomPhone } from '../../../sandbox/src/testing/client';
+import { eventually, randomPhone } from '../../../sandbox/src/testing/client';
 import { sendCallback } from '../../../sandbox/src/testing/supplierLink';
 import { readBooks } from '../books/readBooks';
 import { signInToOffice } from '../office/testing/staffClient';
@@ -306,6 +306,11 @@ test('a supplier that has left orders in doubt gets a trial only once a minute, 
   first.link.meddle = (call, deliver) => (call.refID ? undefined : deliver());
   for (let lost = 0; lost < 5; lost += 1) await sent();
   first.link.meddle = (_, deliver) => deliver();
+  // Until the queues are read again, the last of those still fills the trial's one place.
+  const stale = await sandbox.context.admission.queues();
+  await eventually(
+    async () => (await sandbox.context.admission.queues()) !== stale
+  );
   vi.setSystemTime(Date.now() + 59_000);
   expect((await stateOf(await sent()))[2]).toEqual([0, 1, 0]);
   vi.setSystemTime(Date.now() + 1000);
