@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
-import { shopStrings } from '../strings/shop';
+import { pricingStrings } from '../strings/pricing';
 import { spacing } from '../theme';
 import {
   Button,
@@ -13,10 +13,10 @@ import {
   Text,
   usePullToRefresh,
 } from './common';
-import { RemovePriceDialog, SavedPriceRow, useSavedPrices } from './receipt';
+import { RemovePriceDialog, SavedPriceRow, useSavedPrices } from './pricing';
 
 export function SavedPricesScreen({ navigation }: ScreenProps<'SavedPrices'>) {
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const { data: prices, error, refresh } = useSavedPrices();
   const [removing, setRemoving] = useState<SavedPrice>();
 

@@ -8,7 +8,7 @@ import { orderStrings } from '../strings/orders';
 import { categoryText } from '../utils/categories';
 import { isFlagged, standingOf } from '../utils/saleChanges';
 import { Button, NotLoaded, Notice, Screen } from './common';
-import { SellingPriceControl } from './receipt';
+import { SellingPriceControl } from './pricing';
 import {
   CorrectionNotice,
   FlaggedNotice,

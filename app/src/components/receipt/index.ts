@@ -1,10 +1,5 @@
 export { Paper } from './components/Paper';
-export { RemovePriceDialog } from './components/RemovePriceDialog';
 export { SaleReceipt } from './components/SaleReceipt';
-export { SavedPriceRow } from './components/SavedPriceRow';
-export { SellingPriceControl } from './components/SellingPriceControl';
-export { SellingPriceDialog } from './components/SellingPriceDialog';
 export { ShareButtons } from './components/ShareButtons';
 export { useSaveShop } from './hooks/useSaveShop';
-export { useSavedPrices } from './hooks/useSavedPrices';
 export { useShareText } from './hooks/useShareText';

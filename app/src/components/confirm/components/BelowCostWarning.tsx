@@ -3,7 +3,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { orderStrings } from '../../../strings/orders';
 import { Notice } from '../../common';
-import { useSavedPrices } from '../../receipt';
+import { useSavedPrices } from '../../pricing';
 
 interface BelowCostWarningProps {
   product: Product;

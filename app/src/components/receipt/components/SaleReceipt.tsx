@@ -8,9 +8,9 @@ import { receiptStrings } from '../../../strings/receipt';
 import { spacing } from '../../../theme';
 import { isFlagged } from '../../../utils/saleChanges';
 import { Button, Checkbox, Notice } from '../../common';
+import { SellingPriceDialog } from '../../pricing';
 import { useReceipt } from '../hooks/useReceipt';
 import { ReceiptPaper } from './ReceiptPaper';
-import { SellingPriceDialog } from './SellingPriceDialog';
 
 interface SaleReceiptProps {
   sale: Transaction;

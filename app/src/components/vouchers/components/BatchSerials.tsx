@@ -14,7 +14,7 @@ import {
   RowSpace,
   usePullToRefresh,
 } from '../../common';
-import { SellingPriceControl } from '../../receipt';
+import { SellingPriceControl } from '../../pricing';
 import { BATCH_STATES } from '../../../utils/batchTally';
 import type { Batch } from '../../../utils/batchTally';
 import { BatchProgress } from './BatchProgress';

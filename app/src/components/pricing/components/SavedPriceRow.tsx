@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { shopStrings } from '../../../strings/shop';
+import { pricingStrings } from '../../../strings/pricing';
 import { colors, radii, spacing } from '../../../theme';
 import { IconButton, IconTile, Text, categoryIcon } from '../../common';
 import { Margin } from './Margin';
@@ -14,7 +14,7 @@ interface SavedPriceRowProps {
 }
 
 export function SavedPriceRow({ saved, onRemove }: SavedPriceRowProps) {
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const format = useFormat();
   return (
     <View style={styles.row}>

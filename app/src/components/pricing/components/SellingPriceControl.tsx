@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
-import { shopStrings } from '../../../strings/shop';
+import { pricingStrings } from '../../../strings/pricing';
 import { spacing } from '../../../theme';
 import { Button, Card, Text } from '../../common';
 import { Margin } from './Margin';
@@ -18,7 +18,7 @@ interface SellingPriceControlProps {
 
 /** Absent unless the transaction succeeded. */
 export function SellingPriceControl(sale: SellingPriceControlProps) {
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
   const [isEditing, setIsEditing] = useState(false);

@@ -1,7 +1,7 @@
 import type { SavedPrice } from '@topup/contract';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
-import { shopStrings } from '../../../strings/shop';
+import { pricingStrings } from '../../../strings/pricing';
 import { Button, ButtonRow, Dialog, ErrorNotice } from '../../common';
 import { useRemoveSavedPrice } from '../hooks/useSavedPrices';
 
@@ -12,7 +12,7 @@ interface RemovePriceDialogProps {
 
 export function RemovePriceDialog({ saved, onClose }: RemovePriceDialogProps) {
   const common = useStrings(commonStrings);
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const remove = useRemoveSavedPrice(onClose);
   return (
     <Dialog

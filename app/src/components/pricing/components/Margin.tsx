@@ -1,7 +1,7 @@
 import type { Rupiah } from '@topup/contract';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
-import { shopStrings } from '../../../strings/shop';
+import { pricingStrings } from '../../../strings/pricing';
 import { Badge } from '../../common';
 
 interface MarginProps {
@@ -10,7 +10,7 @@ interface MarginProps {
 }
 
 export function Margin({ cost, sellPrice }: MarginProps) {
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const size = useFormat().rupiah(Math.abs(sellPrice - cost));
   if (sellPrice === cost) {
     return <Badge tone="secondary" icon="tag" label={strings.atCost} />;

@@ -7,7 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
-import { shopStrings } from '../../../strings/shop';
+import { pricingStrings } from '../../../strings/pricing';
 import { spacing } from '../../../theme';
 import {
   AmountField,
@@ -38,7 +38,7 @@ export function SellingPriceDialog({
   ...sale
 }: SellingPriceDialogProps) {
   const common = useStrings(commonStrings);
-  const strings = useStrings(shopStrings);
+  const strings = useStrings(pricingStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
   const save = useSaveSellingPrice(sale);
