@@ -13,6 +13,9 @@ import { attempts } from './migrations/007-attempts';
 import { offers } from './migrations/008-offers';
 import { priceLists } from './migrations/009-price-lists';
 import { sightings } from './migrations/010-sightings';
+import { counter } from './migrations/011-counter';
+import { staffRoles } from './migrations/012-staff-roles';
+import { alarms } from './migrations/013-alarms';
 import { STANDARD_CATEGORIES } from './standardCategories';
 
 function script(text: string): Migration {
@@ -30,6 +33,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-offers': script(offers),
   '009-price-lists': script(priceLists),
   '010-sightings': script(sightings),
+  '011-counter': script(counter),
+  '012-staff-roles': script(staffRoles),
+  '013-alarms': script(alarms),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

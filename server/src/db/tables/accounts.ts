@@ -20,6 +20,8 @@ export interface AccountTables {
     balance: ColumnType<Rupiah, never, never>;
     balanceVersion: ColumnType<number, never, never>;
     createdAt: Date;
+    /** By staff. Nothing can be spent meanwhile. */
+    frozenAt: Date | null;
     deletionRequestedAt: Date | null;
     erasedAt: Date | null;
   };

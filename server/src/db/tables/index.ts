@@ -1,10 +1,12 @@
 import type { Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
 import type { CatalogueTables } from './catalogue';
 import type { OfficeTables } from './office';
 import type { PaymentTables } from './payments';
 import type { SaleTables } from './sales';
 
+export type * from './alerts';
 export type * from './catalogue';
 export type * from './office';
 export type * from './payments';
@@ -16,6 +18,7 @@ export interface Tables
     CatalogueTables,
     SaleTables,
     PaymentTables,
-    OfficeTables {}
+    OfficeTables,
+    AlertTables {}
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,0 +1,3 @@
+export const counter = `
+alter table users add column frozen_at timestamptz;
+`;
