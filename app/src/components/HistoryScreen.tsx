@@ -7,13 +7,12 @@ import { useStrings } from '../hooks/useStrings';
 import { historyStrings } from '../strings/history';
 import { spacing } from '../theme';
 import { dayStartMs, toDateRange } from '../utils/dates';
-import { Notice, PagedList, Screen } from './common';
+import { Notice, PagedList, Screen, SearchField } from './common';
 import {
   FilterBar,
   HistoryRow,
   NO_FILTER,
   NoHistory,
-  SearchField,
   Totals,
   daysOf,
   orToday,
@@ -59,7 +58,11 @@ export function HistoryScreen() {
   return (
     <Screen title={strings.title} scroll={false}>
       <View style={styles.controls}>
-        <SearchField key={timesCleared} onSearch={setSearch} />
+        <SearchField
+          key={timesCleared}
+          label={strings.search}
+          onSearch={setSearch}
+        />
         <FilterBar filter={filter} onChange={setFilter} />
       </View>
       <PagedList

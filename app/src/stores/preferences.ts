@@ -8,6 +8,8 @@ export interface Preferences {
   /** Null follows the phone. */
   chosenLanguage: Language | null;
   isSnLarge: boolean;
+  /** The screen faces customers, so it shows selling prices alone. */
+  areCostsHidden: boolean;
 }
 
 const STORAGE_KEY = 'preferences';
@@ -16,6 +18,7 @@ const PHONE_LANGUAGE = phoneLanguage();
 export const usePreferences = create<Preferences>(() => ({
   chosenLanguage: null,
   isSnLarge: false,
+  areCostsHidden: false,
 }));
 
 export function currentLanguage(): Language {

@@ -4,8 +4,6 @@ export const historyStrings = defineStrings({
   en: {
     title: 'History',
     search: 'Search number or SN',
-    clearSearch: 'Clear search',
-    searchTooLong: (most: number) => `Search with at most ${most} characters.`,
     filters: 'Filters',
     dates: 'Dates',
     periods: {
@@ -45,8 +43,6 @@ export const historyStrings = defineStrings({
   id: {
     title: 'Riwayat',
     search: 'Cari nomor atau SN',
-    clearSearch: 'Hapus pencarian',
-    searchTooLong: (most) => `Cari dengan paling banyak ${most} karakter.`,
     filters: 'Filter',
     dates: 'Tanggal',
     periods: {

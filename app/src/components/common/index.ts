@@ -33,6 +33,7 @@ export { RowSpace } from './RowSpace';
 export { Screen } from './Screen';
 export { ScreenAids } from './ScreenAids';
 export type { CodeAidProps, PaymentAidProps } from './ScreenAids';
+export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { SerialNumber } from './SerialNumber';

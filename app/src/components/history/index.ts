@@ -1,7 +1,6 @@
 export { FilterBar } from './components/FilterBar';
 export { HistoryRow } from './components/HistoryRow';
 export { NoHistory } from './components/NoHistory';
-export { SearchField } from './components/SearchField';
 export { Totals } from './components/Totals';
 export { useHistory } from './hooks/useHistory';
 export { useSalesReport } from './hooks/useSalesReport';

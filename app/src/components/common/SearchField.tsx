@@ -1,10 +1,13 @@
 import { SEARCH_MAX_LENGTH, cleanPasted } from '@topup/contract';
 import { useEffect, useState } from 'react';
-import { useStrings } from '../../../hooks/useStrings';
-import { historyStrings } from '../../../strings/history';
-import { IconButton, TextField } from '../../common';
+import { useStrings } from '../../hooks/useStrings';
+import { commonStrings } from '../../strings/common';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
 
 interface SearchFieldProps {
+  /** Read aloud, and shown as the placeholder. */
+  label: string;
   /** Called once typing pauses. Keep its identity stable. */
   onSearch: (text: string) => void;
 }
@@ -12,8 +15,8 @@ interface SearchFieldProps {
 const TYPING_PAUSE_MS = 300;
 
 /** Holds what is typed itself, so a keystroke re-renders no row. */
-export function SearchField({ onSearch }: SearchFieldProps) {
-  const strings = useStrings(historyStrings);
+export function SearchField({ label, onSearch }: SearchFieldProps) {
+  const strings = useStrings(commonStrings);
   const [typed, setTyped] = useState('');
   const text = cleanPasted(typed);
   const isTooLong = text.length > SEARCH_MAX_LENGTH;
@@ -28,7 +31,7 @@ export function SearchField({ onSearch }: SearchFieldProps) {
     <TextField
       hideLabel
       icon="search"
-      label={strings.search}
+      label={label}
       value={typed}
       error={isTooLong ? strings.searchTooLong(SEARCH_MAX_LENGTH) : undefined}
       autoCapitalize="none"
