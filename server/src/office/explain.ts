@@ -1,13 +1,13 @@
 import { ERROR_STATUS, MINUTE_MS, SECOND_MS } from '@topup/contract';
+import type { Language } from '@topup/contract';
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
-import {
-  Fault,
-  fileTooLarge,
-  PriceListError,
-} from '../catalogue/priceList/problems';
+import { FILE_MAX_MEGABYTES } from '../catalogue/priceList/limits';
+import { Fault, PriceListError } from '../catalogue/priceList/problems';
 import { FileError } from '../sheets/table';
 import { Refusal, StaffProblem } from '../util/errors';
+import { OwnersOnly } from './access';
+import { FRAME_STRINGS } from './strings/frame';
 import { bullets } from './view/parts';
 import type { Content } from './view/parts';
 
@@ -22,39 +22,57 @@ export function unwrap(error: unknown): unknown {
   return isWrapped ? (error.cause ?? error) : error;
 }
 
-function explainRefusal({ code, details, message }: Refusal): string {
+function explainRefusal(
+  { code, details, message }: Refusal,
+  language: Language
+): string {
+  const words = FRAME_STRINGS[language];
   switch (code) {
     case 'not_found':
-      return 'There is no such page or record.';
+      return words.noSuchPage;
     case 'service_busy':
-      return 'The database is busy or unreachable. Nothing was changed; try again.';
+      return words.busy;
     case 'outcome_unknown':
-      return 'The database did not answer, so this may or may not have been saved. Send the same form again: it takes effect only once.';
+      return words.outcomeUnknown;
     case 'rate_limited': {
       const waitMs = (details.retryAfterSeconds ?? 0) * SECOND_MS;
-      return `Too many wrong tries. Wait ${Math.ceil(waitMs / MINUTE_MS)} minutes.`;
+      return words.tooManyTries(Math.ceil(waitMs / MINUTE_MS));
     }
     default:
       return message;
   }
 }
 
-export function explain(thrown: unknown, log: Logger): Explanation {
+export function tooLarge(language: Language): Explanation {
+  return {
+    status: 413,
+    text: FRAME_STRINGS[language].tooLarge(FILE_MAX_MEGABYTES),
+  };
+}
+
+export function explain(
+  thrown: unknown,
+  { log, language }: { log: Logger; language: Language }
+): Explanation {
+  const words = FRAME_STRINGS[language];
   const error = unwrap(thrown);
-  if (error instanceof StaffProblem || error instanceof Fault) {
-    return { status: 422, text: error.message };
+  if (error instanceof OwnersOnly)
+    return { status: 403, text: words.ownersOnly };
+  if (error instanceof StaffProblem) {
+    return { status: 422, text: error.phrase[language] };
   }
+  if (error instanceof Fault) return { status: 422, text: error.message };
   if (error instanceof PriceListError) {
-    const text = ['Nothing was changed.', bullets(error.problems)];
+    const text = [words.nothingChanged, bullets(error.problems)];
     return { status: 422, text };
   }
   if (error instanceof FileError) {
-    return { status: 422, text: `Nothing was changed. ${error.message}` };
+    return { status: 422, text: `${words.nothingChanged} ${error.message}` };
   }
   const { statusCode = 500 } = error as FastifyError;
-  if (statusCode === 413) return { status: 413, text: fileTooLarge().message };
+  if (statusCode === 413) return tooLarge(language);
   if (statusCode < 500) {
-    return { status: statusCode, text: 'The form could not be read.' };
+    return { status: statusCode, text: words.unreadableForm };
   }
   const status = thrown instanceof Refusal ? ERROR_STATUS[thrown.code] : 500;
   if (status >= 500) log.error({ err: thrown }, 'back office request failed');
@@ -62,7 +80,7 @@ export function explain(thrown: unknown, log: Logger): Explanation {
     status,
     text:
       thrown instanceof Refusal
-        ? explainRefusal(thrown)
-        : 'Something went wrong. Reload the page to see how things stand.',
+        ? explainRefusal(thrown, language)
+        : words.unexpected,
   };
 }

@@ -15,3 +15,8 @@ export function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
   if (origin === undefined) return false;
   return !URL.canParse(origin) || new URL(origin).host !== host;
 }
+
+/** An address to go back to, which is never outside the office. */
+export function officeAddress(given = ''): string {
+  return /^\/office([/?][!-~]*)?$/.test(given) ? given : '/office';
+}

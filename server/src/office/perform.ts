@@ -5,6 +5,7 @@ import type { Row } from '../db/tables';
 import type { StaffAct } from '../fulfilment/byHand';
 import { actionOfForm, recordAudit } from '../staff/auditLog';
 import type { AuditEntry } from '../staff/auditLog';
+import { lockDailyLimit, requireWithinLimit } from '../staff/dailyLimit';
 import { StaffProblem } from '../util/errors';
 import { isUuid, parseSerial } from '../util/identifiers';
 import type { Visit } from './page';
@@ -16,25 +17,38 @@ const REASON_MAX_LENGTH = 300;
 /** This very form has already taken effect. */
 export class AlreadyDone extends Error {}
 
-type Effect = Pick<AuditEntry, 'userId' | 'subject' | 'detail'>;
+/** `moved` is the money that counts against support's daily limit. */
+type Effect = Pick<AuditEntry, 'userId' | 'subject' | 'detail' | 'moved'>;
 
 export function readReason({ form }: Pick<Visit, 'form'>): string {
-  return readText(form.reason, 'a reason', REASON_MAX_LENGTH);
+  return readText(
+    form.reason,
+    { en: 'a reason', id: 'alasan' },
+    REASON_MAX_LENGTH
+  );
 }
 
 /** Every action runs here: once for its form, with a reason, in one commit with its audit rows. */
 export async function perform(
-  { db, now, form, staff }: Visit,
+  { db, now, form, staff, isOwner }: Visit,
   work: (trx: Trx) => Promise<Effect | Effect[]>
 ): Promise<void> {
   const { formId = '', action = '' } = form;
-  if (!isUuid(formId)) throw new StaffProblem('Send the form again.');
+  if (!isUuid(formId))
+    throw new StaffProblem({
+      en: 'Send the form again.',
+      id: 'Kirim lagi formulirnya.',
+    });
   const reason = readReason({ form });
   await commit(db, async (trx) => {
     await lockName(trx, `form:${formId}`);
     if (await actionOfForm(trx, formId)) throw new AlreadyDone();
+    if (!isOwner) await lockDailyLimit(trx, staff.username);
+    const effects = [await work(trx)].flat();
+    const moved = effects.reduce((sum, it) => sum + (it.moved ?? 0), 0);
+    if (!isOwner) await requireWithinLimit(trx, staff.username, moved, now());
     const done = { action, reason, actor: staff.username };
-    for (const [at, effect] of [await work(trx)].flat().entries()) {
+    for (const [at, effect] of effects.entries()) {
       const once = at === 0 ? formId : null;
       await recordAudit(trx, { ...effect, ...done, formId: once }, now());
     }

@@ -1,9 +1,14 @@
-import { parseRupiah, SELL_PRICE_MAX, tidyLine } from '@topup/contract';
+import {
+  formatRupiah,
+  parseRupiah,
+  SELL_PRICE_MAX,
+  tidyLine,
+} from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
-import { notFound, StaffProblem } from '../util/errors';
+import { asPhrase, notFound, StaffProblem } from '../util/errors';
+import type { Phrase } from '../util/errors';
 import { isUuid } from '../util/identifiers';
 import type { Texts } from './page';
-import { rupiah } from './view/format';
 
 /** Keeps the single text values of a query or body, without the NUL that PostgreSQL refuses. */
 export function textsOf(values: unknown): Texts {
@@ -21,40 +26,52 @@ export function requireUuid(text = ''): string {
 
 export function readOptionalText(
   typed: string | undefined,
-  what: string,
+  what: Phrase | string,
   maxLength: number
 ): string {
   const text = tidyLine(typed ?? '');
   if (text.length > maxLength) {
-    throw new StaffProblem(`Give ${what} of at most ${maxLength} characters.`);
+    throw new StaffProblem({
+      en: `Give ${asPhrase(what).en} of at most ${maxLength} characters.`,
+      id: `Isi ${asPhrase(what).id} dengan paling banyak ${maxLength} karakter.`,
+    });
   }
   return text;
 }
 
 export function readText(
   typed: string | undefined,
-  what: string,
+  what: Phrase | string,
   maxLength: number
 ): string {
   const text = readOptionalText(typed, what, maxLength);
-  if (!text) throw new StaffProblem(`Give ${what}.`);
+  if (!text)
+    throw new StaffProblem({
+      en: `Give ${asPhrase(what).en}.`,
+      id: `Isi ${asPhrase(what).id}.`,
+    });
   return text;
 }
 
 export function readAmount(typed = ''): Rupiah {
   const amount = parseRupiah(typed);
   if (amount && amount <= SELL_PRICE_MAX) return amount;
-  throw new StaffProblem(
-    `Give a whole amount from Rp1 to ${rupiah(SELL_PRICE_MAX)}, such as 50.000.`
-  );
+  throw new StaffProblem({
+    en: `Give a whole amount from Rp1 to ${formatRupiah(SELL_PRICE_MAX, 'en')}, such as 50.000.`,
+    id: `Isi jumlah bulat dari Rp1 sampai ${formatRupiah(SELL_PRICE_MAX, 'id')}, misalnya 50.000.`,
+  });
 }
 
 export function readChoice<Choice extends string>(
   typed: string | undefined,
   choices: readonly Choice[],
-  what: string
+  what: Phrase | string
 ): Choice {
   const choice = choices.find((each) => each === typed);
-  if (choice === undefined) throw new StaffProblem(`Choose ${what}.`);
+  if (choice === undefined)
+    throw new StaffProblem({
+      en: `Choose ${asPhrase(what).en}.`,
+      id: `Pilih ${asPhrase(what).id}.`,
+    });
   return choice;
 }

@@ -1,28 +1,31 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { FILE_MAX_BYTES } from '../catalogue/priceList/limits';
-import { fileTooLarge } from '../catalogue/priceList/problems';
+
 import { loadCatalogue } from '../catalogue/priceList/storedCatalogue';
 import { writePriceList } from '../catalogue/priceList/writePriceList';
 import type { Context } from '../context';
 import { findStaffSession, signOutStaff } from '../staff/sessions';
 import { notFound } from '../util/errors';
 import { secretsMatch } from '../util/secrets';
-import { explain } from './explain';
+import { OwnersOnly } from './access';
+import { explain, tooLarge } from './explain';
 import { isFromAnotherSite, SECURITY_HEADERS } from './guards';
+import { addLanguageSwitch, languageOf } from './language';
 import { PAGES } from './pages';
 import { textsOf } from './readForm';
 import { sendProblem } from './sendPage';
 import { servePage } from './servePage';
 import { addSignInRoutes, SESSION_COOKIE } from './signInRoutes';
+import { FRAME_STRINGS } from './strings/frame';
 import { STYLESHEET } from './view/stylesheet';
 
-const NOT_OUR_FORM = {
-  status: 403,
-  text: 'That form did not come from this session of the back office. Nothing was changed.',
-};
+function refuseForm(reply: FastifyReply, { settings }: Context) {
+  const text = FRAME_STRINGS[languageOf(reply.request)].notOurForm;
+  return sendProblem(reply, { status: 403, text }, settings);
+}
 
 async function addStaffRoutes(app: FastifyInstance, context: Context) {
   const { settings } = context;
@@ -34,8 +37,7 @@ async function addStaffRoutes(app: FastifyInstance, context: Context) {
     const { 'content-length': length, 'content-type': type } = request.headers;
     const isUpload = type?.startsWith('multipart/');
     if (isUpload && Number(length) > FILE_MAX_BYTES * 1.01) {
-      const tooLarge = { status: 413, text: fileTooLarge().message };
-      return sendProblem(reply, tooLarge, settings);
+      return sendProblem(reply, tooLarge(languageOf(request)), settings);
     }
   });
   await app.register(multipart, {
@@ -46,13 +48,14 @@ async function addStaffRoutes(app: FastifyInstance, context: Context) {
     if (method !== 'POST') return;
     const { csrf = '' } = textsOf(body);
     if (!staff || !secretsMatch(csrf, staff.csrfToken)) {
-      return sendProblem(reply, NOT_OUR_FORM, settings);
+      return refuseForm(reply, context);
     }
   });
 
   for (const page of PAGES) servePage(app, context, page);
 
-  app.get('/price-list.csv', async (_request, reply) => {
+  app.get('/price-list.csv', async ({ staff }, reply) => {
+    if (staff?.role !== 'owner') throw new OwnersOnly();
     const { products } = await loadCatalogue(context.db);
     return reply
       .type('text/csv; charset=utf-8')
@@ -75,19 +78,24 @@ async function addRoutes(app: FastifyInstance, context: Context) {
   await app.register(cookie);
   await app.register(formBody);
   app.decorateRequest('staff', undefined);
-  app.setErrorHandler((error, _request, reply) =>
-    sendProblem(reply, explain(error, log), settings)
+  app.setErrorHandler((error, request, reply) =>
+    sendProblem(
+      reply,
+      explain(error, { log, language: languageOf(request) }),
+      settings
+    )
   );
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(SECURITY_HEADERS);
     if (request.method === 'POST' && isFromAnotherSite(request)) {
-      return sendProblem(reply, NOT_OUR_FORM, settings);
+      return refuseForm(reply, context);
     }
   });
 
   app.get('/style.css', (_request, reply) =>
     reply.type('text/css; charset=utf-8').send(STYLESHEET)
   );
+  addLanguageSwitch(app);
   addSignInRoutes(app, context);
   await app.register((scope) => addStaffRoutes(scope, context));
 }

@@ -1,22 +1,32 @@
+import { formatRupiah } from '@topup/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { actionOfForm } from '../staff/auditLog';
 import { notFound, Refusal } from '../util/errors';
 import { isUuid } from '../util/identifiers';
+import { actionsFor, mayOpen, OwnersOnly } from './access';
 import { explain, unwrap } from './explain';
+import { languageOf } from './language';
 import type { Page, Visit } from './page';
 import { AlreadyDone } from './perform';
 import { textsOf } from './readForm';
 import { sendPage } from './sendPage';
-import { sentence } from './view/format';
+import { FRAME_STRINGS } from './strings/frame';
+import { actionText } from './view/format';
 import { message } from './view/parts';
 
-function visitOf(context: Context, request: FastifyRequest): Visit {
-  if (!request.staff) throw new Refusal('session_invalid');
+function visitOf(context: Context, request: FastifyRequest, page: Page): Visit {
+  const { staff } = request;
+  if (!staff) throw new Refusal('session_invalid');
+  const language = languageOf(request);
   const { file } = (request.body ?? {}) as { file?: unknown };
   return {
     ...context,
-    staff: request.staff,
+    staff,
+    isOwner: staff.role === 'owner',
+    may: (action) => actionsFor(staff.role, page).has(action),
+    language,
+    rupiah: (amount) => formatRupiah(amount, language),
     id: textsOf(request.params).id ?? '',
     query: textsOf(request.query),
     form: textsOf(request.body),
@@ -25,16 +35,15 @@ function visitOf(context: Context, request: FastifyRequest): Visit {
 }
 
 /** Read from the audit log, so that "done" is only ever said of what was done. */
-async function doneNotice({ db, query: { done = '', again } }: Visit) {
+async function doneNotice({ db, language, query }: Visit) {
+  const { done = '', again } = query;
   if (!isUuid(done)) return null;
   const action = await actionOfForm(db, done);
   if (!action) return null;
+  const text = actionText(action, language);
   return again
-    ? message(
-        'waiting',
-        `That form had already been sent (${action}). Nothing more was done.`
-      )
-    : message('good', `${sentence(action)}.`);
+    ? message('waiting', FRAME_STRINGS[language].alreadySent(text))
+    : message('good', `${text}.`);
 }
 
 function goOn(reply: FastifyReply, address: string, outcome: object) {
@@ -47,20 +56,25 @@ function goOn(reply: FastifyReply, address: string, outcome: object) {
 }
 
 export function servePage(app: FastifyInstance, context: Context, page: Page) {
-  const { settings, log } = context;
-  const actions = new Map(Object.entries(page.actions ?? {}));
+  const { settings } = context;
+  // Before the body is read.
+  const onRequest = async ({ staff }: FastifyRequest) => {
+    if (!staff || !mayOpen(staff.role, page)) throw new OwnersOnly();
+  };
 
-  app.get(page.path, async (request, reply) => {
-    const visit = visitOf(context, request);
+  app.get(page.path, { onRequest }, async (request, reply) => {
+    const visit = visitOf(context, request, page);
     const view = await page.render(visit);
     return sendPage(reply, view, settings, await doneNotice(visit));
   });
 
-  const options = { bodyLimit: page.bodyLimitBytes };
+  const options = { onRequest, bodyLimit: page.bodyLimitBytes };
   app.post(page.path, options, async (request, reply) => {
-    const visit = visitOf(context, request);
-    const action = actions.get(visit.form.action ?? '');
+    const visit = visitOf(context, request, page);
+    const name = visit.form.action ?? '';
+    const action = actionsFor(visit.staff.role, page).get(name);
     if (!action) {
+      if (actionsFor('owner', page).has(name)) throw new OwnersOnly();
       if (!page.hasPreview) throw notFound();
       return sendPage(reply, await page.render(visit), settings);
     }
@@ -72,7 +86,7 @@ export function servePage(app: FastifyInstance, context: Context, page: Page) {
       if (unwrap(error) instanceof AlreadyDone) {
         return goOn(reply, request.url, { done, again: 'yes' });
       }
-      const { status, text } = explain(error, log);
+      const { status, text } = explain(error, visit);
       const view = await page.render(visit);
       return sendPage(reply.code(status), view, settings, message('bad', text));
     }

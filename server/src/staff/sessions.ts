@@ -2,6 +2,7 @@ import { verify } from '@node-rs/argon2';
 import { HOUR_MS, MINUTE_MS } from '@topup/contract';
 import { spendTry } from '../accounts/rateLimit';
 import type { DbAndClock } from '../db/database';
+import type { Role } from '../db/tables';
 import { hashToken, keyedHash, newToken } from '../util/secrets';
 import { later } from '../util/time';
 import { hashPassword, newPassword, normaliseUsername } from './accounts';
@@ -13,6 +14,7 @@ const GUESSES_PER_ADDRESS = 30;
 
 export interface StaffSession {
   username: string;
+  role: Role;
   tokenHash: string;
   /** Only a page of this session knows it, so a form that carries it is ours. */
   csrfToken: string;
@@ -87,7 +89,7 @@ export async function findStaffSession(
   const found = await db
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['username', 'tokenHash'])
+    .select(['username', 'role', 'tokenHash'])
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now())
     .where('disabledAt', 'is', null)

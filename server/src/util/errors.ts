@@ -1,5 +1,5 @@
 import { BATCH_MAX, DEPOSIT_MAX, DEPOSIT_MIN } from '@topup/contract';
-import type { ErrorCode, ErrorDetails } from '@topup/contract';
+import type { ErrorCode, ErrorDetails, Language } from '@topup/contract';
 
 const MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The request is not valid',
@@ -70,5 +70,19 @@ export function notFound(): Refusal {
 /** Something the operator must put right. Commands print its message and no stack. */
 export class SetupError extends Error {}
 
+/** The same words in each language. */
+export type Phrase = Record<Language, string>;
+
+export function asPhrase(text: Phrase | string): Phrase {
+  return typeof text === 'string' ? { en: text, id: text } : text;
+}
+
 /** Staff can put this right. Nothing has changed. */
-export class StaffProblem extends Error {}
+export class StaffProblem extends Error {
+  readonly phrase: Phrase;
+
+  constructor(phrase: Phrase | string) {
+    super(asPhrase(phrase).en);
+    this.phrase = asPhrase(phrase);
+  }
+}

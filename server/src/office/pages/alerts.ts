@@ -5,7 +5,7 @@ import type { AlertKind, Claim, Row } from '../../db/tables';
 import { acceptContradiction } from '../../fulfilment/byHand';
 import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
-import type { Page, Visit } from '../page';
+import type { ActionName, Page, Visit } from '../page';
 import { perform, performOnSale } from '../perform';
 import { actionForm } from '../view/forms';
 import {
@@ -112,7 +112,7 @@ export function alertSection(
 ) {
   const { claim } = alert;
   const [heading, advice] = ADVICE[alert.kind];
-  const form = (action: string, button: string) =>
+  const form = (action: ActionName, button: string) =>
     actionForm(visit, { action, button, target: String(alert.id) });
   return section(
     heading,

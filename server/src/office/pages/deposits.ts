@@ -37,7 +37,7 @@ export const depositsPage: Page = {
         table(items, 'No deposit matches.', [
           ['Created', (row) => jakartaTime(row.createdAt)],
           ['Reference', (row) => identifier(row.reference)],
-          ['User', userLink],
+          ['User', (row) => userLink(visit, row)],
           ['Method', (row) => methodName(row.method)],
           [
             'Account',

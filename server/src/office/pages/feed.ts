@@ -23,7 +23,7 @@ import { notFound } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
 import { explain } from '../explain';
-import type { Page, Visit } from '../page';
+import type { ActionName, Page, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint, requireUnchanged } from '../staleForms';
 import { sentence } from '../view/format';
@@ -71,7 +71,7 @@ export const feedPage: Page = {
   path: '/price-list/feeds/:id',
   async render(visit) {
     const { supplier, feed, plan } = await latestFeed(visit.db, visit.id);
-    const form = (action: string, button: string, shown: unknown) =>
+    const form = (action: ActionName, button: string, shown: unknown) =>
       actionForm(visit, {
         action,
         button,
@@ -91,7 +91,7 @@ export const feedPage: Page = {
       },
       (error: unknown) => {
         if (!(error instanceof FileError)) throw error;
-        return [message('bad', explain(error, visit.log).text), discardForm];
+        return [message('bad', explain(error, visit).text), discardForm];
       }
     );
     const state = facts({

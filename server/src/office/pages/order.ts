@@ -29,7 +29,7 @@ export const orderPage: Page = {
       body: html`${[
         facts({
           'Status': orderBadge(sale, visit.now()),
-          'User': userLink(sale),
+          'User': userLink(visit, sale),
           'Product': `${sale.productName} (${sale.productCode})`,
           'Destination': identifier(sale.destination),
           'Zone': identifier(sale.zoneId),

@@ -8,7 +8,7 @@ import {
   settleFlagged,
 } from '../../fulfilment/byHand';
 import { isFlagged } from '../../fulfilment/flags';
-import type { Page, Visit } from '../page';
+import type { ActionName, Page, Visit } from '../page';
 import { performOnSale } from '../perform';
 import { readChoice, readOptionalText, readText } from '../readForm';
 import { sentence } from '../view/format';
@@ -40,7 +40,7 @@ const CAUSE: Input = {
 /** What staff may do to this sale as it stands. */
 export function orderForms(visit: Visit, sale: Row<'sales'>) {
   const hidden = { seen: correctionMark(sale) };
-  const form = (action: string, button: string, input: Input) =>
+  const form = (action: ActionName, button: string, input: Input) =>
     actionForm(visit, { action, button, inputs: [input], hidden });
   if (sale.status === 'refunded') {
     return section(

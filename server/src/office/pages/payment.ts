@@ -32,7 +32,7 @@ const MISSES: Record<Miss, string> = {
 };
 
 function suggestionsSection(
-  { now }: Visit,
+  visit: Visit,
   { payment, suggestions }: PaymentRecord
 ) {
   if (suggestions.length === 0) return null;
@@ -42,13 +42,14 @@ function suggestionsSection(
       'Near misses, likeliest first. Check the payer, or ask for proof, before you choose one.'
     ),
     table(suggestions, '', [
-      ['User', userLink],
+      ['User', (row) => userLink(visit, row)],
       ['Deposit', (row) => identifier(row.reference)],
       ['To pay', (row) => rupiah(row.payAmount), 'figure'],
       ['Method', (row) => methodName(row.method)],
       [
         'Created',
-        (row) => `${jakartaTime(row.createdAt)}, ${depositStatus(row, now())}`,
+        (row) =>
+          `${jakartaTime(row.createdAt)}, ${depositStatus(row, visit.now())}`,
       ],
       [
         'Why',
@@ -107,7 +108,7 @@ export const paymentPage: Page = {
           Method: methodName(payment.method),
           Payer: payment.payer,
           [status === 'credited' ? 'Credited to' : 'Likeliest user']:
-            userId && userLink({ userId, name: name ?? '' }),
+            userId && userLink(visit, { userId, name: name ?? '' }),
           Deposit:
             deposit &&
             `${deposit.reference} for ${rupiah(deposit.payAmount)}, ${depositStatus(deposit, visit.now())}`,

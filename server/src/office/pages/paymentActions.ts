@@ -12,7 +12,7 @@ import {
   takeBackByHand,
 } from '../../payments/byHand';
 import type { CreditOrder } from '../../payments/byHand';
-import type { Page, Visit } from '../page';
+import type { ActionName, Page, Visit } from '../page';
 import { perform } from '../perform';
 import { requireUuid } from '../readForm';
 import { methodName, rupiah } from '../view/format';
@@ -38,7 +38,8 @@ const IF_CREDITED: Input = {
 };
 
 /** Once a phone number has been sent: its owner's name, and the deposits that the money could close. */
-async function confirmation({ db, form, now }: Visit, payment: Payment) {
+async function confirmation(visit: Visit, payment: Payment) {
+  const { db, form, now } = visit;
   const user = await userByPhone(db, form.beneficiary ?? '');
   if (!user) return undefined;
   const deposits = await depositsToClose(db, user.id, payment);
@@ -58,7 +59,10 @@ async function confirmation({ db, form, now }: Visit, payment: Payment) {
     value: isLikely ? nearest.reference : 'none',
   };
   const owner = facts({
-    'The number belongs to': userLink({ userId: user.id, name: user.name }),
+    'The number belongs to': userLink(visit, {
+      userId: user.id,
+      name: user.name,
+    }),
     'Shop': user.shopName,
   });
   return { userId: user.id, owner, deposit };
@@ -67,7 +71,7 @@ async function confirmation({ db, form, now }: Visit, payment: Payment) {
 async function creditForm(
   visit: Visit,
   { payment, deposit }: PaymentRecord,
-  action: string,
+  action: ActionName,
   button: string
 ) {
   const confirming = await confirmation(visit, payment);
@@ -99,7 +103,7 @@ export async function paymentForms(
   const plain = (
     heading: string,
     help: string,
-    action: string,
+    action: ActionName,
     button: string
   ) =>
     section(

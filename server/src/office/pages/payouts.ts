@@ -3,9 +3,9 @@ import { markPayoutPaid, payoutDueAt } from '../../accounts/payouts';
 import { queues } from '../../books/workload';
 import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
-import type { Page } from '../page';
+import type { Page, Visit } from '../page';
 import { perform } from '../perform';
-import { rupiah } from '../view/format';
+import { PAYOUT_STRINGS } from '../strings/payouts';
 import { actionForm } from '../view/forms';
 import {
   badge,
@@ -19,56 +19,55 @@ import {
 
 const PAID = 'payout marked as paid';
 
-function deadline(dueAt: Date, now: Date) {
-  const overdue = dueAt < now ? badge('Overdue', 'bad') : null;
-  return html`${jakartaTime(dueAt)} ${overdue}`;
+function deadline({ language, now }: Visit, dueAt: Date) {
+  const overdue = badge(PAYOUT_STRINGS[language].overdue, 'bad');
+  return html`${jakartaTime(dueAt)} ${dueAt < now() ? overdue : null}`;
+}
+
+function markPaid(visit: Visit) {
+  const { form } = visit;
+  const seen = {
+    reference: form.target ?? '',
+    amount: parseSerial(form.amount),
+  };
+  return perform(visit, async (trx) => {
+    const { userId, reference, amount } = await markPayoutPaid(
+      trx,
+      seen,
+      visit.now()
+    );
+    return { userId, subject: reference, detail: { amount }, moved: amount };
+  });
 }
 
 export const payoutsPage: Page = {
   path: '/payouts',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = PAYOUT_STRINGS[visit.language];
     const { items, pager } = await paged(visit, queues(visit).unpaidPayouts);
     const payouts = items.map((payout) =>
       section(
-        `${payout.reference}: ${rupiah(payout.amount)}`,
+        `${payout.reference}: ${visit.rupiah(payout.amount)}`,
         facts({
-          'User': userLink(payout),
-          'Phone': identifier(payout.phone),
-          'Owed since': jakartaTime(payout.createdAt),
-          'Pay by': deadline(payoutDueAt(payout.createdAt), visit.now()),
+          [words.user]: userLink(visit, payout),
+          [words.phone]: identifier(payout.phone),
+          [words.owedSince]: jakartaTime(payout.createdAt),
+          [words.payBy]: deadline(visit, payoutDueAt(payout.createdAt)),
         }),
         actionForm(visit, {
           action: PAID,
-          button: 'Mark as paid',
+          button: words.markPaid,
           target: payout.reference,
           hidden: { amount: String(payout.amount) },
-          reasonHelp: 'The transfer’s reference. Leave out names and numbers.',
+          reasonHelp: words.reasonHelp,
         })
       )
     );
     return {
-      title: 'Payouts',
-      body: html`${[
-        hint(
-          'What was left in deleted accounts. The user quotes the reference; transfer the money from your bank, then mark it here. If they have not been in touch as the date nears, call them.'
-        ),
-        payouts.length > 0 ? payouts : hint('No payout is waiting.'),
-        pager,
-      ]}`,
+      title: words.title,
+      body: html`${[hint(words.hint), payouts.length > 0 ? payouts : hint(words.none), pager]}`,
     };
   },
-  actions: {
-    [PAID]: (visit) =>
-      perform(visit, async (trx) => {
-        const { userId, reference, amount } = await markPayoutPaid(
-          trx,
-          {
-            reference: visit.form.target ?? '',
-            amount: parseSerial(visit.form.amount),
-          },
-          visit.now()
-        );
-        return { userId, subject: reference, detail: { amount } };
-      }),
-  },
+  supportActions: { [PAID]: markPaid },
 };

@@ -136,7 +136,7 @@ async function preview(visit: Visit) {
     if (!(error instanceof FileError || error instanceof StaffProblem))
       throw error;
     // A refused form has already said why.
-    return form.action ? null : message('bad', explain(error, visit.log).text);
+    return form.action ? null : message('bad', explain(error, visit).text);
   }
 }
 

@@ -78,7 +78,7 @@ async function preview(visit: Visit) {
     return file ? await previewOf(visit, file) : null;
   } catch (error) {
     if (!(error instanceof FileError)) throw error;
-    return message('bad', explain(error, visit.log).text);
+    return message('bad', explain(error, visit).text);
   }
 }
 

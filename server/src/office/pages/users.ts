@@ -22,9 +22,9 @@ export function accountBadge(user: Row<'users'>) {
     : badge('Open', 'good');
 }
 
-function usersTable(users: Row<'users'>[], whenEmpty: string) {
+function usersTable(visit: Visit, users: Row<'users'>[], whenEmpty: string) {
   return table(users, whenEmpty, [
-    ['Name', ({ id, name }) => userLink({ userId: id, name })],
+    ['Name', ({ id, name }) => userLink(visit, { userId: id, name })],
     ['Phone', (user) => identifier(user.phone)],
     ['Shop', (user) => user.shopName],
     ['Balance', (user) => rupiah(user.balance), 'figure'],
@@ -36,7 +36,7 @@ async function found(visit: Visit) {
   const typed = tidyLine(visit.query.q ?? '');
   if (!typed) return null;
   const { items, pager } = await paged(visit, matchingUsers(visit.db, typed));
-  return [usersTable(items, 'No user matches.'), pager];
+  return [usersTable(visit, items, 'No user matches.'), pager];
 }
 
 export const usersPage: Page = {
@@ -52,7 +52,7 @@ export const usersPage: Page = {
         await found(visit),
         section(
           'Waiting for a PIN reset',
-          usersTable(resets.items, 'Nobody is waiting.'),
+          usersTable(visit, resets.items, 'Nobody is waiting.'),
           resets.pager
         ),
       ]}`,

@@ -1,5 +1,6 @@
 import { BANK_NAMES, formatRupiah, isBankMethod } from '@topup/contract';
-import type { DepositMethod, Rupiah } from '@topup/contract';
+import type { DepositMethod, Language, Rupiah } from '@topup/contract';
+import { ACTION_STRINGS } from '../strings/actions';
 
 export function rupiah(amount: Rupiah): string {
   return formatRupiah(amount, 'en');
@@ -12,4 +13,10 @@ export function methodName(method: DepositMethod): string {
 
 export function sentence(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** The audit log may hold a name that this release no longer writes. */
+export function actionText(action: string, language: Language): string {
+  const known: Partial<Record<string, string>> = ACTION_STRINGS[language];
+  return known[action] ?? sentence(action);
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { html } from '@remix-run/html-template';
 import type { SafeHtml } from '@remix-run/html-template';
-import type { Texts, Visit } from '../page';
+import type { ActionName, Texts, Visit } from '../page';
+import { COMMON_STRINGS } from '../strings/common';
 import type { Content } from './parts';
 
 export interface Input {
@@ -58,11 +59,11 @@ export function hiddenFields(values: Texts): SafeHtml[] {
 
 const TICKED = 'ticked:';
 
-export function tickBox({ form }: Visit, key: string): SafeHtml {
+export function tickBox({ form, language }: Visit, key: string): SafeHtml {
   return html`<input
     type="checkbox"
     name="${TICKED}${key}"
-    aria-label="Tick ${key}"
+    aria-label="${COMMON_STRINGS[language].tick} ${key}"
     ${form[TICKED + key] ? 'checked' : null}
   />`;
 }
@@ -74,7 +75,7 @@ export function tickedIn(form: Texts): string[] {
 }
 
 interface ActionForm {
-  action: string;
+  action: ActionName;
   button: string;
   inputs?: Input[];
   /** Tells apart a page's several forms for one action. */
@@ -85,12 +86,18 @@ interface ActionForm {
   reasonHelp?: string;
 }
 
+/** Nothing, for a member who may not take the action. */
 export function actionForm(visit: Visit, form: ActionForm): SafeHtml {
   const { action, target = '', inputs = [] } = form;
+  if (!visit.may(action)) return html``;
   const wasRefused =
     visit.form.action === action && (visit.form.target ?? '') === target;
   const typed = wasRefused ? visit.form : {};
-  const reason = { name: 'reason', label: 'Reason', help: form.reasonHelp };
+  const reason = {
+    name: 'reason',
+    label: COMMON_STRINGS[visit.language].reason,
+    help: form.reasonHelp,
+  };
   // Keeping the id makes a retry after an unanswered commit harmless.
   const formId = typed.formId ?? randomUUID();
   const csrf = visit.staff.csrfToken;

@@ -2,6 +2,7 @@ import { html } from '@remix-run/html-template';
 import type { SafeHtml } from '@remix-run/html-template';
 import { parseSerial } from '../../util/identifiers';
 import type { Visit } from '../page';
+import { COMMON_STRINGS } from '../strings/common';
 
 export type Content = SafeHtml | string | number | null | undefined | Content[];
 
@@ -9,8 +10,14 @@ export function link(path: string, text: Content): SafeHtml {
   return html`<a href="/office${path}">${text}</a>`;
 }
 
-export function userLink(user: { userId: string; name: string }): SafeHtml {
-  return link(`/users/${user.userId}`, user.name || '(no name)');
+export function userLink(
+  { language }: Visit,
+  user: { userId: string; name: string }
+): SafeHtml {
+  return link(
+    `/users/${user.userId}`,
+    user.name || COMMON_STRINGS[language].noName
+  );
 }
 
 export function orderLink(reference: number): SafeHtml {
@@ -93,7 +100,7 @@ interface Pageable<Item> {
 
 /** One page of a query's rows, and links to its neighbours. */
 export async function paged<Item>(
-  { query }: Visit,
+  { query, language }: Visit,
   rows: Pageable<Item>,
   parameter = 'page',
   size = ROWS_PER_PAGE
@@ -113,8 +120,8 @@ export async function paged<Item>(
   return {
     items: found.slice(0, size),
     pager: html`<p class="pager">
-      ${page > 1 ? to(page - 1, 'Previous') : null}
-      ${found.length > size ? to(page + 1, 'Next') : null}
+      ${page > 1 ? to(page - 1, COMMON_STRINGS[language].previous) : null}
+      ${found.length > size ? to(page + 1, COMMON_STRINGS[language].next) : null}
     </p>`,
   };
 }

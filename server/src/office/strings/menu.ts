@@ -1,0 +1,36 @@
+import { defineStrings } from './defineStrings';
+
+export const MENU_STRINGS = defineStrings({
+  en: {
+    '': 'Today',
+    '/orders': 'Orders',
+    '/deposits': 'Deposits',
+    '/payments': 'Payments',
+    '/statements': 'Statements',
+    '/alerts': 'Alerts',
+    '/users': 'Users',
+    '/payouts': 'Payouts',
+    '/suppliers': 'Suppliers',
+    '/offers': 'Offers',
+    '/products': 'Products',
+    '/categories': 'Categories',
+    '/price-list': 'Price list',
+    '/audit': 'Audit log',
+  },
+  id: {
+    '': 'Hari ini',
+    '/orders': 'Pesanan',
+    '/deposits': 'Deposit',
+    '/payments': 'Pembayaran',
+    '/statements': 'Mutasi bank',
+    '/alerts': 'Peringatan',
+    '/users': 'Pengguna',
+    '/payouts': 'Pencairan',
+    '/suppliers': 'Supplier',
+    '/offers': 'Penawaran',
+    '/products': 'Produk',
+    '/categories': 'Kategori',
+    '/price-list': 'Daftar harga',
+    '/audit': 'Log audit',
+  },
+});
