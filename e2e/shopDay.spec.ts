@@ -1,5 +1,11 @@
 import { expect, test } from './testing/fixtures';
-import { openReceipt, paperOf, sell, sharedBy } from './testing/shop';
+import {
+  openReceipt,
+  paperOf,
+  printedBy,
+  sell,
+  sharedBy,
+} from './testing/shop';
 
 test.use({ startingBalance: 1_000_000 });
 
@@ -52,14 +58,14 @@ test("a shop's day: prices, receipts, a search and the totals", async ({
 
   const [latest] = (await customer.call('GET', '/transactions')).items;
   const chat = await sharedBy(app, 'Share as text');
-  const printed = await sharedBy(app, /^Print/);
+  const printed = await printedBy(app, 'Print');
   for (const text of [chat, printed]) {
     for (const part of [
       'Konter Bu Sri',
       '081298760000',
       latest.sn,
       latest.reference,
-      'Jl. Melati 3 Bandung',
+      'Jl. Melati 3\nBandung',
     ]) {
       expect(text).toContain(part);
     }

@@ -1,4 +1,5 @@
 import { expect, test } from './testing/fixtures';
+import { printedBy } from './testing/shop';
 
 const START = 1_000_000;
 const PRICE = 9000;
@@ -108,6 +109,9 @@ test('a batch takes one selling price, shares a summary, and reopens from Histor
   await app.tap('History');
   await app.tap(new RegExp(serial(102)));
   await app.tap('See the whole batch');
+  expect(await printedBy(app, 'Print')).toMatch(
+    new RegExp(`${serial(101)}\n${serial(102)}\n-+\nTotal +Rp22,000$`)
+  );
   await app.tap('Share summary');
   await expect(page.locator('pre')).toContainText(
     `Total: Rp22,000\n\nActivated (2):\n${serial(101)}\n${serial(102)}`

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { decodeEscPos } from '../app/src/testing/decodeEscPos';
 import { useSandbox } from '../sandbox/src/testing/useSandbox';
 import { androidPhone, NO_SIGNAL } from './testing/androidPhone';
 
@@ -48,6 +49,38 @@ test('TalkBack is told of a field’s error, of each PIN digit and of a wrong PI
   await phone.find('announcement', '1 of 6 digits entered');
   await phone.enterPin('00000');
   await phone.find('announcement', /^Wrong PIN/);
+});
+
+test('a receipt goes to RawBT in one tap, and without RawBT the app says what to do', async () => {
+  const phone = androidPhone(sandbox);
+  await phone.open();
+  await phone.buyData('081200000001');
+  await phone.tap('Receipt');
+  await phone.tap('SN large');
+  await phone.tap('Print');
+  await phone.see(/^No printing app answered/);
+  await phone.tap('Send to another app');
+  await expect
+    .poll(() => phone.sharedTexts, PATIENT)
+    .toEqual([expect.stringMatching(/^Phone number {8}081200000001$/m)]);
+  await phone.tap('Get RawBT on Google Play');
+  await phone.tap('Close');
+  await phone.seeNo(/^No printing app answered/);
+
+  phone.hasRawBt = true;
+  await phone.tap('Print');
+  await expect
+    .poll(() => phone.openedLinks, PATIENT)
+    .toEqual([
+      'https://play.google.com/store/apps/details?id=ru.a402d.rawbtprinter',
+      expect.stringMatching(/^rawbt:base64,[A-Za-z\d+/]+=*$/),
+    ]);
+  const [, data] = phone.openedLinks[1].split(',');
+  const { lines } = decodeEscPos(Buffer.from(data, 'base64'));
+  expect(lines.map(({ text }) => text)).toContain(
+    'Phone number        081200000001'
+  );
+  expect(lines.filter(({ width }) => width === 2)).not.toEqual([]);
 });
 
 test('Firebase ends the app on a fatal error alone', async () => {

@@ -126,3 +126,37 @@ textarea {
   background: #81b0ff;
   color: #1a1a1a;
 }
+
+/* A thermal printer's usual character is 1.5 mm wide. */
+#slip {
+  display: none;
+  color: #000;
+  font: 2.5mm / 1.4 monospace;
+  white-space: pre;
+  page: slip;
+}
+
+@page slip {
+  margin: 0;
+}
+
+@media print {
+  html:has(#slip),
+  body:has(#slip) {
+    display: block;
+    height: auto;
+    overflow: visible;
+    color-scheme: light;
+    background: #fff;
+  }
+
+  #slip {
+    display: block;
+    margin: 0 auto;
+    padding: 3mm 0;
+  }
+
+  #slip ~ * {
+    display: none !important;
+  }
+}

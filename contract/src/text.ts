@@ -24,10 +24,19 @@ export function parseDigitCode(typed: string, length: number): string | null {
   return digits.length === length && /^\d+$/.test(digits) ? digits : null;
 }
 
-/** A name or footer on one line, with single spaces. */
+/** A name on one line, with single spaces. */
 export function tidyLine(typed: string): string {
   // eslint-disable-next-line no-control-regex
   return typed.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
+}
+
+/** A footer: each line tidied, and empty ones dropped. */
+export function tidyLines(typed: string): string {
+  return typed
+    .split(/[\r\n\u2028\u2029]/)
+    .map(tidyLine)
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function groupInFours(digits: string): string[] {

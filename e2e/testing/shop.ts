@@ -27,3 +27,18 @@ export async function sharedBy(app: AppDriver, button: string | RegExp) {
   await app.tap('Close');
   return text;
 }
+
+/** All that the browser would put on paper after this button, line by line. */
+export async function printedBy(app: AppDriver, button: string | RegExp) {
+  const { page } = app;
+  await page.evaluate(`
+    window.printCount = 0;
+    window.print = () => void (window.printCount += 1);
+  `);
+  await app.tap(button);
+  await page.waitForFunction('window.printCount === 1');
+  await page.emulateMedia({ media: 'print' });
+  const text = await page.locator('body').innerText();
+  await page.emulateMedia({ media: 'screen' });
+  return text;
+}

@@ -56,6 +56,7 @@ export function startAppProcess(device) {
     setTimeout: timer(setTimeout),
     setInterval: timer(setInterval),
     requestAnimationFrame: (draw) => timer(setTimeout)(draw, FRAME_MS),
+    btoa,
     clearTimeout,
     clearInterval,
     cancelAnimationFrame: clearTimeout,

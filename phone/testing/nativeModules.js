@@ -51,6 +51,28 @@ function datePicker({ datePickers }) {
   });
 }
 
+function intents(device) {
+  return quiet({
+    getInitialURL: async () => null,
+    async openURL(url) {
+      if (url.startsWith('rawbt:') && !device.hasRawBt) {
+        throw new Error(`Could not open URL '${url}': No Activity found`);
+      }
+      device.openedLinks.push(url);
+    },
+  });
+}
+
+function shareSheet({ sharedTexts }) {
+  return quiet({
+    getConstants: () => ({}),
+    async open({ message }) {
+      sharedTexts.push(message);
+      return { success: true };
+    },
+  });
+}
+
 function firebase({ crashlytics }) {
   if (!crashlytics) return {};
   const record = (isFatal) => async (error) =>
@@ -85,7 +107,7 @@ export function createNativeModules(device, emit) {
       reportException: ({ message }) => device.errors.push(message),
     },
     ImageLoader: quiet(),
-    IntentAndroid: quiet({ getInitialURL: async () => null }),
+    IntentAndroid: intents(device),
     NativeAnimatedModule: quiet(),
     NativeDOMCxx: quiet(),
     NativeMicrotasksCxx: { queueMicrotask },
@@ -108,7 +130,7 @@ export function createNativeModules(device, emit) {
     RNCSafeAreaContext: constants({}),
     RNGestureHandlerModule: quiet(),
     RNKeychainManager: keychain(device),
-    RNShare: constants({}),
+    RNShare: shareSheet(device),
     RNSModule: quiet(),
     ...firebase(device),
   };

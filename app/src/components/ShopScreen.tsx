@@ -2,6 +2,7 @@ import {
   NAME_MAX_LENGTH,
   RECEIPT_FOOTER_MAX_LENGTH,
   tidyLine,
+  tidyLines,
 } from '@topup/contract';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,7 +22,7 @@ import {
   SectionTitle,
   Text,
 } from './common';
-import { Paper, useSaveShop } from './receipt';
+import { Paper, PrinterSettings, useSaveShop } from './receipt';
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>) {
   const common = useStrings(commonStrings);
@@ -40,7 +41,8 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>) {
     resetOptions: { keepDirtyValues: true },
   });
   const shopName = tidyLine(watch('shopName'));
-  const receiptFooter = tidyLine(watch('receiptFooter'));
+  const receiptFooter = tidyLines(watch('receiptFooter'));
+  const footer = receiptFooter || receiptWords.thanks;
 
   // After a render, so that the guard has stood down.
   useEffect(() => {
@@ -83,12 +85,9 @@ export function ShopScreen({ navigation }: ScreenProps<'Shop'>) {
         hint={strings.footerHint}
         validate={atMost(RECEIPT_FOOTER_MAX_LENGTH)}
       />
+      <PrinterSettings shopName={shopName} footer={footer} />
       <SectionTitle title={strings.preview} />
-      <Paper
-        shopName={shopName}
-        title={receiptWords.saleTitle}
-        footer={receiptFooter || receiptWords.thanks}
-      >
+      <Paper shopName={shopName} title={receiptWords.saleTitle} footer={footer}>
         <Text size="small" color="fadedInk" align="center">
           {strings.saleGoesHere}
         </Text>

@@ -53,7 +53,9 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       {standingOf(transaction) === 'success' && (
         <>
           <SerialCard transaction={transaction} />
-          {notice ? <Notice message={notice} /> : null}
+          {notice && !transaction.awaitsCode ? (
+            <Notice message={notice} />
+          ) : null}
         </>
       )}
       <SellingPriceControl transaction={transaction} />

@@ -2,12 +2,14 @@ import type { Language } from '@topup/contract';
 import { create } from 'zustand';
 import { phoneLanguage } from '../services/phoneLanguage';
 import { deviceStorage } from '../services/storage';
+import type { PaperWidth } from '../utils/slip';
 
 /** Choices that belong to the phone and outlast a sign-out. */
 export interface Preferences {
   /** Null follows the phone. */
   chosenLanguage: Language | null;
   isSnLarge: boolean;
+  paperWidth: PaperWidth;
   /** The screen faces customers, so it shows selling prices alone. */
   areCostsHidden: boolean;
 }
@@ -18,6 +20,7 @@ const PHONE_LANGUAGE = phoneLanguage();
 export const usePreferences = create<Preferences>(() => ({
   chosenLanguage: null,
   isSnLarge: false,
+  paperWidth: 58,
   areCostsHidden: false,
 }));
 

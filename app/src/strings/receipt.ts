@@ -12,6 +12,7 @@ export const receiptStrings = defineStrings({
       product: 'Product',
       package: 'Package',
       destination: 'Destination',
+      phone: 'Phone number',
       customerId: 'Customer ID',
       zone: 'Zone ID',
       name: 'Name',
@@ -39,10 +40,10 @@ export const receiptStrings = defineStrings({
     snLarge: 'SN large',
     editPrice: 'Edit price',
     shareToChat: 'Share as text',
-    shareToPrinter: 'Print',
-    shareToPrinterName: 'Print: share as text for a 58 mm printer',
     shareFailed: 'The share sheet did not open. Please try again.',
     snNotYet: 'Waiting for the SN. It will appear here when it arrives.',
+    codeNotYet:
+      'Waiting for the token or voucher code. It will appear here when it arrives.',
     codeLate:
       'The token or voucher code has not come. Staff are following it up.',
     codeNotKept:
@@ -61,6 +62,7 @@ export const receiptStrings = defineStrings({
       product: 'Produk',
       package: 'Paket',
       destination: 'Tujuan',
+      phone: 'Nomor HP',
       customerId: 'ID pelanggan',
       zone: 'ID zona',
       name: 'Nama',
@@ -88,10 +90,9 @@ export const receiptStrings = defineStrings({
     snLarge: 'SN besar',
     editPrice: 'Ubah harga',
     shareToChat: 'Bagikan teks',
-    shareToPrinter: 'Cetak',
-    shareToPrinterName: 'Cetak: bagikan teks untuk printer 58 mm',
     shareFailed: 'Menu bagikan tidak terbuka. Silakan coba lagi.',
     snNotYet: 'Menunggu SN. SN akan muncul di sini begitu diterima.',
+    codeNotYet: 'Menunggu token atau kode voucher. Nanti akan muncul di sini.',
     codeLate:
       'Token atau kode voucher belum diterima. Petugas sedang menanganinya.',
     codeNotKept:

@@ -23,6 +23,14 @@ export const isPending = ({ status }: Transaction) => status === 'pending';
 /** It has no result yet, or its token or voucher code has not come. */
 export const isOpen = (sale: Transaction) => isPending(sale) || sale.awaitsCode;
 
+/** Its token or SN. An electricity SN that holds no token is neither. */
+export const shownSerial = (sale: Transaction) =>
+  sale.awaitsCode ? null : (sale.token ?? sale.sn);
+
+/** The token or voucher code is what the customer bought, so a receipt without it is no use. */
+export const lacksCode = (sale: Transaction) =>
+  sale.awaitsCode || (sale.snIsRedeemable && sale.sn === null);
+
 /** A copy that an earlier release stored may carry the flag of a wait that has ended. */
 export const isFlagged = (sale: Transaction) =>
   sale.flaggedAt !== null && isOpen(sale);

@@ -5,12 +5,14 @@ export interface SerialGroup {
   hasGapAfter: boolean;
 }
 
+export const isNumber = (serial: string) => /^\d+$/.test(serial);
+
 /**
  * The pieces between which an SN may wrap. A number is grouped in fours. Any
  * other SN keeps its own spelling, in pieces that fit the narrowest phone.
  */
 export function serialGroups(serial: string): SerialGroup[] {
-  if (/^\d+$/.test(serial)) {
+  if (isNumber(serial)) {
     return groupInFours(serial).map((text) => ({ text, hasGapAfter: true }));
   }
   const pieces = serial.match(/(?:[^\s/.-]{1,8}[/.-]?|[/.-])\s*/gu) ?? [];

@@ -21,6 +21,7 @@ import {
   digits,
   instant,
   line,
+  lines,
   nothing,
   optional,
   phone,
@@ -81,7 +82,7 @@ export function accountRoutes(api: Api, context: Context): void {
   const changes = z.strictObject({
     name: name.optional(),
     shopName: line(NAME_MAX_LENGTH).optional(),
-    receiptFooter: line(RECEIPT_FOOTER_MAX_LENGTH).optional(),
+    receiptFooter: lines(RECEIPT_FOOTER_MAX_LENGTH).optional(),
   });
   api.patch('/me', { schema: { body: changes, response } }, async (request) => {
     await changeAccount(context, customerOf(request), request.body);

@@ -5,6 +5,7 @@ import {
   parseMobile,
   SELL_PRICE_MAX,
   tidyLine,
+  tidyLines,
   toE164,
 } from '@topup/contract';
 import { z } from 'zod';
@@ -20,12 +21,20 @@ export function text(maxLength: number) {
     );
 }
 
-export function line(maxLength: number, minLength = 0) {
+function tidied(tidy: typeof tidyLine, maxLength: number, minLength = 0) {
   return z
     .string()
     .max(4 * maxLength)
-    .transform(tidyLine)
+    .transform(tidy)
     .pipe(text(maxLength).min(minLength));
+}
+
+export function line(maxLength: number, minLength = 0) {
+  return tidied(tidyLine, maxLength, minLength);
+}
+
+export function lines(maxLength: number) {
+  return tidied(tidyLines, maxLength);
 }
 
 export function digits(length: number) {

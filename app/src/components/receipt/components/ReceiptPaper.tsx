@@ -6,15 +6,15 @@ import { Paper, PaperRule } from './Paper';
 
 interface ReceiptPaperProps {
   receipt: Receipt;
-  isSnLarge: boolean;
 }
 
 function PaperLine(line: ReceiptLine) {
   return <DetailRow {...line} color="ink" labelColor="fadedInk" />;
 }
 
-export function ReceiptPaper({ receipt, isSnLarge }: ReceiptPaperProps) {
+export function ReceiptPaper({ receipt }: ReceiptPaperProps) {
   const { serial } = receipt;
+  const isSnLarge = serial?.isLarge;
   const serialSection = serial && (
     <>
       <View style={styles.lines}>

@@ -20,6 +20,7 @@ interface SaleReceiptProps {
 
 function whatIsMissing(sale: Transaction, isKeptCopy: boolean) {
   if (isFlagged(sale)) return 'codeLate';
+  if (sale.awaitsCode) return 'codeNotYet';
   if (sale.sn !== null) return undefined;
   return sale.snIsRedeemable && isKeptCopy ? 'codeNotKept' : 'snNotYet';
 }
@@ -55,7 +56,7 @@ export function SaleReceipt({ sale, isKeptCopy }: SaleReceiptProps) {
         />
       </View>
       {missing && <Notice tone="pending" message={strings[missing]} />}
-      <ReceiptPaper receipt={receipt} isSnLarge={isSnLarge} />
+      <ReceiptPaper receipt={receipt} />
       {isEditing && (
         <SellingPriceDialog
           transaction={sale}

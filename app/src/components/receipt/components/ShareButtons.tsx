@@ -1,11 +1,12 @@
 import type { Transaction } from '@topup/contract';
 import { useStrings } from '../../../hooks/useStrings';
 import { receiptStrings } from '../../../strings/receipt';
+import { lacksCode } from '../../../utils/saleChanges';
 import { Button, ButtonRow, Notice } from '../../common';
 import { useReceipt } from '../hooks/useReceipt';
 import { useShareText } from '../hooks/useShareText';
 import { toChatText } from '../utils/chatText';
-import { toPrinterText } from '../utils/printerText';
+import { PrintButton } from './PrintButton';
 
 interface ShareButtonsProps {
   sale: Transaction;
@@ -15,26 +16,18 @@ export function ShareButtons({ sale }: ShareButtonsProps) {
   const strings = useStrings(receiptStrings);
   const receipt = useReceipt(sale);
   const { share, hasFailed } = useShareText();
-  // The code is what the customer bought, so a receipt without it is no use.
-  const lacksCode = sale.snIsRedeemable && !receipt.serial;
   return (
     <>
       {hasFailed && <Notice tone="failure" message={strings.shareFailed} />}
       <ButtonRow>
         <Button
           variant="secondary"
-          icon="printer"
-          label={strings.shareToPrinter}
-          accessibleName={strings.shareToPrinterName}
-          disabled={lacksCode}
-          onPress={() => share(toPrinterText(receipt))}
-        />
-        <Button
           icon="share"
           label={strings.shareToChat}
-          disabled={lacksCode}
+          disabled={lacksCode(sale)}
           onPress={() => share(toChatText(receipt))}
         />
+        <PrintButton sale={sale} />
       </ButtonRow>
     </>
   );

@@ -2,6 +2,8 @@ import { formatRupiah, groupInFours } from '@topup/contract';
 import type { Language, Transaction, User } from '@topup/contract';
 import type { ReceiptStrings } from '../../../strings/receipt';
 import { formatDateTime } from '../../../utils/dates';
+import { lacksCode, shownSerial } from '../../../utils/saleChanges';
+import { isNumber } from '../../../utils/serialGroups';
 import { readablePeriods } from '../../bills';
 import { billCharges } from './billLines';
 
@@ -10,12 +12,12 @@ export interface ReceiptLine {
   value: string;
 }
 
-/** All that a customer may see. The paper and both text forms show this and nothing else. */
+/** All that a customer may see. The screen, the chat text and the paper show this and nothing else. */
 export interface Receipt {
   shopName: string;
   title: string;
   details: ReceiptLine[];
-  serial: (ReceiptLine & { isToken: boolean }) | null;
+  serial: (ReceiptLine & { isToken: boolean; isLarge: boolean }) | null;
   /** They add up to the total. Empty unless the sale is a bill. */
   charges: ReceiptLine[];
   total: ReceiptLine;
@@ -30,6 +32,7 @@ export interface ReceiptContext {
   destinationLabel?: string;
   notice?: string;
   packageSummary?: string;
+  isSnLarge: boolean;
   language: Language;
   words: ReceiptStrings;
 }
@@ -73,13 +76,14 @@ function detailsOf(sale: Transaction, context: ReceiptContext): ReceiptLine[] {
   ]);
 }
 
-function serialOf(sale: Transaction, words: ReceiptStrings): Receipt['serial'] {
-  if (sale.token) {
-    return { label: words.lines.token, value: sale.token, isToken: true };
-  }
-  return sale.sn
-    ? { label: words.lines.sn, value: sale.sn, isToken: false }
-    : null;
+function serialOf(
+  sale: Transaction,
+  { words, isSnLarge }: ReceiptContext
+): Receipt['serial'] {
+  const value = shownSerial(sale);
+  const isToken = sale.token !== null;
+  const label = isToken ? words.lines.token : words.lines.sn;
+  return value ? { label, value, isToken, isLarge: isSnLarge } : null;
 }
 
 export function buildReceipt(
@@ -94,7 +98,7 @@ export function buildReceipt(
     shopName: shop.shopName,
     title: sale.bill ? words.billTitle : words.saleTitle,
     details: detailsOf(sale, context),
-    serial: serialOf(sale, words),
+    serial: serialOf(sale, context),
     charges: charges.map(({ kind, amount }) => ({
       label: labels[kind],
       value: formatRupiah(amount, language),
@@ -103,12 +107,15 @@ export function buildReceipt(
       label: sale.bill ? labels.totalPaid : labels.total,
       value: formatRupiah(sale.sellPrice, language),
     },
-    notice: context.notice ?? '',
+    notice: lacksCode(sale) ? '' : (context.notice ?? ''),
     footer: shop.receiptFooter || words.thanks,
   };
 }
 
-/** The SN as a text form writes it: a token is keyed in by hand, so it is grouped. */
+/** The SN in text. A number is grouped when it is large, and a token always: it is keyed in by hand. */
 export function writtenSerial(serial: NonNullable<Receipt['serial']>): string {
-  return serial.isToken ? groupInFours(serial.value).join(' ') : serial.value;
+  const { value, isToken, isLarge } = serial;
+  return (isToken || isLarge) && isNumber(value)
+    ? groupInFours(value).join(' ')
+    : value;
 }

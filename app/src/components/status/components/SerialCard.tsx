@@ -2,6 +2,8 @@ import type { Transaction } from '@topup/contract';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
 import { orderStrings } from '../../../strings/orders';
+import { receiptStrings } from '../../../strings/receipt';
+import { shownSerial } from '../../../utils/saleChanges';
 import { Card, CopyButton, Notice, SerialNumber, Text } from '../../common';
 
 interface SerialCardProps {
@@ -12,11 +14,13 @@ interface SerialCardProps {
 const LARGE_UP_TO_LENGTH = 32;
 
 export function SerialCard({ transaction }: SerialCardProps) {
-  const { token, sn, snIsRedeemable } = transaction;
+  const { token, snIsRedeemable, awaitsCode } = transaction;
   const strings = useStrings(orderStrings);
+  const { codeNotYet } = useStrings(receiptStrings);
   const isOffline = useIsOffline();
-  const serial = token ?? sn;
+  const serial = shownSerial(transaction);
 
+  if (awaitsCode) return <Notice icon="clock" message={codeNotYet} />;
   if (!serial) {
     return (
       <Notice
