@@ -9,15 +9,16 @@ import { NOTICE_SECRET } from '../../../sandbox/src/demoSettings';
 import cases from '../banks/testing/notices.json';
 import { DAY, HOUR, useCounter } from './testing/useCounter';
 
-const { sandbox, office, notify, outcomesOf, pageOf, load, read } = useCounter({
-  adjust(settings) {
-    settings.deposits.listenedMethods = [];
-    settings.deposits.notices.apps = [
-      ...new Set(cases.map(({ app }) => app)),
-    ].filter((app) => !['com.whatsapp', 'id.bni.wondr'].includes(app));
-    return settings;
-  },
-});
+const { sandbox, office, notify, outcomesOf, pageOf, load, read, record } =
+  useCounter({
+    adjust(settings) {
+      settings.deposits.listenedMethods = [];
+      settings.deposits.notices.apps = [
+        ...new Set(cases.map(({ app }) => app)),
+      ].filter((app) => !['com.whatsapp', 'id.bni.wondr'].includes(app));
+      return settings;
+    },
+  });
 
 async function paying(requested, method = 'bank_bca', who = undefined) {
   const user = who ?? (await sandbox.signUp());
@@ -155,7 +156,7 @@ test('a notification that staff dismissed comes back when the statement shows it
   ]);
 });
 
-test('a method is automatic only while a source works, and staff hear when one falls quiet', async () => {
+test('a method is automatic only while a source works, and staff hear when three users have waited for one in vain', async () => {
   const user = await sandbox.signUp();
   const cash = await user.deposit(66_000, 'store_cash');
   expect(cash.isAutomatic).toBe(false);
@@ -166,6 +167,13 @@ test('a method is automatic only while a source works, and staff hear when one f
   await sandbox.advance(5 * HOUR);
   expect(await openAlerts()).not.toContain('notice bank_bri');
   const waiting = await paying(68_000, 'bank_bri');
+  await waiting.user.deposit(68_000, 'bank_bri');
+  await paying(68_000, 'bank_bri');
+  await sandbox.advance(HOUR + 60);
+  expect(await openAlerts()).not.toContain('notice bank_bri');
+  expect((await read(waiting.user, waiting.deposit)).isAutomatic).toBe(true);
+
+  await paying(68_000, 'bank_bri');
   await sandbox.advance(HOUR + 60);
   expect(await openAlerts()).toMatch(/fallen quiet.*notice bank_bri/);
   expect((await read(waiting.user, waiting.deposit)).isAutomatic).toBe(false);
@@ -173,4 +181,14 @@ test('a method is automatic only while a source works, and staff hear when one f
   await notify(waiting.notice);
   expect(await openAlerts()).not.toContain('notice bank_bri');
   expect((await user.deposit(69_000, 'bank_bri')).isAutomatic).toBe(true);
+});
+
+test('a source is quiet once it has missed a single payment that did come', async () => {
+  await notify((await paying(71_000, 'bank_bri')).notice);
+  await sandbox.advance(60);
+  await record((await paying(72_000, 'bank_bri')).deposit);
+  await sandbox.advance(HOUR - 120);
+  expect(await openAlerts()).not.toContain('notice bank_bri');
+  await sandbox.advance(180);
+  expect(await openAlerts()).toContain('notice bank_bri');
 });

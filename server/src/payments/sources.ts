@@ -18,6 +18,8 @@ export interface OwnAccount {
 /** A listener or a phone speaks only when money comes. SNAP answers whenever it is asked. */
 const QUIET_AFTER_MS = { hook: HOUR_MS, notice: HOUR_MS, snap: 15 * MINUTE_MS };
 
+const WAITING_USERS_TO_DOUBT = 3;
+
 /** Spares the row a write for every payment. */
 const HEARD_PRECISION_MS = 10_000;
 
@@ -117,34 +119,74 @@ export async function noteFault(db: Database, name: SourceName, fault: string) {
     .execute();
 }
 
-/** Those of the last two days that nobody has paid or cancelled. */
-export function unpaidDeposits(db: Database, method: DepositMethod, now: Date) {
+/** Those of the last two days that nobody has cancelled. */
+function recentDeposits(db: Database, method: DepositMethod, now: Date) {
   return db
     .selectFrom('deposits')
-    .select('id')
     .where('method', '=', method)
-    .where('paidAt', 'is', null)
     .where('cancelledAt', 'is', null)
     .where('createdAt', '>', later(now, -2 * DAY_MS));
 }
 
-/** Tells staff, once, of a source that has said nothing for long while a deposit waited. */
-export async function watchSources({ db, now }: DbAndClock): Promise<void> {
+export function unpaidDeposits(db: Database, method: DepositMethod, now: Date) {
+  return recentDeposits(db, method, now)
+    .select('id')
+    .where('paidAt', 'is', null);
+}
+
+/** SNAP is asked, so its silence is a fault, which matters once a deposit has waited through it. */
+async function isSnapMissed(
+  { db, now }: DbAndClock,
+  { method, heardAt, fault }: PaymentSource,
+  since: Date
+): Promise<boolean> {
+  // A deposit that the bank made no code for is refused, and so never waits.
+  if (fault && method === 'qris') return true;
+  const waiting = await unpaidDeposits(db, method, now())
+    .where('createdAt', '<=', since)
+    .where('expiresAt', '>=', heardAt ?? new Date(0))
+    .limit(1)
+    .executeTakeFirst();
+  return waiting !== undefined;
+}
+
+/** The others are silent when nobody pays. It takes a payment that they missed, or more unpaid deposits than chance gives. */
+async function isListenerMissed(
+  { db, now }: DbAndClock,
+  { method, heardAt }: PaymentSource,
+  since: Date
+): Promise<boolean> {
+  const madeAfter = later(heardAt ?? new Date(0), HEARD_PRECISION_MS);
+  const unheard = recentDeposits(db, method, now()).where(
+    'createdAt',
+    '>',
+    madeAfter
+  );
+  const paidAnyway = await unheard
+    .select('id')
+    .where('paidAt', '<=', since)
+    .limit(1)
+    .executeTakeFirst();
+  if (paidAnyway) return true;
+  const waitingUsers = await unheard
+    .select('userId')
+    .distinct()
+    .where('paidAt', 'is', null)
+    .where('createdAt', '<=', since)
+    .limit(WAITING_USERS_TO_DOUBT)
+    .execute();
+  return waitingUsers.length === WAITING_USERS_TO_DOUBT;
+}
+
+/** Tells staff, once, of a source that has said nothing for long when it should have. */
+export async function watchSources(parts: DbAndClock): Promise<void> {
+  const { db, now } = parts;
   for (const known of await readSources(db)) {
-    const { source, method, heardAt, quietSince, fault } = known;
+    const { source, method, heardAt, quietSince } = known;
     const since = later(now(), -QUIET_AFTER_MS[source]);
     if (quietSince || (heardAt && heardAt > since)) continue;
-    const waiting = await unpaidDeposits(db, method, now())
-      .where('createdAt', '<=', since)
-      .where(
-        source === 'snap' ? 'expiresAt' : 'createdAt',
-        '>=',
-        heardAt ?? new Date(0)
-      )
-      .limit(1)
-      .executeTakeFirst();
-    // A deposit that the bank made no code for is refused, and so never waits.
-    if (!waiting && !(fault && method === 'qris')) continue;
+    const isMissed = source === 'snap' ? isSnapMissed : isListenerMissed;
+    if (!(await isMissed(parts, known, since))) continue;
     await db.transaction().execute(async (trx) => {
       const quiet = await trx
         .updateTable('paymentSources')
