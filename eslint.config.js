@@ -31,6 +31,7 @@ const SERVER_FLOORS = [
   ['workers'],
   ['context.ts'],
   ['settings.ts'],
+  ['alarms'],
   ['books', 'deletion'],
   ['history'],
   ['orders', 'deposits'],

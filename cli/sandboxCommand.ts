@@ -1,7 +1,8 @@
 import { Command } from 'commander';
 import { startSandbox } from '../sandbox/src/sandbox';
+import { readAlarms } from '../server/src/live/alarmSettings';
 import { readNotices } from '../server/src/live/depositSettings';
-import { Environment } from '../server/src/live/environment';
+import { Environment, logLevel } from '../server/src/live/environment';
 import { createLog } from '../server/src/util/log';
 import {
   browserDir,
@@ -18,13 +19,16 @@ export const sandboxCommand = new Command('sandbox')
     const port = portSetting(3000);
     const env = new Environment(process.env);
     const notices = readNotices(env);
+    const alarms = readAlarms(env);
+    const level = env.optional('LOG_LEVEL', logLevel) ?? 'warn';
     env.refuseIfFaulty('The sandbox cannot start:');
     const sandbox = await startSandbox({
       location: memory ? {} : databaseLocation(),
-      log: createLog(setting('LOG_LEVEL') ?? 'warn'),
+      log: createLog(level),
       adjust: (settings) => ({
         ...settings,
         port,
+        alarms,
         deposits: { ...settings.deposits, ...(notices && { notices }) },
         runsWorkers: setting('WORKERS') !== 'off',
         browserDir: browserDir('sandbox'),

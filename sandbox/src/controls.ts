@@ -92,6 +92,12 @@ export function addControls(
     }
   );
 
+  app.get(
+    '/sandbox/alerts',
+    { schema: { querystring: z.object({ phone }) } },
+    async ({ query }) => ({ items: world.sms.textsTo(query.phone) })
+  );
+
   app.post(
     '/sandbox/payments',
     { schema: { body: payment } },

@@ -21,6 +21,7 @@ import type { Settings } from './settings';
 import { SetupError } from './util/errors';
 import type { Clock } from './util/time';
 import { Turns } from './util/turns';
+import { withAlarms } from './workers/startAlarms';
 import { NO_WORKERS, startWorkers } from './workers/startWorkers';
 import type { Workers } from './workers/startWorkers';
 
@@ -87,9 +88,11 @@ export async function startServer({
     questioner: new Questioner({ db, now }, suppliers, log),
   };
   const app = await buildApp(context);
-  const workers = workerId
-    ? await startWorkers(context, workerId, !database.isEmbedded)
-    : NO_WORKERS;
+  const workers = await withAlarms(context, database, () =>
+    workerId
+      ? startWorkers(context, workerId, !database.isEmbedded)
+      : NO_WORKERS
+  );
 
   async function stop(): Promise<void> {
     await Promise.all([app.close(), workers.stop()]);

@@ -1,4 +1,5 @@
 import type { Mode } from '@topup/contract';
+import type { AlarmSettings } from './alarms/settings';
 import type { DepositSettings } from './deposits/methods';
 import type { SmsSettings } from './sms/sendSms';
 import type { SupplierSettings } from './suppliers/settings';
@@ -20,4 +21,6 @@ export interface Settings {
   suppliers: SupplierSettings[];
   sms: SmsSettings;
   deposits: DepositSettings;
+  /** Undefined when there is nobody to tell. */
+  alarms?: AlarmSettings;
 }

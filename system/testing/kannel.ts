@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
+import { toE164 } from '@topup/contract';
 import { eventually } from '../../sandbox/src/testing/client';
 import { startProgram } from '../../sandbox/src/testing/programs';
 import { goLiveBlock } from './goLivePage';
@@ -48,6 +49,11 @@ export async function startKannel(cwd: string) {
     sendsmsPort: sendsms,
     codeSentTo: (localNumber: string) =>
       phones.printed(new RegExp(`\\+62${localNumber.slice(1)} text (\\d{6})`)),
+    /** Every message that has reached this number. */
+    textsTo: (localNumber: string) =>
+      [...phones.output().matchAll(/Got message \d+: <\S+ (\S+) text (.*)>/g)]
+        .filter(([, to]) => to === toE164(localNumber))
+        .map(([, , text]) => text),
     logs: () =>
       ['bearerbox.log', 'smsbox.log']
         .map((name) => readFileSync(join(cwd, name), 'utf8'))

@@ -102,11 +102,14 @@ export async function startLiveShop(
     env,
     suppliers,
     supplier: suppliers[0],
-    async signUp(deposit: number) {
+    async signUp(
+      deposit: number,
+      codeSentTo = async (phone: string) => sms.lastCodeFor(toE164(phone))
+    ) {
       const { call } = httpClient(url);
       const phone = randomPhone();
       await call('POST', '/auth/otp', { phone });
-      const code = sms.lastCodeFor(toE164(phone));
+      const code = await codeSentTo(phone);
       const { token } = await call('POST', '/auth/verify', { phone, code });
       const user = customerClient(url, token, phone);
       await user.call('POST', '/me/profile', { name: 'Siti Contoh', pin: PIN });

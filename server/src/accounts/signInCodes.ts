@@ -28,6 +28,8 @@ export interface CodeKeeping extends DbAndClock {
 
 const GUESSES = 5;
 
+export const BUDGET_KEY = 'code-budget';
+
 function hashPhone({ secret }: Settings, phone: string): string {
   return keyedHash(secret, 'phone', phone);
 }
@@ -44,7 +46,7 @@ function sendLimits(settings: Settings, phone: string, address: string) {
     [`code-hour:${number}`, 5, HOUR_MS],
     [`code-day:${number}`, 10, DAY_MS],
     [`code-address:${caller}`, settings.sms.hourlyPerAddress, HOUR_MS],
-    ['code-budget', settings.sms.dailyBudget, DAY_MS],
+    [BUDGET_KEY, settings.sms.dailyBudget, DAY_MS],
   ];
   return limits.flatMap(([key, allowed, windowMs]): RateLimit[] =>
     allowed === null ? [] : [{ key, allowed, windowMs }]

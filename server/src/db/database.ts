@@ -18,6 +18,8 @@ export interface OpenDatabase {
   db: Database;
   /** True when no other process can write to it. */
   isEmbedded: boolean;
+  /** Runs long work on a connection that has no time limits. */
+  patiently<Result>(work: (db: Database) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -58,5 +60,13 @@ export function connectPostgres(
     keepAlive: true,
     ...(patient ? { connectionTimeoutMillis: 10_000 } : REQUEST_LIMITS),
   });
-  return { db, isEmbedded: false, close: () => db.destroy() };
+  return {
+    db,
+    isEmbedded: false,
+    patiently(work) {
+      const own = connectPostgres(url, { patient: true });
+      return work(own.db).finally(own.close);
+    },
+    close: () => db.destroy(),
+  };
 }

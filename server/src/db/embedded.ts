@@ -27,6 +27,7 @@ export async function openEmbedded(folder?: string): Promise<OpenDatabase> {
   return {
     db,
     isEmbedded: true,
+    patiently: (work) => work(db),
     async close() {
       clearInterval(upkeep);
       await db.destroy();

@@ -1,4 +1,3 @@
-import { isAscii } from 'node:buffer';
 import { BANK_METHODS } from '@topup/contract';
 import { accountKey } from '../banks/accountKey';
 import { checkMethods, offeredMethods } from '../deposits/methods';
@@ -6,6 +5,7 @@ import type { BankAccount, DepositSettings } from '../deposits/methods';
 import { NOTICE_DAILY_LIMIT } from '../payments/receiveNotice';
 import type { NoticeSettings } from '../payments/receiveNotice';
 import {
+  hookSecret,
   matching,
   onOrOff,
   refuse,
@@ -17,18 +17,6 @@ import type { Environment } from './environment';
 import { readSnap } from './snapSettings';
 
 const ACCOUNTS_PER_BANK_MAX = 9;
-
-function hookSecret(value: string): string {
-  const key = Buffer.from(value.slice('whsec_'.length), 'base64');
-  // Random bytes are not text, as a made-up secret such as the sandbox's is.
-  return key.length >= 24 &&
-    value === `whsec_${key.toString('base64')}` &&
-    !isAscii(key)
-    ? value
-    : refuse(
-        'must be whsec_ and 24 or more random bytes: whsec_$(openssl rand -base64 32)'
-      );
-}
 
 function readAccounts(env: Environment, bank: string): BankAccount[] {
   const accounts: BankAccount[] = [];

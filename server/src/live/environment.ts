@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { parseRupiah } from '@topup/contract';
@@ -62,6 +63,8 @@ export function oneOf<const Choice extends string>(
 export const onOrOff: Parser<boolean> = (value) =>
   oneOf('on', 'off')(value) === 'on';
 
+export const logLevel = oneOf('debug', 'info', 'warn', 'error');
+
 export function wholeNumber(min: number, max: number): Parser<number> {
   return (value) => {
     const number = parseRupiah(value);
@@ -80,6 +83,19 @@ export const secret: Parser<string> = (value) =>
     : refuse(
         `must be at least ${SECRET_MIN_LENGTH} random characters: openssl rand -hex 32`
       );
+
+/** A Standard Webhooks secret. */
+export function hookSecret(value: string): string {
+  const key = Buffer.from(value.slice('whsec_'.length), 'base64');
+  // Random bytes are not text, as a made-up secret such as the sandbox's is.
+  return key.length >= 24 &&
+    value === `whsec_${key.toString('base64')}` &&
+    !isAscii(key)
+    ? value
+    : refuse(
+        'must be whsec_ and 24 or more random bytes: whsec_$(openssl rand -base64 32)'
+      );
+}
 
 export const fileContents: Parser<Buffer> = (path) => {
   try {

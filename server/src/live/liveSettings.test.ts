@@ -58,6 +58,7 @@ it.each([
   ['SUPPLIER_LOW_BALANCE', '2.500.000'],
   ['QRIS_STATIC_CODE', `${STATIC_QRIS}\r`],
   ['WORKERS', 'OFF'],
+  ['ALERT_PHONES', '0812-3456-7890, +62 813 1111 2222,'],
 ])('accepts %s=%s', (name, value) => {
   expect(problems({ ...soundVariables(), [name]: value })).toEqual([]);
 });
@@ -71,6 +72,7 @@ it.each([
   ['APP_SECRET', 'sandbox-secret', '32 random'],
   ['APP_SECRET', 'a'.repeat(64), '32 random'],
   ['METRICS_TOKEN', 'letmein', '32 random'],
+  ['ALERT_PHONES', '081234567890, 021 555 0100', 'mobile numbers'],
   ['PAYMENT_HOOK_SECRET', HOOK_SECRET, 'random bytes'],
   ['PAYMENT_HOOK_SECRET', randomBytes(32).toString('hex'), 'whsec_'],
   [

@@ -1,12 +1,13 @@
 import { createSecureContext } from 'node:tls';
 import type { Settings } from '../settings';
 import type { SmsSettings } from '../sms/sendSms';
+import { readAlarms } from './alarmSettings';
 import { readDeposits } from './depositSettings';
 import {
   addressList,
   Environment,
   fileContents,
-  oneOf,
+  logLevel,
   onOrOff,
   outsideUrl,
   postgresUrl,
@@ -63,10 +64,9 @@ export function readLiveSettings(variables: NodeJS.ProcessEnv): LiveSettings {
   const env = new Environment(variables);
   const databaseUrl = env.required('DATABASE_URL', postgresUrl);
   const tls = readCertificate(env);
-  const levels = oneOf('debug', 'info', 'warn', 'error');
   const live: LiveSettings = {
     databaseUrl,
-    logLevel: env.optional('LOG_LEVEL', levels) ?? 'info',
+    logLevel: env.optional('LOG_LEVEL', logLevel) ?? 'info',
     metricsToken: env.optional('METRICS_TOKEN', secret),
     settings: {
       mode: 'live',
@@ -82,6 +82,7 @@ export function readLiveSettings(variables: NodeJS.ProcessEnv): LiveSettings {
       suppliers: readSuppliers(env),
       sms: readSms(env),
       deposits: readDeposits(env),
+      alarms: readAlarms(env),
     },
   };
   env.refuseIfFaulty('Live mode cannot start:');

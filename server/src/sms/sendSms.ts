@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@topup/contract';
-import { Agent, request } from 'undici';
+import { callOnce } from '../util/callOnce';
+import type { Outcome } from '../util/callOnce';
 
 export interface SmsSettings {
   /** Kannel's /cgi-bin/sendsms. */
@@ -12,7 +13,6 @@ export interface SmsSettings {
   hourlyPerAddress: number | null;
 }
 
-const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 const TIMEOUT_MS = 6 * SECOND_MS;
 
 interface SmsFault {
@@ -21,36 +21,34 @@ interface SmsFault {
   cause: unknown;
 }
 
-/** Sends through a Kannel-style gateway, which answers 202 once it has the message. */
-export async function sendSms(
+/** Asks a Kannel-style gateway, which answers 202 once it has a message. */
+export function callGateway(
   { url, username, password, sender }: SmsSettings,
-  to: string,
-  text: string
-): Promise<SmsFault | undefined> {
+  message: { to?: string; text?: string }
+): Promise<Outcome> {
   const address = new URL(url);
   const fields = {
     username,
     password,
-    to,
-    text,
+    ...message,
     ...(sender && { from: sender }),
   };
   for (const [name, value] of Object.entries(fields)) {
     address.searchParams.set(name, value);
   }
-  let hasConnected = false;
-  const dispatcher = new Agent({ connect: { timeout: CONNECT_TIMEOUT_MS } });
-  dispatcher.once('connect', () => (hasConnected = true));
-  try {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const { statusCode, body } = await request(address, { dispatcher, signal });
-    await body.dump();
-    if (statusCode < 300) return undefined;
-    const cause = new Error(`The SMS gateway answered ${statusCode}`);
-    return { mayHaveGone: false, cause };
-  } catch (cause) {
-    return { mayHaveGone: hasConnected, cause };
-  } finally {
-    await dispatcher.destroy();
+  return callOnce(address, TIMEOUT_MS);
+}
+
+export async function sendSms(
+  settings: SmsSettings,
+  to: string,
+  text: string
+): Promise<SmsFault | undefined> {
+  const outcome = await callGateway(settings, { to, text });
+  if ('cause' in outcome) {
+    return { mayHaveGone: outcome.hasConnected, cause: outcome.cause };
   }
+  if (outcome.status < 300) return undefined;
+  const cause = new Error(`The SMS gateway answered ${outcome.status}`);
+  return { mayHaveGone: false, cause };
 }

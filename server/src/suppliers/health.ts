@@ -23,6 +23,9 @@ const DOUBTED_TRIAL_EVERY_MS = 5 * MINUTE_MS;
 /** The same, where another supplier could take that order. */
 const SPARE_TRIAL_EVERY_MS = MINUTE_MS;
 
+/** The supplier states these, so one order is proof enough for a person. */
+const ACCOUNT_FAULTS: Fault[] = ['deposit_empty', 'login_refused'];
+
 const HELD_BACK: Report = {
   verdict: 'unknown',
   evidence: 'never_sent',
@@ -46,6 +49,11 @@ export class Health {
   /** What the latest order met, whether or not the breaker is open. */
   fault: Fault | undefined;
 
+  /** The latest fault that stops every order, and when it was met. */
+  trouble: { fault: Fault; at: Date } | undefined;
+  /** When an order last went through, or a probe proved a cure. */
+  wellAt: Date | undefined;
+
   constructor(private readonly now: Clock) {
     this.#breaker.onBreak(() => (this.#openedAtMs = Date.now()));
     this.#breaker.onReset(() => (this.#isSeenByProbe = false));
@@ -53,6 +61,11 @@ export class Health {
 
   get isSound(): boolean {
     return this.#breaker.state === CircuitState.Closed;
+  }
+
+  /** Its latest call got a connection. */
+  get isReachable(): boolean {
+    return this.#awaySinceMs === undefined;
   }
 
   /** One order may go, to see whether the supplier is back. */
@@ -82,6 +95,7 @@ export class Health {
     try {
       const report = await this.#breaker.execute(call);
       if (report.fault || this.isSound) this.fault = report.fault;
+      this.#noteOrder(report);
       return report;
     } catch (error) {
       if (error instanceof BrokenCircuitError) return HELD_BACK;
@@ -119,6 +133,20 @@ export class Health {
     // The library's way to close a circuit by hand.
     this.#breaker.isolate().dispose();
     this.fault = undefined;
+    this.#noteWell();
+  }
+
+  #noteOrder({ fault }: Report): void {
+    if (!fault) {
+      if (this.isSound) this.#noteWell();
+    } else if (!this.isSound || ACCOUNT_FAULTS.includes(fault)) {
+      this.trouble = { fault, at: this.now() };
+    }
+  }
+
+  #noteWell(): void {
+    this.trouble = undefined;
+    this.wellAt = this.now();
   }
 
   #countsAgainst({ fault }: Report): boolean {

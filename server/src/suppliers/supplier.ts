@@ -11,7 +11,7 @@ import { Transport } from './transport';
 const PROBE_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Above this, a deposit that was short for some orders may do for others. */
-const EMPTY_BELOW: Rupiah = 100_000;
+export const EMPTY_BELOW: Rupiah = 100_000;
 
 const ANSWERED: Report = { verdict: 'unknown', evidence: 'none', text: '' };
 

@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@topup/contract';
 import { sql } from 'kysely';
+import { forgetOldEvents } from '../alarms/deliver';
 import { syncIfDue } from '../catalogue/syncFeeds';
 import type { Context } from '../context';
 import { eraseAccounts } from '../deletion/eraseAccounts';
@@ -29,6 +30,7 @@ export const JOBS: Job[] = [
   },
   { name: 'erase-accounts', everyMs: HOUR_MS, run: eraseAccounts },
   { name: 'sweep-expired', everyMs: HOUR_MS, run: sweepExpired },
+  { name: 'forget-alarms', everyMs: HOUR_MS, run: forgetOldEvents },
 ];
 
 /** Of all the processes on a database, one gets each job that is due. */

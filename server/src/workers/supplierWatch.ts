@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@topup/contract';
+import { troubleKeeper } from '../alarms/supplierTroubles';
 import type { Dispatcher } from '../fulfilment/dispatch';
 import { recordSupplierState } from '../fulfilment/presence';
 import type { Health } from '../suppliers/health';
@@ -14,6 +15,7 @@ export function supplierWatch(dispatcher: Dispatcher): () => Promise<void> {
   const { supplier, now } = dispatcher;
   let reviewedAtMs = -Infinity;
   let wasSound = true;
+  const keepTrouble = troubleKeeper(dispatcher.db, supplier);
   return async () => {
     const isDue =
       now().getTime() - reviewedAtMs >= reviewGapMs(supplier.health);
@@ -26,5 +28,6 @@ export function supplierWatch(dispatcher: Dispatcher): () => Promise<void> {
     reviewedAtMs = now().getTime();
     wasSound = supplier.health.isSound;
     await recordSupplierState(dispatcher, supplier);
+    await keepTrouble();
   };
 }

@@ -1,11 +1,13 @@
 import type { Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { AlarmTables } from './alarms';
 import type { AlertTables } from './alerts';
 import type { CatalogueTables } from './catalogue';
 import type { OfficeTables } from './office';
 import type { PaymentTables } from './payments';
 import type { SaleTables } from './sales';
 
+export type * from './alarms';
 export type * from './alerts';
 export type * from './catalogue';
 export type * from './office';
@@ -19,6 +21,7 @@ export interface Tables
     SaleTables,
     PaymentTables,
     OfficeTables,
-    AlertTables {}
+    AlertTables,
+    AlarmTables {}
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
