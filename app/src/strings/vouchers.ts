@@ -5,6 +5,7 @@ export const voucherStrings = defineStrings({
   en: {
     kind: 'What to activate',
     kinds: { serial: 'Physical voucher', phone: 'Starter SIM' },
+    search: 'Search vouchers',
     starterNumber: 'Starter SIM number',
     starterHint: '10 to 13 digits from its pack, starting 08',
     serialsTitle: 'Enter serials',
@@ -19,6 +20,7 @@ export const voucherStrings = defineStrings({
       fewest === most ? `${fewest} digits` : `${fewest} to ${most} digits`,
     rangeHint: `Both ends are included, up to ${BATCH_MAX} vouchers.`,
     listHint: `One a line, or with commas between. Up to ${BATCH_MAX}.`,
+    atLine: (number: number, text: string) => `Line ${number}, “${text}”:`,
     faults: {
       empty: 'Enter at least one serial.',
       firstInvalid: 'This is not a serial for this voucher.',
@@ -27,6 +29,15 @@ export const voucherStrings = defineStrings({
         'The first and last serials must have the same number of digits.',
       reversed: 'The last serial comes before the first. Swap them.',
       tooMany: `That is more than ${BATCH_MAX} serials. Activate them in parts.`,
+      unclearDigits:
+        'Which digits are the serial? Write it alone, without spaces.',
+      unclearRange:
+        'Is this a range? Write it as first - last, or put one serial on each line.',
+      countDiffers:
+        'The count does not match the serials. Add the missing ones, or delete the count.',
+      leavesSomeOut: 'Are some left out? List only the serials to activate.',
+      otherNumber:
+        'Is this a serial? If so, write SN before it. If not, delete it.',
     },
     whereTitle: 'Where is the serial?',
     where:
@@ -48,6 +59,7 @@ export const voucherStrings = defineStrings({
   id: {
     kind: 'Yang akan diaktifkan',
     kinds: { serial: 'Voucher fisik', phone: 'Kartu perdana' },
+    search: 'Cari voucher',
     starterNumber: 'Nomor kartu perdana',
     starterHint: '10 sampai 13 angka, diawali 08',
     serialsTitle: 'Masukkan nomor seri',
@@ -62,6 +74,7 @@ export const voucherStrings = defineStrings({
       fewest === most ? `${fewest} angka` : `${fewest} sampai ${most} angka`,
     rangeHint: `Termasuk awal dan akhir, maksimal ${BATCH_MAX} voucher.`,
     listHint: `Satu per baris, atau pisahkan dengan koma. Maksimal ${BATCH_MAX}.`,
+    atLine: (number, text) => `Baris ${number}, “${text}”:`,
     faults: {
       empty: 'Masukkan setidaknya satu nomor seri.',
       firstInvalid: 'Ini bukan nomor seri untuk voucher ini.',
@@ -69,6 +82,15 @@ export const voucherStrings = defineStrings({
       lengthsDiffer: 'Jumlah angka nomor seri awal dan akhir harus sama.',
       reversed: 'Nomor seri akhir lebih kecil dari awal. Tukar keduanya.',
       tooMany: `Lebih dari ${BATCH_MAX} nomor seri. Aktifkan secara bertahap.`,
+      unclearDigits: 'Mana nomor serinya? Tulis nomor seri saja, tanpa spasi.',
+      unclearRange:
+        'Apakah ini berurutan? Tulis awal - akhir, atau satu nomor seri per baris.',
+      countDiffers:
+        'Jumlahnya tidak cocok dengan nomor seri. Lengkapi nomor serinya, atau hapus jumlahnya.',
+      leavesSomeOut:
+        'Ada yang dikecualikan? Tulis hanya nomor seri yang akan diaktifkan.',
+      otherNumber:
+        'Apakah ini nomor seri? Jika ya, tulis SN di depannya. Jika bukan, hapus.',
     },
     whereTitle: 'Di mana nomor serinya?',
     where: 'Di belakang, di bawah barcode. Jangan gosok lapisan peraknya.',

@@ -45,9 +45,11 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
 
   const form = watch();
   const entry = readSerialForm(form, rule);
-  const fault = 'fault' in entry ? entry.fault : undefined;
+  const refusal = 'fault' in entry ? entry : undefined;
+  const fault = refusal?.fault;
   const serials = sortSerials('serials' in entry ? entry.serials : [], rule);
   const showsFault = fault && (hasTried || FINAL_FAULTS.includes(fault));
+  const hasWork = serials.valid.length > 0 || refusal?.line !== undefined;
 
   function submit() {
     setHasTried(fault !== undefined);
@@ -95,13 +97,11 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
         control={control}
         mode={form.mode}
         rule={rule}
-        fault={showsFault ? fault : undefined}
+        refusal={showsFault ? refusal : undefined}
       />
       <SerialGuide />
       <SerialProblems serialOrder={serialOrder} />
-      <DiscardGuard
-        hasChanges={serials.valid.length > 0 && !serialOrder.hasContinued}
-      />
+      <DiscardGuard hasChanges={hasWork && !serialOrder.hasContinued} />
     </Screen>
   );
 }

@@ -7,27 +7,37 @@ import { sizes, typeScale } from '../../../theme';
 import { FormField } from '../../common';
 import { serialLengths } from '../utils/serialForm';
 import type { SerialForm } from '../utils/serialForm';
-import type { EntryFault } from '../utils/serialRange';
+import type { EntryRefusal } from '../utils/serialRange';
 
 interface SerialFieldsProps {
   control: Control<SerialForm>;
   mode: SerialForm['mode'];
   rule: DestinationRule;
-  fault: EntryFault | undefined;
+  refusal: EntryRefusal | undefined;
 }
+
+const QUOTED_LENGTH = 40;
+
+const shortened = (text: string) =>
+  text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
 
 export function SerialFields({
   control,
   mode,
   rule,
-  fault,
+  refusal,
 }: SerialFieldsProps) {
   const strings = useStrings(voucherStrings);
   const lengths = serialLengths(rule);
   const digits = lengths ? strings.digits(...lengths) : undefined;
+  const { fault, line } = refusal ?? {};
   const error =
     fault &&
-    [strings.faults[fault], fault === 'firstInvalid' && digits && `(${digits})`]
+    [
+      line && strings.atLine(line.number, shortened(line.text)),
+      strings.faults[fault],
+      fault === 'firstInvalid' && digits && `(${digits})`,
+    ]
       .filter(Boolean)
       .join(' ');
 

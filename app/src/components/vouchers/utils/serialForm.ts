@@ -1,5 +1,6 @@
 import { parseDestination } from '@topup/contract';
 import type { DestinationRule } from '@topup/contract';
+import { LONGEST_SERIAL } from './pasted/findNumbers';
 import { readSerialList } from './serialList';
 import { expandRange } from './serialRange';
 import type { SerialEntry } from './serialRange';
@@ -14,15 +15,15 @@ export interface SerialForm {
   list: string;
 }
 
-const LONGEST_SERIAL = 30;
-
 export function readSerialForm(
   { mode, first, last, list }: SerialForm,
   rule: DestinationRule
 ): SerialEntry {
   if (mode === 'range') return expandRange(first, last, rule);
   const entry = readSerialList(mode === 'one' ? first : list, rule);
-  if ('fault' in entry) return entry;
+  if ('fault' in entry) {
+    return mode === 'list' ? entry : { fault: 'firstInvalid' };
+  }
   const [only, ...others] = entry.serials;
   if (only === undefined) return { fault: 'empty' };
   const isOneSerial =

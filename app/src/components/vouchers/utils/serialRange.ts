@@ -12,9 +12,25 @@ export type EntryFault =
   | 'lastInvalid'
   | 'lengthsDiffer'
   | 'reversed'
-  | 'tooMany';
+  | 'tooMany'
+  | 'unclearDigits'
+  | 'unclearRange'
+  | 'countDiffers'
+  | 'leavesSomeOut'
+  | 'otherNumber';
 
-export type SerialEntry = { serials: string[] } | { fault: EntryFault };
+export interface SourceLine {
+  number: number;
+  text: string;
+}
+
+export interface EntryRefusal {
+  fault: EntryFault;
+  /** Of a pasted list, the line to mend. */
+  line?: SourceLine;
+}
+
+export type SerialEntry = { serials: string[] } | EntryRefusal;
 
 const DIGITS = /^\d+$/;
 
