@@ -2,6 +2,8 @@ import { DAY_MS, formatRupiah } from '@topup/contract';
 import { Command } from 'commander';
 import { readBooks } from '../server/src/books/readBooks';
 import type { Books, Figures } from '../server/src/books/readBooks';
+import { readFunds } from '../server/src/books/readFunds';
+import type { Funds } from '../server/src/books/readFunds';
 import { SetupError } from '../server/src/util/errors';
 import { jakartaDate, later, parseJakartaDay } from '../server/src/util/time';
 import { withDatabase } from './environment';
@@ -22,7 +24,7 @@ function readDay(option: string, typed: string): Date {
   );
 }
 
-function describe(books: Books): string[] {
+function describe(books: Books & Funds): string[] {
   const cells = (name: string, { orders, sales, cost, margin }: Figures) => [
     name,
     String(orders),
@@ -42,6 +44,8 @@ function describe(books: Books): string[] {
     '',
     `Orders at their listed cost, since the supplier gave none: ${books.ordersAtListedCost}`,
     `Beside the margin: ${rupiah(books.inquiryFees)} in inquiry fees, ${rupiah(books.deliveredTwice)} in orders delivered twice, ${rupiah(books.writtenOff)} in debts written off`,
+    `Money in: ${rupiah(books.moneyIn.total)}`,
+    `Owed to users now: ${rupiah(books.owedToUsers.total)}`,
   ];
 }
 
@@ -62,9 +66,11 @@ export const booksCommand = new Command('books')
     if (first > last) {
       throw new SetupError(`The first day, ${from}, is after the last, ${to}.`);
     }
-    const books = await withDatabase((db) =>
-      readBooks(db, { from: first, to: later(last, DAY_MS) })
-    );
+    const period = { from: first, to: later(last, DAY_MS) };
+    const books = await withDatabase(async (db) => ({
+      ...(await readBooks(db, period)),
+      ...(await readFunds(db, period)),
+    }));
     console.log(
       options.json
         ? JSON.stringify({ from, to, ...books }, null, 2)

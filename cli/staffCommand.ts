@@ -1,13 +1,18 @@
-import { Command } from 'commander';
+import { Argument, Command, Option } from 'commander';
+import type { Role } from '../server/src/db/tables';
 import {
   addStaff,
+  changeRole,
   disableStaff,
   listStaff,
   newPassword,
+  resetFactor,
   resetStaff,
 } from '../server/src/staff/accounts';
 import { SetupError } from '../server/src/util/errors';
 import { withDatabase } from './environment';
+
+const ROLES: Role[] = ['owner', 'support'];
 
 function showPassword(username: string, password: string): void {
   console.log(`Password for ${username}, shown only now: ${password}`);
@@ -20,10 +25,15 @@ export const staffCommand = new Command('staff').description(
 staffCommand
   .command('add <username>')
   .description('add a member, and print their password')
-  .action(async (username: string) => {
+  .addOption(
+    new Option('--role <role>', 'what they may do')
+      .choices(ROLES)
+      .default('owner')
+  )
+  .action(async (username: string, { role }: { role: Role }) => {
     const password = newPassword();
     const isAdded = await withDatabase((db) =>
-      addStaff(db, username, password, new Date())
+      addStaff(db, username, password, new Date(), role)
     );
     if (!isAdded) {
       throw new SetupError(
@@ -43,6 +53,23 @@ staffCommand
   });
 
 staffCommand
+  .command('reset-factor <username>')
+  .description('sign a member out, and forget their authenticator')
+  .action(async (username: string) => {
+    await withDatabase((db) => resetFactor(db, username, new Date()));
+    console.log(`${username} sets up an authenticator at their next sign-in.`);
+  });
+
+staffCommand
+  .command('role <username>')
+  .description('change a member’s role, and sign them out')
+  .addArgument(new Argument('<role>').choices(ROLES))
+  .action(async (username: string, role: Role) => {
+    await withDatabase((db) => changeRole(db, username, role, new Date()));
+    console.log(`${username} now has the role ${role}.`);
+  });
+
+staffCommand
   .command('disable <username>')
   .description('sign a member out, and keep them out')
   .action(async (username: string) => {
@@ -52,9 +79,15 @@ staffCommand
 
 staffCommand
   .command('list')
-  .description('list the members')
+  .description('list the members; those not marked as support are owners')
   .action(async () => {
-    for (const { username, disabledAt } of await withDatabase(listStaff)) {
-      console.log(disabledAt ? `${username} (disabled)` : username);
+    for (const { username, role, disabledAt } of await withDatabase(
+      listStaff
+    )) {
+      const marks = [
+        role === 'support' && ' (support)',
+        disabledAt && ' (disabled)',
+      ];
+      console.log(username + marks.filter(Boolean).join(''));
     }
   });

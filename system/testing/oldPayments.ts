@@ -4,8 +4,10 @@ import { bcaStatement, wib } from '../../sandbox/src/bank/transfers';
 import { customerClient } from '../../sandbox/src/testing/client';
 import { spawnTopup } from '../../sandbox/src/testing/launch';
 import type { LaunchedSandbox } from '../../sandbox/src/testing/launch';
-import { signInToOffice } from '../../server/src/office/testing/staffClient';
-import { rupiah } from '../../server/src/office/view/format';
+import {
+  rupiah,
+  signInToOffice,
+} from '../../server/src/office/testing/staffClient';
 
 type Office = Awaited<ReturnType<typeof signInToOffice>>;
 

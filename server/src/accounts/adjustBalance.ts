@@ -4,7 +4,7 @@ import type { Rupiah } from '@topup/contract';
 import type { Database, Trx } from '../db/database';
 import { credit } from '../ledger/credit';
 import { StaffProblem } from '../util/errors';
-import { lockUserIfOpen } from './lockUser';
+import { lockForStaff } from './lockUser';
 
 /** The audit pairs each adjustment with a row of this action. */
 export const ADJUSTED = 'balance adjusted';
@@ -35,18 +35,19 @@ export async function adjustBalance(
   { userId, amount, explanation: text, seenCount }: Adjustment,
   now: Date
 ): Promise<string> {
-  const user = await lockUserIfOpen(trx, userId);
-  if (!user) throw new StaffProblem('This account has been deleted.');
+  const user = await lockForStaff(trx, userId);
   // Two people, or two tabs, may be putting the same thing right.
   if (seenCount !== (await countAdjustments(trx, userId))) {
-    throw new StaffProblem(
-      'This balance was adjusted after you opened the page, so yours was not applied. Check the ledger before sending it again.'
-    );
+    throw new StaffProblem({
+      en: 'This balance was adjusted after you opened the page, so yours was not applied. Check the ledger before sending it again.',
+      id: 'Saldo ini disesuaikan setelah Anda membuka halaman, jadi penyesuaian Anda tidak diterapkan. Periksa mutasi saldo sebelum mengirim lagi.',
+    });
   }
   if (user.balance + amount < 0) {
-    throw new StaffProblem(
-      `The balance is only ${formatRupiah(user.balance, 'en')}.`
-    );
+    throw new StaffProblem({
+      en: `The balance is only ${formatRupiah(user.balance, 'en')}.`,
+      id: `Saldonya hanya ${formatRupiah(user.balance, 'id')}.`,
+    });
   }
   const refId = randomUUID();
   await credit(trx, { userId, type: 'adjustment', amount, refId }, now);

@@ -101,7 +101,11 @@ export function answerPinReset(
     .where('pinResetApprovedAt', 'is', null)
     .returning('id as userId')
     .executeTakeFirstOrThrow(
-      () => new StaffProblem('This user is not waiting for a PIN reset.')
+      () =>
+        new StaffProblem({
+          en: 'This user is not waiting for a PIN reset.',
+          id: 'Pengguna ini tidak sedang menunggu reset PIN.',
+        })
     );
 }
 

@@ -1,7 +1,7 @@
 import type { Trx } from '../db/database';
 import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
-import { Refusal } from '../util/errors';
+import { Refusal, StaffProblem } from '../util/errors';
 
 /** What decisions about a user's money and PIN rest on. */
 export type Standing = Pick<
@@ -39,4 +39,13 @@ export async function lockUser(trx: Trx, id: string): Promise<Standing> {
   const user = await lockUserIfOpen(trx, id);
   if (!user) throw new Refusal('session_invalid');
   return user;
+}
+
+export async function lockForStaff(trx: Trx, id: string): Promise<Standing> {
+  const user = await lockUserIfOpen(trx, id);
+  if (user) return user;
+  throw new StaffProblem({
+    en: 'This account has been deleted.',
+    id: 'Akun ini sudah dihapus.',
+  });
 }

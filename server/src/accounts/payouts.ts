@@ -88,10 +88,15 @@ export async function markPayoutPaid(
     .where('paidAt', 'is', null)
     .returningAll()
     .executeTakeFirstOrThrow(
-      () => new StaffProblem('That payout is already marked as paid.')
+      () =>
+        new StaffProblem({
+          en: 'That payout is already marked as paid.',
+          id: 'Pencairan itu sudah ditandai lunas.',
+        })
     );
   if (payout.amount === amount) return payout;
-  throw new StaffProblem(
-    `A late payment has brought this payout to ${formatRupiah(payout.amount, 'en')}. Transfer the rest, then mark it as paid.`
-  );
+  throw new StaffProblem({
+    en: `A late payment has brought this payout to ${formatRupiah(payout.amount, 'en')}. Transfer the rest, then mark it as paid.`,
+    id: `Pembayaran susulan membuat pencairan ini menjadi ${formatRupiah(payout.amount, 'id')}. Transfer sisanya, lalu tandai lunas.`,
+  });
 }

@@ -19,5 +19,8 @@ export async function closeAlert(trx: Trx, id: number, now: Date) {
 }
 
 export function alreadyClosed(): StaffProblem {
-  return new StaffProblem('That alert has already been closed.');
+  return new StaffProblem({
+    en: 'That alert has already been closed.',
+    id: 'Peringatan itu sudah ditutup.',
+  });
 }

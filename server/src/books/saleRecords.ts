@@ -1,18 +1,8 @@
 import type { Database } from '../db/database';
+import type { Role } from '../db/tables';
 import { notFound } from '../util/errors';
+import { alertsFor } from './alertsFor';
 import { openAlerts } from './workload';
-
-/** By its receipt's number, or by a reference that a supplier knows it under. */
-export function salesKnownAs(db: Database, number: number) {
-  const attempted = db
-    .selectFrom('attempts')
-    .select('saleId')
-    .where('reference', '=', number);
-  return db
-    .selectFrom('sales')
-    .selectAll()
-    .where((eb) => eb('reference', '=', number).or('id', '=', attempted));
-}
 
 export function contradictedSales(db: Database) {
   const contradictions = openAlerts(db)
@@ -26,8 +16,21 @@ export function contradictedSales(db: Database) {
     .orderBy('reference');
 }
 
-/** All that staff may see of a sale. */
-export async function readSaleRecord(db: Database, receiptNumber: number) {
+export async function isRefunded(db: Database, saleId: string) {
+  const { status } = await db
+    .selectFrom('sales')
+    .select('status')
+    .where('id', '=', saleId)
+    .executeTakeFirstOrThrow();
+  return status === 'refunded';
+}
+
+/** All that an owner may see of a sale, with the alerts that are this role's. */
+export async function readSaleRecord(
+  db: Database,
+  receiptNumber: number,
+  role: Role
+) {
   const sale = await db
     .selectFrom('sales')
     .innerJoin('users', 'users.id', 'userId')
@@ -45,7 +48,7 @@ export async function readSaleRecord(db: Database, receiptNumber: number) {
       .where('saleId', '=', sale.id)
       .orderBy('reference')
       .execute(),
-    alerts: await openAlerts(db).where('saleId', '=', sale.id).execute(),
+    alerts: await alertsFor(db, role).where('saleId', '=', sale.id).execute(),
     messages: db
       .selectFrom('supplierMessages')
       .innerJoin('attempts', 'attempts.reference', 'supplierMessages.reference')

@@ -45,9 +45,10 @@ function requireOwnNames(category: Category, all: Category[]): void {
         [other.code, ...namesOf(other)].some((it) => key(it) === key(name))
     );
     if (twin) {
-      throw new StaffProblem(
-        `The category ${twin.code} already has the name ${name}.`
-      );
+      throw new StaffProblem({
+        en: `The category ${twin.code} already has the name ${name}.`,
+        id: `Kategori ${twin.code} sudah bernama ${name}.`,
+      });
     }
   }
 }
@@ -65,7 +66,11 @@ export async function addCategory(trx: Trx, category: Category): Promise<void> {
       (it) => wordKey(it) === wordKey(category.code)
     )
   );
-  if (twin) throw new StaffProblem(`There is already a category ${twin.code}.`);
+  if (twin)
+    throw new StaffProblem({
+      en: `There is already a category ${twin.code}.`,
+      id: `Kategori ${twin.code} sudah ada.`,
+    });
   requireOwnNames(category, categories);
   await trx.insertInto('categories').values(category).execute();
 }
@@ -88,9 +93,10 @@ export async function changeCategory(
     .limit(1)
     .executeTakeFirst();
   if (hasProducts && stored.needsInquiry !== changes.needsInquiry) {
-    throw new StaffProblem(
-      'A biller’s price is only a fee, so a category that has products cannot change to or from billers.'
-    );
+    throw new StaffProblem({
+      en: 'A biller’s price is only a fee, so a category that has products cannot change to or from billers.',
+      id: 'Harga tagihan hanyalah biaya admin, jadi kategori yang sudah berisi produk tidak bisa diubah menjadi atau dari tagihan.',
+    });
   }
   await trx
     .updateTable('categories')

@@ -105,7 +105,11 @@ export async function linkOffer(
     .selectAll()
     .where(({ eb, fn }) => eb(fn('upper', ['code']), '=', toCode.toUpperCase()))
     .executeTakeFirstOrThrow(
-      () => new StaffProblem(`There is no product ${toCode}.`)
+      () =>
+        new StaffProblem({
+          en: `There is no product ${toCode}.`,
+          id: `Produk ${toCode} tidak ada.`,
+        })
     );
   const offers = await describedOffers(trx)
     .where('productCode', 'in', [fromCode, target.code])
@@ -115,16 +119,21 @@ export async function linkOffer(
   ) as [DescribedOffer[], DescribedOffer[]];
   const offer = leaving.find((it) => it.supplierId === supplierId);
   if (!offer)
-    throw new StaffProblem(`That offer is no longer one of ${fromCode}’s.`);
+    throw new StaffProblem({
+      en: `That offer is no longer one of ${fromCode}’s.`,
+      id: `Penawaran itu bukan lagi milik ${fromCode}.`,
+    });
   if (joining.some((it) => it.supplierId === supplierId)) {
-    throw new StaffProblem(
-      `${target.code} already has an offer from ${offer.supplier}.`
-    );
+    throw new StaffProblem({
+      en: `${target.code} already has an offer from ${offer.supplier}.`,
+      id: `${target.code} sudah punya penawaran dari ${offer.supplier}.`,
+    });
   }
   if (kindOf(offer) !== kindOf(target)) {
-    throw new StaffProblem(
-      `${fromCode} and ${target.code} differ in category, operator, open amount or zone.`
-    );
+    throw new StaffProblem({
+      en: `${fromCode} and ${target.code} differ in category, operator, open amount or zone.`,
+      id: `${fromCode} dan ${target.code} berbeda kategori, operator, nominal bebas atau zona.`,
+    });
   }
   await trx
     .updateTable('offers')

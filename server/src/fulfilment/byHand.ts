@@ -42,23 +42,28 @@ async function lockSale(
 
 function requireUsable({ snKind }: CaseFile['sale'], { sn }: Claim): void {
   if (sn && !codeOf({ snKind, sn })) {
-    throw new StaffProblem('An electricity SN holds a token of 20 digits.');
+    throw new StaffProblem({
+      en: 'An electricity SN holds a token of 20 digits.',
+      id: 'SN listrik harus memuat token 20 angka.',
+    });
   }
 }
 
 function changedMeanwhile({ reference }: CaseFile['sale']): StaffProblem {
-  return new StaffProblem(
-    `Order ${reference} has already been settled or corrected. Nothing was changed.`
-  );
+  return new StaffProblem({
+    en: `Order ${reference} has already been settled or corrected. Nothing was changed.`,
+    id: `Pesanan ${reference} sudah diselesaikan atau dikoreksi. Tidak ada yang diubah.`,
+  });
 }
 
 export async function settleFlagged(act: StaffAct, claim: Claim) {
   const { sale, attempt } = await lockSale(act);
   if (sale.status !== 'pending') throw changedMeanwhile(sale);
   if (!isFlagged(sale, act.now)) {
-    throw new StaffProblem(
-      'The supplier may still answer. An order is settled by hand only once it is flagged.'
-    );
+    throw new StaffProblem({
+      en: 'The supplier may still answer. An order is settled by hand only once it is flagged.',
+      id: 'Supplier masih mungkin menjawab. Pesanan baru bisa diselesaikan manual setelah ditandai.',
+    });
   }
   requireUsable(sale, claim);
   await settle(
@@ -86,7 +91,10 @@ async function correctSale(
     throw changedMeanwhile(sale);
   }
   if (claim.sn && isErased(sale)) {
-    throw new StaffProblem('This account has been erased, so it keeps no SN.');
+    throw new StaffProblem({
+      en: 'This account has been erased, so it keeps no SN.',
+      id: 'Data akun ini sudah dihapus, jadi SN tidak disimpan.',
+    });
   }
   requireUsable(sale, claim);
   await correct(act.trx, file, claim, act.note, act.now);

@@ -1,22 +1,12 @@
 import { expect, it } from 'vitest';
 import { DEMO_STAFF } from '../../../sandbox/src/demoStaff';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { addStaff, disableStaff, resetStaff } from '../staff/accounts';
+import { disableStaff, resetStaff } from '../staff/accounts';
 import { PAGES } from './pages';
+import { newMember } from './testing/members';
 import { postSignIn, signInToOffice } from './testing/staffClient';
 
 const sandbox = useSandbox();
-
-async function newMember(username) {
-  const credentials = { username, password: `${username}-password` };
-  await addStaff(
-    sandbox.context.db,
-    username,
-    credentials.password,
-    new Date()
-  );
-  return credentials;
-}
 
 it('opens no page or form for a user’s token, in a header or as the cookie', async () => {
   const { token } = await sandbox.signUp();
@@ -79,7 +69,7 @@ it('refuses a post without its session’s token, or from another site', async (
 });
 
 it('allows five wrong passwords in 15 minutes, even in parallel', async () => {
-  const member = await newMember('guessed');
+  const member = await newMember(sandbox, 'guessed');
   const guesses = await Promise.all(
     Array.from({ length: 8 }, () =>
       postSignIn(sandbox.url, { ...member, password: 'wrong' })
@@ -94,7 +84,7 @@ it('allows five wrong passwords in 15 minutes, even in parallel', async () => {
 });
 
 it('does not count right passwords, and takes a name as it is pasted', async () => {
-  const { password } = await newMember('busy');
+  const { password } = await newMember(sandbox, 'busy');
   for (let times = 0; times < 7; times += 1) {
     const typed = { username: ' Busy ', password: `${password} ` };
     expect((await postSignIn(sandbox.url, typed)).status).toBe(303);
@@ -117,7 +107,7 @@ it.each([
   ],
   ['twelve hours', () => sandbox.advance(12 * 3600)],
 ])('ends a session after %s', async (cause, end) => {
-  const member = await newMember(cause.replaceAll(' ', '-'));
+  const member = await newMember(sandbox, cause.replaceAll(' ', '-'));
   const office = await signInToOffice(sandbox.url, member);
   expect((await office.open('/users')).path).toBe('/users');
   await end(office, member.username);
@@ -143,7 +133,68 @@ it('answers a made-up address or query with a page, never a crash', async () => 
     '/audit?page=999999999999999',
     '?day=2027-02-30',
     '?day=0000-01-01',
+    '/books?from=0000-01-01&to=9999-12-31',
+    '/books?to=soon',
+    '/search?q=%27%20%26%20!:*%5C',
+    `/search?q=${'a'.repeat(5000)}`,
   ]) {
     expect([path, (await office.open(path)).status]).toEqual([path, 200]);
   }
+});
+
+it('brings a form back as it was typed, once its sender has signed in again', async () => {
+  const user = await sandbox.signUp();
+  const path = `/users/${(await user.me()).id}`;
+  const typed = {
+    direction: 'add',
+    amount: '5.000',
+    explanation: 'Koreksi & "bonus"',
+  };
+  const old = await signInToOffice(sandbox.url);
+  const form = await old.fill(path, 'balance adjusted', typed);
+  await sandbox.advance(12 * 3600);
+
+  const signIn = await old.post(path, form);
+  expect(signIn.text).toContain('that form was not saved');
+  const mistyped = await old.post('/sign-in', {
+    ...signIn.forms[0],
+    ...DEMO_STAFF,
+    password: 'wrong',
+  });
+  const office = await signInToOffice(sandbox.url, {
+    ...mistyped.forms[0],
+    ...DEMO_STAFF,
+  });
+  expect(office.landing).toMatchObject({
+    path,
+    text: expect.stringContaining('not saved yet'),
+  });
+  expect(await user.balance()).toBe(0);
+  expect((await office.open(path)).form('balance adjusted').amount).toBe('');
+
+  // The first tab, too, still holds the old session's token.
+  const refused = await office.post(path, form);
+  expect(refused.status).toBe(403);
+  for (const page of [office.landing, refused]) {
+    expect(page.form('balance adjusted')).toMatchObject({
+      ...typed,
+      reason: form.reason,
+    });
+    await office.post(path, page.form('balance adjusted'));
+  }
+  expect(await user.balance()).toBe(5000);
+});
+
+it('never sends a member on to another site', async () => {
+  const back = 'https://example.com/office';
+  const answers = [
+    await postSignIn(sandbox.url, { ...DEMO_STAFF, back, draft: 'a=b' }),
+    await fetch(`${sandbox.url}/office/language?to=id&back=${back}`, {
+      redirect: 'manual',
+    }),
+  ];
+  expect(answers.map(({ headers }) => headers.get('location'))).toEqual([
+    '/office',
+    '/office',
+  ]);
 });

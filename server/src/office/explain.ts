@@ -7,6 +7,7 @@ import { Fault, PriceListError } from '../catalogue/priceList/problems';
 import { FileError } from '../sheets/table';
 import { Refusal, StaffProblem } from '../util/errors';
 import { OwnersOnly } from './access';
+import { ForeignForm } from './guards';
 import { FRAME_STRINGS } from './strings/frame';
 import { bullets } from './view/parts';
 import type { Content } from './view/parts';
@@ -58,6 +59,8 @@ export function explain(
   const error = unwrap(thrown);
   if (error instanceof OwnersOnly)
     return { status: 403, text: words.ownersOnly };
+  if (error instanceof ForeignForm)
+    return { status: 403, text: words.notOurForm };
   if (error instanceof StaffProblem) {
     return { status: 422, text: error.phrase[language] };
   }

@@ -1,4 +1,7 @@
 import type { FastifyRequest } from 'fastify';
+import type { StaffSession } from '../staff/sessions';
+import { secretsMatch } from '../util/secrets';
+import { textsOf } from './readForm';
 
 export const SECURITY_HEADERS = {
   'content-security-policy':
@@ -19,4 +22,16 @@ export function isFromAnotherSite({ headers, host }: FastifyRequest): boolean {
 /** An address to go back to, which is never outside the office. */
 export function officeAddress(given = ''): string {
   return /^\/office([/?][!-~]*)?$/.test(given) ? given : '/office';
+}
+
+/** A post that no page of this session drew. */
+export class ForeignForm extends Error {}
+
+export function requireOwnForm(
+  { body }: FastifyRequest,
+  session?: StaffSession
+): void {
+  const { csrf = '' } = textsOf(body);
+  if (!session || !secretsMatch(csrf, session.csrfToken))
+    throw new ForeignForm();
 }

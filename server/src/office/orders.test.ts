@@ -1,7 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
-import { signInToOffice } from './testing/staffClient';
-import { rupiah } from './view/format';
+import { rupiah, signInToOffice } from './testing/staffClient';
 
 const sandbox = useSandbox();
 let office;

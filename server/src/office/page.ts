@@ -48,3 +48,9 @@ export interface Page {
   hasPreview?: boolean;
   bodyLimitBytes?: number;
 }
+
+/** A CSV file, for owners alone. */
+export interface Download {
+  path: string;
+  write(visit: Visit): Promise<{ fileName: string; csv: string }>;
+}

@@ -1,8 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { useSandbox } from '../../../sandbox/src/testing/useSandbox';
 import { jakartaTime } from '../util/time';
-import { signInToOffice } from './testing/staffClient';
-import { rupiah } from './view/format';
+import { rupiah, signInToOffice } from './testing/staffClient';
 
 const sandbox = useSandbox();
 let office;
@@ -50,7 +49,9 @@ it('credits a wrong amount once, as received, however many forms race', async ()
   });
   const log = await office.open(`/audit?user=${deposit.userId}`);
   expect(
-    log.text.match(/demo Payment credited .*? amount: 45000 Checked by phone/g)
+    log.text.match(
+      /demo Payment credited .*? Amount: Rp45,000 Checked by phone/g
+    )
   ).toHaveLength(1);
 });
 

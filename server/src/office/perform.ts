@@ -1,3 +1,4 @@
+import { isRefunded } from '../books/saleRecords';
 import { commit } from '../db/commit';
 import type { Trx } from '../db/database';
 import { lockName } from '../db/lockName';
@@ -55,7 +56,10 @@ export async function perform(
   });
 }
 
-type Sale = Pick<Row<'sales'>, 'userId' | 'reference' | 'price'>;
+type Sale = Pick<
+  Row<'sales'>,
+  'id' | 'userId' | 'reference' | 'price' | 'status'
+>;
 
 export function actOn(visit: Visit, trx: Trx, receiptNumber: string): StaffAct {
   return {
@@ -66,8 +70,16 @@ export function actOn(visit: Visit, trx: Trx, receiptNumber: string): StaffAct {
   };
 }
 
-export function effectOn({ userId, reference, price }: Sale): Effect {
-  return { userId, subject: String(reference), detail: { price } };
+/** Given the sale as it was. Its price moves when it becomes refunded, or stops being so. */
+export async function effectOn(trx: Trx, sale: Sale): Promise<Effect> {
+  const { id, userId, reference, price, status } = sale;
+  const isTurned = (status === 'refunded') !== (await isRefunded(trx, id));
+  return {
+    userId,
+    subject: String(reference),
+    detail: { price },
+    moved: isTurned ? price : 0,
+  };
 }
 
 /** For an action on one sale, by default that of the page. */
@@ -75,7 +87,7 @@ export function performOnSale(
   visit: Visit,
   work: (act: StaffAct) => Promise<Sale>
 ) {
-  return perform(visit, (trx) =>
-    work(actOn(visit, trx, visit.id)).then(effectOn)
+  return perform(visit, async (trx) =>
+    effectOn(trx, await work(actOn(visit, trx, visit.id)))
   );
 }

@@ -5,7 +5,7 @@ import {
   tidyLine,
 } from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
-import { asPhrase, notFound, StaffProblem } from '../util/errors';
+import { notFound, StaffProblem } from '../util/errors';
 import type { Phrase } from '../util/errors';
 import { isUuid } from '../util/identifiers';
 import type { Texts } from './page';
@@ -26,14 +26,14 @@ export function requireUuid(text = ''): string {
 
 export function readOptionalText(
   typed: string | undefined,
-  what: Phrase | string,
+  what: Phrase,
   maxLength: number
 ): string {
   const text = tidyLine(typed ?? '');
   if (text.length > maxLength) {
     throw new StaffProblem({
-      en: `Give ${asPhrase(what).en} of at most ${maxLength} characters.`,
-      id: `Isi ${asPhrase(what).id} dengan paling banyak ${maxLength} karakter.`,
+      en: `Give ${what.en} of at most ${maxLength} characters.`,
+      id: `Isi ${what.id} dengan paling banyak ${maxLength} karakter.`,
     });
   }
   return text;
@@ -41,14 +41,14 @@ export function readOptionalText(
 
 export function readText(
   typed: string | undefined,
-  what: Phrase | string,
+  what: Phrase,
   maxLength: number
 ): string {
   const text = readOptionalText(typed, what, maxLength);
   if (!text)
     throw new StaffProblem({
-      en: `Give ${asPhrase(what).en}.`,
-      id: `Isi ${asPhrase(what).id}.`,
+      en: `Give ${what.en}.`,
+      id: `Isi ${what.id}.`,
     });
   return text;
 }
@@ -65,13 +65,13 @@ export function readAmount(typed = ''): Rupiah {
 export function readChoice<Choice extends string>(
   typed: string | undefined,
   choices: readonly Choice[],
-  what: Phrase | string
+  what: Phrase
 ): Choice {
   const choice = choices.find((each) => each === typed);
   if (choice === undefined)
     throw new StaffProblem({
-      en: `Choose ${asPhrase(what).en}.`,
-      id: `Pilih ${asPhrase(what).id}.`,
+      en: `Choose ${what.en}.`,
+      id: `Pilih ${what.id}.`,
     });
   return choice;
 }

@@ -1,39 +1,34 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { FILE_MAX_BYTES } from '../catalogue/priceList/limits';
-
-import { loadCatalogue } from '../catalogue/priceList/storedCatalogue';
-import { writePriceList } from '../catalogue/priceList/writePriceList';
 import type { Context } from '../context';
-import { findStaffSession, signOutStaff } from '../staff/sessions';
+import { owesCode } from '../staff/sessions';
 import { notFound } from '../util/errors';
-import { secretsMatch } from '../util/secrets';
-import { OwnersOnly } from './access';
+import { addCodeRoutes } from './codeRoutes';
 import { explain, tooLarge } from './explain';
-import { isFromAnotherSite, SECURITY_HEADERS } from './guards';
+import {
+  ForeignForm,
+  isFromAnotherSite,
+  requireOwnForm,
+  SECURITY_HEADERS,
+} from './guards';
 import { addLanguageSwitch, languageOf } from './language';
-import { PAGES } from './pages';
-import { textsOf } from './readForm';
+import { DOWNLOADS, PAGES } from './pages';
 import { sendProblem } from './sendPage';
-import { servePage } from './servePage';
-import { addSignInRoutes, SESSION_COOKIE } from './signInRoutes';
-import { FRAME_STRINGS } from './strings/frame';
+import { serveDownload, servePage } from './servePage';
+import { addSignInRoutes, sendToSignIn, sessionOf } from './signInRoutes';
 import { STYLESHEET } from './view/stylesheet';
-
-function refuseForm(reply: FastifyReply, { settings }: Context) {
-  const text = FRAME_STRINGS[languageOf(reply.request)].notOurForm;
-  return sendProblem(reply, { status: 403, text }, settings);
-}
 
 async function addStaffRoutes(app: FastifyInstance, context: Context) {
   const { settings } = context;
   // Before the body is read, so that a stranger can upload nothing.
   app.addHook('onRequest', async (request, reply) => {
-    const token = request.cookies[SESSION_COOKIE];
-    request.staff = token ? await findStaffSession(context, token) : undefined;
-    if (!request.staff) return reply.redirect('/office/sign-in', 303);
+    const session = await sessionOf(context, request);
+    if (!session || owesCode(settings, session))
+      return sendToSignIn(reply, session);
+    request.staff = session;
     const { 'content-length': length, 'content-type': type } = request.headers;
     const isUpload = type?.startsWith('multipart/');
     if (isUpload && Number(length) > FILE_MAX_BYTES * 1.01) {
@@ -44,32 +39,12 @@ async function addStaffRoutes(app: FastifyInstance, context: Context) {
     attachFieldsToBody: 'keyValues',
     limits: { files: 1, fileSize: FILE_MAX_BYTES, fields: 10, fieldSize: 1000 },
   });
-  app.addHook('preHandler', async ({ method, body, staff }, reply) => {
-    if (method !== 'POST') return;
-    const { csrf = '' } = textsOf(body);
-    if (!staff || !secretsMatch(csrf, staff.csrfToken)) {
-      return refuseForm(reply, context);
-    }
+  app.addHook('preHandler', async (request) => {
+    if (request.method === 'POST') requireOwnForm(request, request.staff);
   });
 
   for (const page of PAGES) servePage(app, context, page);
-
-  app.get('/price-list.csv', async ({ staff }, reply) => {
-    if (staff?.role !== 'owner') throw new OwnersOnly();
-    const { products } = await loadCatalogue(context.db);
-    return reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', 'attachment; filename="price-list.csv"')
-      .send(writePriceList(products));
-  });
-
-  app.post('/sign-out', async ({ staff }, reply) => {
-    if (staff) await signOutStaff(context, staff);
-    return reply
-      .clearCookie(SESSION_COOKIE, { path: '/office' })
-      .redirect('/office/sign-in', 303);
-  });
-
+  for (const download of DOWNLOADS) serveDownload(app, context, download);
   app.get('/*', () => Promise.reject(notFound()));
 }
 
@@ -88,7 +63,7 @@ async function addRoutes(app: FastifyInstance, context: Context) {
   app.addHook('onRequest', async (request, reply) => {
     reply.headers(SECURITY_HEADERS);
     if (request.method === 'POST' && isFromAnotherSite(request)) {
-      return refuseForm(reply, context);
+      throw new ForeignForm();
     }
   });
 
@@ -97,6 +72,7 @@ async function addRoutes(app: FastifyInstance, context: Context) {
   );
   addLanguageSwitch(app);
   addSignInRoutes(app, context);
+  addCodeRoutes(app, context);
   await app.register((scope) => addStaffRoutes(scope, context));
 }
 

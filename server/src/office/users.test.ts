@@ -145,3 +145,40 @@ it('gives a payout 14 days, shows staff when it is late, and erases explanations
   expect(kept).toContainEqual({ text: EXPLANATION });
   expect(kept).not.toContainEqual({ text: 'Untuk Bu Siti' });
 });
+
+it('freezes an account once, and unfreezes it', async () => {
+  const again = await office.fill(path, 'account frozen');
+  expect((await office.act(path, 'account frozen')).text).toMatch(
+    /Account Frozen .* Frozen since/
+  );
+  expect((await office.post(path, again)).text).toContain('already frozen');
+  expect((await office.act(path, 'account unfrozen')).text).toContain(
+    'Account Open'
+  );
+});
+
+it('moves an account to a number that is free, and signs it out', async () => {
+  const move = async (phone, phoneAgain = phone) =>
+    (
+      await office.act(path, 'account moved to a new number', {
+        phone,
+        phoneAgain,
+      })
+    ).text;
+  expect(await move((await sandbox.signIn()).phone)).toContain(
+    'Another account has that number'
+  );
+  expect(await move('021 555 1234')).toContain(
+    'Give an Indonesian mobile number'
+  );
+  expect(await move('085700011122', '085700011123')).toContain(
+    'numbers differ'
+  );
+  expect(await user.balance()).toBe(100_000);
+
+  await move('0857-0001-1122', '+62 857 0001 1122');
+  expect((await user.send('GET', '/me')).code).toBe('session_invalid');
+  expect(await (await sandbox.signIn('085700011122')).balance()).toBe(100_000);
+  await sandbox.advance(61);
+  expect(await (await sandbox.signIn(user.phone)).balance()).toBe(0);
+});

@@ -63,12 +63,17 @@ export async function findBeneficiary(
   if (deposit) return deposit;
 
   const user = await userByPhone(db, typed);
-  if (!user) throw new StaffProblem('No deposit or open account matches that.');
+  if (!user)
+    throw new StaffProblem({
+      en: 'No deposit or open account matches that.',
+      id: 'Tidak ada deposit atau akun aktif yang cocok.',
+    });
   // One wrong digit is somebody else's number.
   if (user.id !== confirmedUserId) {
-    throw new StaffProblem(
-      `That number belongs to ${user.name || 'a user with no name'}. Nothing was changed yet: check the name and the deposit below, and send the form again.`
-    );
+    throw new StaffProblem({
+      en: `That number belongs to ${user.name || 'a user with no name'}. Nothing was changed yet: check the name and the deposit below, and send the form again.`,
+      id: `Nomor itu milik ${user.name || 'pengguna tanpa nama'}. Belum ada yang diubah: periksa nama dan deposit di bawah, lalu kirim lagi formulirnya.`,
+    });
   }
   const chosen = await named(depositReference ?? '');
   return chosen?.userId === user.id

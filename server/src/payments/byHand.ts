@@ -1,8 +1,10 @@
 import { DAY_MS, formatRupiah } from '@topup/contract';
+import type { DepositMethod } from '@topup/contract';
 import type { Database, Trx } from '../db/database';
 import type { Row } from '../db/tables';
 import { lockAccount } from '../ledger/debts';
 import { StaffProblem } from '../util/errors';
+import type { Phrase } from '../util/errors';
 import { jakartaTime, later } from '../util/time';
 import { findBeneficiary } from './beneficiary';
 import type { Naming } from './beneficiary';
@@ -30,8 +32,23 @@ export function lookAlikes(
     .orderBy('paidAt');
 }
 
-function describe({ amount, paidAt }: Payment): string {
-  return `A payment of ${formatRupiah(amount, 'en')} at ${jakartaTime(paidAt)}`;
+function describe({ amount, paidAt }: Payment): Phrase {
+  const time = jakartaTime(paidAt);
+  return {
+    en: `A payment of ${formatRupiah(amount, 'en')} at ${time}`,
+    id: `Pembayaran ${formatRupiah(amount, 'id')} pada ${time}`,
+  };
+}
+
+const STATUS_IN_INDONESIAN = {
+  unmatched: 'belum cocok',
+  credited: 'dikreditkan',
+  dismissed: 'diabaikan',
+};
+
+/** Of a record by hand, from the bank's own id for the payment. */
+export function handKey(method: DepositMethod, statementId: string): string {
+  return `by hand: ${method} ${statementId}`;
 }
 
 export async function recordByHand(
@@ -42,16 +59,20 @@ export async function recordByHand(
 ) {
   await lockAmounts(trx, [report.amount]);
   if (await paymentSeenAs(trx, 'hand', report.key).executeTakeFirst()) {
-    throw new StaffProblem('That statement id is already recorded.');
+    throw new StaffProblem({
+      en: 'That statement id is already recorded.',
+      id: 'Id mutasi itu sudah tercatat.',
+    });
   }
   const twin = await lookAlikes(trx, report, DAY_MS)
     .where('method', '=', report.method)
     .limit(1)
     .executeTakeFirst();
   if (twin && !mayHaveTwin) {
-    throw new StaffProblem(
-      `${describe(twin)} by that method is already recorded (${twin.status}). If the statement shows both, choose “Record it too”.`
-    );
+    throw new StaffProblem({
+      en: `${describe(twin).en} by that method is already recorded (${twin.status}). If the statement shows both, choose “Record it too”.`,
+      id: `${describe(twin).id} lewat metode itu sudah tercatat (${STATUS_IN_INDONESIAN[twin.status]}). Jika keduanya ada di mutasi, pilih “Tetap catat”.`,
+    });
   }
   const isOtherMoney = twin !== undefined;
   return receivePayment(trx, 'hand', report, now, { isOtherMoney });
@@ -60,9 +81,10 @@ export async function recordByHand(
 async function lockIn(trx: Trx, id: string, status: Payment['status']) {
   const payment = await lockPayment(trx, id);
   if (payment.status === status) return payment;
-  throw new StaffProblem(
-    'This payment has already been dealt with. Nothing was changed.'
-  );
+  throw new StaffProblem({
+    en: 'This payment has already been dealt with. Nothing was changed.',
+    id: 'Pembayaran ini sudah ditangani. Tidak ada yang diubah.',
+  });
 }
 
 /** Why this may be money that has been credited before. */
@@ -70,19 +92,26 @@ async function doubtAbout(
   trx: Trx,
   payment: Payment,
   { userId, depositId }: Beneficiary
-): Promise<string | undefined> {
+): Promise<Phrase | undefined> {
   const deposit = await trx
     .selectFrom('deposits')
     .select(['reference', 'paidAt'])
     .where('id', '=', depositId)
     .executeTakeFirst();
-  if (deposit?.paidAt) return `Deposit ${deposit.reference} is already paid.`;
+  if (deposit?.paidAt)
+    return {
+      en: `Deposit ${deposit.reference} is already paid.`,
+      id: `Deposit ${deposit.reference} sudah dibayar.`,
+    };
   if (
     ['already_paid', 'maybe_credited', 'maybe_reported'].includes(
       payment.unmatchedReason ?? ''
     )
   ) {
-    return 'This may be a payment that is already credited.';
+    return {
+      en: 'This may be a payment that is already credited.',
+      id: 'Pembayaran ini mungkin sudah dikreditkan.',
+    };
   }
   // One source never reports the same money under two ids, unless it is a person.
   const sources = (await sightingsOf(trx, payment.id))
@@ -96,7 +125,10 @@ async function doubtAbout(
   for (const twin of twins) {
     const seen = await sightingsOf(trx, twin.id);
     if (!seen.some(({ source }) => sources.some((it) => it === source))) {
-      return `${describe(twin)} is already credited to ${twin.userId === userId ? 'this' : 'another'} user.`;
+      return {
+        en: `${describe(twin).en} is already credited to ${twin.userId === userId ? 'this' : 'another'} user.`,
+        id: `${describe(twin).id} sudah dikreditkan ke pengguna ${twin.userId === userId ? 'ini' : 'lain'}.`,
+      };
     }
   }
   return undefined;
@@ -120,15 +152,17 @@ async function creditTo(
     deletionRequestedAt &&
     sightings.every(({ paidFrom }) => paidFrom >= deletionRequestedAt)
   ) {
-    throw new StaffProblem(
-      'That account has been deleted. Credit the owner’s new account by phone number, or return the money and dismiss the payment.'
-    );
+    throw new StaffProblem({
+      en: 'That account has been deleted. Credit the owner’s new account by phone number, or return the money and dismiss the payment.',
+      id: 'Akun itu sudah dihapus. Kreditkan ke akun barunya lewat nomor HP, atau kembalikan uangnya dan abaikan pembayaran ini.',
+    });
   }
   const doubt = await doubtAbout(trx, payment, beneficiary);
   if (doubt && !isOtherMoney) {
-    throw new StaffProblem(
-      `${doubt} Nothing was changed. If the bank’s statement shows both payments, choose “It is other money”.`
-    );
+    throw new StaffProblem({
+      en: `${doubt.en} Nothing was changed. If the bank’s statement shows both payments, choose “It is other money”.`,
+      id: `${doubt.id} Tidak ada yang diubah. Jika kedua pembayaran ada di mutasi bank, pilih “Ini uang lain”.`,
+    });
   }
   await creditPayment(trx, payment, beneficiary, now);
   // Earlier notes on this payment are about this user, and are erased with them.
@@ -167,9 +201,10 @@ export async function creditByHand(
 async function lockCredit(trx: Trx, id: string, holder: string) {
   const payment = await lockIn(trx, id, 'credited');
   if (payment.userId === holder) return payment;
-  throw new StaffProblem(
-    'This credit was moved after you opened the page. Nothing was changed.'
-  );
+  throw new StaffProblem({
+    en: 'This credit was moved after you opened the page. Nothing was changed.',
+    id: 'Kredit ini dipindahkan setelah Anda membuka halaman. Tidak ada yang diubah.',
+  });
 }
 
 /** Gives the payment as it was. */
@@ -195,7 +230,10 @@ export async function moveCredit(
   const payment = await lockCredit(trx, id, holder);
   const beneficiary = await findBeneficiary(trx, order);
   if (beneficiary.userId === holder) {
-    throw new StaffProblem('That user already has this credit.');
+    throw new StaffProblem({
+      en: 'That user already has this credit.',
+      id: 'Kredit ini memang sudah milik pengguna itu.',
+    });
   }
   for (const userId of [holder, beneficiary.userId].sort()) {
     await lockAccount(trx, userId);

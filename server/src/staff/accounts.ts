@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { ARGON2_COST } from '../accounts/pinHasher';
 import type { Database } from '../db/database';
+import type { Role, Row } from '../db/tables';
 import { SetupError } from '../util/errors';
 import { COMMAND_LINE, recordAudit } from './auditLog';
+import type { AuditEntry } from './auditLog';
 
 export function normaliseUsername(typed: string): string {
   return typed.trim().toLowerCase();
@@ -18,12 +20,13 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password, ARGON2_COST);
 }
 
-function auditEntry(action: string, username: string) {
+function auditEntry(action: string, username: string, role?: Role): AuditEntry {
   return {
     actor: COMMAND_LINE,
     action,
     subject: username,
     reason: 'topup staff',
+    detail: role ? { role } : {},
   };
 }
 
@@ -32,7 +35,8 @@ export async function addStaff(
   db: Database,
   typedName: string,
   password: string,
-  now: Date
+  now: Date,
+  role: Role = 'owner'
 ): Promise<boolean> {
   const username = normaliseUsername(typedName);
   if (!/^[a-z0-9][a-z0-9._@-]{1,59}$/.test(username)) {
@@ -44,11 +48,12 @@ export async function addStaff(
   return db.transaction().execute(async (trx) => {
     const added = await trx
       .insertInto('staff')
-      .values({ username, passwordHash, createdAt: now })
+      .values({ username, passwordHash, role, createdAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (added) await recordAudit(trx, auditEntry('staff added', username), now);
+    if (added)
+      await recordAudit(trx, auditEntry('staff added', username, role), now);
     return added !== undefined;
   });
 }
@@ -57,7 +62,7 @@ function changeAndSignOut(
   db: Database,
   typedName: string,
   action: string,
-  changes: { passwordHash?: string; disabledAt: Date | null },
+  changes: Partial<Row<'staff'>>,
   now: Date
 ): Promise<void> {
   const username = normaliseUsername(typedName);
@@ -71,7 +76,7 @@ function changeAndSignOut(
         () => new SetupError(`There is no staff member named ${username}.`)
       );
     await trx.deleteFrom('staffSessions').where('staffId', '=', id).execute();
-    await recordAudit(trx, auditEntry(action, username), now);
+    await recordAudit(trx, auditEntry(action, username, changes.role), now);
   });
 }
 
@@ -94,10 +99,25 @@ export function disableStaff(db: Database, username: string, now: Date) {
   return changeAndSignOut(db, username, 'staff disabled', changes, now);
 }
 
+/** They enrol again at their next sign-in. */
+export function resetFactor(db: Database, username: string, now: Date) {
+  const changes = { factorSeed: null, factorStep: 0 };
+  return changeAndSignOut(db, username, 'staff factor reset', changes, now);
+}
+
+export function changeRole(
+  db: Database,
+  username: string,
+  role: Role,
+  now: Date
+) {
+  return changeAndSignOut(db, username, 'staff role changed', { role }, now);
+}
+
 export function listStaff(db: Database) {
   return db
     .selectFrom('staff')
-    .select(['username', 'disabledAt'])
+    .select(['username', 'role', 'disabledAt'])
     .orderBy('username')
     .execute();
 }

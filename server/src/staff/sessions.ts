@@ -1,8 +1,9 @@
 import { verify } from '@node-rs/argon2';
 import { HOUR_MS, MINUTE_MS } from '@topup/contract';
+import type { Mode } from '@topup/contract';
 import { spendTry } from '../accounts/rateLimit';
-import type { DbAndClock } from '../db/database';
-import type { Role } from '../db/tables';
+import type { Database, DbAndClock } from '../db/database';
+import type { Draft, Role } from '../db/tables';
 import { hashToken, keyedHash, newToken } from '../util/secrets';
 import { later } from '../util/time';
 import { hashPassword, newPassword, normaliseUsername } from './accounts';
@@ -18,13 +19,16 @@ export interface StaffSession {
   tokenHash: string;
   /** Only a page of this session knows it, so a form that carries it is ours. */
   csrfToken: string;
+  factorSeed: string | null;
+  hasGivenCode: boolean;
+  draft: Draft | null;
 }
 
-/** Both limits include the address, so a stranger cannot lock a member out. */
 interface Keyed {
   settings: { secret: string };
 }
 
+/** Both limits include the address, so a stranger cannot lock a member out. */
 function guessLimits({ settings }: Keyed, username: string, address: string) {
   const limit = (allowed: number, ...parts: string[]) => ({
     key: `staff:${keyedHash(settings.secret, ...parts)}`,
@@ -42,7 +46,7 @@ let decoyHash: Promise<string> | undefined;
 /** The session's token, or null for a wrong name or password. */
 export async function signInStaff(
   parts: DbAndClock & Keyed,
-  typed: { username: string; password: string },
+  typed: { username: string; password: string; draft: Draft | null },
   address: string
 ): Promise<string | null> {
   const { db, now } = parts;
@@ -76,6 +80,7 @@ export async function signInStaff(
     .values({
       tokenHash: hashToken(token),
       staffId: member.id,
+      draft: typed.draft,
       expiresAt: later(now(), SHIFT_MS),
     })
     .execute();
@@ -89,7 +94,14 @@ export async function findStaffSession(
   const found = await db
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['username', 'role', 'tokenHash'])
+    .select([
+      'username',
+      'role',
+      'tokenHash',
+      'factorSeed',
+      'hasGivenCode',
+      'draft',
+    ])
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now())
     .where('disabledAt', 'is', null)
@@ -102,4 +114,27 @@ export async function signOutStaff({ db }: DbAndClock, session: StaffSession) {
     .deleteFrom('staffSessions')
     .where('tokenHash', '=', session.tokenHash)
     .execute();
+}
+
+/** Play money needs no second factor. */
+export function owesCode(
+  { mode }: { mode: Mode },
+  session: StaffSession
+): boolean {
+  return mode === 'live' && !session.hasGivenCode;
+}
+
+/** The form that was typed for this address before signing in. It is given once. */
+export async function takeDraft(
+  db: Database,
+  { draft, tokenHash }: StaffSession,
+  url: string
+) {
+  if (draft?.url !== url) return undefined;
+  await db
+    .updateTable('staffSessions')
+    .set({ draft: null })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+  return draft.form;
 }

@@ -73,16 +73,9 @@ export class SetupError extends Error {}
 /** The same words in each language. */
 export type Phrase = Record<Language, string>;
 
-export function asPhrase(text: Phrase | string): Phrase {
-  return typeof text === 'string' ? { en: text, id: text } : text;
-}
-
 /** Staff can put this right. Nothing has changed. */
 export class StaffProblem extends Error {
-  readonly phrase: Phrase;
-
-  constructor(phrase: Phrase | string) {
-    super(asPhrase(phrase).en);
-    this.phrase = asPhrase(phrase);
+  constructor(readonly phrase: Phrase) {
+    super(phrase.en);
   }
 }

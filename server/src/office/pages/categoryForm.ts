@@ -10,107 +10,98 @@ import { readPattern } from '../../catalogue/priceList/readCells';
 import type { Row, SnKind } from '../../db/tables';
 import { StaffProblem } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
-import type { Texts } from '../page';
+import type { Texts, Visit } from '../page';
 import { readChoice, readOptionalText, readText } from '../readForm';
-import { choicesOf, YES_OR_NO } from '../view/forms';
+import { CATEGORY_STRINGS } from '../strings/categories';
+import { STATUS_STRINGS } from '../strings/statuses';
+import { yesOrNo } from '../view/forms';
 import type { Input } from '../view/forms';
 
 type Category = Row<'categories'>;
 
 const POSITION_MAX = 9999;
 
-const SN_KINDS: Record<SnKind, string> = {
-  plain: 'A proof of purchase',
-  token: 'An electricity token',
-  redeemable: 'A code that anyone could redeem',
-};
-
-const TEXT_LABELS: Record<keyof CategoryText, string> = {
-  name: 'Name',
-  destinationLabel: 'Destination label',
-  destinationHint: 'Destination hint',
-  notice: 'Notice after buying',
-};
-
-export const LENGTH_HELP =
-  'Such as 12 digits, 11 to 12 digits, or 13 or 16 digits. A regular expression works too.';
-
-function lengthText({
-  destinationKind,
-  destinationPattern: pattern,
-}: Category): string {
+function lengthText(
+  { language }: Visit,
+  { destinationKind, destinationPattern: pattern }: Category
+): string {
   if (destinationKind === 'phone')
     return pattern === MOBILE_PATTERN ? '' : pattern;
-  return digitsText(pattern) ?? pattern;
+  return digitsText(pattern, language) ?? pattern;
 }
 
-function textInputs(category?: Category): Input[] {
-  const names = Object.keys(TEXT_LABELS) as (keyof CategoryText)[];
+function textInputs(visit: Visit, category?: Category): Input[] {
+  const words = CATEGORY_STRINGS[visit.language];
+  const names = Object.keys(words.texts) as (keyof CategoryText)[];
   return names.flatMap((name) => [
     {
       name,
-      label: TEXT_LABELS[name],
+      label: words.english(words.texts[name]),
       value: category?.[name],
       isOptional: name === 'destinationHint' || name === 'notice',
     },
     {
       name: `id.${name}`,
-      label: `${TEXT_LABELS[name]} (Indonesian)`,
+      label: words.indonesian(words.texts[name]),
       value: category?.translations.id?.[name],
       isOptional: true,
     },
   ]);
 }
 
-export function categoryInputs(category?: Category): Input[] {
+export function categoryInputs(visit: Visit, category?: Category): Input[] {
+  const words = CATEGORY_STRINGS[visit.language];
   const flag = (
     name: 'detectsOperator' | 'needsInquiry' | 'isHidden',
     label: string
   ) => ({
     name,
     label,
-    choices: YES_OR_NO,
+    choices: yesOrNo(visit),
     value: fieldText(category?.[name] ?? false),
   });
   return [
-    ...textInputs(category),
+    ...textInputs(visit, category),
     {
       name: 'position',
-      label: 'Position on Home',
+      label: words.position,
       value: String(category?.position ?? 100),
     },
     {
       name: 'destinationKind',
-      label: 'Destination kind',
-      choices: choicesOf(DESTINATION_KINDS),
+      label: words.destinationKind,
+      choices: STATUS_STRINGS[visit.language].destinationKind,
       value: category?.destinationKind,
     },
     {
       name: 'destinationPattern',
-      label: 'Destination length',
-      help: `${LENGTH_HELP} Empty takes what is usual for the kind.`,
-      value: category && lengthText(category),
+      label: words.destinationLength,
+      help: `${words.lengthHelp} ${words.usualLength}`,
+      value: category && lengthText(visit, category),
       isOptional: true,
     },
-    flag('isHidden', 'Hidden, and not for sale'),
-    flag('detectsOperator', 'The number chooses the operator'),
-    flag('needsInquiry', 'Its products are billers'),
+    flag('isHidden', words.isHidden),
+    flag('detectsOperator', words.detectsOperator),
+    flag('needsInquiry', words.needsInquiry),
     {
       name: 'snKind',
-      label: 'The SN is',
-      choices: SN_KINDS,
+      label: words.snIs,
+      choices: words.snKinds,
       value: category?.snKind,
     },
   ];
 }
 
 function readDestination(form: Texts) {
-  const chosen = readChoice(
-    form.destinationKind,
-    DESTINATION_KINDS,
-    'a destination kind'
+  const chosen = readChoice(form.destinationKind, DESTINATION_KINDS, {
+    en: 'a destination kind',
+    id: 'jenis tujuan',
+  });
+  const typed = readOptionalText(
+    form.destinationPattern,
+    { en: 'a pattern', id: 'pola' },
+    200
   );
-  const typed = readOptionalText(form.destinationPattern, 'a pattern', 200);
   const usual = destinationRule(
     { destinationKind: 'phone', destinationPattern: MOBILE_PATTERN },
     { destinationKind: chosen, destinationPattern: null }
@@ -135,26 +126,41 @@ function readTexts(
   const prefix = language === 'en' ? '' : `${language}.`;
   // What is not translated is shown in English.
   const typed = (name: string) => form[prefix + name]?.trim() || form[name];
-  const hint = readOptionalText(typed('destinationHint'), 'a hint', 120);
+  const hint = readOptionalText(
+    typed('destinationHint'),
+    { en: 'a hint', id: 'petunjuk' },
+    120
+  );
   // A hint that only counts digits follows the length.
   const counted =
     (!hint || digitsPattern(hint)) && digitsText(pattern, language);
   const isTrue =
     digitsPattern(hint) === pattern && form[`${prefix}destinationHint`];
   return {
-    name: readText(typed('name'), 'a name', 40),
-    destinationLabel: readText(typed('destinationLabel'), 'a label', 60),
+    name: readText(typed('name'), { en: 'a name', id: 'nama' }, 40),
+    destinationLabel: readText(
+      typed('destinationLabel'),
+      { en: 'a label', id: 'label' },
+      60
+    ),
     destinationHint: isTrue ? hint : counted || hint,
-    notice: readOptionalText(typed('notice'), 'a notice', 300),
+    notice: readOptionalText(
+      typed('notice'),
+      { en: 'a notice', id: 'pesan' },
+      300
+    ),
   };
 }
 
 export function readCategory(form: Texts): Omit<Category, 'code'> {
   const position = parseSerial(form.position?.trim());
   if (position === null || position > POSITION_MAX) {
-    throw new StaffProblem(`Give a position from 0 to ${POSITION_MAX}.`);
+    throw new StaffProblem({
+      en: `Give a position from 0 to ${POSITION_MAX}.`,
+      id: `Isi urutan dari 0 sampai ${POSITION_MAX}.`,
+    });
   }
-  const snKinds = Object.keys(SN_KINDS) as SnKind[];
+  const snKinds = Object.keys(CATEGORY_STRINGS.en.snKinds) as SnKind[];
   const destination = readDestination(form);
   return {
     ...readTexts(form, 'en', destination.destinationPattern),
@@ -164,6 +170,9 @@ export function readCategory(form: Texts): Omit<Category, 'code'> {
     isHidden: form.isHidden === 'yes',
     detectsOperator: form.detectsOperator === 'yes',
     needsInquiry: form.needsInquiry === 'yes',
-    snKind: readChoice(form.snKind, snKinds, 'what the SN is'),
+    snKind: readChoice(form.snKind, snKinds, {
+      en: 'what the SN is',
+      id: 'jenis SN',
+    }),
   };
 }

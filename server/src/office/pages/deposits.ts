@@ -1,55 +1,62 @@
 import { html } from '@remix-run/html-template';
 import { DEPOSIT_STATUSES } from '@topup/contract';
 import { matchingDeposits } from '../../books/paymentRecord';
-import { depositStatus } from '../../deposits/readDeposits';
+import type { Row } from '../../db/tables';
 import { jakartaTime } from '../../util/time';
-import type { Page } from '../page';
-import { methodName, rupiah, sentence } from '../view/format';
+import type { Page, Visit } from '../page';
+import { DEPOSIT_STRINGS } from '../strings/deposits';
+import { STATUS_STRINGS } from '../strings/statuses';
+import { depositStatusText, methodName } from '../view/format';
 import { filterForm } from '../view/forms';
 import { identifier, link, paged, table, userLink } from '../view/parts';
 
-const STATUSES = DEPOSIT_STATUSES.map((status) => [status, sentence(status)]);
+export function depositsTable(
+  visit: Visit,
+  deposits: (Row<'deposits'> & { name: string })[]
+) {
+  const words = DEPOSIT_STRINGS[visit.language];
+  return table(deposits, words.noMatch, [
+    [words.created, (row) => jakartaTime(row.createdAt)],
+    [words.reference, (row) => identifier(row.reference)],
+    [words.user, (row) => userLink(visit, row)],
+    [words.method, (row) => methodName(visit, row.method)],
+    [
+      words.bankAccount,
+      (row) => identifier(row.instructions.accountNumber ?? null),
+    ],
+    [words.toPay, (row) => visit.rupiah(row.payAmount), 'figure'],
+    [words.status, (row) => depositStatusText(visit, row)],
+    [
+      words.payments,
+      (row) => link(`/payments?status=any&q=${row.reference}`, words.show),
+    ],
+  ]);
+}
 
 export const depositsPage: Page = {
   path: '/deposits',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = DEPOSIT_STRINGS[visit.language];
     const { q = '', status } = visit.query;
     const wanted = DEPOSIT_STATUSES.find((each) => each === status);
     const { items, pager } = await paged(
       visit,
       matchingDeposits(visit, wanted, q.trim())
     );
+    const statuses = STATUS_STRINGS[visit.language].deposit;
     return {
-      title: 'Deposits',
+      title: words.title,
       body: html`${[
-        filterForm(visit, 'Find', [
-          {
-            name: 'q',
-            label: 'Reference, phone number or amount',
-            type: 'search',
-          },
+        filterForm(visit, words.find, [
+          { name: 'q', label: words.search, type: 'search' },
           {
             name: 'status',
-            label: 'Status',
-            choices: { '': 'Any', ...Object.fromEntries(STATUSES) },
+            label: words.status,
+            choices: { '': words.any, ...statuses },
           },
         ]),
-        table(items, 'No deposit matches.', [
-          ['Created', (row) => jakartaTime(row.createdAt)],
-          ['Reference', (row) => identifier(row.reference)],
-          ['User', (row) => userLink(visit, row)],
-          ['Method', (row) => methodName(row.method)],
-          [
-            'Account',
-            (row) => identifier(row.instructions.accountNumber ?? null),
-          ],
-          ['To pay', (row) => rupiah(row.payAmount), 'figure'],
-          ['Status', (row) => sentence(depositStatus(row, visit.now()))],
-          [
-            'Payments',
-            (row) => link(`/payments?status=any&q=${row.reference}`, 'Show'),
-          ],
-        ]),
+        depositsTable(visit, items),
         pager,
       ]}`,
     };

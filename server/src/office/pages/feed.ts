@@ -26,7 +26,7 @@ import { explain } from '../explain';
 import type { ActionName, Page, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint, requireUnchanged } from '../staleForms';
-import { sentence } from '../view/format';
+import { FEED_STRINGS } from '../strings/feeds';
 import { actionForm } from '../view/forms';
 import { badge, facts, link, message, section, table } from '../view/parts';
 import { gistOf, placeWords, planPreview, WORDS_PLACED } from './planPreview';
@@ -35,23 +35,25 @@ const APPLIED = 'feed applied';
 const DISCARDED = 'feed discarded';
 const TONES = { applied: 'good', held: 'bad', discarded: 'waiting' } as const;
 
-const stateBadge = (state: keyof typeof TONES) =>
-  badge(sentence(state), TONES[state]);
+const stateBadge = ({ language }: Visit, state: keyof typeof TONES) =>
+  badge(FEED_STRINGS[language].states[state], TONES[state]);
 
-export async function feedsSection({ db }: Visit) {
+export async function feedsSection(visit: Visit) {
+  const words = FEED_STRINGS[visit.language];
+  const { db } = visit;
   const suppliers = await listSuppliers(db);
   const nameOf = (id: number) => suppliers.find((it) => it.id === id)?.name;
   return section(
-    'Feeds',
-    table(await listFeeds(db), 'No supplier’s feed has been read yet.', [
+    words.title,
+    table(await listFeeds(db), words.none, [
       [
-        'Supplier',
+        words.supplier,
         ({ supplierId }) =>
           link(`/price-list/feeds/${supplierId}`, nameOf(supplierId)),
       ],
-      ['Last read', (feed) => jakartaTime(feed.receivedAt)],
-      ['State', (feed) => stateBadge(feed.state)],
-      ['Why', (feed) => feed.doubt],
+      [words.lastRead, (feed) => jakartaTime(feed.receivedAt)],
+      [words.state, (feed) => stateBadge(visit, feed.state)],
+      [words.why, (feed) => feed.doubt],
     ])
   );
 }
@@ -70,6 +72,7 @@ async function latestFeed(db: Database, id: string) {
 export const feedPage: Page = {
   path: '/price-list/feeds/:id',
   async render(visit) {
+    const words = FEED_STRINGS[visit.language];
     const { supplier, feed, plan } = await latestFeed(visit.db, visit.id);
     const form = (action: ActionName, button: string, shown: unknown) =>
       actionForm(visit, {
@@ -79,13 +82,13 @@ export const feedPage: Page = {
       });
     const discardForm =
       feed.state === 'held'
-        ? form(DISCARDED, 'Discard the feed', feed.digest)
+        ? form(DISCARDED, words.discard, feed.digest)
         : null;
     const review = await plan().then(
       async (planned) => {
         const mayApply = feed.state === 'held' || changesAnything(planned);
         const applyForm = mayApply
-          ? form(APPLIED, 'Apply the feed', await gistOf(planned))
+          ? form(APPLIED, words.apply, await gistOf(planned))
           : null;
         return planPreview(visit, planned, {}, [applyForm, discardForm]);
       },
@@ -95,11 +98,14 @@ export const feedPage: Page = {
       }
     );
     const state = facts({
-      'Last read': jakartaTime(feed.receivedAt),
-      'State': stateBadge(feed.state),
-      'Why': feed.doubt,
+      [words.lastRead]: jakartaTime(feed.receivedAt),
+      [words.state]: stateBadge(visit, feed.state),
+      [words.why]: feed.doubt,
     });
-    return { title: `Feed of ${supplier.name}`, body: html`${state}${review}` };
+    return {
+      title: words.titleOf(supplier.name),
+      body: html`${state}${review}`,
+    };
   },
   actions: {
     [APPLIED]: (visit) =>
@@ -107,7 +113,10 @@ export const feedPage: Page = {
         await lockName(trx, 'catalogue');
         const { supplier, plan } = await latestFeed(trx, visit.id);
         const planned = await plan();
-        requireUnchanged(visit, await gistOf(planned), 'feed or the catalogue');
+        requireUnchanged(visit, await gistOf(planned), {
+          en: 'feed or the catalogue',
+          id: 'umpan harga atau katalog',
+        });
         await acceptFeed(trx, supplier, planned, visit.now());
         return {
           subject: supplier.name,
@@ -118,7 +127,10 @@ export const feedPage: Page = {
       perform(visit, async (trx) => {
         await lockName(trx, 'catalogue');
         const { supplier, feed } = await latestFeed(trx, visit.id);
-        requireUnchanged(visit, feed.state === 'held' && feed.digest, 'feed');
+        requireUnchanged(visit, feed.state === 'held' && feed.digest, {
+          en: 'feed',
+          id: 'umpan harga',
+        });
         await discardFeed(trx, supplier, visit.now());
         return { subject: supplier.name };
       }),

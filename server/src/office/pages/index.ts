@@ -1,6 +1,7 @@
-import type { Page } from '../page';
+import type { Download, Page } from '../page';
 import { alertsPage } from './alerts';
 import { auditPage } from './audit';
+import { booksDownload, booksPage } from './books';
 import { categoriesPage } from './categories';
 import { categoryPage, newCategoryPage } from './category';
 import { depositsPage } from './deposits';
@@ -11,10 +12,12 @@ import { ordersPage } from './orders';
 import { paymentPage } from './payment';
 import { paymentsPage } from './payments';
 import { payoutsPage } from './payouts';
-import { PRICE_LIST_PAGES } from './priceList';
+import { PRICE_LIST_PAGES, priceListDownload } from './priceList';
 import { newProductPage, productPage } from './product';
 import { productsPage } from './products';
+import { searchPage } from './search';
 import { sourcesPage } from './sources';
+import { staffPage } from './staff';
 import { statementsPage } from './statements';
 import { supplierPage } from './supplier';
 import { suppliersPage } from './suppliers';
@@ -24,6 +27,7 @@ import { usersPage } from './users';
 
 export const PAGES: Page[] = [
   todayPage,
+  searchPage,
   ordersPage,
   orderPage,
   paymentsPage,
@@ -46,5 +50,9 @@ export const PAGES: Page[] = [
   newCategoryPage,
   categoryPage,
   ...PRICE_LIST_PAGES,
+  booksPage,
+  staffPage,
   auditPage,
 ];
+
+export const DOWNLOADS: Download[] = [priceListDownload, booksDownload];

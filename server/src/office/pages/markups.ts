@@ -8,6 +8,7 @@ import {
 } from '../../catalogue/priceList/storedCatalogue';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
+import { PRICE_LIST_STRINGS } from '../strings/priceList';
 import { actionForm } from '../view/forms';
 import { hint, section, table } from '../view/parts';
 import { categoryChoices } from './products';
@@ -32,38 +33,33 @@ function save(visit: Visit) {
 export const markupsPage: Page = {
   path: '/price-list/mark-ups',
   async render(visit) {
+    const words = PRICE_LIST_STRINGS[visit.language];
     const categories: Record<string, string> = {
-      '': 'All without their own',
+      '': words.rules.allOthers,
       ...(await categoryChoices(visit)),
     };
-    const rules = table(
-      await loadRules(visit.db),
-      'No mark-up is saved, so feeds add no products.',
-      [
-        ['Category', (rule) => categories[rule.categoryCode ?? '']],
-        ['Mark-up', (rule) => markupText(rule.markup)],
-      ]
-    );
+    const rules = table(await loadRules(visit.db), words.rules.none, [
+      [words.category, (rule) => categories[rule.categoryCode ?? '']],
+      [words.markup, (rule) => markupText(rule.markup)],
+    ]);
     const form = actionForm(visit, {
       action: SAVED,
-      button: 'Save the mark-up',
+      button: words.rules.save,
       inputs: [
-        { name: 'category', label: 'Category', choices: categories },
+        { name: 'category', label: words.category, choices: categories },
         {
           name: 'markup',
-          label: 'Mark-up',
-          help: '500, 2.5% or 2%+300. Empty removes the rule.',
+          label: words.markup,
+          help: words.rules.markupHelp,
         },
-        { name: 'round', label: 'Round up to', help: 'Such as 100.' },
+        { name: 'round', label: words.round, help: words.rules.roundHelp },
       ].map((input) => ({ ...input, isOptional: true })),
     });
     return {
-      title: 'Mark-up rules',
+      title: words.rules.title,
       body: html`${rules}${section(
-        'Set a rule',
-        hint(
-          'Prices that follow the mark-up move at once, and then with their costs. A price that was typed or listed stays.'
-        ),
+        words.rules.set,
+        hint(words.rules.hint),
         form
       )}`,
     };

@@ -4,9 +4,9 @@ import { reprice } from '../../catalogue/priceList/markupRules';
 import { suggestLinks } from '../../catalogue/suggestLinks';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
-import { rupiah } from '../view/format';
+import { OFFER_STRINGS } from '../strings/offers';
 import { actionForm, tickBox } from '../view/forms';
-import { hint, paged, table } from '../view/parts';
+import { hint, pageable, paged, table } from '../view/parts';
 import { offerKey, tickedOffers } from './offers';
 
 const LINKED = 'offers linked';
@@ -30,45 +30,38 @@ function linkTicked(visit: Visit) {
 export const offerSuggestionsPage: Page = {
   path: '/offers/suggestions',
   async render(visit) {
+    const words = OFFER_STRINGS[visit.language];
     const all = await suggestLinks(visit.db);
-    const { items, pager } = await paged(visit, {
-      limit: (count) => ({
-        offset: (start) => ({
-          execute: async () => all.slice(start, start + count),
-        }),
-      }),
-    });
-    const list = table(items, 'No two suppliers’ products look alike.', [
+    const { items, pager } = await paged(visit, pageable(all));
+    const list = table(items, words.noSuggestions, [
       [
-        'Tick',
+        words.tick,
         ({ offer, beside }) =>
           tickBox(visit, `${offerKey(offer)} ${beside.productCode}`),
       ],
       [
-        'This offer',
+        words.thisOffer,
         ({ offer }) =>
-          `${offer.name} (${offer.supplierCode} at ${offer.supplier})`,
+          words.offerAt(offer.name, offer.supplierCode, offer.supplier),
       ],
-      ['Cost', ({ offer }) => rupiah(offer.cost), 'figure'],
+      [words.cost, ({ offer }) => visit.rupiah(offer.cost), 'figure'],
       [
-        'Could join',
+        words.couldJoin,
         ({ beside }) =>
-          `${beside.name} (${beside.productCode} at ${beside.supplier})`,
+          words.offerAt(beside.name, beside.productCode, beside.supplier),
       ],
-      ['Cost there', ({ beside }) => rupiah(beside.cost), 'figure'],
-      ['Price', ({ beside }) => rupiah(beside.basePrice), 'figure'],
+      [words.costThere, ({ beside }) => visit.rupiah(beside.cost), 'figure'],
+      [words.price, ({ beside }) => visit.rupiah(beside.basePrice), 'figure'],
     ]);
     const form = actionForm(visit, {
       action: LINKED,
-      button: 'Link the ticked offers',
+      button: words.linkTicked,
       above: [list, pager],
     });
     return {
-      title: 'Suggested links',
+      title: words.suggestions,
       body: html`${[
-        hint(
-          'Their category, operator and figures agree. Tick only those that give the customer the same thing: a buyer of the product may then get either.'
-        ),
+        hint(words.suggestionsHint),
         items.length > 0 ? form : list,
       ]}`,
     };

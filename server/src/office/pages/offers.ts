@@ -13,17 +13,11 @@ import { parseSerial } from '../../util/identifiers';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { readChoice, readText } from '../readForm';
-import { rupiah } from '../view/format';
+import { OFFER_STRINGS } from '../strings/offers';
 import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
 import { badge, identifier, link, paged, table } from '../view/parts';
 
 const CHANGED = 'offers changed';
-
-const CHANGES = {
-  pause: 'Pause them',
-  resume: 'Resume them',
-  link: 'Link them to another product',
-};
 
 export function offerKey({ supplierId, productCode }: DescribedOffer): string {
   return `${productCode} ${supplierId}`;
@@ -35,30 +29,42 @@ export function tickedOffers({ form }: Visit) {
     const [productCode = '', supplierId, ...rest] = key.split(' ');
     return { productCode, supplierId: parseSerial(supplierId) ?? 0, rest };
   });
-  if (ticked.length === 0) throw new StaffProblem('Tick at least one offer.');
+  if (ticked.length === 0)
+    throw new StaffProblem({
+      en: 'Tick at least one offer.',
+      id: 'Centang paling sedikit satu penawaran.',
+    });
   return ticked;
 }
 
-function offerBadge(offer: DescribedOffer) {
-  if (offer.isPaused) return badge('Paused', 'bad');
+function offerBadge(visit: Visit, offer: DescribedOffer) {
+  const words = OFFER_STRINGS[visit.language];
+  if (offer.isPaused) return badge(words.paused, 'bad');
   if (offer.isSupplierPaused || offer.supplierPosition === null)
-    return badge('Supplier not in use', 'waiting');
-  if (offer.cost > offer.basePrice) return badge('Above the price', 'bad');
+    return badge(words.supplierNotInUse, 'waiting');
+  if (offer.cost > offer.basePrice) return badge(words.abovePrice, 'bad');
   return offer.inStock
-    ? badge('In stock', 'good')
-    : badge('Out of stock', 'waiting');
+    ? badge(words.inStock, 'good')
+    : badge(words.outOfStock, 'waiting');
 }
 
 function changeOffers(visit: Visit) {
   const ticked = tickedOffers(visit);
   const change = readChoice(
     visit.form.change,
-    Object.keys(CHANGES),
-    'what to do'
+    Object.keys(OFFER_STRINGS.en.changes),
+    { en: 'what to do', id: 'tindakannya' }
   );
   const to =
     change === 'link'
-      ? readText(visit.form.to, 'the code of the product to link to', 40)
+      ? readText(
+          visit.form.to,
+          {
+            en: 'the code of the product to link to',
+            id: 'kode produk tujuan tautan',
+          },
+          40
+        )
       : null;
   return perform(visit, async (trx) => {
     for (const { supplierId, productCode } of ticked) {
@@ -77,6 +83,7 @@ function changeOffers(visit: Visit) {
 export const offersPage: Page = {
   path: '/offers',
   async render(visit) {
+    const words = OFFER_STRINGS[visit.language];
     const { q = '', supplier, show } = visit.query;
     const suppliers = (await readSupplierStates(visit.db)).map(
       ({ id, name }) => [id, name]
@@ -90,53 +97,53 @@ export const offersPage: Page = {
       visit,
       matchingOffers(visit.db, filter)
     );
-    const list = table(items, 'No offer matches.', [
-      ['Tick', (row) => tickBox(visit, offerKey(row))],
+    const list = table(items, words.noMatch, [
+      [words.tick, (row) => tickBox(visit, offerKey(row))],
       [
-        'Product',
+        words.product,
         (row) => link(`/products/${row.productCode}`, row.productCode),
       ],
-      ['Name', (row) => row.name],
-      ['Supplier', (row) => row.supplier],
-      ['Its code', (row) => identifier(row.supplierCode)],
-      ['Cost', (row) => rupiah(row.cost), 'figure'],
-      ['Price', (row) => rupiah(row.basePrice), 'figure'],
+      [words.name, (row) => row.name],
+      [words.supplier, (row) => row.supplier],
+      [words.itsCode, (row) => identifier(row.supplierCode)],
+      [words.cost, (row) => visit.rupiah(row.cost), 'figure'],
+      [words.price, (row) => visit.rupiah(row.basePrice), 'figure'],
       [
-        'Closed',
+        words.closed,
         ({ closedHours: hours }) => hours && `${hours.from}-${hours.until}`,
       ],
-      ['State', offerBadge],
+      [words.state, (row) => offerBadge(visit, row)],
     ]);
     const form = actionForm(visit, {
       action: CHANGED,
-      button: 'Change the offers',
+      button: words.change,
       above: [list, pager],
       inputs: [
-        { name: 'change', label: 'With the ticked offers', choices: CHANGES },
+        { name: 'change', label: words.withTicked, choices: words.changes },
         {
           name: 'to',
-          label: 'Product to link to',
-          help: 'Its code.',
+          label: words.linkTo,
+          help: words.linkToHelp,
           isOptional: true,
         },
       ],
     });
     return {
-      title: 'Offers',
-      body: html`${filterForm(visit, 'Find', [
-          { name: 'q', label: 'Code or name', type: 'search' },
+      title: words.title,
+      body: html`${filterForm(visit, words.find, [
+          { name: 'q', label: words.search, type: 'search' },
           {
             name: 'supplier',
-            label: 'Supplier',
-            choices: { '': 'All', ...Object.fromEntries(suppliers) },
+            label: words.supplier,
+            choices: { '': words.all, ...Object.fromEntries(suppliers) },
           },
           {
             name: 'show',
-            label: 'Show',
-            choices: { '': 'All', 'paused': 'Paused' },
+            label: words.show,
+            choices: { '': words.all, 'paused': words.paused },
           },
         ])}
-        <p>${link('/offers/suggestions', 'Suggested links')}</p>
+        <p>${link('/offers/suggestions', words.suggestions)}</p>
         ${items.length > 0 ? form : list}`,
     };
   },

@@ -1,72 +1,86 @@
 import { html } from '@remix-run/html-template';
 import { readSaleRecord } from '../../books/saleRecords';
+import { shownSn } from '../../fulfilment/sn';
 import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
 import type { Page } from '../page';
-import { rupiah, sentence } from '../view/format';
+import { ORDER_RECORD_STRINGS } from '../strings/order';
+import { STATUS_STRINGS } from '../strings/statuses';
 import {
   facts,
   identifier,
+  ownerColumn,
   paged,
   section,
   table,
   userLink,
 } from '../view/parts';
 import { alertActions, alertSection } from './alerts';
-import { orderActions, orderForms, reasonText } from './orderActions';
+import { orderActions, orderForms } from './orderActions';
 import { orderBadge } from './orders';
 
 export const orderPage: Page = {
   path: '/orders/:id',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = ORDER_RECORD_STRINGS[visit.language];
     const { sale, attempts, alerts, messages } = await readSaleRecord(
       visit.db,
-      parseSerial(visit.id) ?? 0
+      parseSerial(visit.id) ?? 0,
+      visit.staff.role
     );
+    const { isOwner, language } = visit;
     const said = await paged(visit, messages);
     return {
-      title: `Order ${sale.reference}`,
+      title: words.titleOf(sale.reference),
       body: html`${[
         facts({
-          'Status': orderBadge(sale, visit.now()),
-          'User': userLink(visit, sale),
-          'Product': `${sale.productName} (${sale.productCode})`,
-          'Destination': identifier(sale.destination),
-          'Zone': identifier(sale.zoneId),
-          'Price': rupiah(sale.price),
-          'Listed cost': rupiah(sale.listedCost),
-          'SN': identifier(sale.sn),
-          'Cause': sale.failReason && reasonText(sale.failReason),
-          'Supplier’s reference': identifier(sale.supplierRef),
-          'Placed': jakartaTime(sale.createdAt),
-          'Settled': sale.settledAt && jakartaTime(sale.settledAt),
-          'Corrected': sale.correctedAt && jakartaTime(sale.correctedAt),
+          [words.status]: orderBadge(visit, sale),
+          [words.user]: userLink(visit, sale),
+          [words.product]: `${sale.productName} (${sale.productCode})`,
+          [words.destination]: identifier(sale.destination),
+          [words.zone]: identifier(sale.zoneId),
+          [words.price]: visit.rupiah(sale.price),
+          [words.listedCost]: isOwner ? visit.rupiah(sale.listedCost) : null,
+          SN: identifier(isOwner ? sale.sn : shownSn(sale)),
+          [words.cause]:
+            sale.failReason &&
+            STATUS_STRINGS[language].failReason[sale.failReason],
+          [words.supplierRef]: identifier(sale.supplierRef),
+          [words.placed]: jakartaTime(sale.createdAt),
+          [words.settled]: sale.settledAt && jakartaTime(sale.settledAt),
+          [words.corrected]: sale.correctedAt && jakartaTime(sale.correctedAt),
         }),
         alerts.map((alert) => alertSection(visit, alert)),
         section(
-          'Attempts',
+          words.attempts,
           table(attempts, '', [
-            ['Supplier', (row) => row.supplier],
-            ['Code', (row) => identifier(row.supplierCode)],
+            [words.supplier, (row) => row.supplier],
+            [words.code, (row) => identifier(row.supplierCode)],
             ['refID', (row) => identifier(String(row.reference))],
             [
-              'Sent',
+              words.sent,
               (row) =>
-                row.firstSentAt ? jakartaTime(row.firstSentAt) : 'Never',
+                row.firstSentAt ? jakartaTime(row.firstSentAt) : words.never,
             ],
-            ['State', (row) => sentence(row.status)],
-            ['Resends', (row) => row.resends, 'figure'],
-            ['Charged', (row) => row.cost && rupiah(row.cost), 'figure'],
+            [words.state, (row) => words.attemptStates[row.status]],
+            [words.resends, (row) => row.resends, 'figure'],
+            ownerColumn(visit, [
+              words.charged,
+              (row) => row.cost && visit.rupiah(row.cost),
+              'figure',
+            ]),
           ])
         ),
         section(
-          'Supplier’s messages',
-          table(said.items, 'The supplier has said nothing.', [
-            ['Time', (row) => jakartaTime(row.createdAt)],
-            ['Supplier', (row) => row.supplier],
-            ['From', (row) => row.source],
-            ['Read as', (row) => row.verdict],
-            ['Text', (row) => identifier(row.text)],
+          words.messages,
+          table(said.items, words.noMessages, [
+            [words.time, (row) => jakartaTime(row.createdAt)],
+            [words.supplier, (row) => row.supplier],
+            [words.from, (row) => words.sources[row.source]],
+            [words.readAs, (row) => words.verdicts[row.verdict]],
+            // A supplier's text gives its price and the seller's balance.
+            ownerColumn(visit, [words.text, (row) => identifier(row.text)]),
           ]),
           said.pager
         ),
@@ -74,5 +88,5 @@ export const orderPage: Page = {
       ]}`,
     };
   },
-  actions: { ...alertActions, ...orderActions },
+  supportActions: { ...alertActions, ...orderActions },
 };

@@ -8,10 +8,11 @@ import {
   settleFlagged,
 } from '../../fulfilment/byHand';
 import { isFlagged } from '../../fulfilment/flags';
-import type { ActionName, Page, Visit } from '../page';
+import type { ActionName, Actions, Visit } from '../page';
 import { performOnSale } from '../perform';
 import { readChoice, readOptionalText, readText } from '../readForm';
-import { sentence } from '../view/format';
+import { ORDER_RECORD_STRINGS } from '../strings/order';
+import { STATUS_STRINGS } from '../strings/statuses';
 import { actionForm } from '../view/forms';
 import type { Input } from '../view/forms';
 import { hint, section } from '../view/parts';
@@ -25,75 +26,67 @@ const SUCCEEDED_LATE = 'late success accepted';
 
 const SN_MAX_LENGTH = 300;
 
-export const reasonText = (reason: string) =>
-  sentence(reason.replaceAll('_', ' '));
-
+const AN_SN = { en: 'an SN', id: 'SN' };
 const SN: Input = { name: 'sn', label: 'SN' };
 const OPTIONAL_SN: Input = { ...SN, isOptional: true };
-const CAUSE: Input = {
-  name: 'cause',
-  label: 'Cause shown to the user',
-  value: 'rejected',
-  choices: Object.fromEntries(FAIL_REASONS.map((it) => [it, reasonText(it)])),
-};
 
 /** What staff may do to this sale as it stands. */
 export function orderForms(visit: Visit, sale: Row<'sales'>) {
+  const words = ORDER_RECORD_STRINGS[visit.language];
+  const cause: Input = {
+    name: 'cause',
+    label: words.causeShown,
+    value: 'rejected',
+    choices: STATUS_STRINGS[visit.language].failReason,
+  };
   const hidden = { seen: correctionMark(sale) };
   const form = (action: ActionName, button: string, input: Input) =>
     actionForm(visit, { action, button, inputs: [input], hidden });
   if (sale.status === 'refunded') {
     return section(
-      'It was delivered after all',
-      hint(
-        'The user is charged again, and owes what their balance can’t cover.'
-      ),
-      form(SUCCEEDED_LATE, 'Charge as successful', OPTIONAL_SN)
+      words.deliveredAfterAll,
+      hint(words.chargeHint),
+      form(SUCCEEDED_LATE, words.charge, OPTIONAL_SN)
     );
   }
   if (sale.status === 'success') {
     const snSection = sale.sn
-      ? section('The SN is wrong', form(SN_REPLACED, 'Replace the SN', SN))
-      : section('No SN yet', form(SN_ADDED, 'Add the SN', SN));
+      ? section(words.snIsWrong, form(SN_REPLACED, words.replaceSn, SN))
+      : section(words.noSn, form(SN_ADDED, words.addSn, SN));
     return [
       sale.destination ? snSection : null,
       section(
-        'It was not delivered after all',
-        hint(
-          'The user gets the price back, and can pay the bill or use the serial again.'
-        ),
-        form(REVERSED, 'Reverse and refund', CAUSE)
+        words.notDeliveredAfterAll,
+        hint(words.reverseHint),
+        form(REVERSED, words.reverse, cause)
       ),
     ];
   }
   if (!isFlagged(sale, visit.now())) return null;
   return [
+    section(words.delivered, form(SUCCEEDED, words.settle, OPTIONAL_SN)),
     section(
-      'The supplier delivered it',
-      form(SUCCEEDED, 'Settle as successful', OPTIONAL_SN)
-    ),
-    section(
-      'The supplier did not deliver it',
-      hint('Refund only when the supplier has confirmed the failure.'),
-      form(FAILED, 'Refund', CAUSE)
+      words.notDelivered,
+      hint(words.refundHint),
+      form(FAILED, words.refund, cause)
     ),
   ];
 }
 
 export function readOptionalSn(typed: string | undefined) {
-  return readOptionalText(typed, 'an SN', SN_MAX_LENGTH) || undefined;
+  return readOptionalText(typed, AN_SN, SN_MAX_LENGTH) || undefined;
 }
 
 const causeIn = ({ form }: Visit) =>
-  readChoice(form.cause, FAIL_REASONS, 'a cause');
+  readChoice(form.cause, FAIL_REASONS, { en: 'a cause', id: 'penyebab' });
 const seenIn = ({ form }: Visit) => form.seen ?? '';
 
 function saveSn(visit: Visit) {
-  const sn = readText(visit.form.sn, 'an SN', SN_MAX_LENGTH);
+  const sn = readText(visit.form.sn, AN_SN, SN_MAX_LENGTH);
   return performOnSale(visit, (act) => setSn(act, sn, seenIn(visit)));
 }
 
-export const orderActions: Page['actions'] = {
+export const orderActions: Actions = {
   [SUCCEEDED]: (visit) =>
     performOnSale(visit, (act) =>
       settleFlagged(act, {

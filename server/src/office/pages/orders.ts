@@ -1,17 +1,17 @@
 import { html } from '@remix-run/html-template';
-import { withoutSeparators } from '@topup/contract';
-import { contradictedSales, salesKnownAs } from '../../books/saleRecords';
+import { tidyLine } from '@topup/contract';
+import { contradictedSales } from '../../books/saleRecords';
+import { findSales } from '../../books/search';
 import { queues } from '../../books/workload';
 import type { Claim, Row } from '../../db/tables';
 import { settleFlagged } from '../../fulfilment/byHand';
 import { isFlagged } from '../../fulfilment/flags';
 import { StaffProblem } from '../../util/errors';
-import { parseSerial } from '../../util/identifiers';
 import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { actOn, effectOn, perform } from '../perform';
 import { readChoice } from '../readForm';
-import { rupiah } from '../view/format';
+import { ORDER_STRINGS } from '../strings/orders';
 import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
 import {
   badge,
@@ -30,49 +30,61 @@ type Sale = Row<'sales'>;
 const SETTLED = 'flagged orders settled';
 const FLAGGED_PER_PAGE = 200;
 
-export function orderBadge(sale: Sale, now: Date) {
-  if (sale.status === 'refunded') return badge('Failed, refunded', 'bad');
+export function orderBadge(visit: Visit, sale: Sale) {
+  const words = ORDER_STRINGS[visit.language];
+  if (sale.status === 'refunded') return badge(words.refunded, 'bad');
+  const isLate = isFlagged(sale, visit.now());
   if (sale.status === 'pending') {
-    return badge(isFlagged(sale, now) ? 'Flagged' : 'Pending', 'waiting');
+    return badge(isLate ? words.flagged : words.pending, 'waiting');
   }
-  return isFlagged(sale, now)
-    ? badge('Success, code missing', 'waiting')
-    : badge('Success', 'good');
+  return isLate
+    ? badge(words.codeMissing, 'waiting')
+    : badge(words.success, 'good');
 }
 
-const SALE_COLUMNS: Column<Sale>[] = [
-  ['Reference', (sale) => orderLink(sale.reference)],
-  ['Placed', (sale) => jakartaTime(sale.createdAt)],
-  ['Product', (sale) => sale.productName],
-  ['Destination', (sale) => identifier(sale.destination)],
-];
+function saleColumns(visit: Visit): Column<Sale>[] {
+  const words = ORDER_STRINGS[visit.language];
+  return [
+    [words.reference, (sale) => orderLink(sale.reference)],
+    [words.placed, (sale) => jakartaTime(sale.createdAt)],
+    [words.product, (sale) => sale.productName],
+    [words.destination, (sale) => identifier(sale.destination)],
+  ];
+}
 
-export function ordersTable({ now }: Visit, sales: Sale[], empty: string) {
+export function ordersTable(visit: Visit, sales: Sale[], empty: string) {
+  const words = ORDER_STRINGS[visit.language];
   return table(sales, empty, [
-    ...SALE_COLUMNS,
-    ['Price', (sale) => rupiah(sale.price), 'figure'],
-    ['Status', (sale) => orderBadge(sale, now())],
+    ...saleColumns(visit),
+    [words.price, (sale) => visit.rupiah(sale.price), 'figure'],
+    [words.status, (sale) => orderBadge(visit, sale)],
   ]);
 }
 
 async function found(visit: Visit) {
-  if (!visit.query.reference) return null;
-  const typed = withoutSeparators(visit.query.reference).replace(/^R?#/i, '');
-  const sales = await salesKnownAs(visit.db, parseSerial(typed) ?? 0).execute();
-  return ordersTable(visit, sales, 'No order has that reference.');
+  const words = ORDER_STRINGS[visit.language];
+  const typed = tidyLine(visit.query.reference ?? '');
+  if (!typed) return null;
+  const { items, pager } = await paged(
+    visit,
+    findSales(visit.db, typed),
+    'found'
+  );
+  return [ordersTable(visit, items, words.noMatch), pager];
 }
 
-function snBox({ form }: Visit, { reference }: Sale) {
+function snBox({ form, language }: Visit, { reference }: Sale) {
   const name = `sn:${reference}`;
   return html`<input
     name="${name}"
     value="${form[name]}"
-    aria-label="SN of ${reference}"
+    aria-label="${ORDER_STRINGS[language].snOf(reference)}"
     autocomplete="off"
   />`;
 }
 
 async function flaggedSection(visit: Visit) {
+  const words = ORDER_STRINGS[visit.language];
   const { flaggedOrders } = queues(visit);
   const { items, pager } = await paged(
     visit,
@@ -81,52 +93,41 @@ async function flaggedSection(visit: Visit) {
     FLAGGED_PER_PAGE
   );
   const pending = items.filter(({ status }) => status === 'pending');
-  const list = table(items, 'No order is flagged.', [
+  const list = table(items, words.noneFlagged, [
     [
-      'Tick',
+      words.tick,
       (sale) =>
         pending.includes(sale) ? tickBox(visit, String(sale.reference)) : null,
     ],
-    ...SALE_COLUMNS,
+    ...saleColumns(visit),
     ['refID', (sale) => identifier(String(sale.attemptReference))],
     [
       'SN',
       (sale) =>
-        pending.includes(sale)
-          ? snBox(visit, sale)
-          : orderBadge(sale, visit.now()),
+        pending.includes(sale) ? snBox(visit, sale) : orderBadge(visit, sale),
     ],
   ]);
   const form = actionForm(visit, {
     action: SETTLED,
-    button: 'Settle them',
+    button: words.settle,
     above: [list, pager],
     hidden: { shown: pending.map(({ reference }) => reference).join(' ') },
     inputs: [
       {
         name: 'which',
-        label: 'Orders',
-        choices: {
-          ticked: 'Those ticked',
-          unticked: 'All pending on this page, except those ticked',
-        },
+        label: words.title,
+        choices: words.which,
       },
       {
         name: 'verdict',
-        label: 'The supplier says',
-        choices: {
-          '': 'Choose',
-          'success': 'Delivered: settle as successful',
-          'failed': 'Not delivered: refund',
-        },
+        label: words.supplierSays,
+        choices: { '': words.choose, ...words.verdicts },
       },
     ],
   });
   return section(
-    'Flagged',
-    hint(
-      'Pending for over 30 minutes, or still without a token or voucher code. Ask the supplier about each refID, then settle.'
-    ),
+    words.flagged,
+    hint(words.flaggedHint),
     pending.length > 0 ? form : [list, pager]
   );
 }
@@ -134,31 +135,34 @@ async function flaggedSection(visit: Visit) {
 /** All or none: if the supplier has settled one meanwhile, staff look again. */
 function settleMany(visit: Visit) {
   const { form } = visit;
-  const verdict = readChoice(
-    form.verdict,
-    ['success', 'failed'],
-    'what the supplier says'
-  );
+  const verdict = readChoice(form.verdict, ['success', 'failed'], {
+    en: 'what the supplier says',
+    id: 'jawaban supplier',
+  });
   const ticked = tickedIn(form);
   const chosen = (form.shown ?? '')
     .split(' ', FLAGGED_PER_PAGE)
     .filter(
       (number) => ticked.includes(number) === (form.which !== 'unticked')
     );
-  if (chosen.length === 0) throw new StaffProblem('Choose at least one order.');
+  if (chosen.length === 0)
+    throw new StaffProblem({
+      en: 'Choose at least one order.',
+      id: 'Pilih paling sedikit satu pesanan.',
+    });
   return perform(visit, async (trx) => {
     const effects = [];
     for (const number of chosen) {
       const sn = readOptionalSn(form[`sn:${number}`]);
       if (sn && verdict === 'failed') {
-        throw new StaffProblem(
-          `Order ${number} has an SN typed in, so it is not one to refund.`
-        );
+        throw new StaffProblem({
+          en: `Order ${number} has an SN typed in, so it is not one to refund.`,
+          id: `Pesanan ${number} sudah diisi SN, jadi bukan untuk dikembalikan dananya.`,
+        });
       }
       const claim: Claim = { verdict, sn, reason: 'unavailable' };
-      effects.push(
-        effectOn(await settleFlagged(actOn(visit, trx, number), claim))
-      );
+      const sale = await settleFlagged(actOn(visit, trx, number), claim);
+      effects.push(await effectOn(trx, sale));
     }
     return effects;
   });
@@ -166,33 +170,35 @@ function settleMany(visit: Visit) {
 
 export const ordersPage: Page = {
   path: '/orders',
+  isOpenToSupport: true,
   bodyLimitBytes: 256 * 1024,
   async render(visit) {
+    const words = ORDER_STRINGS[visit.language];
     const contradicted = await paged(
       visit,
       contradictedSales(visit.db),
       'contradicted'
     );
     return {
-      title: 'Orders',
+      title: words.title,
       body: html`${[
-        filterForm(visit, 'Find', [
+        filterForm(visit, words.find, [
           {
             name: 'reference',
-            label: 'Order reference or refID',
+            label: words.search,
             type: 'search',
           },
         ]),
         await found(visit),
         await flaggedSection(visit),
         section(
-          'Contradicted',
-          hint('Settled, and then the supplier reported otherwise.'),
-          ordersTable(visit, contradicted.items, 'No order is contradicted.'),
+          words.contradicted,
+          hint(words.contradictedHint),
+          ordersTable(visit, contradicted.items, words.noneContradicted),
           contradicted.pager
         ),
       ]}`,
     };
   },
-  actions: { [SETTLED]: settleMany },
+  supportActions: { [SETTLED]: settleMany },
 };

@@ -1,12 +1,12 @@
 import { html } from '@remix-run/html-template';
-import type { Miss } from '../../books/nearMisses';
 import { readPaymentRecord } from '../../books/paymentRecord';
 import type { PaymentRecord } from '../../books/paymentRecord';
-import { depositStatus } from '../../deposits/readDeposits';
 import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { requireUuid } from '../readForm';
-import { methodName, rupiah } from '../view/format';
+import { PAYMENT_RECORD_STRINGS } from '../strings/payment';
+import { PAYMENT_STRINGS } from '../strings/payments';
+import { depositStatusText, methodName } from '../view/format';
 import {
   facts,
   hint,
@@ -16,109 +16,112 @@ import {
   table,
   userLink,
 } from '../view/parts';
-import { paymentActions, paymentForms } from './paymentActions';
 import {
-  paidTime,
-  paymentBadge,
-  paymentsTable,
-  SOURCE_NAMES,
-} from './paymentParts';
-
-const MISSES: Record<Miss, string> = {
-  rounded: 'The total was rounded or mistyped',
-  elsewhere: 'The same total, at another bank or account',
-  other_time: 'The same total, at another time',
-  same_total: 'The same total',
-};
+  ownersPaymentActions,
+  paymentActions,
+  paymentForms,
+} from './paymentActions';
+import { paidTime, paymentBadge, paymentsTable } from './paymentParts';
 
 function suggestionsSection(
   visit: Visit,
   { payment, suggestions }: PaymentRecord
 ) {
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
   if (suggestions.length === 0) return null;
   return section(
-    'Suggested deposits',
-    hint(
-      'Near misses, likeliest first. Check the payer, or ask for proof, before you choose one.'
-    ),
+    words.suggestions,
+    hint(words.suggestionsHint),
     table(suggestions, '', [
-      ['User', (row) => userLink(visit, row)],
-      ['Deposit', (row) => identifier(row.reference)],
-      ['To pay', (row) => rupiah(row.payAmount), 'figure'],
-      ['Method', (row) => methodName(row.method)],
+      [words.user, (row) => userLink(visit, row)],
+      [words.deposit, (row) => identifier(row.reference)],
+      [words.toPay, (row) => visit.rupiah(row.payAmount), 'figure'],
+      [words.method, (row) => methodName(visit, row.method)],
       [
-        'Created',
+        words.created,
         (row) =>
-          `${jakartaTime(row.createdAt)}, ${depositStatus(row, visit.now())}`,
+          `${jakartaTime(row.createdAt)}, ${depositStatusText(visit, row).toLowerCase()}`,
       ],
       [
-        'Why',
+        words.why,
         (row) =>
-          MISSES[row.miss] +
-          (row.isNamed ? ', and the payment names it or its user' : ''),
+          row.isNamed
+            ? words.andNamed(words.misses[row.miss])
+            : words.misses[row.miss],
       ],
       [
-        'Action',
-        (row) => link(`/payments/${payment.id}?to=${row.reference}`, 'Choose'),
+        words.action,
+        (row) =>
+          link(`/payments/${payment.id}?to=${row.reference}`, words.choose),
       ],
     ])
   );
 }
 
-function sightingsSection({ sightings }: PaymentRecord) {
+function sightingsSection(visit: Visit, { sightings }: PaymentRecord) {
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
+  const { sources, paid } = PAYMENT_STRINGS[visit.language];
   return section(
-    'Seen by',
+    words.seenBy,
     table(sightings, '', [
-      ['Source', (row) => SOURCE_NAMES[row.source]],
-      ['Paid', paidTime],
-      ['Reported', (row) => jakartaTime(row.seenAt)],
-      ['Account', (row) => identifier(row.account)],
+      [words.source, (row) => sources[row.source]],
+      [paid, paidTime],
+      [words.reported, (row) => jakartaTime(row.seenAt)],
+      [words.bankAccount, (row) => identifier(row.account)],
       // Other sources' keys are digests.
       [
         'Id',
         (row) =>
           ['hook', 'hand'].includes(row.source) ? identifier(row.key) : null,
       ],
-      ['Reference', (row) => identifier(row.reference)],
-      ['Text', (row) => row.payer],
+      [words.reference, (row) => identifier(row.reference)],
+      [words.text, (row) => row.payer],
     ])
   );
 }
 
-function twinsSection({ twins }: PaymentRecord) {
+function twinsSection(visit: Visit, { twins }: PaymentRecord) {
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
   if (twins.length === 0) return null;
   return section(
-    'Payments like it',
-    hint('Check on the statement that this is not the same money again.'),
-    paymentsTable(twins, '')
+    words.twins,
+    hint(words.twinsHint),
+    paymentsTable(visit, twins, '')
   );
 }
 
 export const paymentPage: Page = {
   path: '/payments/:id',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = PAYMENT_RECORD_STRINGS[visit.language];
     const record = await readPaymentRecord(visit.db, requireUuid(visit.id));
     const { payment, deposit } = record;
     const { userId, name, status } = payment;
     return {
-      title: `Payment of ${rupiah(payment.amount)}`,
+      title: words.titleOf(visit.rupiah(payment.amount)),
       body: html`${[
         facts({
-          Status: paymentBadge(payment),
-          Method: methodName(payment.method),
-          Payer: payment.payer,
-          [status === 'credited' ? 'Credited to' : 'Likeliest user']:
+          [words.status]: paymentBadge(visit, payment),
+          [words.method]: methodName(visit, payment.method),
+          [PAYMENT_STRINGS[visit.language].payer]: payment.payer,
+          [status === 'credited' ? words.creditedTo : words.likeliestUser]:
             userId && userLink(visit, { userId, name: name ?? '' }),
-          Deposit:
+          [words.deposit]:
             deposit &&
-            `${deposit.reference} for ${rupiah(deposit.payAmount)}, ${depositStatus(deposit, visit.now())}`,
+            words.depositFor(
+              deposit.reference,
+              visit.rupiah(deposit.payAmount),
+              depositStatusText(visit, deposit).toLowerCase()
+            ),
         }),
-        sightingsSection(record),
-        twinsSection(record),
+        sightingsSection(visit, record),
+        twinsSection(visit, record),
         status === 'unmatched' ? suggestionsSection(visit, record) : null,
         await paymentForms(visit, record),
       ]}`,
     };
   },
-  actions: paymentActions,
+  supportActions: paymentActions,
+  actions: ownersPaymentActions,
 };

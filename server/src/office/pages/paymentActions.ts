@@ -1,7 +1,6 @@
 import type { PaymentRecord } from '../../books/paymentRecord';
 import type { Trx } from '../../db/database';
 import type { Row } from '../../db/tables';
-import { depositStatus } from '../../deposits/readDeposits';
 import { depositsToClose, userByPhone } from '../../payments/beneficiary';
 import {
   confirmOtherMoney,
@@ -12,10 +11,11 @@ import {
   takeBackByHand,
 } from '../../payments/byHand';
 import type { CreditOrder } from '../../payments/byHand';
-import type { ActionName, Page, Visit } from '../page';
+import type { ActionName, Actions, Visit } from '../page';
 import { perform } from '../perform';
 import { requireUuid } from '../readForm';
-import { methodName, rupiah } from '../view/format';
+import { PAYMENT_RECORD_STRINGS } from '../strings/payment';
+import { depositStatusText, methodName } from '../view/format';
 import { actionForm } from '../view/forms';
 import type { Input } from '../view/forms';
 import { facts, hint, section, userLink } from '../view/parts';
@@ -31,21 +31,16 @@ const MOVED = 'credit moved';
 const TAKEN_BACK = 'credit taken back';
 const OTHER_MONEY = 'payment confirmed as other money';
 
-const IF_CREDITED: Input = {
-  name: 'ifCredited',
-  label: 'If it may be credited already',
-  choices: { stop: 'Stop and tell me', other: 'It is other money' },
-};
-
 /** Once a phone number has been sent: its owner's name, and the deposits that the money could close. */
 async function confirmation(visit: Visit, payment: Payment) {
-  const { db, form, now } = visit;
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
+  const { db, form } = visit;
   const user = await userByPhone(db, form.beneficiary ?? '');
   if (!user) return undefined;
   const deposits = await depositsToClose(db, user.id, payment);
   const choices = deposits.map((it) => [
     it.reference,
-    `${it.reference}: ${rupiah(it.payAmount)} by ${methodName(it.method)}, ${depositStatus(it, now())}`,
+    `${it.reference}: ${words.amountBy(visit.rupiah(it.payAmount), methodName(visit, it.method))}, ${depositStatusText(visit, it).toLowerCase()}`,
   ]);
   const [nearest] = deposits;
   const isLikely =
@@ -54,16 +49,16 @@ async function confirmation(visit: Visit, payment: Payment) {
       2 * Math.min(nearest.requestedAmount, payment.amount) + 1000;
   const deposit: Input = {
     name: 'deposit',
-    label: 'Deposit that it pays',
-    choices: { ...Object.fromEntries(choices), none: 'None' },
+    label: words.depositPaid,
+    choices: { ...Object.fromEntries(choices), none: words.none },
     value: isLikely ? nearest.reference : 'none',
   };
   const owner = facts({
-    'The number belongs to': userLink(visit, {
+    [words.belongsTo]: userLink(visit, {
       userId: user.id,
       name: user.name,
     }),
-    'Shop': user.shopName,
+    [words.shop]: user.shopName,
   });
   return { userId: user.id, owner, deposit };
 }
@@ -74,11 +69,12 @@ async function creditForm(
   action: ActionName,
   button: string
 ) {
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
   const confirming = await confirmation(visit, payment);
   const beneficiary = {
     name: 'beneficiary',
-    label: 'Deposit reference or phone number',
-    help: 'Naming the deposit also marks it as paid.',
+    label: words.beneficiary,
+    help: words.beneficiaryHelp,
     value: visit.query.to ?? (action === CREDITED ? deposit?.reference : ''),
   };
   return actionForm(visit, {
@@ -89,7 +85,11 @@ async function creditForm(
     inputs: [
       beneficiary,
       ...(confirming ? [confirming.deposit] : []),
-      IF_CREDITED,
+      {
+        name: 'ifCredited',
+        label: words.ifCredited,
+        choices: words.ifCreditedChoices,
+      },
     ],
   });
 }
@@ -98,43 +98,27 @@ export async function paymentForms(
   visit: Visit,
   record: PaymentRecord
 ): Promise<Content> {
+  const words = PAYMENT_RECORD_STRINGS[visit.language];
   const { payment, twins } = record;
-  const amount = rupiah(payment.amount);
-  const plain = (
-    heading: string,
-    help: string,
-    action: ActionName,
-    button: string
-  ) =>
+  const amount = visit.rupiah(payment.amount);
+  const plain = (action: ActionName, text: typeof words.reopen) =>
     section(
-      heading,
-      hint(help),
+      text.heading,
+      hint(text.hint),
       actionForm(visit, {
         action,
-        button,
+        button: text.button,
         hidden: { holder: payment.userId ?? '' },
       })
     );
-  if (payment.status === 'dismissed') {
-    return plain(
-      'Reopen it',
-      'It then waits for staff again.',
-      REOPENED,
-      'Reopen'
-    );
-  }
+  if (payment.status === 'dismissed') return plain(REOPENED, words.reopen);
   if (payment.status === 'unmatched') {
     return [
       section(
-        'Credit it',
-        await creditForm(visit, record, CREDITED, `Credit ${amount}`)
+        words.creditIt,
+        await creditForm(visit, record, CREDITED, words.credit(amount))
       ),
-      plain(
-        'Dismiss it',
-        'For money that was returned, reported twice, or not a deposit.',
-        DISMISSED,
-        'Dismiss'
-      ),
+      plain(DISMISSED, words.dismiss),
     ];
   }
   const mayBeTwin =
@@ -143,23 +127,13 @@ export async function paymentForms(
     twins.some(({ status }) => status === 'credited');
   return [
     section(
-      'Move it to another user',
-      hint('If this user has already spent it, they will owe it.'),
-      await creditForm(visit, record, MOVED, `Move ${amount}`)
+      words.moveIt,
+      hint(words.moveHint),
+      await creditForm(visit, record, MOVED, words.move(amount))
     ),
-    plain(
-      'Take the credit back',
-      'For money that was credited twice, or never came. The payment then waits for staff.',
-      TAKEN_BACK,
-      'Take it back'
-    ),
-    mayBeTwin
-      ? plain(
-          'Confirm that it is other money',
-          'If the audit takes it for a second credit, and the statement shows both.',
-          OTHER_MONEY,
-          'Confirm'
-        )
+    plain(TAKEN_BACK, words.takeBack),
+    mayBeTwin && visit.may(OTHER_MONEY)
+      ? plain(OTHER_MONEY, words.otherMoney)
       : null,
   ];
 }
@@ -174,23 +148,28 @@ function creditOrder({ form }: Visit): CreditOrder {
 }
 
 function action(
+  money: 'moves' | 'stays',
   work: (trx: Trx, id: string, visit: Visit) => Promise<Payment | Payment[]>
 ) {
   return (visit: Visit) => {
     const id = requireUuid(visit.id);
     return perform(visit, async (trx) =>
-      [await work(trx, id, visit)].flat().map(effectOf)
+      // A moved credit has a row for each user, and counts once.
+      [await work(trx, id, visit)].flat().map((payment, at) => ({
+        ...effectOf(payment),
+        moved: money === 'moves' && at === 0 ? payment.amount : 0,
+      }))
     );
   };
 }
 
-export const paymentActions: Page['actions'] = {
-  [CREDITED]: action((trx, id, visit) =>
+export const paymentActions: Actions = {
+  [CREDITED]: action('moves', (trx, id, visit) =>
     creditByHand(trx, id, creditOrder(visit), visit.now())
   ),
-  [DISMISSED]: action((trx, id) => dismissPayments(trx, [id])),
-  [REOPENED]: action(reopenPayment),
-  [MOVED]: action((trx, id, visit) =>
+  [DISMISSED]: action('stays', (trx, id) => dismissPayments(trx, [id])),
+  [REOPENED]: action('stays', reopenPayment),
+  [MOVED]: action('moves', (trx, id, visit) =>
     moveCredit(
       trx,
       id,
@@ -199,8 +178,12 @@ export const paymentActions: Page['actions'] = {
       visit.now()
     )
   ),
-  [TAKEN_BACK]: action((trx, id, { form, now }) =>
+  [TAKEN_BACK]: action('moves', (trx, id, { form, now }) =>
     takeBackByHand(trx, id, form.holder ?? '', now())
   ),
-  [OTHER_MONEY]: action(confirmOtherMoney),
+};
+
+/** It silences the audit, which is the check on support. */
+export const ownersPaymentActions: Actions = {
+  [OTHER_MONEY]: action('stays', confirmOtherMoney),
 };

@@ -1,41 +1,22 @@
-import type { Row, Source, UnmatchedReason } from '../../db/tables';
+import type { Row } from '../../db/tables';
 import { jakartaDate, jakartaTime } from '../../util/time';
-import { methodName, rupiah } from '../view/format';
+import type { Visit } from '../page';
+import { PAYMENT_STRINGS } from '../strings/payments';
+import { methodName } from '../view/format';
 import { badge, link, table } from '../view/parts';
 import type { Column } from '../view/parts';
 
 type Payment = Row<'payments'>;
 
-export const SOURCE_NAMES: Record<Source, string> = {
-  hook: 'Listener',
-  notice: 'Notification',
-  snap: 'SNAP',
-  statement: 'Statement',
-  pending_row: 'Statement, pending',
-  hand: 'By hand',
-};
-
-const UNMATCHED: Record<UnmatchedReason, string> = {
-  no_deposit: 'No deposit matches',
-  wrong_amount: 'Wrong amount',
-  late: 'Paid after expiry',
-  maybe_late: 'May have been paid late',
-  cancelled: 'Deposit was cancelled',
-  already_paid: 'Deposit was already paid',
-  maybe_credited: 'May be credited already',
-  maybe_reported: 'May be an earlier payment, booked late',
-  unconfirmed: 'Over the limit for notifications',
-  ambiguous: 'Several deposits match',
-  account_closed: 'Account was deleted',
-  id_reused: 'The listener reused an id',
-  reopened: 'Reopened',
-};
-
-export function paymentBadge({ status, unmatchedReason, isDue }: Payment) {
-  if (status === 'credited') return badge('Credited', 'good');
-  if (status === 'dismissed') return badge('Dismissed', 'bad');
-  const reason = UNMATCHED[unmatchedReason ?? 'no_deposit'];
-  return badge(isDue ? 'Being matched' : reason, 'waiting');
+export function paymentBadge(
+  visit: Visit,
+  { status, unmatchedReason, isDue }: Payment
+) {
+  const words = PAYMENT_STRINGS[visit.language];
+  if (status === 'credited') return badge(words.statuses.credited, 'good');
+  if (status === 'dismissed') return badge(words.statuses.dismissed, 'bad');
+  const reason = words.unmatched[unmatchedReason ?? 'no_deposit'];
+  return badge(isDue ? words.beingMatched : reason, 'waiting');
 }
 
 export function paidTime(seen: { paidFrom: Date; isDayOnly: boolean }): string {
@@ -43,21 +24,23 @@ export function paidTime(seen: { paidFrom: Date; isDayOnly: boolean }): string {
 }
 
 export function paymentsTable(
+  visit: Visit,
   payments: Payment[],
   whenEmpty: string,
   ...before: Column<Payment>[]
 ) {
+  const words = PAYMENT_STRINGS[visit.language];
   return table(payments, whenEmpty, [
     ...before,
-    ['Paid', (row) => jakartaTime(row.paidAt)],
-    ['Method', (row) => methodName(row.method)],
+    [words.paid, (row) => jakartaTime(row.paidAt)],
+    [words.method, (row) => methodName(visit, row.method)],
     [
-      'Amount',
-      (row) => link(`/payments/${row.id}`, rupiah(row.amount)),
+      words.amount,
+      (row) => link(`/payments/${row.id}`, visit.rupiah(row.amount)),
       'figure',
     ],
-    ['Payer', (row) => row.payer],
-    ['Status', paymentBadge],
+    [words.payer, (row) => row.payer],
+    [words.status, (row) => paymentBadge(visit, row)],
   ]);
 }
 

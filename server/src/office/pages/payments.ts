@@ -2,13 +2,14 @@ import { html } from '@remix-run/html-template';
 import { DEPOSIT_METHODS, withoutSeparators } from '@topup/contract';
 import { matchingPayments } from '../../books/paymentRecord';
 import { queues } from '../../books/workload';
-import { dismissPayments, recordByHand } from '../../payments/byHand';
+import { dismissPayments, handKey, recordByHand } from '../../payments/byHand';
 import { StaffProblem } from '../../util/errors';
 import { isUuid } from '../../util/identifiers';
 import { parseJakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { readAmount, readChoice, readOptionalText } from '../readForm';
+import { PAYMENT_STRINGS } from '../strings/payments';
 import { methodName } from '../view/format';
 import { actionForm, filterForm, tickBox, tickedIn } from '../view/forms';
 import { hint, link, paged, section } from '../view/parts';
@@ -17,33 +18,40 @@ import { effectOf, paymentsTable } from './paymentParts';
 const RECORDED = 'payment recorded';
 const DISMISSED = 'payments dismissed';
 
-const STATUSES = {
-  '': 'Unmatched',
-  'credited': 'Credited',
-  'dismissed': 'Dismissed',
-  'any': 'Any',
-};
-
 function readNotice({ form, now }: Visit) {
-  const method = readChoice(form.method, DEPOSIT_METHODS, 'a method');
+  const method = readChoice(form.method, DEPOSIT_METHODS, {
+    en: 'a method',
+    id: 'metode',
+  });
   const amount = readAmount(form.amount);
   const paidAt = parseJakartaTime(form.paidAt ?? '');
   if (!paidAt || paidAt > now()) {
-    throw new StaffProblem(
-      'Give the time it was paid, in WIB and in the past.'
-    );
+    throw new StaffProblem({
+      en: 'Give the time it was paid, in WIB and in the past.',
+      id: 'Isi waktu bayar dalam WIB, dan yang sudah lewat.',
+    });
   }
   const statementId = withoutSeparators(form.statementId ?? '').toUpperCase();
   if (!/^[!-~]{3,80}$/.test(statementId)) {
-    throw new StaffProblem('Give the statement’s id: 3 to 80 characters.');
+    throw new StaffProblem({
+      en: 'Give the statement’s id: 3 to 80 characters.',
+      id: 'Isi id mutasi: 3 sampai 80 karakter.',
+    });
   }
   return {
-    key: `by hand: ${method} ${statementId}`,
+    key: handKey(method, statementId),
     method,
     amount,
     paidAt,
-    reference: readOptionalText(form.reference, 'a reference', 60) || null,
-    payer: readOptionalText(form.payer, 'a payer', 100) || null,
+    reference:
+      readOptionalText(
+        form.reference,
+        { en: 'a reference', id: 'referensi' },
+        60
+      ) || null,
+    payer:
+      readOptionalText(form.payer, { en: 'a payer', id: 'pengirim' }, 100) ||
+      null,
   };
 }
 
@@ -59,40 +67,41 @@ async function recordPayment(visit: Visit) {
       visit.now()
     );
     paymentId = id;
-    return { userId, subject: id, detail: { amount, status } };
+    return { userId, subject: id, detail: { amount, status }, moved: amount };
   });
   return `/payments/${paymentId}`;
 }
 
 function recordForm(visit: Visit) {
-  const methods = DEPOSIT_METHODS.map((it) => [it, methodName(it)]);
+  const words = PAYMENT_STRINGS[visit.language];
+  const methods = DEPOSIT_METHODS.map((it) => [it, methodName(visit, it)]);
   return actionForm(visit, {
     action: RECORDED,
-    button: 'Record the payment',
+    button: words.record,
     inputs: [
       {
         name: 'method',
-        label: 'Method',
-        choices: { '': 'Choose', ...Object.fromEntries(methods) },
+        label: words.method,
+        choices: { '': words.choose, ...Object.fromEntries(methods) },
       },
-      { name: 'amount', label: 'Amount received' },
-      { name: 'paidAt', label: 'Paid at (WIB)', type: 'datetime-local' },
+      { name: 'amount', label: words.amountReceived },
+      { name: 'paidAt', label: words.paidAt, type: 'datetime-local' },
       {
         name: 'statementId',
-        label: 'Statement id',
-        help: 'The bank’s own number for it.',
+        label: words.statementId,
+        help: words.statementIdHelp,
       },
       {
         name: 'reference',
-        label: 'Deposit reference',
-        help: 'For QRIS and store cash.',
+        label: words.depositReference,
+        help: words.depositReferenceHelp,
         isOptional: true,
       },
-      { name: 'payer', label: 'Payer', isOptional: true },
+      { name: 'payer', label: words.payer, isOptional: true },
       {
         name: 'lookAlike',
-        label: 'If a like payment is recorded',
-        choices: { stop: 'Stop and tell me', record: 'Record it too' },
+        label: words.ifLikeRecorded,
+        choices: words.lookAlike,
       },
     ],
   });
@@ -111,23 +120,30 @@ function listed(visit: Visit) {
 }
 
 async function listSection(visit: Visit) {
+  const words = PAYMENT_STRINGS[visit.language];
   const { items, pager } = await paged(visit, listed(visit));
-  const filter = filterForm(visit, 'Find', [
-    { name: 'q', label: 'Amount, payer, reference or phone', type: 'search' },
-    { name: 'status', label: 'Status', choices: STATUSES },
+  const { unmatched, ...dealtWith } = words.statuses;
+  const filter = filterForm(visit, words.find, [
+    { name: 'q', label: words.search, type: 'search' },
+    {
+      name: 'status',
+      label: words.status,
+      choices: { '': unmatched, ...dealtWith, 'any': words.any },
+    },
   ]);
   if (visit.query.status || items.length === 0) {
     const isQueue = !visit.query.status && !visit.query.q;
-    const whenEmpty = isQueue
-      ? 'No payment is waiting.'
-      : 'No payment matches.';
-    return [filter, paymentsTable(items, whenEmpty), pager];
+    const whenEmpty = isQueue ? words.noneWaiting : words.noMatch;
+    return [filter, paymentsTable(visit, items, whenEmpty), pager];
   }
   const dismissForm = actionForm(visit, {
     action: DISMISSED,
-    button: 'Dismiss the ticked payments',
+    button: words.dismissTicked,
     above: [
-      paymentsTable(items, '', ['Tick', (row) => tickBox(visit, row.id)]),
+      paymentsTable(visit, items, '', [
+        words.tick,
+        (row) => tickBox(visit, row.id),
+      ]),
       pager,
     ],
   });
@@ -136,7 +152,11 @@ async function listSection(visit: Visit) {
 
 function dismissTicked(visit: Visit) {
   const ids = tickedIn(visit.form).filter(isUuid);
-  if (ids.length === 0) throw new StaffProblem('Tick at least one payment.');
+  if (ids.length === 0)
+    throw new StaffProblem({
+      en: 'Tick at least one payment.',
+      id: 'Centang paling sedikit satu pembayaran.',
+    });
   return perform(visit, async (trx) =>
     (await dismissPayments(trx, ids)).map(effectOf)
   );
@@ -144,21 +164,19 @@ function dismissTicked(visit: Visit) {
 
 export const paymentsPage: Page = {
   path: '/payments',
-  render: async (visit) => ({
-    title: 'Payments',
-    body: html`${[
-      hint(
-        link('/payments/sources', 'Payment sources, and setting up a phone')
-      ),
-      await listSection(visit),
-      section(
-        'Record a payment by hand',
-        hint(
-          'For money that no source has reported. An exact match is credited at once.'
-        ),
-        recordForm(visit)
-      ),
-    ]}`,
-  }),
-  actions: { [RECORDED]: recordPayment, [DISMISSED]: dismissTicked },
+  isOpenToSupport: true,
+  render: async (visit) => {
+    const words = PAYMENT_STRINGS[visit.language];
+    return {
+      title: words.title,
+      body: html`${[
+        visit.isOwner
+          ? hint(link('/payments/sources', words.sourcesLink))
+          : null,
+        await listSection(visit),
+        section(words.byHand, hint(words.byHandHint), recordForm(visit)),
+      ]}`,
+    };
+  },
+  supportActions: { [RECORDED]: recordPayment, [DISMISSED]: dismissTicked },
 };

@@ -4,6 +4,7 @@ import { StaffProblem } from '../../util/errors';
 import { parseSerial } from '../../util/identifiers';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
+import { PRICE_LIST_STRINGS } from '../strings/priceList';
 import { actionForm, tickBox, tickedIn } from '../view/forms';
 import { hint, paged, table } from '../view/parts';
 import { categoryChoices } from './products';
@@ -12,7 +13,11 @@ const FORGOTTEN = 'words forgotten';
 
 function forget(visit: Visit) {
   const ticked = tickedIn(visit.form);
-  if (ticked.length === 0) throw new StaffProblem('Tick at least one word.');
+  if (ticked.length === 0)
+    throw new StaffProblem({
+      en: 'Tick at least one word.',
+      id: 'Centang paling sedikit satu kata.',
+    });
   return perform(visit, async (trx) => {
     const effects = [];
     for (const key of ticked) {
@@ -28,37 +33,30 @@ function forget(visit: Visit) {
 export const placedWordsPage: Page = {
   path: '/price-list/words',
   async render(visit) {
+    const words = PRICE_LIST_STRINGS[visit.language];
     const { items, pager } = await paged(visit, placedWords(visit.db));
     const suppliers = await listSuppliers(visit.db);
     const categories = await categoryChoices(visit);
-    const list = table(
-      items,
-      'No word has been placed. A list’s preview asks about those it does not know.',
+    const list = table(items, words.placed.none, [
+      [words.tick, (row) => tickBox(visit, `${row.supplierId} ${row.word}`)],
       [
-        ['Tick', (row) => tickBox(visit, `${row.supplierId} ${row.word}`)],
-        [
-          'Supplier',
-          (row) => suppliers.find(({ id }) => id === row.supplierId)?.name,
-        ],
-        ['Word', (row) => row.word],
-        [
-          'Category',
-          (row) =>
-            row.categoryCode ? categories[row.categoryCode] : 'Not for sale',
-        ],
-        ['Operator', (row) => row.operator],
-      ]
-    );
+        words.supplier,
+        (row) => suppliers.find(({ id }) => id === row.supplierId)?.name,
+      ],
+      [words.placed.word, (row) => row.word],
+      [
+        words.category,
+        (row) =>
+          row.categoryCode ? categories[row.categoryCode] : words.notForSale,
+      ],
+      [words.operator, (row) => row.operator],
+    ]);
     const form = actionForm(visit, {
       action: FORGOTTEN,
-      button: 'Forget the ticked words',
-      above: [
-        list,
-        pager,
-        hint('Products that a word has placed stay where they are.'),
-      ],
+      button: words.placed.forget,
+      above: [list, pager, hint(words.placed.hint)],
     });
-    return { title: 'Placed words', body: items.length > 0 ? form : list };
+    return { title: words.placed.title, body: items.length > 0 ? form : list };
   },
   actions: { [FORGOTTEN]: forget },
 };

@@ -1,4 +1,5 @@
 import { html } from '@remix-run/html-template';
+import type { ListSupplier } from '../../catalogue/priceList/currentCatalogue';
 import {
   changesOf,
   describeChange,
@@ -7,7 +8,6 @@ import {
   summarisePlan,
 } from '../../catalogue/priceList/describePlan';
 import type { Question } from '../../catalogue/priceList/describePlan';
-import type { ListSupplier } from '../../catalogue/priceList/currentCatalogue';
 import { placeWord, readAnswer } from '../../catalogue/priceList/listWords';
 import type { Plan } from '../../catalogue/priceList/planChanges';
 import { loadCategories } from '../../catalogue/priceList/storedCatalogue';
@@ -16,12 +16,14 @@ import { StaffProblem } from '../../util/errors';
 import type { Texts, Visit } from '../page';
 import { perform } from '../perform';
 import { fingerprint } from '../staleForms';
-import { sentence } from '../view/format';
+import { PLAN_STRINGS } from '../strings/plan';
+import { countsText } from '../view/format';
 import { actionForm, field } from '../view/forms';
 import {
   bullets,
   hint,
   identifier,
+  pageable,
   paged,
   section,
   table,
@@ -47,35 +49,23 @@ export async function gistOf(plan: Plan): Promise<string[]> {
 
 export const seenOf = async (plan: Plan) => fingerprint(await gistOf(plan));
 
-function pageOf<Item>(
-  visit: Visit,
-  all: Item[],
-  parameter: string,
-  size = ROWS_PER_PAGE
-) {
-  const limit = (count: number) => ({
-    offset: (from: number) => ({
-      execute: async () => all.slice(from, from + count),
-    }),
-  });
-  return paged(visit, { limit }, parameter, size);
-}
-
 async function pagedSection<Item>(
   visit: Visit,
-  heading: string,
+  name: keyof typeof PLAN_STRINGS.en.sections,
   all: Item[],
   columns: Column<Item>[]
 ) {
+  const words = PLAN_STRINGS[visit.language];
   if (all.length === 0) return null;
-  const { items, pager } = await pageOf(
+  const { items, pager } = await paged(
     visit,
-    all,
-    heading.toLowerCase().replace(' ', '-')
+    pageable(all),
+    name,
+    ROWS_PER_PAGE
   );
   return section(
-    `${heading} (${all.length})`,
-    table(items, 'There are no more.', columns),
+    `${words.sections[name]} (${all.length})`,
+    table(items, words.noMore, columns),
     pager
   );
 }
@@ -85,20 +75,25 @@ function questionFields(
   { word, reason, rows }: Question,
   categories: Record<string, string>
 ) {
+  const words = PLAN_STRINGS[visit.language];
   const examples = rows
     .slice(0, EXAMPLES)
     .map(({ code, name }) => `${code} ${name}`);
   const inputs = [
     {
       name: `category:${word}`,
-      label: `Category of ${word}`,
-      help: `${reason}. ${rows.length} left out, such as ${examples.join('; ')}.`,
-      choices: { '': 'Not decided', ...categories, [NOT_SOLD]: 'Not for sale' },
+      label: words.categoryOf(word),
+      help: `${reason}. ${words.leftOutSuchAs(rows.length, examples.join('; '))}`,
+      choices: {
+        '': words.notDecided,
+        ...categories,
+        [NOT_SOLD]: words.notForSale,
+      },
     },
     {
       name: `operator:${word}`,
-      label: `Operator of ${word}`,
-      help: 'If its rows do not tell it.',
+      label: words.operatorOf(word),
+      help: words.operatorHelp,
     },
   ];
   return html`<div class="fields">
@@ -107,23 +102,22 @@ function questionFields(
 }
 
 async function questionSection(visit: Visit, plan: Plan, hidden: Texts) {
+  const words = PLAN_STRINGS[visit.language];
   const questions = questionsOf(plan);
   if (questions.length === 0) return null;
-  const { items, pager } = await pageOf(
+  const { items, pager } = await paged(
     visit,
-    questions,
+    pageable(questions),
     'words',
     QUESTIONS_PER_PAGE
   );
   const categories = await categoryChoices(visit);
   return section(
-    `Words to place (${questions.length})`,
-    hint(
-      `Each is remembered for the lists and feeds of ${plan.supplier.name}. A word such as SA* stands for codes such as SA10.`
-    ),
+    words.toPlace(questions.length),
+    hint(words.placeHint(plan.supplier.name)),
     actionForm(visit, {
       action: WORDS_PLACED,
-      button: 'Place the words',
+      button: words.place,
       hidden,
       above: items.map((question) =>
         questionFields(visit, question, categories)
@@ -145,10 +139,16 @@ export function placeWords(
     (word) => !form[`category:${word}`] && form[`operator:${word}`]?.trim()
   );
   if (halfPlaced)
-    throw new StaffProblem(`Choose a category for ${halfPlaced} too.`);
+    throw new StaffProblem({
+      en: `Choose a category for ${halfPlaced} too.`,
+      id: `Pilih juga kategori untuk ${halfPlaced}.`,
+    });
   const placed = words.filter((word) => form[`category:${word}`]);
   if (placed.length === 0)
-    throw new StaffProblem('Choose a category for at least one word.');
+    throw new StaffProblem({
+      en: 'Choose a category for at least one word.',
+      id: 'Pilih kategori untuk paling sedikit satu kata.',
+    });
   return perform(visit, async (trx) => {
     const categories = await loadCategories(trx);
     const effects = [];
@@ -180,27 +180,30 @@ export async function planPreview(
   hidden: Texts,
   decision: Content
 ): Promise<Content> {
-  const text: Column<string>[] = [['What was seen', (line) => line]];
+  const words = PLAN_STRINGS[visit.language];
+  const text: Column<string>[] = [[words.seen, (line) => line]];
   return [
     section(
-      'Preview',
-      html`<p>${plan.supplier.name}: ${summarisePlan(plan)}.</p>`,
+      words.preview,
+      html`<p>
+        ${plan.supplier.name}: ${countsText(visit, summarisePlan(plan))}.
+      </p>`,
       bullets(sideEffectsOf(plan)),
       decision
     ),
-    await pagedSection(visit, 'Warnings', plan.warnings, text),
+    await pagedSection(visit, 'warnings', plan.warnings, text),
     await questionSection(visit, plan, hidden),
-    await pagedSection(visit, 'Changes', changesOf(plan), [
-      ['Code', (change) => identifier(change.entry.product.code)],
-      ['Outcome', (change) => sentence(change.outcome)],
-      ['Change', describeChange],
+    await pagedSection(visit, 'changes', changesOf(plan), [
+      [words.code, (change) => identifier(change.entry.product.code)],
+      [words.outcome, (change) => words.outcomes[change.outcome]],
+      [words.change, describeChange],
     ]),
-    await pagedSection(visit, 'Left out', plan.leftOut, [
-      ['Where', (row) => row.place],
-      ['Code', (row) => identifier(row.code)],
-      ['Name', (row) => row.name],
-      ['Why', (row) => row.reason],
+    await pagedSection(visit, 'left-out', plan.leftOut, [
+      [words.location, (row) => row.place],
+      [words.code, (row) => identifier(row.code)],
+      [words.name, (row) => row.name],
+      [words.why, (row) => row.reason],
     ]),
-    await pagedSection(visit, 'Passed over', plan.notes, text),
+    await pagedSection(visit, 'passed-over', plan.notes, text),
   ];
 }

@@ -18,14 +18,16 @@ import {
   findUpload,
   keepUpload,
 } from '../../catalogue/priceList/uploadedLists';
+import { writePriceList } from '../../catalogue/priceList/writePriceList';
 import type { ListChoices } from '../../db/tables';
 import { FileError } from '../../sheets/table';
 import { StaffProblem } from '../../util/errors';
 import { isUuid } from '../../util/identifiers';
 import { explain } from '../explain';
-import type { Page, Visit } from '../page';
+import type { Download, Page, Visit } from '../page';
 import { perform } from '../perform';
 import { requireUnchanged } from '../staleForms';
+import { PRICE_LIST_STRINGS } from '../strings/priceList';
 import { actionForm, choicesOf, field, hiddenFields } from '../view/forms';
 import type { Input } from '../view/forms';
 import { hint, link, message, section } from '../view/parts';
@@ -44,41 +46,42 @@ import { categoryChoices } from './products';
 const APPLIED = 'price list applied';
 
 async function uploadForm(visit: Visit) {
+  const words = PRICE_LIST_STRINGS[visit.language];
   const suppliers = await listSuppliers(visit.db);
   const optional: Input[] = [
     {
       name: 'supplier',
-      label: 'Supplier',
+      label: words.supplier,
       choices: choicesOf(suppliers.map(({ name }) => name)),
     },
     {
       name: 'markup',
-      label: 'Mark-up',
-      help: 'For rows with no price: 500, 2.5% or 2%+300.',
+      label: words.markup,
+      help: words.markupHelp,
     },
     {
       name: 'round',
-      label: 'Round up to',
-      help: 'For marked-up prices, such as 100.',
+      label: words.round,
+      help: words.roundHelp,
     },
     {
       name: 'category',
-      label: 'Category',
-      help: 'For rows that name none.',
-      choices: { '': 'Ask me', ...(await categoryChoices(visit)) },
+      label: words.category,
+      help: words.forRowsWithNone,
+      choices: { '': words.askMe, ...(await categoryChoices(visit)) },
     },
     {
       name: 'operator',
-      label: 'Operator',
-      help: 'For rows that name none.',
+      label: words.operator,
+      help: words.forRowsWithNone,
     },
   ];
   const inputs: Input[] = [
     {
       name: 'file',
-      label: 'File',
+      label: words.file,
       type: 'file',
-      help: `CSV, XLSX, JSON or HTML, up to ${FILE_MAX_MEGABYTES} MB.`,
+      help: words.fileHelp(FILE_MAX_MEGABYTES),
     },
     ...optional.map((input) => ({ ...input, isOptional: true })),
   ];
@@ -89,7 +92,7 @@ async function uploadForm(visit: Visit) {
   >
     ${hiddenFields({ csrf: visit.staff.csrfToken })}
     <div class="fields">${inputs.map((it) => field(it, visit.form))}</div>
-    <button>Preview</button>
+    <button>${words.preview}</button>
   </form>`;
 }
 
@@ -103,10 +106,14 @@ async function keptList({ db, form, query }: Visit) {
   const id = form.list ?? query.list ?? '';
   const kept = isUuid(id) ? await findUpload(db, id) : undefined;
   if (kept) return kept;
-  throw new StaffProblem('That list is no longer kept. Load it again.');
+  throw new StaffProblem({
+    en: 'That list is no longer kept. Load it again.',
+    id: 'Daftar itu sudah tidak disimpan. Muat lagi.',
+  });
 }
 
 async function preview(visit: Visit) {
+  const words = PRICE_LIST_STRINGS[visit.language];
   const { db, upload, form, query } = visit;
   if (!upload && !form.list && !query.list) return null;
   try {
@@ -122,10 +129,10 @@ async function preview(visit: Visit) {
     const decision = changesAnything(plan)
       ? actionForm(visit, {
           action: APPLIED,
-          button: 'Apply the changes',
+          button: words.apply,
           hidden: { list, seen: await seenOf(plan) },
         })
-      : hint('This list changes nothing.');
+      : hint(words.changesNothing);
     return await planPreview(
       { ...visit, query: { ...query, list } },
       plan,
@@ -143,26 +150,23 @@ async function preview(visit: Visit) {
 const priceListPage: Page = {
   path: '/price-list',
   hasPreview: true,
-  render: async (visit) => ({
-    title: 'Price list',
-    body: html`${[
-      await preview(visit),
-      section(
-        'Load a list',
-        hint(
-          'Give a supplier’s list as it is published, or your own with headings such as Kode, Kategori, Operator, Nama, Harga Modal and Harga Jual. Products and columns that it leaves out stay as they are.'
+  render: async (visit) => {
+    const words = PRICE_LIST_STRINGS[visit.language];
+    return {
+      title: words.title,
+      body: html`${[
+        await preview(visit),
+        section(words.load, hint(words.loadHint), await uploadForm(visit)),
+        await feedsSection(visit),
+        section(
+          words.more,
+          html`<p>${link(markupsPage.path, words.rules.title)}</p>
+            <p>${link(placedWordsPage.path, words.placed.link)}</p>
+            <p>${link('/price-list.csv', words.download)}</p>`
         ),
-        await uploadForm(visit)
-      ),
-      await feedsSection(visit),
-      section(
-        'More',
-        html`<p>${link(markupsPage.path, 'Mark-up rules')}</p>
-          <p>${link(placedWordsPage.path, 'Words that staff have placed')}</p>
-          <p>${link('/price-list.csv', 'Download every product')}</p>`
-      ),
-    ]}`,
-  }),
+      ]}`,
+    };
+  },
   actions: {
     async [APPLIED](visit) {
       const { file, choices } = await keptList(visit);
@@ -170,7 +174,10 @@ const priceListPage: Page = {
       await perform(visit, async (trx) => {
         const supplier = await findSupplier(trx, choices.supplier);
         const plan = await planner(await lockCatalogue(trx, supplier));
-        requireUnchanged(visit, await gistOf(plan), 'catalogue');
+        requireUnchanged(visit, await gistOf(plan), {
+          en: 'catalogue',
+          id: 'katalog',
+        });
         await applyPlan(trx, plan);
         return {
           detail: { supplier: supplier.name, products: summarisePlan(plan) },
@@ -192,3 +199,11 @@ export const PRICE_LIST_PAGES = [
   markupsPage,
   placedWordsPage,
 ];
+
+export const priceListDownload: Download = {
+  path: '/price-list.csv',
+  write: async ({ db }) => ({
+    fileName: 'price-list.csv',
+    csv: writePriceList((await loadCatalogue(db)).products),
+  }),
+};

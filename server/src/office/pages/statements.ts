@@ -20,7 +20,9 @@ import { jakartaTime } from '../../util/time';
 import { explain } from '../explain';
 import type { Page, Visit } from '../page';
 import { perform, readReason } from '../perform';
-import { rupiah, sentence } from '../view/format';
+import { COUNT_STRINGS } from '../strings/counts';
+import { STATEMENT_STRINGS } from '../strings/statements';
+import { countsText, sentence } from '../view/format';
 import { actionForm, field, hiddenFields } from '../view/forms';
 import { hint, identifier, link, message, section, table } from '../view/parts';
 import { paidTime } from './paymentParts';
@@ -42,24 +44,27 @@ async function readPosted(visit: Visit, file: Buffer = Buffer.alloc(0)) {
 }
 
 async function previewOf(visit: Visit, file: Buffer) {
+  const words = STATEMENT_STRINGS[visit.language];
   const statement = await readPosted(visit, file);
   const { tally, rows } = await previewStatement(visit, statement);
   const accounts = new Set(statement.credits.map(({ account }) => account));
   return section(
-    'Preview',
+    words.preview,
     html`<p>
-      ${statement.layout}, account ${[...accounts].join(' and ')}. If you import
-      it: ${describeTally(tally)}.
+      ${words.summary(statement.layout, [...accounts], countsText(visit, describeTally(tally)))}
     </p>`,
     rows.length > ROWS_SHOWN
-      ? hint(`The latest ${ROWS_SHOWN} of ${rows.length} new rows.`)
+      ? hint(words.latestOf(ROWS_SHOWN, rows.length))
       : null,
-    table(rows.slice(0, ROWS_SHOWN), 'This statement has nothing new.', [
-      ['Paid', paidTime],
-      ['Amount', (row) => rupiah(row.amount), 'figure'],
-      ['Text', (row) => row.text],
-      ['Deposit', (row) => identifier(row.depositReference ?? null)],
-      ['Would be', (row) => sentence(OUTCOMES[row.outcome])],
+    table(rows.slice(0, ROWS_SHOWN), words.nothingNew, [
+      [words.paid, paidTime],
+      [words.amount, (row) => visit.rupiah(row.amount), 'figure'],
+      [words.text, (row) => row.text],
+      [words.deposit, (row) => identifier(row.depositReference ?? null)],
+      [
+        words.wouldBe,
+        (row) => sentence(COUNT_STRINGS[visit.language][OUTCOMES[row.outcome]]),
+      ],
     ]),
     actionForm(visit, {
       action: STATEMENT_IMPORTED,
@@ -83,6 +88,7 @@ async function preview(visit: Visit) {
 }
 
 async function uploadSection(visit: Visit) {
+  const words = STATEMENT_STRINGS[visit.language];
   const accounts = await readOwnAccounts(visit.db);
   const shared = accounts.filter(
     (own) => accounts.filter(({ method }) => method === own.method).length > 1
@@ -94,42 +100,45 @@ async function uploadSection(visit: Visit) {
   const account = field(
     {
       name: 'account',
-      label: 'Account',
-      help: 'For a file that names none, as BNI’s.',
-      choices: { '': 'As the file says', ...Object.fromEntries(choices) },
+      label: words.bankAccount,
+      help: words.accountHelp,
+      choices: { '': words.asFileSays, ...Object.fromEntries(choices) },
       value: '',
       isOptional: true,
     },
     visit.form
   );
-  const help = `CSV or XLSX, up to ${FILE_MAX_MEGABYTES} MB.`;
+  const help = words.fileHelp(FILE_MAX_MEGABYTES);
   return section(
-    'Load a statement',
-    hint(
-      'From BCA, Mandiri, BNI or BRI, as the bank exports it. Days that you have loaded before credit nothing again.'
-    ),
+    words.load,
+    hint(words.loadHint),
     html`<form method="post" enctype="multipart/form-data">
       ${hiddenFields({ csrf: visit.staff.csrfToken })}
       <div class="fields">
-        ${field({ name: 'file', label: 'File', type: 'file', help })}
+        ${field({ name: 'file', label: words.file, type: 'file', help })}
         ${shared.length > 0 ? account : null}
       </div>
-      <button>Preview</button>
+      <button>${words.preview}</button>
     </form>`
   );
 }
 
-async function importsSection({ db }: Visit) {
-  const imports = await latestOfAction(db, STATEMENT_IMPORTED, IMPORTS_SHOWN);
+async function importsSection(visit: Visit) {
+  const words = STATEMENT_STRINGS[visit.language];
+  const imports = await latestOfAction(
+    visit.db,
+    STATEMENT_IMPORTED,
+    IMPORTS_SHOWN
+  );
   return section(
     'Latest imports',
-    table(imports, 'No statement has been loaded.', [
-      ['When', (row) => jakartaTime(row.createdAt)],
-      ['Who', (row) => row.actor],
-      ['Layout', (row) => String(row.detail.layout)],
-      ['Rows', (row) => String(row.detail.rows)],
+    table(imports, words.noImports, [
+      [words.when, (row) => jakartaTime(row.createdAt)],
+      [words.who, (row) => row.actor],
+      [words.layout, (row) => String(row.detail.layout)],
+      [words.rows, (row) => countsText(visit, String(row.detail.rows))],
     ]),
-    link('/payments', 'Payments that wait for staff')
+    link('/payments', words.waiting)
   );
 }
 
@@ -138,14 +147,17 @@ export const statementsPage: Page = {
   hasPreview: true,
   // The carried file grows by a third in base64.
   bodyLimitBytes: FILE_MAX_BYTES * 1.5,
-  render: async (visit) => ({
-    title: 'Statements',
-    body: html`${[
-      await preview(visit),
-      await uploadSection(visit),
-      await importsSection(visit),
-    ]}`,
-  }),
+  render: async (visit) => {
+    const words = STATEMENT_STRINGS[visit.language];
+    return {
+      title: words.title,
+      body: html`${[
+        await preview(visit),
+        await uploadSection(visit),
+        await importsSection(visit),
+      ]}`,
+    };
+  },
   actions: {
     async [STATEMENT_IMPORTED](visit) {
       readReason(visit);

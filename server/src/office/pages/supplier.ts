@@ -11,6 +11,7 @@ import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
 import { readOptionalText } from '../readForm';
+import { SUPPLIER_STRINGS } from '../strings/suppliers';
 import { actionForm } from '../view/forms';
 import { facts, hint, identifier, link, section, table } from '../view/parts';
 import { categoryChoices } from './products';
@@ -44,16 +45,17 @@ function setPaused(isPaused: boolean) {
 async function readOperator({ db, form }: Visit, categoryCode: string) {
   const typed = readOptionalText(
     form.operator,
-    'an operator',
+    { en: 'an operator', id: 'operator' },
     100
   ).toLowerCase();
   if (!typed) return null;
   const operators = await operatorsIn(db, categoryCode);
   const operator = operators.find((it) => it.toLowerCase() === typed);
   if (operator) return operator;
-  throw new StaffProblem(
-    `No product in that category has this operator. It has: ${operators.join(', ') || 'none'}.`
-  );
+  throw new StaffProblem({
+    en: `No product in that category has this operator. It has: ${operators.join(', ') || 'none'}.`,
+    id: `Tidak ada produk di kategori itu dengan operator ini. Yang ada: ${operators.join(', ') || 'tidak ada'}.`,
+  });
 }
 
 async function saveLookup(visit: Visit) {
@@ -63,50 +65,56 @@ async function saveLookup(visit: Visit) {
     visit.form.category ?? ''
   );
   const operator = await readOperator(visit, categoryCode);
-  const code = readOptionalText(visit.form.code, 'a code', 40) || null;
+  const code =
+    readOptionalText(visit.form.code, { en: 'a code', id: 'kode' }, 40) || null;
   await perform(visit, async (trx) => {
     await setLookup(trx, { supplierId, categoryCode, operator }, code);
     return { subject: name ?? '', detail: { categoryCode, operator, code } };
   });
 }
 
-async function feedSection({ db }: Visit, supplierId: number) {
+async function feedSection(visit: Visit, supplierId: number) {
+  const words = SUPPLIER_STRINGS[visit.language];
   return section(
-    'Price feed',
-    table(await feedPartsOf(db, supplierId), 'No feed has been read.', [
-      ['Part', (row) => row.part],
-      ['Last read', (row) => (row.readAt ? jakartaTime(row.readAt) : 'Never')],
-      ['Last tried', (row) => jakartaTime(row.triedAt)],
-      ['Trouble', (row) => row.fault],
+    words.feed,
+    table(await feedPartsOf(visit.db, supplierId), words.noFeed, [
+      [words.part, (row) => row.part],
+      [
+        words.lastRead,
+        (row) => (row.readAt ? jakartaTime(row.readAt) : words.never),
+      ],
+      [words.lastTried, (row) => jakartaTime(row.triedAt)],
+      [words.trouble, (row) => row.fault],
     ])
   );
 }
 
 async function lookupSection(visit: Visit, supplierId: number) {
+  const words = SUPPLIER_STRINGS[visit.language];
   const categories = await categoryChoices(visit);
   return section(
-    'Name look-ups',
-    hint('The supplier’s products that tell whose a meter or wallet is.'),
-    table(await lookupsOf(visit.db, supplierId), 'It has none.', [
-      ['Category', (row) => categories[row.categoryCode]],
-      ['Operator', (row) => row.operator ?? 'All'],
-      ['Code', (row) => identifier(row.supplierCode)],
+    words.lookups,
+    hint(words.lookupsHint),
+    table(await lookupsOf(visit.db, supplierId), words.noLookups, [
+      [words.category, (row) => categories[row.categoryCode]],
+      [words.operator, (row) => row.operator ?? words.all],
+      [words.code, (row) => identifier(row.supplierCode)],
     ]),
     actionForm(visit, {
       action: LOOKUP_SAVED,
-      button: 'Save the look-up',
+      button: words.saveLookup,
       inputs: [
-        { name: 'category', label: 'Category', choices: categories },
+        { name: 'category', label: words.category, choices: categories },
         {
           name: 'operator',
-          label: 'Operator',
-          help: 'Such as DANA. Empty is all.',
+          label: words.operator,
+          help: words.operatorHelp,
           isOptional: true,
         },
         {
           name: 'code',
-          label: 'Code',
-          help: 'Empty removes the look-up.',
+          label: words.code,
+          help: words.codeHelp,
           isOptional: true,
         },
       ],
@@ -117,28 +125,26 @@ async function lookupSection(visit: Visit, supplierId: number) {
 export const supplierPage: Page = {
   path: '/suppliers/:id',
   async render(visit) {
+    const words = SUPPLIER_STRINGS[visit.language];
     const state = await findState(visit);
+    const { heading, button } = state.isPaused ? words.resume : words.pause;
     return {
-      title: `Supplier ${state.name ?? ''}`,
+      title: `${words.supplier} ${state.name ?? ''}`,
       body: html`${[
         facts({
-          State: supplierBadge(state),
-          Dialect: visit.settings.suppliers.find(
+          [words.state]: supplierBadge(visit, state),
+          [words.dialect]: visit.settings.suppliers.find(
             ({ name }) => name === state.name
           )?.dialect,
-          Balance: balanceText(state),
-          Offers: link(`/offers?supplier=${state.id}`, 'See its offers'),
+          [words.balance]: balanceText(visit, state),
+          [words.offers]: link(`/offers?supplier=${state.id}`, words.seeOffers),
         }),
         section(
-          state.isPaused ? 'Resume' : 'Pause',
-          hint(
-            'A paused supplier gets no new sales or questions. Those under way carry on.'
-          ),
+          heading,
+          hint(words.pauseHint),
           actionForm(visit, {
             action: state.isPaused ? RESUMED : PAUSED,
-            button: state.isPaused
-              ? 'Resume the supplier'
-              : 'Pause the supplier',
+            button,
           })
         ),
         await feedSection(visit, state.id),

@@ -1,67 +1,74 @@
 import { html } from '@remix-run/html-template';
 import { readSupplierStates } from '../../books/supplierState';
 import type { SupplierState } from '../../books/supplierState';
-import type { Fault } from '../../suppliers/port';
 import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
-import { rupiah } from '../view/format';
-import { badge, hint, link, message, section, table } from '../view/parts';
+import { SUPPLIER_STRINGS } from '../strings/suppliers';
+import {
+  badge,
+  hint,
+  message,
+  ownerColumn,
+  ownerLink,
+  section,
+  table,
+} from '../view/parts';
 
-const FAULTS: Record<Fault, string> = {
-  no_connection: 'Unreachable',
-  no_answer: 'Not answering orders',
-  error_page: 'Answering with errors',
-  login_refused: 'Refusing our login',
-  deposit_empty: 'Out of deposit',
-};
-
-export function supplierBadge({
-  position,
-  isPaused,
-  workers,
-  fault,
-}: SupplierState) {
-  if (position === null) return badge('Not in the settings', 'waiting');
-  if (isPaused) return badge('Paused', 'waiting');
-  const trouble =
-    workers === 0 ? 'No worker is running' : fault && FAULTS[fault];
-  return trouble
-    ? badge(`${trouble}: it gets no orders`, 'bad')
-    : badge('Answering', 'good');
-}
-
-export function balanceText({ balance }: SupplierState): string {
-  return balance === null ? 'Not known' : rupiah(balance);
-}
-
-function lowBalanceWarning(
-  { settings }: Visit,
-  { name, balance }: SupplierState
+export function supplierBadge(
+  visit: Visit,
+  { position, isPaused, workers, fault }: SupplierState
 ) {
-  const low = settings.suppliers.find((it) => it.name === name)?.lowBalance;
+  const words = SUPPLIER_STRINGS[visit.language];
+  if (position === null) return badge(words.notInSettings, 'waiting');
+  if (isPaused) return badge(words.paused, 'waiting');
+  const trouble = workers === 0 ? words.noWorker : fault && words.faults[fault];
+  return trouble
+    ? badge(words.getsNoOrders(trouble), 'bad')
+    : badge(words.answering, 'good');
+}
+
+export function balanceText(visit: Visit, { balance }: SupplierState): string {
+  const words = SUPPLIER_STRINGS[visit.language];
+  return balance === null ? words.notKnown : visit.rupiah(balance);
+}
+
+function lowBalanceWarning(visit: Visit, { name, balance }: SupplierState) {
+  const words = SUPPLIER_STRINGS[visit.language];
+  const low = visit.settings.suppliers.find(
+    (it) => it.name === name
+  )?.lowBalance;
   if (low === undefined || balance === null || balance >= low) return null;
-  return message(
-    'bad',
-    `The balance at ${name} is low: under ${rupiah(low)}. Top it up, or its orders will fail.`
-  );
+  return message('bad', words.lowBalance(name ?? '', visit.rupiah(low)));
 }
 
 function overview(visit: Visit, states: SupplierState[]) {
+  const words = SUPPLIER_STRINGS[visit.language];
   return [
-    states.map((state) => lowBalanceWarning(visit, state)),
+    visit.isOwner
+      ? states.map((state) => lowBalanceWarning(visit, state))
+      : null,
     table(states, '', [
-      ['Name', (row) => link(`/suppliers/${row.id}`, row.name ?? '(no name)')],
-      ['State', supplierBadge],
-      ['Balance', balanceText, 'figure'],
-      ['Last checked', (row) => row.checkedAt && jakartaTime(row.checkedAt)],
+      [
+        words.name,
+        ({ id, name }) =>
+          ownerLink(visit, `/suppliers/${id}`, name ?? words.noName) ?? name,
+      ],
+      [words.state, (row) => supplierBadge(visit, row)],
+      ownerColumn(visit, [
+        words.balance,
+        (row) => balanceText(visit, row),
+        'figure',
+      ]),
+      [words.lastChecked, (row) => row.checkedAt && jakartaTime(row.checkedAt)],
     ]),
   ];
 }
 
 export async function suppliersSection(visit: Visit) {
+  const words = SUPPLIER_STRINGS[visit.language];
   const states = await readSupplierStates(visit.db);
   return section(
-    'Suppliers',
+    words.title,
     overview(
       visit,
       states.filter(({ position }) => position !== null)
@@ -71,13 +78,14 @@ export async function suppliersSection(visit: Visit) {
 
 export const suppliersPage: Page = {
   path: '/suppliers',
-  render: async (visit) => ({
-    title: 'Suppliers',
-    body: html`${[
-      hint(
-        'A sale goes to the cheapest offer whose supplier is answering. Open a supplier to pause it, or to see its price feed and look-ups.'
-      ),
-      overview(visit, await readSupplierStates(visit.db)),
-    ]}`,
-  }),
+  render: async (visit) => {
+    const words = SUPPLIER_STRINGS[visit.language];
+    return {
+      title: words.title,
+      body: html`${[
+        hint(words.hint),
+        overview(visit, await readSupplierStates(visit.db)),
+      ]}`,
+    };
+  },
 };

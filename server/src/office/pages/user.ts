@@ -2,45 +2,65 @@ import { html } from '@remix-run/html-template';
 import { pinResetState } from '../../accounts/changePin';
 import { readUserRecord } from '../../books/userRecords';
 import type { UserRecord } from '../../books/userRecords';
-import { depositStatus } from '../../deposits/readDeposits';
 import { jakartaTime } from '../../util/time';
 import type { Page, Visit } from '../page';
 import { requireUuid } from '../readForm';
-import { methodName, rupiah, sentence } from '../view/format';
-import { facts, identifier, link, paged, section, table } from '../view/parts';
+import { USER_STRINGS } from '../strings/users';
+import { depositStatusText, methodName } from '../view/format';
+import {
+  facts,
+  identifier,
+  ownerLink,
+  paged,
+  section,
+  table,
+} from '../view/parts';
 import { ordersTable } from './orders';
+import {
+  freezeActions,
+  freezeSection,
+  moveActions,
+  moveSection,
+} from './userAccess';
 import { adjustmentSection, pinResetSection, userActions } from './userActions';
 import { accountBadge } from './users';
 
 async function ledger(visit: Visit, record: UserRecord) {
+  const words = USER_STRINGS[visit.language];
   const { items, pager } = await paged(visit, record.entries, 'ledger');
   return section(
-    'Ledger',
-    table(items, 'No money has moved.', [
-      ['Time', (row) => jakartaTime(row.createdAt)],
-      ['Type', (row) => sentence(row.type)],
-      ['Amount', (row) => rupiah(row.amount), 'figure'],
-      ['Balance after', (row) => rupiah(row.balanceAfter), 'figure'],
+    words.ledger,
+    table(items, words.noEntries, [
+      [words.time, (row) => jakartaTime(row.createdAt)],
+      [words.type, (row) => words.entryTypes[row.type]],
+      [words.amount, (row) => visit.rupiah(row.amount), 'figure'],
+      [words.balanceAfter, (row) => visit.rupiah(row.balanceAfter), 'figure'],
     ]),
     pager
   );
 }
 
 async function orders(visit: Visit, record: UserRecord) {
+  const words = USER_STRINGS[visit.language];
   const { items, pager } = await paged(visit, record.sales, 'orders');
-  return section('Orders', ordersTable(visit, items, 'No orders.'), pager);
+  return section(
+    words.orders,
+    ordersTable(visit, items, words.noOrders),
+    pager
+  );
 }
 
 async function deposits(visit: Visit, record: UserRecord) {
+  const words = USER_STRINGS[visit.language];
   const { items, pager } = await paged(visit, record.deposits, 'deposits');
   return section(
-    'Deposits',
-    table(items, 'No deposits.', [
-      ['Reference', (row) => identifier(row.reference)],
-      ['Created', (row) => jakartaTime(row.createdAt)],
-      ['Method', (row) => methodName(row.method)],
-      ['To pay', (row) => rupiah(row.payAmount), 'figure'],
-      ['Status', (row) => sentence(depositStatus(row, visit.now()))],
+    words.deposits,
+    table(items, words.noDeposits, [
+      [words.reference, (row) => identifier(row.reference)],
+      [words.created, (row) => jakartaTime(row.createdAt)],
+      [words.method, (row) => methodName(visit, row.method)],
+      [words.toPay, (row) => visit.rupiah(row.payAmount), 'figure'],
+      [words.status, (row) => depositStatusText(visit, row)],
     ]),
     pager
   );
@@ -48,7 +68,9 @@ async function deposits(visit: Visit, record: UserRecord) {
 
 export const userPage: Page = {
   path: '/users/:id',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = USER_STRINGS[visit.language];
     const record = await readUserRecord(visit.db, requireUuid(visit.id));
     const { user } = record;
     const { pinLockedUntil: lockedUntil, deletionRequestedAt: deletedAt } =
@@ -56,27 +78,36 @@ export const userPage: Page = {
     const isLocked = lockedUntil && lockedUntil > visit.now();
     const reset = pinResetState(user, visit.now());
     return {
-      title: user.name || '(no name)',
+      title: user.name || words.noName,
       body: html`${[
         facts({
-          'Account': accountBadge(user),
-          'Phone': identifier(user.phone),
-          'Shop': user.shopName,
-          'Balance': rupiah(user.balance),
-          'Owes': user.owed > 0 ? rupiah(user.owed) : null,
-          'Joined': jakartaTime(user.createdAt),
-          'Deleted': deletedAt && jakartaTime(deletedAt),
-          'PIN locked until': isLocked ? jakartaTime(lockedUntil) : null,
-          'PIN reset': reset === 'none' ? null : sentence(reset),
-          'Staff actions': link(`/audit?user=${user.id}`, 'In the audit log'),
+          [words.account]: accountBadge(visit, user),
+          [words.phone]: identifier(user.phone),
+          [words.shop]: user.shopName,
+          [words.balance]: visit.rupiah(user.balance),
+          [words.owes]: user.owed > 0 ? visit.rupiah(user.owed) : null,
+          [words.joined]: jakartaTime(user.createdAt),
+          [words.deleted]: deletedAt && jakartaTime(deletedAt),
+          [words.frozenSince]: user.frozenAt && jakartaTime(user.frozenAt),
+          [words.lockedUntil]: isLocked ? jakartaTime(lockedUntil) : null,
+          [words.pinReset]: reset === 'none' ? null : words.resetStates[reset],
+          [words.staffActions]: ownerLink(
+            visit,
+            `/audit?user=${user.id}`,
+            words.inAuditLog
+          ),
         }),
         reset === 'requested' ? pinResetSection(visit) : null,
-        deletedAt ? null : await adjustmentSection(visit),
+        deletedAt
+          ? null
+          : [freezeSection(visit, user), await adjustmentSection(visit)],
         await ledger(visit, record),
         await orders(visit, record),
         await deposits(visit, record),
+        deletedAt ? null : moveSection(visit),
       ]}`,
     };
   },
-  actions: userActions,
+  supportActions: { ...userActions, ...freezeActions },
+  actions: moveActions,
 };

@@ -1,11 +1,11 @@
 import {
-  ADJUSTED,
   adjustBalance,
+  ADJUSTED,
   countAdjustments,
 } from '../../accounts/adjustBalance';
 import { answerPinReset } from '../../accounts/changePin';
 import { parseSerial } from '../../util/identifiers';
-import type { Page, Visit } from '../page';
+import type { Actions, Visit } from '../page';
 import { perform } from '../perform';
 import {
   readAmount,
@@ -13,6 +13,7 @@ import {
   readOptionalText,
   requireUuid,
 } from '../readForm';
+import { USER_STRINGS } from '../strings/users';
 import { actionForm } from '../view/forms';
 import { hint, section } from '../view/parts';
 
@@ -21,28 +22,29 @@ const RESET_DECLINED = 'PIN reset declined';
 const EXPLANATION_MAX_LENGTH = 120;
 
 export async function adjustmentSection(visit: Visit) {
+  const words = USER_STRINGS[visit.language];
   return section(
-    'Adjust the balance',
-    hint('For money that was paid in, credit its payment instead.'),
+    words.adjust,
+    hint(words.adjustHint),
     actionForm(visit, {
       action: ADJUSTED,
-      button: 'Adjust the balance',
+      button: words.adjust,
       hidden: { seen: String(await countAdjustments(visit.db, visit.id)) },
       inputs: [
         {
           name: 'direction',
-          label: 'Direction',
-          choices: { '': 'Choose', 'add': 'Add', 'subtract': 'Subtract' },
+          label: words.direction,
+          choices: { '': words.choose, ...words.directions },
         },
-        { name: 'amount', label: 'Amount' },
+        { name: 'amount', label: words.amount },
         {
           name: 'explanation',
-          label: 'Explanation for the user',
-          help: 'Shown on their statement, as you write it.',
+          label: words.explanation,
+          help: words.explanationHelp,
           isOptional: true,
         },
       ],
-      reasonHelp: 'Only staff see this.',
+      reasonHelp: words.onlyStaffSee,
     })
   );
 }
@@ -50,11 +52,14 @@ export async function adjustmentSection(visit: Visit) {
 function adjust(visit: Visit) {
   const { form } = visit;
   const userId = requireUuid(visit.id);
-  const way = readChoice(form.direction, ['add', 'subtract'], 'a direction');
+  const way = readChoice(form.direction, ['add', 'subtract'], {
+    en: 'a direction',
+    id: 'arah',
+  });
   const amount = readAmount(form.amount) * (way === 'add' ? 1 : -1);
   const explanation = readOptionalText(
     form.explanation,
-    'an explanation for the user',
+    { en: 'an explanation for the user', id: 'penjelasan untuk pengguna' },
     EXPLANATION_MAX_LENGTH
   );
   return perform(visit, async (trx) => {
@@ -64,18 +69,22 @@ function adjust(visit: Visit) {
       { userId, amount, explanation, seenCount },
       visit.now()
     );
-    return { userId, subject: refId, detail: { amount } };
+    return {
+      userId,
+      subject: refId,
+      detail: { amount },
+      moved: Math.abs(amount),
+    };
   });
 }
 
 export function pinResetSection(visit: Visit) {
+  const words = USER_STRINGS[visit.language];
   return section(
-    'PIN reset requested',
-    hint(
-      'Whoever holds the phone can ask for this, so first make sure that it is the owner. An approval lasts a day, and the user then chooses a PIN in the app.'
-    ),
-    actionForm(visit, { action: RESET_APPROVED, button: 'Approve the reset' }),
-    actionForm(visit, { action: RESET_DECLINED, button: 'Decline the reset' })
+    words.resetRequested,
+    hint(words.resetHint),
+    actionForm(visit, { action: RESET_APPROVED, button: words.approve }),
+    actionForm(visit, { action: RESET_DECLINED, button: words.decline })
   );
 }
 
@@ -85,7 +94,7 @@ function answerReset(visit: Visit, answer: 'approved' | 'declined') {
   );
 }
 
-export const userActions: Page['actions'] = {
+export const userActions: Actions = {
   [ADJUSTED]: adjust,
   [RESET_APPROVED]: (visit) => answerReset(visit, 'approved'),
   [RESET_DECLINED]: (visit) => answerReset(visit, 'declined'),

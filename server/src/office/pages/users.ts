@@ -1,10 +1,10 @@
 import { html } from '@remix-run/html-template';
 import { tidyLine } from '@topup/contract';
-import { matchingUsers } from '../../books/userRecords';
+import { findUsers } from '../../books/search';
 import { queues } from '../../books/workload';
 import type { Row } from '../../db/tables';
 import type { Page, Visit } from '../page';
-import { rupiah } from '../view/format';
+import { USER_STRINGS } from '../strings/users';
 import { filterForm } from '../view/forms';
 import {
   badge,
@@ -15,44 +15,54 @@ import {
   userLink,
 } from '../view/parts';
 
-export function accountBadge(user: Row<'users'>) {
-  if (user.erasedAt) return badge('Erased', 'bad');
-  return user.deletionRequestedAt
-    ? badge('Deleted', 'bad')
-    : badge('Open', 'good');
+export function accountBadge(visit: Visit, user: Row<'users'>) {
+  const words = USER_STRINGS[visit.language];
+  if (user.erasedAt) return badge(words.erased, 'bad');
+  if (user.deletionRequestedAt) return badge(words.deleted, 'bad');
+  return user.frozenAt
+    ? badge(words.frozen, 'waiting')
+    : badge(words.open, 'good');
 }
 
-function usersTable(visit: Visit, users: Row<'users'>[], whenEmpty: string) {
+export function usersTable(
+  visit: Visit,
+  users: Row<'users'>[],
+  whenEmpty: string
+) {
+  const words = USER_STRINGS[visit.language];
   return table(users, whenEmpty, [
-    ['Name', ({ id, name }) => userLink(visit, { userId: id, name })],
-    ['Phone', (user) => identifier(user.phone)],
-    ['Shop', (user) => user.shopName],
-    ['Balance', (user) => rupiah(user.balance), 'figure'],
-    ['Account', accountBadge],
+    [words.name, ({ id, name }) => userLink(visit, { userId: id, name })],
+    [words.phone, (user) => identifier(user.phone)],
+    [words.shop, (user) => user.shopName],
+    [words.balance, (user) => visit.rupiah(user.balance), 'figure'],
+    [words.account, (user) => accountBadge(visit, user)],
   ]);
 }
 
 async function found(visit: Visit) {
+  const words = USER_STRINGS[visit.language];
   const typed = tidyLine(visit.query.q ?? '');
   if (!typed) return null;
-  const { items, pager } = await paged(visit, matchingUsers(visit.db, typed));
-  return [usersTable(visit, items, 'No user matches.'), pager];
+  const { items, pager } = await paged(visit, findUsers(visit.db, typed));
+  return [usersTable(visit, items, words.noMatch), pager];
 }
 
 export const usersPage: Page = {
   path: '/users',
+  isOpenToSupport: true,
   async render(visit) {
+    const words = USER_STRINGS[visit.language];
     const resets = await paged(visit, queues(visit).pinResets, 'resets');
     return {
-      title: 'Users',
+      title: words.title,
       body: html`${[
-        filterForm(visit, 'Find', [
-          { name: 'q', label: 'Phone, name or any reference', type: 'search' },
+        filterForm(visit, words.find, [
+          { name: 'q', label: words.search, type: 'search' },
         ]),
         await found(visit),
         section(
-          'Waiting for a PIN reset',
-          usersTable(visit, resets.items, 'Nobody is waiting.'),
+          words.waitingForReset,
+          usersTable(visit, resets.items, words.nobodyWaiting),
           resets.pager
         ),
       ]}`,

@@ -15,6 +15,8 @@ export const MENU_STRINGS = defineStrings({
     '/products': 'Products',
     '/categories': 'Categories',
     '/price-list': 'Price list',
+    '/books': 'Books',
+    '/staff': 'Staff',
     '/audit': 'Audit log',
   },
   id: {
@@ -31,6 +33,8 @@ export const MENU_STRINGS = defineStrings({
     '/products': 'Produk',
     '/categories': 'Kategori',
     '/price-list': 'Daftar harga',
+    '/books': 'Pembukuan',
+    '/staff': 'Staf',
     '/audit': 'Log audit',
   },
 });

@@ -1,3 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { formatRupiah } from '@topup/contract';
+import { URI } from 'otpauth';
+import type { TOTP } from 'otpauth';
 import { DEMO_STAFF } from '../../../../sandbox/src/demoStaff';
 
 type Fields = Record<string, string>;
@@ -28,6 +32,9 @@ function formsOf(markup: string): Fields[] {
   });
 }
 
+/** As an English page writes it. */
+export const rupiah = (amount: number) => formatRupiah(amount, 'en');
+
 export function postSignIn(url: string, credentials: Fields, headers = {}) {
   return fetch(`${url}/office/sign-in`, {
     method: 'POST',
@@ -37,20 +44,55 @@ export function postSignIn(url: string, credentials: Fields, headers = {}) {
   });
 }
 
-/** Signs in to the back office, and uses its forms over HTTP. */
-export async function signInToOffice(url: string, credentials = DEMO_STAFF) {
-  const signIn = await postSignIn(url, credentials);
-  const cookie = signIn.headers.get('set-cookie')?.split(';')[0];
-  if (!cookie) throw new Error(`Staff sign-in answered ${signIn.status}`);
-  return officeClient(url, cookie);
+/** What each member's phone holds, by username. */
+const authenticators = new Map<string, { app: TOTP; lastStep: number }>();
+
+/** The authenticator that an enrolment page sets up. */
+export function authenticatorIn(markup: string): TOTP | undefined {
+  const uri = /href="(otpauth:[^"]*)"/.exec(markup)?.[1];
+  return uri ? (URI.parse(unescape(uri)) as TOTP) : undefined;
 }
 
-export function officeClient(url: string, cookie: string) {
+/** A code works once, and the server takes the next one early. A third within 30 s waits. */
+async function unusedCode(username: string): Promise<string> {
+  const held = authenticators.get(username);
+  if (!held) throw new Error(`${username} enrolled somewhere else`);
+  const periodMs = held.app.period * 1000;
+  const step = Math.max(held.app.counter(), held.lastStep + 1);
+  held.lastStep = step;
+  await sleep(Math.max(0, (step - 1) * periodMs + 50 - Date.now()));
+  return held.app.generate({ timestamp: step * periodMs });
+}
+
+/** Signs in to the back office, enrolling and giving a code where it asks, and uses its forms over HTTP. */
+export async function signInToOffice(
+  url: string,
+  credentials = DEMO_STAFF,
+  headers = {}
+) {
+  const signIn = await postSignIn(url, credentials, headers);
+  const cookie = signIn.headers.get('set-cookie')?.split(';')[0];
+  if (!cookie) throw new Error(`Staff sign-in answered ${signIn.status}`);
+  const office = officeClient(url, cookie, headers);
+  const first = await office.open(
+    signIn.headers.get('location')?.replace('/office', '') ?? ''
+  );
+  const { path, markup, csrf } = first;
+  if (path !== '/code') return { ...office, landing: first };
+  const app = authenticatorIn(markup);
+  if (app) authenticators.set(credentials.username, { app, lastStep: 0 });
+  const code = await unusedCode(credentials.username);
+  const landing = await office.post('/code', { csrf, code });
+  if (landing.path === '/code') throw new Error(landing.text);
+  return { ...office, landing };
+}
+
+export function officeClient(url: string, cookie: string, always = {}) {
   async function send(path: string, body?: RequestInit['body'], headers = {}) {
     const response = await fetch(`${url}/office${path}`, {
       method: body ? 'POST' : 'GET',
       body,
-      headers: { cookie, ...headers },
+      headers: { cookie, ...always, ...headers },
     });
     const markup = await response.text();
     const main = /<main.*<\/main>/s.exec(markup)?.[0] ?? '';
@@ -60,6 +102,7 @@ export function officeClient(url: string, cookie: string) {
       path: new URL(response.url).pathname.replace('/office', ''),
       markup,
       text: unescape(main.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ')),
+      forms,
       csrf: forms[0]?.csrf ?? '',
       form(action: string): Fields {
         const form = forms.find((fields) => fields.action === action);

@@ -12,12 +12,17 @@ export interface Input {
   help?: string;
   /** Each choice's label, by its value. Makes a list to choose from. */
   choices?: Record<string, string>;
-  type?: 'text' | 'password' | 'date' | 'datetime-local' | 'file' | 'search';
+  type?:
+    'text' | 'password' | 'date' | 'datetime-local' | 'file' | 'search' | 'tel';
+  inputMode?: 'numeric';
   autocomplete?: string;
   isOptional?: boolean;
 }
 
-export const YES_OR_NO = { yes: 'Yes', no: 'No' };
+export function yesOrNo({ language }: Visit) {
+  const { yes, no } = COMMON_STRINGS[language];
+  return { yes, no };
+}
 
 export function choicesOf(values: readonly string[]): Record<string, string> {
   return Object.fromEntries(values.map((value) => [value, value]));
@@ -41,6 +46,7 @@ export function field(input: Input, typed: Texts = {}): SafeHtml {
     : html`<input
         ${attributes}
         type="${type}"
+        ${input.inputMode ? html`inputmode="${input.inputMode}"` : null}
         value="${value}"
         autocomplete="${input.autocomplete ?? 'off'}"
       />`;

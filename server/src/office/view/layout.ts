@@ -23,9 +23,19 @@ export interface Frame {
   notice?: Content;
 }
 
+export function signOutForm(staff: StaffSession, language: Language) {
+  return html`<form class="sign-out" method="post" action="/office/sign-out">
+    ${hiddenFields({ csrf: staff.csrfToken })}
+    <button class="quiet">
+      ${FRAME_STRINGS[language].signOut(staff.username)}
+    </button>
+  </form>`;
+}
+
 function menu({ url, language, openPaths }: Frame, staff: StaffSession) {
   const words = FRAME_STRINGS[language];
   const current = /^\/office(\/[a-z-]+)?/.exec(url)?.[1] ?? '';
+  const searched = new URL(url, 'http://office').searchParams.get('q');
   const entries = Object.entries(MENU_STRINGS[language]).filter(([path]) =>
     openPaths.includes(path || '/')
   );
@@ -37,9 +47,17 @@ function menu({ url, language, openPaths }: Frame, staff: StaffSession) {
           >`
       )}
     </nav>
-    <form class="sign-out" method="post" action="/office/sign-out">
-      ${hiddenFields({ csrf: staff.csrfToken })}
-      <button class="quiet">${words.signOut(staff.username)}</button>
+    ${signOutForm(staff, language)}
+    <form class="search" role="search" action="/office/search">
+      <input
+        type="search"
+        name="q"
+        value="${current === '/search' ? searched : null}"
+        aria-label="${words.search}"
+        placeholder="${words.searchHelp}"
+        required
+      />
+      <button class="quiet">${words.search}</button>
     </form>`;
 }
 

@@ -24,6 +24,15 @@ export function orderLink(reference: number): SafeHtml {
   return link(`/orders/${reference}`, reference);
 }
 
+/** Nothing for support, who could not follow it. */
+export function ownerLink(
+  { isOwner }: Visit,
+  path: string,
+  text: Content
+): Content {
+  return isOwner ? link(path, text) : null;
+}
+
 export function identifier(text: string | null): Content {
   return text ? html`<code>${text}</code>` : null;
 }
@@ -72,18 +81,28 @@ export type Column<Item> = [
   'figure'?,
 ];
 
+export function ownerColumn<Item>(
+  { isOwner }: Visit,
+  column: Column<Item>
+): Column<Item> | null {
+  return isOwner ? column : null;
+}
+
 export function table<Item>(
   items: readonly Item[],
   whenEmpty: string,
-  columns: Column<Item>[]
+  given: (Column<Item> | null)[]
 ): SafeHtml {
+  const columns = given.filter((column) => column !== null);
   if (items.length === 0) return html`<p class="empty">${whenEmpty}</p>`;
   const headings = columns.map(
     ([heading, , kind]) => html`<th class="${kind}">${heading}</th>`
   );
   const cells = (item: Item) =>
     columns.map(
-      ([, cell, kind]) => html`<td class="${kind}">${cell(item)}</td>`
+      ([heading, cell, kind]) =>
+        // prettier-ignore
+        html`<td class="${kind}" data-heading="${heading}">${cell(item)}</td>`
     );
   // prettier-ignore
   return html`<div class="scrolls" tabindex="0"><table>
@@ -96,6 +115,16 @@ const ROWS_PER_PAGE = 50;
 
 interface Pageable<Item> {
   limit(rows: number): { offset(rows: number): { execute(): Promise<Item[]> } };
+}
+
+export function pageable<Item>(all: Item[]): Pageable<Item> {
+  return {
+    limit: (count) => ({
+      offset: (from) => ({
+        execute: async () => all.slice(from, from + count),
+      }),
+    }),
+  };
 }
 
 /** One page of a query's rows, and links to its neighbours. */

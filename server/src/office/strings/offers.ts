@@ -1,0 +1,61 @@
+import { definePageStrings } from './definePageStrings';
+
+export const OFFER_STRINGS = definePageStrings({
+  en: {
+    title: 'Offers',
+    search: 'Code or name',
+    noMatch: 'No offer matches.',
+    itsCode: 'Its code',
+    closed: 'Closed',
+    paused: 'Paused',
+    supplierNotInUse: 'Supplier not in use',
+    abovePrice: 'Above the price',
+    withTicked: 'With the ticked offers',
+    changes: {
+      pause: 'Pause them',
+      resume: 'Resume them',
+      link: 'Link them to another product',
+    },
+    linkTo: 'Product to link to',
+    linkToHelp: 'Its code.',
+    change: 'Change the offers',
+    suggestions: 'Suggested links',
+    suggestionsHint:
+      'Their category, operator and figures agree. Tick only those that give the customer the same thing: a buyer of the product may then get either.',
+    noSuggestions: 'No two suppliers’ products look alike.',
+    thisOffer: 'This offer',
+    couldJoin: 'Could join',
+    costThere: 'Cost there',
+    offerAt: (name: string, code: string, supplier: string | null) =>
+      `${name} (${code} at ${supplier})`,
+    linkTicked: 'Link the ticked offers',
+  },
+  id: {
+    title: 'Penawaran',
+    search: 'Kode atau nama',
+    noMatch: 'Tidak ada penawaran yang cocok.',
+    itsCode: 'Kode supplier',
+    closed: 'Jam tutup',
+    paused: 'Dijeda',
+    supplierNotInUse: 'Supplier tidak dipakai',
+    abovePrice: 'Di atas harga',
+    withTicked: 'Untuk penawaran yang dicentang',
+    changes: {
+      pause: 'Jeda',
+      resume: 'Lanjutkan',
+      link: 'Tautkan ke produk lain',
+    },
+    linkTo: 'Produk tujuan tautan',
+    linkToHelp: 'Kodenya.',
+    change: 'Ubah penawaran',
+    suggestions: 'Saran tautan',
+    suggestionsHint:
+      'Kategori, operator dan angkanya sama. Centang hanya yang isinya sama bagi pelanggan: pembeli bisa menerima yang mana saja.',
+    noSuggestions: 'Tidak ada produk antar-supplier yang mirip.',
+    thisOffer: 'Penawaran ini',
+    couldJoin: 'Bisa digabung ke',
+    costThere: 'Modal di sana',
+    offerAt: (name, code, supplier) => `${name} (${code} di ${supplier})`,
+    linkTicked: 'Tautkan penawaran yang dicentang',
+  },
+});

@@ -1,0 +1,78 @@
+import { definePageStrings } from './definePageStrings';
+
+export const PRICE_LIST_STRINGS = definePageStrings({
+  en: {
+    title: 'Price list',
+    load: 'Load a list',
+    loadHint:
+      'Give a supplier’s list as it is published, or your own with headings such as Kode, Kategori, Operator, Nama, Harga Modal and Harga Jual. Products and columns that it leaves out stay as they are.',
+    fileHelp: (megabytes: number) =>
+      `CSV, XLSX, JSON or HTML, up to ${megabytes} MB.`,
+    markup: 'Mark-up',
+    markupHelp: 'For rows with no price: 500, 2.5% or 2%+300.',
+    round: 'Round up to',
+    roundHelp: 'For marked-up prices, such as 100.',
+    forRowsWithNone: 'For rows that name none.',
+    askMe: 'Ask me',
+    apply: 'Apply the changes',
+    changesNothing: 'This list changes nothing.',
+    more: 'More',
+    download: 'Download every product',
+    notForSale: 'Not for sale',
+    rules: {
+      title: 'Mark-up rules',
+      none: 'No mark-up is saved, so feeds add no products.',
+      allOthers: 'All without their own',
+      set: 'Set a rule',
+      hint: 'Prices that follow the mark-up move at once, and then with their costs. A price that was typed or listed stays.',
+      markupHelp: '500, 2.5% or 2%+300. Empty removes the rule.',
+      roundHelp: 'Such as 100.',
+      save: 'Save the mark-up',
+    },
+    placed: {
+      title: 'Placed words',
+      link: 'Words that staff have placed',
+      none: 'No word has been placed. A list’s preview asks about those it does not know.',
+      word: 'Word',
+      forget: 'Forget the ticked words',
+      hint: 'Products that a word has placed stay where they are.',
+    },
+  },
+  id: {
+    title: 'Daftar harga',
+    load: 'Muat daftar',
+    loadHint:
+      'Berikan daftar dari supplier apa adanya, atau daftar Anda sendiri dengan judul kolom seperti Kode, Kategori, Operator, Nama, Harga Modal dan Harga Jual. Produk dan kolom yang tidak ada di dalamnya tidak berubah.',
+    fileHelp: (megabytes) =>
+      `CSV, XLSX, JSON atau HTML, paling besar ${megabytes} MB.`,
+    markup: 'Markup',
+    markupHelp: 'Untuk baris tanpa harga: 500, 2,5% atau 2%+300.',
+    round: 'Bulatkan ke atas ke',
+    roundHelp: 'Untuk harga hasil markup, misalnya 100.',
+    forRowsWithNone: 'Untuk baris yang tidak menyebutkannya.',
+    askMe: 'Tanyakan',
+    apply: 'Terapkan perubahan',
+    changesNothing: 'Daftar ini tidak mengubah apa pun.',
+    more: 'Lainnya',
+    download: 'Unduh semua produk',
+    notForSale: 'Tidak dijual',
+    rules: {
+      title: 'Aturan markup',
+      none: 'Belum ada markup tersimpan, jadi umpan harga tidak menambah produk.',
+      allOthers: 'Semua yang tanpa aturan sendiri',
+      set: 'Atur markup',
+      hint: 'Harga yang mengikuti markup langsung berubah, lalu mengikuti modalnya. Harga yang diketik atau berasal dari daftar tetap.',
+      markupHelp: '500, 2,5% atau 2%+300. Kosongkan untuk menghapus aturan.',
+      roundHelp: 'Misalnya 100.',
+      save: 'Simpan markup',
+    },
+    placed: {
+      title: 'Kata yang ditempatkan',
+      link: 'Kata yang sudah ditempatkan staf',
+      none: 'Belum ada kata yang ditempatkan. Pratinjau daftar akan menanyakan kata yang belum dikenal.',
+      word: 'Kata',
+      forget: 'Lupakan kata yang dicentang',
+      hint: 'Produk yang sudah ditempatkan lewat kata itu tetap di tempatnya.',
+    },
+  },
+});
