@@ -25,7 +25,7 @@ test('packages are filtered, sorted and bought, and the receipt says what they h
 
   await app.option('8+ days').click();
   await expect(rows).toHaveText([/200 Menit/, /1100 Menit/]);
-  await app.option('Price per minute').click();
+  await app.page.getByRole('checkbox', { name: /per minute/ }).click();
   await expect(rows).toHaveText([/1100 Menit.*Rp55/, /200 Menit.*Rp225/]);
 
   const contents = '1,000 min same network, 100 min all networks, 30 days';
@@ -52,6 +52,46 @@ test('filters that match nothing can be cleared, and a package with only a descr
 
   await expect(app.heading('Success')).toBeVisible();
   expect(await customer.balance()).toBe(93_000);
+});
+
+test.describe('at 320 dp in Indonesian', () => {
+  test.use({ locale: 'id-ID', viewport: { width: 320, height: 568 } });
+
+  test('every filter is in view, shows that it is set, and no figures collide', async ({
+    app,
+    page,
+    customer,
+  }) => {
+    await app.tap('Telepon/SMS');
+    await app.field(/./).first().fill(NUMBER);
+    const filters = page.getByRole('radiogroup').getByRole('radio');
+    await expect(filters).toHaveCount(8);
+    for (const filter of await filters.all()) {
+      await expect(filter).toBeInViewport({ ratio: 1 });
+    }
+    await app.option('8+ hari').click();
+    await expect(filters.and(page.locator('[aria-checked="true"]'))).toHaveText(
+      ['Semua', '8+ hari']
+    );
+
+    const figures = page.getByRole('img', { name: /^1.500 mnt sesama/ });
+    const columns = await figures.evaluate((row) =>
+      [...row.children].map((column) => {
+        const range = document.createRange();
+        range.selectNodeContents(column);
+        return range.getBoundingClientRect().toJSON();
+      })
+    );
+    expect(columns).toHaveLength(4);
+    columns.slice(1).forEach(({ left, top }, before) => {
+      expect(top).toBe(columns[0].top);
+      expect(left - columns[before].right).toBeGreaterThanOrEqual(8);
+    });
+
+    await figures.click();
+    await app.enterPin();
+    await expect.poll(customer.balance).toBe(5000);
+  });
 });
 
 test('a number from another operator warns before the PIN', async ({

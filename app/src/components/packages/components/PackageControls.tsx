@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { packageStrings } from '../../../strings/packages';
-import { Chip, ChipRow } from '../../common';
-import { CONTENTS, ORDERS, VALIDITIES } from '../utils/packageFilter';
+import { spacing } from '../../../theme';
+import { Checkbox, Segmented } from '../../common';
+import { CONTENTS, VALIDITIES } from '../utils/packageFilter';
 import type { PackageFilter } from '../utils/packageFilter';
 
 interface PackageControlsProps {
@@ -10,51 +11,40 @@ interface PackageControlsProps {
   onChange: (filter: PackageFilter) => void;
 }
 
-/** Pressing a chosen filter again clears it. */
+/** Nothing scrolls sideways, so every choice is in view, and so is what is set. */
 export function PackageControls({ filter, onChange }: PackageControlsProps) {
   const strings = useStrings(packageStrings);
   return (
-    <View>
-      <ChipRow label={strings.filters}>
-        {CONTENTS.map((contents) => (
-          <Chip
-            key={contents}
-            label={strings.contents[contents]}
-            selected={filter.contents === contents}
-            onPress={() =>
-              onChange({
-                ...filter,
-                contents: filter.contents === contents ? null : contents,
-              })
-            }
-          />
-        ))}
-        {VALIDITIES.map((validity) => (
-          <Chip
-            key={validity}
-            icon="calendar"
-            label={strings.validity[validity]}
-            selected={filter.validity === validity}
-            onPress={() =>
-              onChange({
-                ...filter,
-                validity: filter.validity === validity ? null : validity,
-              })
-            }
-          />
-        ))}
-      </ChipRow>
-      <ChipRow label={strings.sortBy}>
-        {ORDERS.map((order) => (
-          <Chip
-            key={order}
-            icon="sort"
-            label={strings.order[order]}
-            selected={filter.order === order}
-            onPress={() => onChange({ ...filter, order })}
-          />
-        ))}
-      </ChipRow>
+    <View style={styles.controls}>
+      <Segmented
+        label={strings.kind}
+        options={[null, ...CONTENTS].map((value) => ({
+          value,
+          label: strings.contents[value ?? 'any'],
+        }))}
+        value={filter.contents}
+        onChange={(contents) => onChange({ ...filter, contents })}
+      />
+      <Segmented
+        label={strings.validFor}
+        options={[null, ...VALIDITIES].map((value) => ({
+          value,
+          label: strings.validity[value ?? 'any'],
+        }))}
+        value={filter.validity}
+        onChange={(validity) => onChange({ ...filter, validity })}
+      />
+      <Checkbox
+        label={strings.cheapestMinuteFirst}
+        checked={filter.order === 'pricePerMinute'}
+        onChange={(isChecked) =>
+          onChange({ ...filter, order: isChecked ? 'pricePerMinute' : 'price' })
+        }
+      />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.xs, marginBottom: -spacing.xs },
+});

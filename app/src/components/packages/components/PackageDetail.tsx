@@ -13,9 +13,6 @@ interface PackageDetailProps {
   product: Product;
 }
 
-/** Fits "300 min" and "30 days" on one line at 320 dp. */
-const COLUMN_SHARES = [66, 62, 47, 56];
-
 /** The same four columns on every row, so that packages compare down the list. */
 export function PackageDetail({ product }: PackageDetailProps) {
   const strings = useStrings(packageStrings);
@@ -23,13 +20,11 @@ export function PackageDetail({ product }: PackageDetailProps) {
   const held = product.callPackage;
   if (!held) return null;
 
-  const figure = (count: number) => groupThousands(count, language);
-  const minutes = (count: number) => count && strings.minutes(figure(count));
   const columns = [
-    [strings.sameNetwork, minutes(held.sameNetworkMinutes)],
-    [strings.allNetworks, minutes(held.allNetworkMinutes)],
-    [strings.sms, held.smsCount && figure(held.smsCount)],
-    [strings.valid, held.validityDays && strings.days(held.validityDays)],
+    [strings.sameNetwork, held.sameNetworkMinutes],
+    [strings.allNetworks, held.allNetworkMinutes],
+    [strings.sms, held.smsCount],
+    [strings.dayUnit(held.validityDays), held.validityDays],
   ] as const;
   const perMinute = pricePerMinute(product);
 
@@ -41,14 +36,17 @@ export function PackageDetail({ product }: PackageDetailProps) {
         style={styles.columns}
       >
         {columns.map(([label, value], index) => (
-          <View key={label} style={{ flex: COLUMN_SHARES[index] }}>
+          <View
+            key={label}
+            style={[styles.column, index === columns.length - 1 && styles.last]}
+          >
             <Text
               size="small"
               font="bold"
               color={value ? 'text' : 'muted'}
               maxFontSizeMultiplier={1.2}
             >
-              {value || '–'}
+              {value ? groupThousands(value, language) : '–'}
             </Text>
             <Text size="caption" color="muted" maxFontSizeMultiplier={1.2}>
               {label}
@@ -69,9 +67,14 @@ const styles = StyleSheet.create({
   detail: { gap: spacing.sm, marginTop: spacing.xs },
   columns: {
     flexDirection: 'row',
-    gap: spacing.xs,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.row,
     backgroundColor: colors.page,
   },
+  // As wide as "1,000", and wider for a longer figure, so that none meets its neighbour.
+  column: { minWidth: 40 },
+  last: { alignItems: 'flex-end' },
 });

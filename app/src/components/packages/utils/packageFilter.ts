@@ -2,12 +2,11 @@ import type { CallPackage, Product } from '@topup/contract';
 
 export const CONTENTS = ['calls', 'sms', 'both'] as const;
 export const VALIDITIES = ['day', 'week', 'longer'] as const;
-export const ORDERS = ['price', 'pricePerMinute'] as const;
 
 export interface PackageFilter {
   contents: (typeof CONTENTS)[number] | null;
   validity: (typeof VALIDITIES)[number] | null;
-  order: (typeof ORDERS)[number];
+  order: 'price' | 'pricePerMinute';
 }
 
 export const ALL_PACKAGES: PackageFilter = {
