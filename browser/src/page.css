@@ -153,7 +153,7 @@ textarea {
   #slip {
     display: block;
     margin: 0 auto;
-    padding: 3mm 0;
+    padding: 6mm 0;
   }
 
   #slip ~ * {
