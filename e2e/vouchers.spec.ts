@@ -191,6 +191,34 @@ test('a reversed, uneven or huge range is refused without asking the server', as
   await expectNothingCharged(customer);
 });
 
+test('a pasted line that reads two ways is named, and nothing is ordered', async ({
+  app,
+  customer,
+}) => {
+  await app.tap('Voucher Activation');
+  await app.field('Search vouchers').fill('axis');
+  await expect(app.button(/^Aktivasi Telkomsel/)).toHaveCount(0);
+  await app.tap(/^Aktivasi Axis/);
+  await app.option('List').click();
+  const list = app.field('Serial numbers');
+  await list.fill(`1-${serial(301)}\n2-${serial(302)} (10 pcs)`);
+  await app.tap('Continue');
+  await expect(
+    app.text(/^Line 2, “2-\d+302 \(10 pcs\)”: The count does not match/)
+  ).toBeInViewport();
+  expect(await ordersOf(customer)).toEqual([]);
+
+  await list.fill(`1-${serial(301)}\n2-${serial(302)} 3 GB`);
+  await app.tap('Continue');
+  await app.enterPin();
+  await expect(app.text('2 of 2 activated')).toBeVisible();
+  const orders = await ordersOf(customer);
+  expect(orders.map(({ destination }) => destination).sort()).toEqual([
+    serial(301),
+    serial(302),
+  ]);
+});
+
 test('going back asks before typed serials are lost', async ({
   app,
   customer,

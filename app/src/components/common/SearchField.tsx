@@ -2,8 +2,7 @@ import { SEARCH_MAX_LENGTH, cleanPasted } from '@topup/contract';
 import { useEffect, useState } from 'react';
 import { useStrings } from '../../hooks/useStrings';
 import { commonStrings } from '../../strings/common';
-import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { SearchBox } from './SearchBox';
 
 interface SearchFieldProps {
   /** Read aloud, and shown as the placeholder. */
@@ -28,25 +27,11 @@ export function SearchField({ label, onSearch }: SearchFieldProps) {
   }, [text, isTooLong, onSearch]);
 
   return (
-    <TextField
-      hideLabel
-      icon="search"
+    <SearchBox
       label={label}
       value={typed}
       error={isTooLong ? strings.searchTooLong(SEARCH_MAX_LENGTH) : undefined}
-      autoCapitalize="none"
-      returnKeyType="search"
       onChangeText={setTyped}
-      trailing={
-        typed ? (
-          <IconButton
-            icon="close"
-            color="muted"
-            label={strings.clearSearch}
-            onPress={() => setTyped('')}
-          />
-        ) : null
-      }
     />
   );
 }

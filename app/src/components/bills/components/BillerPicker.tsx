@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { productStrings } from '../../../strings/products';
-import { TextField } from '../../common';
+import { SearchBox } from '../../common';
 import {
   NoProducts,
   ProductList,
@@ -42,15 +42,26 @@ export function BillerPicker({ category, products }: BillerPickerProps) {
   );
   const choose = useCallback((biller: Product) => open(biller.code), [open]);
 
+  // Its kind becomes its group, so that "listrik" or "air" finds it.
+  const billers = useMemo(
+    () =>
+      products.map((biller) => ({
+        ...biller,
+        group:
+          biller.operator &&
+          (strings.kinds[biller.operator] ?? biller.operator),
+      })),
+    [products, strings]
+  );
   const entries = useMemo(() => {
     const kinds = groupProducts(
-      searchProducts(products, search),
-      ({ operator }) => operator && (strings.kinds[operator] ?? operator)
+      searchProducts(billers, search),
+      ({ group }) => group
     );
     // The kinds with a biller for every town go last, so they bury no other.
     kinds.sort((a, b) => a.products.length - b.products.length);
     return toListEntries(kinds, otherProducts);
-  }, [products, search, strings, otherProducts]);
+  }, [billers, search, otherProducts]);
 
   return (
     <ProductList
@@ -60,18 +71,20 @@ export function BillerPicker({ category, products }: BillerPickerProps) {
       header={
         <>
           {products.length >= SEARCH_FROM_COUNT && (
-            <TextField
-              hideLabel
-              icon="search"
+            <SearchBox
               label={strings.search}
               value={search}
               onChangeText={setSearch}
             />
           )}
-          <RecentDestinations
-            recents={recents}
-            onChoose={(recent) => open(recent.productCode, recent.destination)}
-          />
+          {search === '' && (
+            <RecentDestinations
+              recents={recents}
+              onChoose={(recent) =>
+                open(recent.productCode, recent.destination)
+              }
+            />
+          )}
         </>
       }
       empty={<NoProducts isFiltered={products.length > 0} />}

@@ -1,6 +1,6 @@
 import { useStrings } from '../../../hooks/useStrings';
 import { productStrings } from '../../../strings/products';
-import { Chip, ChipRow, Notice } from '../../common';
+import { NameChips, Notice } from '../../common';
 import type { DestinationForm } from '../hooks/useDestinationForm';
 import { OperatorWarning } from './OperatorWarning';
 
@@ -17,20 +17,14 @@ export function OperatorChoice({ form, isMobile }: OperatorChoiceProps) {
   return (
     <>
       {/* Scrolls in one line only while the chosen operator is sure to lead it. */}
-      <ChipRow
+      <NameChips
         key={likely.join()}
         label={isMobile ? strings.operator : strings.provider}
         wrap={likely.length === 0}
-      >
-        {[...new Set([...likely, ...operators])].map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            selected={name === operator}
-            onPress={() => chooseOperator(name)}
-          />
-        ))}
-      </ChipRow>
+        names={[...new Set([...likely, ...operators])]}
+        chosen={operator}
+        onChoose={chooseOperator}
+      />
       {likely.length > 1 && <Notice message={strings.sharedPrefix(likely)} />}
       <OperatorWarning detected={detected} chosen={operator} />
     </>

@@ -2,6 +2,7 @@ import { sortSerials } from '@topup/contract';
 import type { DestinationRule, Product } from '@topup/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStrings } from '../../../hooks/useStrings';
@@ -53,6 +54,8 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
 
   function submit() {
     setHasTried(fault !== undefined);
+    // The keyboard would cover the reason.
+    if (refusal?.line) Keyboard.dismiss();
     if (!fault) void serialOrder.check.run(serials);
   }
 
