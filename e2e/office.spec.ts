@@ -1,17 +1,22 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DEMO_STAFF } from '../sandbox/src/demoStaff';
 import { serveLocally } from '../sandbox/src/serveLocally';
+import { MENU_STRINGS } from '../server/src/office/strings/menu';
 import { expect, test } from './testing/fixtures';
 
 const MINUTE = 60;
 
 test.use({ viewport: { width: 1200, height: 800 } });
 
-async function signIn(page) {
-  await page.goto('/office');
+async function givePassword(page) {
   await page.getByLabel('Username').fill(DEMO_STAFF.username);
   await page.getByLabel('Password').fill(DEMO_STAFF.password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function signIn(page) {
+  await page.goto('/office');
+  await givePassword(page);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 }
 
@@ -195,15 +200,39 @@ test('staff preview a price list and apply it', async ({ page, sandbox }) => {
   expect((await user.buy({ productCode: 'OFFICE7' })).price).toBe(7500);
 });
 
-test('every page of the menu passes the accessibility rules', async ({
+test('a form keeps its typing through a sign-in', async ({ page, sandbox }) => {
+  const user = await sandbox.signUp();
+  await signIn(page);
+  await page.getByRole('searchbox').fill(user.phone);
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('link', { name: 'Siti Contoh' }).click();
+  await page.getByLabel('Direction').selectOption('add');
+  await sandbox.advance(12 * 60 * MINUTE);
+  await send(page, 'Adjust the balance', { Amount: '7.500' });
+
+  await expect(page.getByRole('status')).toContainText('was not saved');
+  await givePassword(page);
+  await expect(page.getByLabel('Amount')).toHaveValue('7.500');
+  expect(await user.balance()).toBe(0);
+  await page.getByRole('button', { name: 'Adjust the balance' }).click();
+  await expect(page.getByRole('status')).toHaveText('Balance adjusted.');
+  expect(await user.balance()).toBe(7500);
+});
+
+test('every page of the menu fits 360 px in Indonesian, and passes the accessibility rules', async ({
   page,
 }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
   await signIn(page);
+  await page.getByRole('link', { name: 'Indonesia' }).click();
+  await expect(page.getByRole('heading', { name: 'Hari ini' })).toBeVisible();
   const links = await page.getByRole('navigation').getByRole('link').all();
-  expect(links).toHaveLength(14);
+  expect(links).toHaveLength(Object.keys(MENU_STRINGS.id).length);
   for (const link of links) {
     await page.goto(await link.getAttribute('href'));
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(violations.map(({ id }) => `${page.url()} ${id}`)).toEqual([]);
+    const width = await page.evaluate('document.documentElement.scrollWidth');
+    expect([page.url(), width]).toEqual([page.url(), 360]);
   }
 });

@@ -2,8 +2,11 @@ import { ERROR_STATUS, MINUTE_MS, SECOND_MS } from '@topup/contract';
 import type { Language } from '@topup/contract';
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
-import { FILE_MAX_MEGABYTES } from '../catalogue/priceList/limits';
-import { Fault, PriceListError } from '../catalogue/priceList/problems';
+import {
+  Fault,
+  fileTooLarge,
+  PriceListError,
+} from '../catalogue/priceList/problems';
 import { FileError } from '../sheets/table';
 import { Refusal, StaffProblem } from '../util/errors';
 import { OwnersOnly } from './access';
@@ -47,7 +50,7 @@ function explainRefusal(
 export function tooLarge(language: Language): Explanation {
   return {
     status: 413,
-    text: FRAME_STRINGS[language].tooLarge(FILE_MAX_MEGABYTES),
+    text: fileTooLarge().phrase?.[language],
   };
 }
 
@@ -65,12 +68,13 @@ export function explain(
     return { status: 422, text: error.phrase[language] };
   }
   if (error instanceof Fault) return { status: 422, text: error.message };
-  if (error instanceof PriceListError) {
-    const text = [words.nothingChanged, bullets(error.problems)];
-    return { status: 422, text };
-  }
   if (error instanceof FileError) {
-    return { status: 422, text: `${words.nothingChanged} ${error.message}` };
+    const rows =
+      error instanceof PriceListError ? bullets(error.problems) : error.message;
+    return {
+      status: 422,
+      text: [words.nothingChanged, ' ', error.phrase?.[language] ?? rows],
+    };
   }
   const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 413) return tooLarge(language);

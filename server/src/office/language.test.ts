@@ -51,4 +51,7 @@ it('words problems, outcomes and the audit log in Indonesian', async () => {
   expect((await office.upload('Kode,Harga Jual\nPLN20,22000')).text).toContain(
     '0 ditambahkan, 1 diubah, 0 tetap'
   );
+  expect((await office.upload('Halo')).text).toContain(
+    'Judul kolom tidak ditemukan'
+  );
 });

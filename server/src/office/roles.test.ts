@@ -110,7 +110,7 @@ beforeAll(async () => {
     '/payments': payment.id,
     '/users': (await user.me()).id,
     '/products': 'TSELDATA25',
-    '/categories': 'pulsa',
+    '/categories': 'credit',
     'bill': bill.reference,
   };
   owner = await signInToOffice(live.url, await newMember(sandbox, 'boss'));

@@ -50,22 +50,25 @@ export function forOwnAccounts(
     .filter(({ method }) => method === statement.method)
     .map(({ account }) => account);
   if (own.length === 0) {
-    throw new FileError(
-      `This is a ${bank} statement, and no ${bank} account is set up.`
-    );
+    throw new FileError({
+      en: `This is a ${bank} statement, and no ${bank} account is set up.`,
+      id: `Ini mutasi ${bank}, sedangkan belum ada rekening ${bank} di pengaturan.`,
+    });
   }
   const usual = accountKey(chosen) || (own.length === 1 ? own[0] : undefined);
   const credits = statement.credits.map((row) => {
     const account = row.account || usual;
     if (!account) {
-      throw new FileError(
-        `The file does not say which of your ${bank} accounts it is for. Name the account.`
-      );
+      throw new FileError({
+        en: `The file does not say which of your ${bank} accounts it is for. Name the account.`,
+        id: `Berkas tidak menyebut rekening ${bank} yang mana. Pilih rekeningnya.`,
+      });
     }
     if (own.includes(account)) return { ...row, account };
-    throw new FileError(
-      `This statement is for another account: ${bank} ${account} is not among your settings.`
-    );
+    throw new FileError({
+      en: `This statement is for another account: ${bank} ${account} is not among your settings.`,
+      id: `Mutasi ini untuk rekening lain: ${bank} ${account} tidak ada di pengaturan Anda.`,
+    });
   });
   return { ...statement, credits };
 }

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
-import { inSlices, piecesOf } from './inSlices';
+import { inSlices } from './inSlices';
 import { ROWS_MAX } from './limits';
+import { piecesOf } from './inSlices';
 import { FileError, tooManyRows } from './table';
 import type { Table, TableRow } from './table';
 
@@ -37,7 +38,10 @@ export async function readHtml(page: string): Promise<Table> {
   const parser = new Parser({
     onopentag(name, { colspan }) {
       if ((depth += 1) > DEPTH_MAX) {
-        throw new FileError('The page has too many tags that are not closed.');
+        throw new FileError({
+          en: 'The page has too many tags that are not closed.',
+          id: 'Terlalu banyak tag yang tidak ditutup di halaman ini.',
+        });
       }
       if (name === 'td' || name === 'th') {
         endCell();
@@ -69,7 +73,11 @@ export async function readHtml(page: string): Promise<Table> {
   const pieces = piecesOf(page, (from, to) => page.slice(from, to));
   await inSlices(pieces, (piece) => parser.write(piece));
   // Its last price may have lost digits.
-  if (isInCell) throw new FileError('The page is cut short inside a table.');
+  if (isInCell)
+    throw new FileError({
+      en: 'The page is cut short inside a table.',
+      id: 'Halaman terpotong di tengah tabel.',
+    });
   parser.end();
   endRow();
   return { name: 'The page', format: 'html', rows };

@@ -65,9 +65,10 @@ function parse(text: string): object {
   try {
     return JSON.parse(text) as object;
   } catch (error) {
-    throw new FileError(
-      `The file is cut short, or is not sound JSON: ${tidyLine((error as Error).message)}`
-    );
+    throw new FileError({
+      en: `The file is cut short, or is not sound JSON: ${tidyLine((error as Error).message)}`,
+      id: `Berkas terpotong, atau bukan JSON yang sah: ${tidyLine((error as Error).message)}`,
+    });
   }
 }
 

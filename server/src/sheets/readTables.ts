@@ -16,9 +16,10 @@ export async function readTables(
 ): Promise<Table[]> {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   if (signature === 'd0cf11e0') {
-    throw new FileError(
-      'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV.'
-    );
+    throw new FileError({
+      en: 'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV.',
+      id: 'Ini berkas XLS lama, atau berkas berkata sandi. Simpan sebagai XLSX atau CSV.',
+    });
   }
   if (signature === '504b0304') return readXlsx(bytes);
   const text = legacyHookDecode(bytes, 'utf-8');

@@ -38,9 +38,10 @@ function refuseOversized(bytes: Uint8Array): void {
     filter: ({ name, originalSize }) => {
       unpackedBytes += originalSize;
       if (unpackedBytes > UNPACKED_MAX_BYTES) {
-        throw new FileError(
-          `The workbook unpacks to more than ${UNPACKED_MAX_MEGABYTES} MB. Split it, or save it as CSV.`
-        );
+        throw new FileError({
+          en: `The workbook unpacks to more than ${UNPACKED_MAX_MEGABYTES} MB. Split it, or save it as CSV.`,
+          id: `Isi berkas melebihi ${UNPACKED_MAX_MEGABYTES} MB setelah dibuka. Pecah, atau simpan sebagai CSV.`,
+        });
       }
       return name.endsWith('.xml');
     },
@@ -50,9 +51,10 @@ function refuseOversized(bytes: Uint8Array): void {
     0
   );
   if (cells > CELLS_MAX) {
-    throw new FileError(
-      `The workbook spans more than ${ROWS_MAX} rows or ${CELLS_MAX} cells. Delete what lies far below or beside the table.`
-    );
+    throw new FileError({
+      en: `The workbook spans more than ${ROWS_MAX} rows or ${CELLS_MAX} cells. Delete what lies far below or beside the table.`,
+      id: `Berkas mencakup lebih dari ${ROWS_MAX} baris atau ${CELLS_MAX} sel. Hapus isi yang jauh di bawah atau di samping tabel.`,
+    });
   }
 }
 
@@ -76,8 +78,9 @@ export async function readXlsx(bytes: Uint8Array): Promise<Table[]> {
     });
   } catch (error) {
     if (error instanceof FileError) throw error;
-    throw new FileError(
-      'The file is damaged, or is not an XLSX workbook. Save it again as XLSX or CSV.'
-    );
+    throw new FileError({
+      en: 'The file is damaged, or is not an XLSX workbook. Save it again as XLSX or CSV.',
+      id: 'Berkas rusak, atau bukan XLSX. Simpan ulang sebagai XLSX atau CSV.',
+    });
   }
 }

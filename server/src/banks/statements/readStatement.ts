@@ -117,22 +117,25 @@ export async function readStatement(
   now: Date
 ): Promise<Statement> {
   if (bytes.length > STATEMENT_MAX_BYTES) {
-    throw new FileError(
-      `The file is over ${STATEMENT_MAX_MEGABYTES} MB. Export fewer days.`
-    );
+    throw new FileError({
+      en: `The file is over ${STATEMENT_MAX_MEGABYTES} MB. Export fewer days.`,
+      id: `Berkas melebihi ${STATEMENT_MAX_MEGABYTES} MB. Ekspor lebih sedikit hari.`,
+    });
   }
   const hasHeadings = (rows: TableRow[]) => headingIndex(rows) >= 0;
   const tables = await readTables(bytes, hasHeadings);
   const [table, another] = tables.filter(({ rows }) => hasHeadings(rows));
   if (!table) {
-    throw new FileError(
-      'This is not a statement in a known layout. Export it from BCA, Mandiri, BNI or BRI as CSV or XLSX, with its headings.'
-    );
+    throw new FileError({
+      en: 'This is not a statement in a known layout. Export it from BCA, Mandiri, BNI or BRI as CSV or XLSX, with its headings.',
+      id: 'Ini bukan mutasi dengan format yang dikenal. Ekspor dari BCA, Mandiri, BNI atau BRI sebagai CSV atau XLSX, beserta judul kolomnya.',
+    });
   }
   if (another) {
-    throw new FileError(
-      `${table.name} and ${another.name} both hold a statement. Save each as a file of its own.`
-    );
+    throw new FileError({
+      en: `${table.name} and ${another.name} both hold a statement. Save each as a file of its own.`,
+      id: `${table.name} dan ${another.name} sama-sama berisi mutasi. Simpan masing-masing sebagai berkas sendiri.`,
+    });
   }
   return readTable(table.rows, jakartaDate(now));
 }

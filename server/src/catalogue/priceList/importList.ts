@@ -17,7 +17,10 @@ export async function readImport(
   const markup = parseMarkup(choices.markup, choices.round);
   const list = await readPriceList(file, { hasMarkup: markup !== null });
   if (list.rows.length === 0) {
-    throw new PriceListError('The list is empty: it holds no products.');
+    throw new PriceListError({
+      en: 'The list is empty: it holds no products.',
+      id: 'Daftar kosong: tidak berisi produk.',
+    });
   }
   return (current) =>
     planChanges(list, current, {

@@ -40,9 +40,10 @@ export async function findSupplier(
     : named[0];
   if (found) return found;
   if (!wanted || wanted.length > 40) {
-    throw new PriceListError(
-      `${quote(wanted ?? '')} is not a supplier's name.`
-    );
+    throw new PriceListError({
+      en: `${quote(wanted ?? '')} is not a supplier's name.`,
+      id: `${quote(wanted ?? '')} bukan nama supplier.`,
+    });
   }
   return { id: null, name: wanted, isFirst: false, isInUse: false };
 }

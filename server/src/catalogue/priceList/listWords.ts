@@ -17,9 +17,10 @@ export function requireCategory(categories: Categories, typed: string) {
   const category = categoryFinder(categories)(typed);
   if (category) return category;
   const codes = categories.map(({ code }) => code).join(', ');
-  throw new PriceListError(
-    `The category ${quote(typed)} is not one of ${codes}.`
-  );
+  throw new PriceListError({
+    en: `The category ${quote(typed)} is not one of ${codes}.`,
+    id: `Kategori ${quote(typed)} bukan salah satu dari ${codes}.`,
+  });
 }
 
 /** The category and operator that staff typed. */
@@ -33,9 +34,10 @@ export function readAnswer(
   const written = tidyLine(typed.operator ?? '').slice(0, 60);
   const mobile = mobileOperator(operatorsIn(plainWords(written)), '', '');
   if (written && !mobile && category && isMobile(category)) {
-    throw new PriceListError(
-      `The operator ${quote(written)} is not one of ${MOBILE_OPERATORS.join(', ')}.`
-    );
+    throw new PriceListError({
+      en: `The operator ${quote(written)} is not one of ${MOBILE_OPERATORS.join(', ')}.`,
+      id: `Operator ${quote(written)} bukan salah satu dari ${MOBILE_OPERATORS.join(', ')}.`,
+    });
   }
   return {
     categoryCode: category?.code ?? null,
@@ -52,7 +54,10 @@ export async function placeWord(
 ): Promise<void> {
   const word = tidyLine(typed);
   if (!word || word.length > 120)
-    throw new PriceListError('Give a word of at most 120 characters.');
+    throw new PriceListError({
+      en: 'Give a word of at most 120 characters.',
+      id: 'Isi kata dengan paling banyak 120 karakter.',
+    });
   await trx
     .insertInto('listWords')
     .values({

@@ -9,13 +9,17 @@ const PERCENT = /^(\d{1,3}(?:[.,]\d{1,2})?) ?%$/;
 export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
   if (!rule.trim()) {
     if (!roundUpTo.trim()) return null;
-    throw new PriceListError('Rounding needs a mark-up.');
+    throw new PriceListError({
+      en: 'Rounding needs a mark-up.',
+      id: 'Pembulatan memerlukan markup.',
+    });
   }
   const step = roundUpTo.trim() ? parseRupiah(roundUpTo) : 1;
   if (!step) {
-    throw new PriceListError(
-      `The rounding ${quote(roundUpTo)} is not an amount such as 50 or 100.`
-    );
+    throw new PriceListError({
+      en: `The rounding ${quote(roundUpTo)} is not an amount such as 50 or 100.`,
+      id: `Pembulatan ${quote(roundUpTo)} bukan jumlah seperti 50 atau 100.`,
+    });
   }
   const markup = { basisPoints: 0, amount: 0, roundUpTo: step };
   for (const term of cleanPasted(rule).replace(/^\+/, '').split('+')) {
@@ -26,9 +30,10 @@ export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
     } else if (amount !== null) {
       markup.amount += amount;
     } else {
-      throw new PriceListError(
-        `The mark-up ${quote(rule)} is not a rule such as 500, 2.5% or 2%+300.`
-      );
+      throw new PriceListError({
+        en: `The mark-up ${quote(rule)} is not a rule such as 500, 2.5% or 2%+300.`,
+        id: `Markup ${quote(rule)} bukan aturan seperti 500, 2,5% atau 2%+300.`,
+      });
     }
   }
   return markup;

@@ -55,9 +55,10 @@ export async function reprice(
     product.basePrice =
       followingPrice(product, bidsOf(entry), rules) ?? was.basePrice;
     if (product.basePrice > SELL_PRICE_MAX) {
-      throw new PriceListError(
-        `That would put the price of ${was.code} over ${SELL_PRICE_MAX}.`
-      );
+      throw new PriceListError({
+        en: `That would put the price of ${was.code} over ${SELL_PRICE_MAX}.`,
+        id: `Itu membuat harga ${was.code} melebihi ${SELL_PRICE_MAX}.`,
+      });
     }
     if (product.basePrice !== was.basePrice) repriced += 1;
     return product.basePrice === was.basePrice &&

@@ -1,4 +1,5 @@
 import { FileError } from '../../sheets/table';
+import type { Phrase } from '../../util/errors';
 import { FILE_MAX_MEGABYTES, PROBLEMS_SHOWN } from './limits';
 
 /** One row's or cell's fault. Whoever knows the line adds it. */
@@ -17,7 +18,12 @@ export class LeftOut {
 export class PriceListError extends FileError {
   readonly problems: string[];
 
-  constructor(problems: string | string[]) {
+  constructor(problems: Phrase | string | string[]) {
+    if (typeof problems === 'object' && 'en' in problems) {
+      super(problems);
+      this.problems = [problems.en];
+      return;
+    }
     const all = [problems].flat();
     const shown = all.slice(0, PROBLEMS_SHOWN);
     if (all.length > shown.length) {
@@ -29,9 +35,10 @@ export class PriceListError extends FileError {
 }
 
 export function fileTooLarge(): PriceListError {
-  return new PriceListError(
-    `The file is larger than ${FILE_MAX_MEGABYTES} MB. Split it into several lists.`
-  );
+  return new PriceListError({
+    en: `The file is larger than ${FILE_MAX_MEGABYTES} MB. Split it into several lists.`,
+    id: `Berkas lebih besar dari ${FILE_MAX_MEGABYTES} MB. Pecah menjadi beberapa daftar.`,
+  });
 }
 
 export function quote(text: string): string {

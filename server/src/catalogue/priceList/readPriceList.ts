@@ -99,9 +99,10 @@ async function readTable(table: Table, reading: Reading, list: PriceList) {
       const cause = misalignment(row, layout.columns, table);
       if (cause) listed.problems = [`${place}: ${cause}`];
       if (list.rows.push(listed) > PRODUCTS_MAX) {
-        throw new PriceListError(
-          `The list has more than ${PRODUCTS_MAX} products. Split it into several lists.`
-        );
+        throw new PriceListError({
+          en: `The list has more than ${PRODUCTS_MAX} products. Split it into several lists.`,
+          id: `Daftar berisi lebih dari ${PRODUCTS_MAX} produk. Pecah menjadi beberapa daftar.`,
+        });
       }
     }
   });
@@ -112,13 +113,18 @@ export async function readPriceList(
   bytes: Uint8Array,
   { hasMarkup = false, isFeed = false } = {}
 ): Promise<PriceList> {
-  if (bytes.length === 0) throw new PriceListError('The file is empty.');
+  if (bytes.length === 0)
+    throw new PriceListError({
+      en: 'The file is empty.',
+      id: 'Berkas kosong.',
+    });
   if (bytes.length > FILE_MAX_BYTES) throw fileTooLarge();
   const tables = await readTables(bytes, isReadable);
   if (tables.length > 0 && !tables.some(({ rows }) => isReadable(rows))) {
-    throw new PriceListError(
-      'No headings were found. A list in CSV (UTF-8), XLSX, JSON or HTML needs headings such as "code, category, name, cost, price" or "Kode, Kategori, Nama, Harga Modal, Harga Jual".'
-    );
+    throw new PriceListError({
+      en: 'No headings were found. A list in CSV (UTF-8), XLSX, JSON or HTML needs headings such as "code, category, name, cost, price" or "Kode, Kategori, Nama, Harga Modal, Harga Jual".',
+      id: 'Judul kolom tidak ditemukan. Daftar dalam CSV (UTF-8), XLSX, JSON atau HTML memerlukan judul seperti "Kode, Kategori, Nama, Harga Modal, Harga Jual".',
+    });
   }
   const isPublished =
     isFeed ||

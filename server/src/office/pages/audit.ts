@@ -54,6 +54,7 @@ function detailText(visit: Visit, { detail }: Entry, suppliers: Texts): string {
 /** The ids of ledger rows and the like mean nothing to a reader. */
 function subjectText(visit: Visit, { action, subject }: Entry) {
   const words = AUDIT_STRINGS[visit.language];
+  if (subject === 'all') return words.values.all;
   if (!subject || !isUuid(subject)) return identifier(subject);
   return /^(payment|credit)/.test(action)
     ? link(`/payments/${subject}`, words.payment)

@@ -68,7 +68,7 @@ async function previewOf(visit: Visit, file: Buffer) {
     ]),
     actionForm(visit, {
       action: STATEMENT_IMPORTED,
-      button: 'Import the statement',
+      button: words.import,
       hidden: {
         account: visit.form.account,
         carried: file.toString('base64url'),
@@ -131,7 +131,7 @@ async function importsSection(visit: Visit) {
     IMPORTS_SHOWN
   );
   return section(
-    'Latest imports',
+    words.imports,
     table(imports, words.noImports, [
       [words.when, (row) => jakartaTime(row.createdAt)],
       [words.who, (row) => row.actor],

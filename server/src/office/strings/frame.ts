@@ -24,8 +24,6 @@ export const FRAME_STRINGS = defineStrings({
     tooManyTries: (minutes: number) =>
       `Too many wrong tries. Wait ${minutes} minutes.`,
     nothingChanged: 'Nothing was changed.',
-    tooLarge: (megabytes: number) =>
-      `The file is larger than ${megabytes} MB. Split it into several lists.`,
     unreadableForm: 'The form could not be read.',
     unexpected:
       'Something went wrong. Reload the page to see how things stand.',
@@ -54,8 +52,6 @@ export const FRAME_STRINGS = defineStrings({
     tooManyTries: (minutes) =>
       `Terlalu banyak percobaan yang salah. Tunggu ${minutes} menit.`,
     nothingChanged: 'Tidak ada yang diubah.',
-    tooLarge: (megabytes) =>
-      `Berkas lebih besar dari ${megabytes} MB. Pecah menjadi beberapa daftar.`,
     unreadableForm: 'Formulir tidak dapat dibaca.',
     unexpected:
       'Terjadi kesalahan. Muat ulang halaman untuk melihat keadaannya.',

@@ -71,8 +71,9 @@ form { margin-top: 12px; }
 .field input, .field select { width: 100%; margin: 4px 0 0; }
 input, select { height: 44px; padding: 8px 10px;
   border: 1px solid #777; border-radius: 8px; background: var(--page); color: inherit; font: inherit; }
+::placeholder { color: #aaa; }
 input[type='checkbox'] { width: 24px; height: 24px; margin: 0; }
-button { min-height: 44px; padding: 0 20px; border: 0; border-radius: 12px; background: var(--accent);
+button { min-height: 44px; padding: 8px 20px; border: 0; border-radius: 12px; background: var(--accent);
   color: var(--page); font: inherit; font-weight: 600; cursor: pointer; }
 button.quiet { background: var(--line); color: var(--text); }
 button:active { opacity: 0.7; }
@@ -94,6 +95,7 @@ button:active { opacity: 0.7; }
   table, tbody { display: block; }
   thead, td:empty { display: none; }
   tr { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 6px 12px; padding: 12px 0; border-bottom: 1px solid var(--line); }
+  tr:last-child { border-bottom: 0; }
   td, td.figure { padding: 0; border: 0; text-align: left; white-space: normal; overflow-wrap: anywhere; }
   td::before { content: attr(data-heading); display: block; color: var(--secondary); font-size: 12px; }
   td input:not([type]) { width: 100%; }
