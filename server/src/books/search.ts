@@ -15,6 +15,7 @@ import { isUuid, parseSerial } from '../util/identifiers';
 // Each way of matching has an index of its own, and the indexed expressions here must equal the migration's.
 
 const TYPED_MAX_LENGTH = 400;
+const SN_FIELD_MIN_LENGTH = 6;
 
 /** The ways in which what was typed may be stored. */
 function readingsOf(typed: string) {
@@ -46,6 +47,11 @@ function salesNumbered(number: number | null) {
 /** Newest first: by any reference, the destination, the SN or one of its fields. */
 export function findSales(db: Database, typed: string) {
   const { text, compact, spellings, number, id } = readingsOf(typed);
+  // A token's SN also has fields that thousands share, such as a name or a tariff.
+  const field =
+    /\d/.test(compact) && compact.length >= SN_FIELD_MIN_LENGTH
+      ? compact
+      : null;
   const code = sql`sn_fingerprint(${readToken(text)?.token ?? text})`;
   const ids = anyOf(
     salesNumbered(number),
@@ -56,7 +62,11 @@ export function findSales(db: Database, typed: string) {
     // Only the first sale with an SN owns it.
     sql`select sale_id from alerts join sales on sales.id = sale_id
       where kind = 'sn_repeated' and sn_fingerprint(sn) = ${code}`,
-    sql`select id from sales where sn ~ '[/:=]' and sn_fields(sn) @> array[${compact}::text]`
+    ...(field
+      ? [
+          sql`select id from sales where sn ~ '[/:=]' and sn_fields(sn) @> array[${field}::text]`,
+        ]
+      : [])
   );
   return db
     .selectFrom('sales')

@@ -25,7 +25,8 @@ function acceptedLanguages(header = ''): string[] {
 /** What was chosen with the switch, or else what the browser prefers. */
 export function languageOf({ cookies, headers }: FastifyRequest): Language {
   const accepted = acceptedLanguages(headers['accept-language']);
-  return [cookies[LANGUAGE_COOKIE], ...accepted].find(isLanguage) ?? 'en';
+  // An error can come before the cookies are read.
+  return [cookies?.[LANGUAGE_COOKIE], ...accepted].find(isLanguage) ?? 'en';
 }
 
 export function addLanguageSwitch(app: FastifyInstance): void {
