@@ -212,6 +212,23 @@ describe('an abandoned attempt that succeeds after all', () => {
     ).toMatchObject({ orders: 1, deliveredTwice: 24_600 });
   });
 
+  test('is the sale’s delivery while the next attempt has not left', async () => {
+    const sale = await sent();
+    await second.link.setOpen(false);
+    await firstSays(sale, 'GAGAL. Stok kosong');
+    await firstSays(sale, 'SUKSES. SN: 1111111115. Hrg 24.600');
+    await second.link.setOpen(true);
+    await sandbox.advance(60);
+
+    expect(await stateOf(sale)).toEqual(['success', PRICE, [1, 0, 0]]);
+    expect((await user.transaction(sale.id)).sn).toBe('1111111115');
+    expect(await attemptsOf(sale)).toMatchObject([
+      { status: 'success', cost: 24_600 },
+      { status: 'failed', cost: null },
+    ]);
+    expect(await openAlertKinds(db(), sale)).toEqual([]);
+  });
+
   test('stops the sale from going to a third', async () => {
     const sale = await sent({ destination: '081212399902' });
     await firstSays(sale, 'GAGAL. Stok kosong');

@@ -8,7 +8,7 @@ import type { Claim } from '../db/tables';
 import type { CaseFile } from './caseFile';
 import { isFlagged } from './flags';
 import { IS_ALIVE } from './presence';
-import { expiryOf } from './schedule';
+import { expiryOf, NO_STEP } from './schedule';
 
 const ATTEMPTS_MAX = 3;
 
@@ -106,4 +106,28 @@ export async function moveToOffer(
     expiresAt,
     costOf(offer, sale.amount)
   );
+}
+
+/** Locks the sale's next attempt while it can still be kept from leaving. */
+export async function findUnsentNext(
+  trx: Trx,
+  { sale }: CaseFile
+): Promise<number | undefined> {
+  const next = await trx
+    .selectFrom('attempts')
+    .select('reference')
+    .where('saleId', '=', sale.id)
+    .where('status', '=', 'unsent')
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  return next?.reference;
+}
+
+export async function cancelAttempt(trx: Trx, reference: number) {
+  await trx
+    .updateTable('attempts')
+    .set({ status: 'failed', ...NO_STEP })
+    .where('reference', '=', reference)
+    .execute();
 }

@@ -23,6 +23,8 @@ export interface Ruling extends CaseUpdate {
   isSoldAtLoss: boolean;
   /** The attempt has failed, and the sale goes on here. */
   nextOffer?: Offer;
+  /** A later attempt that is not needed after all, and never left. */
+  cancels?: number;
 }
 
 /** About the seller's account, whichever order revealed them. */
@@ -154,8 +156,9 @@ function judgeAbandoned(hearing: Hearing, finding: Finding): Ruling {
 export function judge(hearing: Hearing, now: Date): Ruling {
   const { sale, attempt, report, source } = hearing;
   const finding = weigh(hearing);
-  if (isAbandoned(hearing)) return judgeAbandoned(hearing, finding);
   const { verdict } = finding;
+  const cancels = verdict === 'success' ? hearing.unsentNext : undefined;
+  if (isAbandoned(hearing) && !cancels) return judgeAbandoned(hearing, finding);
   const claim = claimOf(hearing, finding);
   const contradiction =
     claim && contradicts(sale, claim)
@@ -211,5 +214,6 @@ export function judge(hearing: Hearing, now: Date): Ruling {
     contradiction,
     isSoldAtLoss,
     nextOffer,
+    cancels,
   };
 }

@@ -7,7 +7,13 @@ import type { CheckTerms, Report, Subject } from '../suppliers/port';
 import { isAbandoned, lockCases, saveCases, subjectOf } from './caseFile';
 import type { CaseFile } from './caseFile';
 import { raiseContradiction } from './contradictions';
-import { deliveryAfterAll, findNextOffer, moveToOffer } from './failOver';
+import {
+  cancelAttempt,
+  deliveryAfterAll,
+  findNextOffer,
+  findUnsentNext,
+  moveToOffer,
+} from './failOver';
 import { judge } from './judge';
 import type { Ruling } from './judge';
 import { findTwins } from './twins';
@@ -38,7 +44,10 @@ async function hear(trx: Trx, file: CaseFile, news: News, now: Date) {
     (isDuplicate || report.verdict === 'failed') && !isAbandoned(file);
   const nextOffer = mayFail ? await findNextOffer(trx, file, now) : undefined;
   if (news.isOnlyToMove && !nextOffer) return undefined;
-  return judge({ ...file, ...news, report, twins, nextOffer }, now);
+  const unsentNext = isAbandoned(file)
+    ? await findUnsentNext(trx, file)
+    : undefined;
+  return judge({ ...file, ...news, report, twins, nextOffer, unsentNext }, now);
 }
 
 /** These wait for a user's row or for the catalogue. */
@@ -55,6 +64,7 @@ async function save(trx: Trx, rulings: Ruling[], now: Date): Promise<void> {
 
 async function carryOut(trx: Trx, ruling: Ruling, now: Date): Promise<void> {
   const { sale, attempt } = ruling.file;
+  if (ruling.cancels) await cancelAttempt(trx, ruling.cancels);
   if (ruling.sale?.status === 'refunded') {
     const { userId, price: amount, id: refId } = sale;
     await credit(trx, { userId, type: 'refund', amount, refId }, now);

@@ -18,6 +18,8 @@ export interface Hearing extends CaseFile {
   terms?: CheckTerms | null;
   /** Where the sale could go next. Read only for a failure. */
   nextOffer?: Offer;
+  /** Of an abandoned attempt: the one that took its place, if that has not left yet. */
+  unsentNext?: number;
   /** Read only for a duplicate notice. */
   twins: Twin[];
 }
