@@ -33,6 +33,7 @@ const SERVER_FLOORS = [
   ['settings.ts'],
   ['alarms'],
   ['books', 'deletion'],
+  ['counter'],
   ['history'],
   ['orders', 'deposits'],
   ['bills'],

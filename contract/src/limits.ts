@@ -18,6 +18,14 @@ export const DEPOSIT_MIN = 10_000;
 export const DEPOSIT_MAX = 10_000_000;
 export const WAITING_DEPOSITS_MAX = 3;
 export const SELL_PRICE_MAX = 100_000_000;
+export const MARKUP_PERCENT_MAX = 100;
+
+export const CUSTOMER_NAMES_MAX = 2000;
+export const UNPAID_SALES_MAX = 1000;
+export const EXPORT_ROWS_MAX = 20_000;
+export const PROBLEM_MAX_LENGTH = 500;
+export const PROBLEMS_PER_SALE = 5;
+export const PRODUCTS_FOUND_MAX = 50;
 
 export const BATCH_MAX = 200;
 export const PAGE_SIZE = 30;

@@ -18,3 +18,13 @@ export function searchTerms(typed: string): string[] {
   if (/^(\+|00)?620?8/.test(compact(typed))) terms.push(toLocalDigits(typed));
   return terms.filter(Boolean);
 }
+
+/** "25.000" finds "25,000". The server's product search does the same in SQL. */
+export function productSearchText(text: string): string {
+  return text.toLowerCase().replace(/(\d)[.,](?=\d{3})/g, '$1');
+}
+
+/** A product is found when it holds every one, so "5 gb" finds "5GB". */
+export function productSearchWords(typed: string): string[] {
+  return productSearchText(cleanPasted(typed)).split(/\s+/).filter(Boolean);
+}

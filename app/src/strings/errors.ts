@@ -1,8 +1,12 @@
 import {
+  CUSTOMER_NAMES_MAX,
   DEPOSIT_MAX,
   DEPOSIT_MIN,
+  EXPORT_ROWS_MAX,
+  UNPAID_SALES_MAX,
   WAITING_DEPOSITS_MAX,
   formatRupiah,
+  groupThousands,
 } from '@topup/contract';
 import type { ErrorDetails } from '@topup/contract';
 import type { FailureCode } from '../services/api/ApiError';
@@ -47,6 +51,8 @@ export const errorStrings = defineStrings<Messages>({
     pin_wrong: ({ triesLeft = 1 }) =>
       `Wrong PIN. ${plural(triesLeft, 'try', 'tries')} left.`,
     profile_required: 'Set your name and PIN first.',
+    account_frozen:
+      'Your account is frozen, and its balance is kept. Contact support.',
     not_found: 'We could not find that.',
     duplicate_order: 'You have just bought this for the same destination.',
     request_too_large: 'That is too much to send at once.',
@@ -89,6 +95,10 @@ export const errorStrings = defineStrings<Messages>({
     no_unique_code:
       'This amount is busy at this bank. Choose another bank or amount.',
     not_cancellable: 'This deposit can no longer be cancelled.',
+    too_many_names: `${groupThousands(CUSTOMER_NAMES_MAX, 'en')} numbers already have a name. Remove one first.`,
+    too_many_unpaid: `${groupThousands(UNPAID_SALES_MAX, 'en')} sales are already unpaid. Mark some as paid first.`,
+    too_many_reports: 'This sale takes no more reports. Contact support.',
+    export_too_large: `An export holds at most ${groupThousands(EXPORT_ROWS_MAX, 'en')} sales. Choose fewer days.`,
     pin_locked: ({ minutesLeft = 1 }) =>
       `Too many wrong PINs. Try again in ${wait(minutesLeft * 60, plural)}.`,
     rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>
@@ -105,6 +115,8 @@ export const errorStrings = defineStrings<Messages>({
     signature_invalid: 'Permintaan tidak dapat diverifikasi.',
     pin_wrong: ({ triesLeft = 1 }) => `PIN salah. Sisa ${triesLeft} percobaan.`,
     profile_required: 'Atur nama dan PIN Anda dulu.',
+    account_frozen:
+      'Akun Anda dibekukan, dan saldonya tetap tersimpan. Hubungi layanan bantuan.',
     not_found: 'Data tidak ditemukan.',
     duplicate_order: 'Anda baru saja membeli ini untuk tujuan yang sama.',
     request_too_large: 'Terlalu banyak untuk dikirim sekaligus.',
@@ -148,6 +160,11 @@ export const errorStrings = defineStrings<Messages>({
     no_unique_code:
       'Jumlah ini sedang penuh di bank ini. Pilih bank atau jumlah lain.',
     not_cancellable: 'Deposit ini sudah tidak bisa dibatalkan.',
+    too_many_names: `Sudah ada ${groupThousands(CUSTOMER_NAMES_MAX, 'id')} nomor yang diberi nama. Hapus salah satunya dulu.`,
+    too_many_unpaid: `Sudah ada ${groupThousands(UNPAID_SALES_MAX, 'id')} penjualan yang belum dibayar. Lunasi sebagian dulu.`,
+    too_many_reports:
+      'Transaksi ini tidak bisa dilaporkan lagi. Hubungi layanan bantuan.',
+    export_too_large: `Ekspor memuat paling banyak ${groupThousands(EXPORT_ROWS_MAX, 'id')} transaksi. Pilih rentang yang lebih pendek.`,
     pin_locked: ({ minutesLeft = 1 }) =>
       `Terlalu banyak PIN salah. Coba lagi dalam ${wait(minutesLeft * 60, inIndonesian)}.`,
     rate_limited: ({ retryAfterSeconds: seconds = 60 }) =>

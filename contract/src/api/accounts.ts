@@ -37,6 +37,8 @@ export interface User {
   /** Rises with each ledger row, so an older balance can be told from a newer one. */
   balanceVersion: number;
   pinLockedUntil: Instant | null;
+  /** By staff. It can't buy, deposit, change its PIN or be deleted meanwhile. */
+  isFrozen: boolean;
   /** POST /me/pin-reset asks for it; staff approve or decline it. */
   pinReset: (typeof PIN_RESET_STATES)[number];
   shopName: string;

@@ -85,9 +85,18 @@ export interface Catalogue {
   depositMethods: DepositMethod[];
   sellerName: string;
   supportContact: string;
+  /** A catalogue that a phone has kept may lack it. */
+  site?: SellerSite;
 }
 
-/** GET /catalogue?category=. Active products, by operator and then price. */
+/** What the seller sets in the back office. */
+export interface SellerSite {
+  links: { label: string; url: string }[];
+  /** Empty where there is none. */
+  announcement: Record<Language, string>;
+}
+
+/** GET /catalogue?category=: active products, by operator and then price. GET /products?q=: the first that match. */
 export interface ProductList {
   products: Product[];
 }

@@ -7,6 +7,7 @@ export const ERROR_STATUS = {
   signature_invalid: 401,
   pin_wrong: 403,
   profile_required: 403,
+  account_frozen: 403,
   not_found: 404,
   duplicate_order: 409,
   request_too_large: 413,
@@ -39,6 +40,10 @@ export const ERROR_STATUS = {
   too_many_deposits: 422,
   no_unique_code: 422,
   not_cancellable: 422,
+  too_many_names: 422,
+  too_many_unpaid: 422,
+  too_many_reports: 422,
+  export_too_large: 422,
   pin_locked: 423,
   rate_limited: 429,
   /** The request may or may not have taken effect. */

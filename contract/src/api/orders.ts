@@ -27,6 +27,8 @@ export interface BatchRequest extends BatchCheckRequest {
   pin: string;
   /** Of each serial. */
   expectedPrice?: Rupiah;
+  /** The batch in which these serials were refunded. They join it, at its selling price. */
+  retryOf?: string;
 }
 
 export const SERIAL_FAULTS = [
@@ -72,6 +74,14 @@ export interface Meter {
   kwh: number | null;
 }
 
+/** POST /transactions/{id}/problems takes {text}, and answers the Transaction. */
+export interface ProblemReport {
+  text: string;
+  reportedAt: Instant;
+  answer: string | null;
+  answeredAt: Instant | null;
+}
+
 export interface Transaction {
   id: string;
   userId: string;
@@ -88,7 +98,7 @@ export interface Transaction {
   /** Of a product with an open amount. Its name ends in it. */
   amount: Rupiah | null;
   price: Rupiah;
-  /** Starts at the saved selling price, or else the price. */
+  /** Starts at the shop's saved price or rule, or else the price. */
   sellPrice: Rupiah;
   status: TransactionStatus;
   /** A success can arrive without one; a later report fills it in. A bill's is only a reference. */
@@ -109,9 +119,24 @@ export interface Transaction {
   flaggedAt: Instant | null;
   /** When staff last changed its result or SN. */
   correctedAt: Instant | null;
+  /** The shop's note that its customer has yet to pay. A copy that a phone has kept may lack it. */
+  isUnpaid?: boolean;
+  /** Oldest first. Absent when none was reported. */
+  problems?: ProblemReport[];
   createdAt: Instant;
   updatedAt: Instant;
 }
+
+/** Stands beside one serial for its whole batch. A refunded serial that was retried counts once. */
+export interface BatchFigures {
+  /** How many serials are in each state; null for a single order. */
+  batch: Record<TransactionStatus, number> | null;
+  /** The selling prices of those that are not refunded. */
+  batchSales?: Rupiah;
+}
+
+/** A row of GET /transactions. It has the figures only with `batches=grouped`. */
+export type ListedSale = Transaction & Partial<BatchFigures>;
 
 /** `to` is exclusive. */
 export interface DateRange {
@@ -123,8 +148,10 @@ export interface DateRange {
 export interface TransactionQuery extends PageQuery, DateRange {
   status?: TransactionStatus | 'failed';
   category?: string;
-  /** Part of a destination or SN, in any spelling. */
+  /** A reference, or part of a destination, SN or customer's name, in any spelling. */
   q?: string;
+  /** Lists a batch once, except in a search. */
+  batches?: 'grouped';
   /** Comma-separated, at most PAGE_SIZE_MAX: one request polls many orders. */
   ids?: string;
 }

@@ -1,12 +1,10 @@
 import type { User } from './accounts';
 import type { Deposit } from './deposits';
-import type { Transaction, TransactionStatus } from './orders';
+import type { BatchFigures, Transaction } from './orders';
 
-export interface RecentSale {
+export interface RecentSale extends BatchFigures {
   /** Of a batch, its first serial. */
   transaction: Transaction;
-  /** How many serials are in each state; null for a single order. */
-  batch: Record<TransactionStatus, number> | null;
 }
 
 /** GET /overview: all that Home shows, in one round trip. */
@@ -17,6 +15,8 @@ export interface Overview {
   recent: RecentSale[];
   /** The latest that staff corrected in the last 30 days, at most 20. */
   corrected: Transaction[];
+  /** Likewise, those whose reported problem staff answered. */
+  answered: Transaction[];
   pendingCount: number;
   waitingDeposits: Deposit[];
 }

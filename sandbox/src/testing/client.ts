@@ -45,8 +45,9 @@ export function httpClient(url: string, token?: string) {
       },
     });
     const text = await response.text();
-    const parsed = text ? JSON.parse(text) : undefined;
     const { status, headers } = response;
+    const isJson = headers.get('content-type')?.includes('json');
+    const parsed = text && isJson ? JSON.parse(text) : text || undefined;
     return { status, headers, body: parsed, code: parsed?.error?.code ?? 'ok' };
   }
   async function call(...request: Parameters<typeof send>): Promise<Json> {

@@ -12,10 +12,11 @@ export type Standing = Pick<
   | 'pinFailCount'
   | 'pinLockCount'
   | 'pinLockedUntil'
+  | 'frozenAt'
 >;
 
 export const STANDING_COLUMNS =
-  'id, balance, pin_hash, pin_fail_count, pin_lock_count, pin_locked_until';
+  'id, balance, pin_hash, pin_fail_count, pin_lock_count, pin_locked_until, frozen_at';
 
 /** SQL that changes with every write to a user's row, and so with every lock on it. */
 export const USER_VERSION = 'users.xmin::text';

@@ -68,7 +68,7 @@ export function acceptUncounted(
   verdict: PinVerdict | undefined
 ): boolean {
   const isRight = verdict?.isRight && verdict.pinHash === user.pinHash;
-  if (!isRight || hasWrongGuesses(user)) return false;
+  if (!isRight || hasWrongGuesses(user) || user.frozenAt) return false;
   verdict.remember();
   return true;
 }
@@ -80,6 +80,7 @@ export async function judgePin(
   verdict: PinVerdict | undefined,
   now: Date
 ): Promise<Refusal | undefined> {
+  if (user.frozenAt) return new Refusal('account_frozen');
   const locked = lockRefusal(user.pinLockedUntil, now);
   if (locked) return locked;
   // The PIN changed, or its lock ended, after the request began.

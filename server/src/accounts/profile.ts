@@ -24,6 +24,7 @@ export async function readUser(
     owed: row.owed,
     balanceVersion: row.balanceVersion,
     pinLockedUntil: isLocked ? instantOrNull(row.pinLockedUntil) : null,
+    isFrozen: row.frozenAt !== null,
     pinReset: pinResetState(row, now()),
     shopName: row.shopName,
     receiptFooter: row.receiptFooter,

@@ -1,30 +1,13 @@
-import { DEPOSIT_METHODS } from '@topup/contract';
+import { DEPOSIT_METHODS, SEARCH_MAX_LENGTH } from '@topup/contract';
 import { z } from 'zod';
 import { lookUpOwner } from '../bills/lookUpOwner';
-import {
-  catalogueTag,
-  readCatalogue,
-  readProducts,
-} from '../catalogue/readCatalogue';
-import {
-  listSavedPrices,
-  removeSavedPrice,
-  savePrice,
-} from '../catalogue/savedPrices';
+import { catalogueTag, readCatalogue } from '../catalogue/readCatalogue';
+import { readProducts, searchProducts } from '../catalogue/readProducts';
 import type { Context } from '../context';
 import { offeredMethods } from '../deposits/methods';
 import type { Api } from './api';
-import {
-  code,
-  destination,
-  filter,
-  listOf,
-  nothing,
-  optional,
-  sellPriceBody,
-  text,
-} from './fields';
-import { answers, category, product, savedPrice } from './models';
+import { code, destination, filter, optional, text } from './fields';
+import { answers, category, product } from './models';
 import { customerOf } from './signedIn';
 import { slowAnswers, whenAnswered } from './slowAnswers';
 
@@ -34,7 +17,13 @@ const catalogue = z.object({
   depositMethods: z.array(z.enum(DEPOSIT_METHODS)),
   sellerName: z.string(),
   supportContact: z.string(),
+  site: z.object({
+    links: z.array(z.object({ label: z.string(), url: z.string() })),
+    announcement: z.object({ en: z.string(), id: z.string() }),
+  }),
 });
+
+const productList = z.object({ products: z.array(product) });
 
 const lookup = z.object({
   customerName: z.string(),
@@ -42,13 +31,17 @@ const lookup = z.object({
   power: z.string().nullable(),
 });
 
-export function catalogueRoutes(api: Api, context: Context): void {
-  const { db, settings } = context;
-  const seller = () => ({
+export function sellerDetails({ settings }: Context) {
+  return {
     depositMethods: offeredMethods(settings.deposits),
     sellerName: settings.sellerName,
     supportContact: settings.supportContact,
-  });
+  };
+}
+
+export function catalogueRoutes(api: Api, context: Context): void {
+  const { db } = context;
+  const seller = () => sellerDetails(context);
 
   api.get(
     '/catalogue',
@@ -56,9 +49,7 @@ export function catalogueRoutes(api: Api, context: Context): void {
       schema: {
         querystring: z.object({ category: filter(code) }),
         response: {
-          ...answers(
-            z.union([catalogue, z.object({ products: z.array(product) })])
-          ),
+          ...answers(z.union([catalogue, productList])),
           304: z.undefined(),
         },
       },
@@ -73,6 +64,17 @@ export function catalogueRoutes(api: Api, context: Context): void {
         : await readCatalogue(db, seller());
       return reply.header('etag', tag).send(answer);
     }
+  );
+
+  api.get(
+    '/products',
+    {
+      schema: {
+        querystring: z.object({ q: text(SEARCH_MAX_LENGTH) }),
+        response: answers(productList),
+      },
+    },
+    async ({ query }) => ({ products: await searchProducts(db, query.q) })
   );
 
   api.post(
@@ -91,30 +93,5 @@ export function catalogueRoutes(api: Api, context: Context): void {
       whenAnswered(reply, (waitMs) =>
         lookUpOwner(context, customerOf(request), request.body, waitMs)
       )
-  );
-
-  api.get(
-    '/selling-prices',
-    { schema: { response: answers(listOf(savedPrice)) } },
-    async ({ session }) => ({
-      items: await listSavedPrices(context, session.userId),
-    })
-  );
-
-  const params = z.object({ productCode: code });
-  api.put(
-    '/selling-prices/:productCode',
-    { schema: { params, body: sellPriceBody, response: answers(savedPrice) } },
-    ({ session, params: { productCode }, body }) =>
-      savePrice(context, session.userId, productCode, body.sellPrice)
-  );
-
-  api.delete(
-    '/selling-prices/:productCode',
-    { schema: { params, response: answers(nothing) } },
-    async ({ session, params: { productCode } }) => {
-      await removeSavedPrice(context, session.userId, productCode);
-      return {};
-    }
   );
 }

@@ -83,6 +83,8 @@ export function filter<Schema extends z.ZodType>(schema: Schema) {
   );
 }
 
+export const days = z.object({ from: filter(date), to: filter(date) });
+
 export function pageQuery(sortKeyLength: number) {
   const cursor = z
     .string()

@@ -17,16 +17,15 @@ import type { Api } from './api';
 import * as field from './fields';
 import * as model from './models';
 
-const { filter } = field;
+const { days, filter } = field;
 const { answers } = model;
-
-const days = z.object({ from: filter(field.date), to: filter(field.date) });
 
 const historyQuery = field.pageQuery(2).extend({
   ...days.shape,
   status: filter(z.enum([...TRANSACTION_STATUSES, 'failed'])),
   category: filter(field.code),
   q: filter(field.text(SEARCH_MAX_LENGTH)),
+  batches: filter(z.literal('grouped')),
   ids: filter(
     z
       .string()
@@ -85,7 +84,7 @@ export function historyRoutes(api: Api, context: Context): void {
     {
       schema: {
         querystring: historyQuery,
-        response: answers(field.pageOf(model.transaction)),
+        response: answers(field.pageOf(model.listedSale)),
       },
     },
     ({ session, query }) => listTransactions(context, session.userId, query)

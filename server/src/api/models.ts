@@ -35,6 +35,7 @@ export const user = model<Api.User>(
     owed: rupiah,
     balanceVersion: count,
     pinLockedUntil: instant.nullable(),
+    isFrozen: boolean,
     pinReset: z.enum(PIN_RESET_STATES),
     shopName: string,
     receiptFooter: string,
@@ -128,46 +129,66 @@ export const billInquiry = model<Api.BillInquiry>(
   })
 );
 
-export const transaction = model<Api.Transaction>(
-  'Transaction',
-  z.object({
-    id,
-    userId: id,
-    reference: string,
-    productCode: string,
-    productName: string,
-    productDescription: string,
-    categoryCode: string,
-    operator: stringOrNull,
-    callPackage: callPackage.nullable(),
-    destination: string,
-    zoneId: stringOrNull,
-    amount: rupiah.nullable(),
-    price: rupiah,
-    sellPrice: rupiah,
-    status: z.enum(TRANSACTION_STATUSES),
-    sn: stringOrNull,
-    snIsRedeemable: boolean,
-    token: stringOrNull,
-    meter: z
-      .object({
-        name: stringOrNull,
-        tariff: stringOrNull,
-        power: stringOrNull,
-        kwh: z.number().nullable(),
+const sale = z.object({
+  id,
+  userId: id,
+  reference: string,
+  productCode: string,
+  productName: string,
+  productDescription: string,
+  categoryCode: string,
+  operator: stringOrNull,
+  callPackage: callPackage.nullable(),
+  destination: string,
+  zoneId: stringOrNull,
+  amount: rupiah.nullable(),
+  price: rupiah,
+  sellPrice: rupiah,
+  status: z.enum(TRANSACTION_STATUSES),
+  sn: stringOrNull,
+  snIsRedeemable: boolean,
+  token: stringOrNull,
+  meter: z
+    .object({
+      name: stringOrNull,
+      tariff: stringOrNull,
+      power: stringOrNull,
+      kwh: z.number().nullable(),
+    })
+    .nullable(),
+  supplierRef: stringOrNull,
+  failReason: z.enum(FAIL_REASONS).nullable(),
+  inquiryId: id.nullable(),
+  bill: bill.nullable(),
+  batchId: id.nullable(),
+  awaitsCode: z.boolean(),
+  flaggedAt: instant.nullable(),
+  correctedAt: instant.nullable(),
+  isUnpaid: boolean.optional(),
+  problems: z
+    .array(
+      z.object({
+        text: string,
+        reportedAt: instant,
+        answer: stringOrNull,
+        answeredAt: instant.nullable(),
       })
-      .nullable(),
-    supplierRef: stringOrNull,
-    failReason: z.enum(FAIL_REASONS).nullable(),
-    inquiryId: id.nullable(),
-    bill: bill.nullable(),
-    batchId: id.nullable(),
-    awaitsCode: z.boolean(),
-    flaggedAt: instant.nullable(),
-    correctedAt: instant.nullable(),
-    createdAt: instant,
-    updatedAt: instant,
-  })
+    )
+    .optional(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const transaction = model<Api.Transaction>('Transaction', sale);
+
+const batchFigures = z.object({
+  batch: z.record(z.enum(TRANSACTION_STATUSES), count).nullable(),
+  batchSales: rupiah.optional(),
+});
+
+export const listedSale = model<Api.ListedSale>(
+  'ListedSale',
+  sale.extend(batchFigures.partial().shape)
 );
 
 export const transactionList = model<Api.TransactionList>(
@@ -191,9 +212,50 @@ export const recentDestination = model<Api.RecentDestination>(
   })
 );
 
-export const salesReport = model<Api.SalesReport>(
-  'SalesReport',
-  z.object({ count, cost: rupiah, sales: rupiah, profit: rupiah })
+const totals = z.object({ count, cost: rupiah, sales: rupiah, profit: rupiah });
+
+export const salesReport = model<Api.SalesReport>('SalesReport', totals);
+
+export const dayClose = model<Api.DayClose>(
+  'DayClose',
+  totals.extend({
+    openingBalance: rupiah,
+    deposits: rupiah,
+    adjustments: rupiah,
+    pendingCost: rupiah,
+    carried: rupiah,
+    closingBalance: rupiah,
+    unpaid: rupiah,
+  })
+);
+
+export const sellingRule = model<Api.SellingRule>(
+  'SellingRule',
+  z.object({
+    scope: string,
+    amount: rupiah,
+    percent: z.number(),
+    roundTo: rupiah,
+  })
+);
+
+export const customerName = model<Api.CustomerName>(
+  'CustomerName',
+  z.object({ destination: string, name: string })
+);
+
+export const unpaidSale = model<Api.UnpaidSale>(
+  'UnpaidSale',
+  sale
+    .pick({
+      id: true,
+      productName: true,
+      destination: true,
+      sellPrice: true,
+      status: true,
+      createdAt: true,
+    })
+    .extend({ customerName: stringOrNull })
 );
 
 export const deposit = model<Api.Deposit>(
@@ -247,13 +309,9 @@ export const overview = model<Api.Overview>(
   'Overview',
   z.object({
     user,
-    recent: z.array(
-      z.object({
-        transaction,
-        batch: z.record(z.enum(TRANSACTION_STATUSES), count).nullable(),
-      })
-    ),
+    recent: z.array(batchFigures.extend({ transaction })),
     corrected: z.array(transaction),
+    answered: z.array(transaction),
     pendingCount: count,
     waitingDeposits: z.array(deposit),
   })

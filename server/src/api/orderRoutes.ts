@@ -4,7 +4,7 @@ import {
   PIN_LENGTH,
   SECOND_MS,
 } from '@topup/contract';
-import type { OrderRequest, Transaction } from '@topup/contract';
+import type { BatchRequest, OrderRequest, Transaction } from '@topup/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { findListing } from '../catalogue/listings';
@@ -57,7 +57,7 @@ export function orderRoutes(
   async function buy(
     reply: FastifyReply,
     key: string,
-    body: Omit<OrderRequest, 'destination'>,
+    body: Omit<OrderRequest, 'destination'> & Pick<BatchRequest, 'retryOf'>,
     typed: string | string[]
   ): Promise<Transaction[]> {
     const { session } = reply.request;
@@ -74,6 +74,7 @@ export function orderRoutes(
       inquiryId: body.inquiryId,
       expectedPrice: body.expectedPrice,
       repeatOf: body.repeatOf,
+      retryOf: body.retryOf,
       deadlineMs: performance.now() - reply.elapsedTime + PATIENCE_MS,
     });
     workers.wake(laneOf(rows.length));
@@ -108,7 +109,7 @@ export function orderRoutes(
     {
       schema: {
         headers: keyHeaders,
-        body: payment.extend({ destinations }),
+        body: payment.extend({ destinations, retryOf: optional(id) }),
         response,
       },
     },

@@ -64,12 +64,16 @@ test("no user can read or change another's data", async () => {
   };
 
   const byId = (await operations()).filter(({ path }) => path.includes('{id}'));
-  expect(byId).toHaveLength(7);
+  expect(byId).toHaveLength(9);
   for (const { method, path } of byId) {
     const request = [
       method,
       path.replace('{id}', ids[path.split('/')[1]]),
-      method === 'PATCH' ? { sellPrice: 1 } : undefined,
+      {
+        PATCH: { sellPrice: 1 },
+        PUT: { name: 'Ani' },
+        POST: { text: 'Belum masuk' },
+      }[method],
     ];
     expect([path, (await other.send(...request)).code]).toEqual([
       path,
@@ -81,6 +85,8 @@ test("no user can read or change another's data", async () => {
     `/transactions?ids=${sale.id}`,
     '/transactions?q=0001',
     '/deposits',
+    '/transactions?q=ani',
+    '/customers',
     '/ledger',
   ]) {
     expect((await other.call('GET', path)).items).toEqual([]);
@@ -159,6 +165,8 @@ test('no value in any field makes the server fail', async () => {
     amount: 50_000,
     method: 'qris',
     sellPrice: 1,
+    ids: [ID],
+    isUnpaid: true,
   };
   const odd = [
     '\0',

@@ -6,12 +6,14 @@ import { accountRoutes, signInRoutes } from './accountRoutes';
 import type { Api } from './api';
 import { billRoutes } from './billRoutes';
 import { catalogueRoutes } from './catalogueRoutes';
+import { counterRoutes } from './counterRoutes';
 import { depositRoutes } from './depositRoutes';
 import { historyRoutes } from './historyRoutes';
 import { answers } from './models';
 import { noticeHook } from './noticeHook';
 import { orderRoutes } from './orderRoutes';
 import { paymentHook } from './paymentHook';
+import { priceRoutes } from './priceRoutes';
 import { requireSession } from './signedIn';
 import { snapHook } from './snapHook';
 import { supplierHook } from './supplierHook';
@@ -40,6 +42,8 @@ export function addRoutes(app: Api, context: Context, workers: Workers): void {
     billRoutes(api, context);
     orderRoutes(api, context, workers);
     historyRoutes(api, context);
+    priceRoutes(api, context);
+    counterRoutes(api, context);
     depositRoutes(api, context);
   });
 }

@@ -1,24 +1,24 @@
-import type { Catalogue, Product } from '@topup/contract';
-import { sql } from 'kysely';
+import type { Catalogue } from '@topup/contract';
 import type { Database } from '../db/database';
-import { notFound } from '../util/errors';
 import { hashToken } from '../util/secrets';
 import { liveLookups } from './lookups';
-import { availability, LIVE_OFFERS, withinPrice } from './offers';
-import type { Offer } from './offers';
+import { readSite } from './site';
 
-type SellerDetails = Omit<Catalogue, 'categories' | 'hiddenCategories'>;
+type SellerDetails = Omit<
+  Catalogue,
+  'categories' | 'hiddenCategories' | 'site'
+>;
 
 /** Changes whenever either catalogue route's answer does. */
 export async function catalogueTag(
   db: Database,
   seller: SellerDetails
 ): Promise<string> {
-  const { tag } = await db
-    .selectFrom('catalogueState')
-    .select('tag')
+  const state = await db
+    .selectFrom(['catalogueState', 'site'])
+    .select(['tag', 'content'])
     .executeTakeFirstOrThrow();
-  return `W/"${hashToken(tag + JSON.stringify(seller))}"`;
+  return `W/"${hashToken(JSON.stringify([state, seller]))}"`;
 }
 
 export async function readCatalogue(
@@ -48,6 +48,7 @@ export async function readCatalogue(
     categories: [],
     hiddenCategories: [],
     ...seller,
+    site: await readSite(db),
   };
   for (const { isHidden, ...category } of categories) {
     const operators = lookups
@@ -62,44 +63,4 @@ export async function readCatalogue(
     });
   }
   return answer;
-}
-
-export async function readProducts(
-  db: Database,
-  categoryCode: string
-): Promise<Product[]> {
-  await db
-    .selectFrom('categories')
-    .select('code')
-    .where('code', '=', categoryCode)
-    .where('isHidden', '=', false)
-    .executeTakeFirstOrThrow(notFound);
-  const products = await db
-    .selectFrom('products as p')
-    .select([
-      'code',
-      'categoryCode',
-      'operator',
-      'group',
-      'name',
-      'description',
-      'basePrice',
-      'active',
-      'destinationKind',
-      'destinationPattern',
-      'zonePattern',
-      'callPackage',
-      'openAmount',
-      sql.raw<Offer[]>(LIVE_OFFERS).as('offers'),
-    ])
-    .where('categoryCode', '=', categoryCode)
-    .where('active', '=', true)
-    .orderBy('operator')
-    .orderBy('basePrice')
-    .orderBy('code')
-    .execute();
-  return products.map(({ offers, ...product }) => ({
-    ...product,
-    ...availability(withinPrice(offers, product.basePrice)),
-  }));
 }

@@ -14,6 +14,8 @@ const ROWS_PER_STEP = 2000;
 const PERSONAL_TABLES = [
   'inquiries',
   'savedPrices',
+  'sellingRules',
+  'customerNames',
   'supplierQuestions',
   'abandonedKeys',
   'adjustmentExplanations',
@@ -43,6 +45,10 @@ function eraseSomeSales(db: Database, userId: string, from: Date) {
         // The key was the user's own text.
         orderKey: eb.cast('id', 'text'),
         flagAt: null,
+        isUnpaid: false,
+        problems: null,
+        reportedAt: null,
+        answeredAt: null,
       }))
       .where('id', '=', anyId)
       .execute();

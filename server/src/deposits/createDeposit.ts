@@ -39,7 +39,7 @@ async function writeDeposit(
     throw new Refusal('amount_out_of_range');
   }
   return commit(parts.db, async (trx) => {
-    await lockUser(trx, userId);
+    const { frozenAt } = await lockUser(trx, userId);
     const now = parts.now();
     const earlier = await depositsOf(trx, userId)
       .where('requestKey', '=', requestKey)
@@ -52,6 +52,7 @@ async function writeDeposit(
         : new Refusal('key_reused');
     }
 
+    if (frozenAt) throw new Refusal('account_frozen');
     const rules = methodRules(parts.settings.deposits, method);
     if (!rules) throw new Refusal('method_unavailable');
     const waiting = await waitingDeposits(trx, userId, now);

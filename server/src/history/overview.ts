@@ -7,9 +7,10 @@ import { waitingDeposits } from '../deposits/readDeposits';
 import { showDeposits } from '../deposits/showDeposits';
 import { toTransaction } from '../orders/toTransaction';
 import { later } from '../util/time';
-import { newestFirst, salesOf } from './listTransactions';
+import { figuresOfBatches, oncePerBatch } from './batchRows';
+import { newestFirst, salesOf } from './salesQuery';
 
-const CORRECTIONS_MAX = 20;
+const NEWS_MAX = 20;
 
 export async function countPending(
   db: Database,
@@ -22,34 +23,29 @@ export async function countPending(
   return count;
 }
 
-function countBatch(db: Database, batchId: string) {
-  const count = <Status extends string>(status: Status) =>
-    sql<number>`count(*) filter (where status = ${status})`.as(status);
-  return db
-    .selectFrom('sales')
-    .where('batchId', '=', batchId)
-    .select([count('pending'), count('success'), count('refunded')])
-    .executeTakeFirstOrThrow();
-}
-
 async function recentSales({ db, now }: DbAndClock, userId: string) {
-  const rows = await newestFirst(salesOf(db, userId, {}), RECENT_SALES)
-    .where('position', '=', 0)
-    .execute();
-  return Promise.all(
-    rows.map(async (row): Promise<RecentSale> => ({
-      transaction: toTransaction(row, now()),
-      batch: row.batchId ? await countBatch(db, row.batchId) : null,
-    }))
-  );
+  const rows = await newestFirst(
+    oncePerBatch(salesOf(db, userId, {}).where('position', '=', 0)),
+    RECENT_SALES
+  ).execute();
+  const figuresOf = await figuresOfBatches(db, rows);
+  return rows.map((row): RecentSale => ({
+    transaction: toTransaction(row, now()),
+    ...figuresOf(row),
+  }));
 }
 
-async function correctedSales({ db, now }: DbAndClock, userId: string) {
+/** The sales that staff have lately corrected, or answered about. */
+async function touchedByStaff(
+  { db, now }: DbAndClock,
+  userId: string,
+  when: 'correctedAt' | 'answeredAt'
+) {
   const rows = await salesOf(db, userId, {})
     .selectAll()
-    .where('correctedAt', '>', later(now(), -CORRECTION_IS_NEWS_MS))
-    .orderBy('correctedAt', 'desc')
-    .limit(CORRECTIONS_MAX)
+    .where(when, '>', later(now(), -CORRECTION_IS_NEWS_MS))
+    .orderBy(when, 'desc')
+    .limit(NEWS_MAX)
     .execute();
   return rows.map((row) => toTransaction(row, now()));
 }
@@ -61,14 +57,16 @@ export async function readOverview(
   const { db, now } = parts;
   // Counted first: the app stops polling at zero, so the rest must not be older.
   const pendingCount = await countPending(db, userId);
-  const [recent, corrected, deposits] = await Promise.all([
+  const [recent, corrected, answered, deposits] = await Promise.all([
     recentSales(parts, userId),
-    correctedSales(parts, userId),
+    touchedByStaff(parts, userId, 'correctedAt'),
+    touchedByStaff(parts, userId, 'answeredAt'),
     waitingDeposits(db, userId, now()),
   ]);
   return {
     recent,
     corrected,
+    answered,
     pendingCount,
     waitingDeposits: await showDeposits(parts, deposits),
     user: await readUser(parts, userId),

@@ -1,7 +1,7 @@
 import type { RecentDestination } from '@topup/contract';
 import type { DbAndClock } from '../db/database';
 import { toTransaction } from '../orders/toTransaction';
-import { newestFirst, salesOf } from './listTransactions';
+import { newestFirst, salesOf } from './salesQuery';
 
 const ROWS_READ = 60;
 const DESTINATIONS_SHOWN = 10;

@@ -1,8 +1,8 @@
 import type { SalesReport } from '@topup/contract';
 import { sql } from 'kysely';
 import type { DbAndClock } from '../db/database';
-import { salesOf } from './listTransactions';
-import type { Days } from './listTransactions';
+import { salesOf } from './salesQuery';
+import type { Days } from './salesQuery';
 
 export async function salesReport(
   { db }: DbAndClock,

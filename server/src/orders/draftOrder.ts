@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import {
   amountFault,
   nameWithAmount,
-  SELL_PRICE_MAX,
   searchText,
+  sellingPriceOf,
 } from '@topup/contract';
 import { claimInquiry } from '../bills/inquiries';
 import { requireDestination, requireOnSale } from '../catalogue/listings';
@@ -20,6 +20,7 @@ import { requireFreshSerials } from './checkSerials';
 import type { Order } from './order';
 import { zoneOf } from './readSituations';
 import type { Facts, Situation } from './readSituations';
+import { pricesOfRetried } from './retriedSerials';
 
 /** A sale with its first attempt. */
 export interface Draft
@@ -100,7 +101,7 @@ export async function draftOrder(
   situation: Situation
 ): Promise<Draft[]> {
   const { now } = situation;
-  const { balance, savedPrice, userVersion } = situation.facts;
+  const { balance, userVersion } = situation.facts;
   const { product, category } = listing;
   const offers = requireOnSale(listing, now);
   const amount = requireAmount(listing, order);
@@ -123,9 +124,10 @@ export async function draftOrder(
   if (shortfall > 0)
     throw new Refusal('balance_too_low', { balance, shortfall });
 
-  const sellPrice =
-    inquiry || amount ? price + (savedPrice ?? 0) : (savedPrice ?? price);
-  const batchId = order.isBatch ? randomUUID() : null;
+  const kind = inquiry ? 'bill' : amount ? 'openAmount' : 'fixed';
+  const sellPrice = sellingPriceOf(price, kind, situation.facts);
+  const batchPrices = await pricesOfRetried(db, order, destinations);
+  const batchId = order.isBatch ? (order.retryOf ?? randomUUID()) : null;
   const lane = laneOf(destinations.length);
   const turn = await firstTurn(db, lane, order.userId, now);
   order.queues.join(offer, lane, destinations.length);
@@ -156,13 +158,17 @@ export async function draftOrder(
     bill: inquiry?.bill ?? null,
     price,
     listedCost: inquiry?.supplierTotal ?? costOf(offer, amount),
-    sellPrice: Math.min(sellPrice, Math.max(SELL_PRICE_MAX, price)),
+    sellPrice: batchPrices?.get(destination) ?? sellPrice,
     supplierRef: null,
     failReason: null,
     searchText: searchText(destination, null),
     flagAt: flagTimeOf(pending),
     updatedAt: now,
     correctedAt: null,
+    isUnpaid: false,
+    problems: null,
+    reportedAt: null,
+    answeredAt: null,
     supplierId: offer.supplierId,
     supplierCode: inquiry?.supplierCode ?? offer.supplierCode,
     paymentReference: inquiry?.paymentReference ?? null,

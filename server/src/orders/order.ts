@@ -16,6 +16,8 @@ export interface Order {
   inquiryId?: string;
   expectedPrice?: Rupiah;
   repeatOf?: string;
+  /** The batch that its serials join. */
+  retryOf?: string;
   verdict: PinVerdict | undefined;
   queues: Queues;
   /** On performance.now(). Past it the app is about to stop waiting. */

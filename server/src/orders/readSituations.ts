@@ -1,9 +1,10 @@
 import {
+  ALL_PRODUCTS,
   DUPLICATE_WINDOW_MS,
   normaliseDestination,
   parseZone,
 } from '@topup/contract';
-import type { Rupiah } from '@topup/contract';
+import type { Rupiah, ShopTerms } from '@topup/contract';
 import type { LRUCache } from 'lru-cache';
 import { STANDING_COLUMNS, USER_VERSION } from '../accounts/lockUser';
 import type { Standing } from '../accounts/lockUser';
@@ -14,11 +15,10 @@ import { list, prepared } from '../db/prepared';
 import { later } from '../util/time';
 import type { Order } from './order';
 
-export interface Facts extends Standing {
+export interface Facts extends Standing, ShopTerms {
   userVersion: string;
   isKeyUsed: boolean;
   isKeyAbandoned: boolean;
-  savedPrice: Rupiah | null;
   /** The newest order that the duplicate guard still holds against this one. */
   duplicateId: string | null;
   listingsVersion: string;
@@ -54,6 +54,7 @@ const selectFacts = prepared<
     Date,
     string[],
     (Rupiah | null)[],
+    (string | null)[],
   ],
   Facts
 >(`
@@ -67,6 +68,10 @@ const selectFacts = prepared<
     (select sell_price from saved_prices s
       where s.user_id = o.user_id and s.product_code = o.product_code
     ) as saved_price,
+    coalesce(
+      (select rule from selling_rules r where r.user_id = o.user_id and scope = o.category_code),
+      (select rule from selling_rules r where r.user_id = o.user_id and scope = '${ALL_PRODUCTS}')
+    ) as rule,
     (select (array_agg(id order by reference desc))[1] from sales t
       where t.user_id = o.user_id and t.destination = o.destination
         and t.product_code = o.product_code and t.zone_id is not distinct from o.zone_id
@@ -74,8 +79,8 @@ const selectFacts = prepared<
         and case status when 'pending' then true when 'success' then created_at > $6 end
     ) as duplicate_id,
     ${LISTINGS_VERSION} as listings_version
-  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[], $8::bigint[])
-    as o (user_id, key, product_code, destination, zone_id, token_hash, amount),
+  from unnest(${list(1, 'uuid')}, $2::text[], $3::text[], $4::text[], $5::text[], $7::text[], $8::bigint[], $9::text[])
+    as o (user_id, key, product_code, destination, zone_id, token_hash, amount, category_code),
     lateral (
       select ${STANDING_COLUMNS}, ${USER_VERSION} as user_version, deletion_requested_at
       from users where id = o.user_id limit 1
@@ -107,7 +112,8 @@ export async function readSituations(
       orders.map((order, index) => zoneOf(order, listings[index])),
       later(now, -DUPLICATE_WINDOW_MS),
       orders.map((order) => order.tokenHash),
-      orders.map((order) => order.amount ?? null)
+      orders.map((order) => order.amount ?? null),
+      listings.map((listing) => listing?.product.categoryCode ?? null)
     );
     return orders.map(({ userId }, index) => {
       const facts = found.find(({ id }) => id === userId);

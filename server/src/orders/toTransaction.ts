@@ -37,6 +37,8 @@ export function toTransaction(row: Row<'sales'>, now: Date): Transaction {
     awaitsCode: row.status === 'success' && row.flagAt !== null,
     flaggedAt: isFlagged(row, now) ? instantOrNull(row.flagAt) : null,
     correctedAt: instantOrNull(row.correctedAt),
+    isUnpaid: row.isUnpaid,
+    problems: row.problems ?? undefined,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

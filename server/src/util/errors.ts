@@ -1,4 +1,12 @@
-import { BATCH_MAX, DEPOSIT_MAX, DEPOSIT_MIN } from '@topup/contract';
+import {
+  BATCH_MAX,
+  CUSTOMER_NAMES_MAX,
+  DEPOSIT_MAX,
+  DEPOSIT_MIN,
+  EXPORT_ROWS_MAX,
+  PROBLEMS_PER_SALE,
+  UNPAID_SALES_MAX,
+} from '@topup/contract';
 import type { ErrorCode, ErrorDetails, Language } from '@topup/contract';
 
 const MESSAGES: Record<ErrorCode, string> = {
@@ -7,6 +15,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   signature_invalid: 'The signature is not valid',
   pin_wrong: 'Wrong PIN',
   profile_required: 'Set a name and a PIN first',
+  account_frozen: 'The account is frozen; contact support',
   not_found: 'Not found',
   duplicate_order: 'The same product was just ordered for this destination',
   request_too_large: 'The request is too large',
@@ -40,6 +49,10 @@ const MESSAGES: Record<ErrorCode, string> = {
   too_many_deposits: 'Pay or cancel a waiting deposit first',
   no_unique_code: 'No unique amount is free; try another bank or amount',
   not_cancellable: 'Only a waiting deposit can be cancelled',
+  too_many_names: `At most ${CUSTOMER_NAMES_MAX} numbers can have a name`,
+  too_many_unpaid: `At most ${UNPAID_SALES_MAX} sales can be marked as unpaid`,
+  too_many_reports: `A sale takes at most ${PROBLEMS_PER_SALE} reports`,
+  export_too_large: `An export holds at most ${EXPORT_ROWS_MAX} sales; choose fewer days`,
   pin_locked: 'The PIN is locked after too many wrong tries',
   rate_limited: 'Too many requests; try again later',
   outcome_unknown: 'The request may or may not have gone through',

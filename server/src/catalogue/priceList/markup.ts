@@ -1,9 +1,13 @@
-import { cleanPasted, parseRupiah } from '@topup/contract';
+import {
+  addMarkup,
+  cleanPasted,
+  parsePercent,
+  parseRupiah,
+  toBasisPoints,
+} from '@topup/contract';
 import type { Rupiah } from '@topup/contract';
 import type { Markup } from '../../db/tables';
 import { PriceListError, quote } from './problems';
-
-const PERCENT = /^(\d{1,3}(?:[.,]\d{1,2})?) ?%$/;
 
 /** Reads "500", "2,5%" or "2% + Rp300". Null when no rule is given. */
 export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
@@ -23,10 +27,10 @@ export function parseMarkup(rule = '', roundUpTo = ''): Markup | null {
   }
   const markup = { basisPoints: 0, amount: 0, roundUpTo: step };
   for (const term of cleanPasted(rule).replace(/^\+/, '').split('+')) {
-    const percent = PERCENT.exec(term.trim())?.[1];
+    const percent = term.includes('%') ? parsePercent(term) : null;
     const amount = parseRupiah(term);
-    if (percent) {
-      markup.basisPoints += Math.round(Number(percent.replace(',', '.')) * 100);
+    if (percent !== null) {
+      markup.basisPoints += toBasisPoints(percent);
     } else if (amount !== null) {
       markup.amount += amount;
     } else {
@@ -49,8 +53,5 @@ export function markupText({ basisPoints, amount, roundUpTo }: Markup): string {
 
 /** A commission is the seller's to keep, so it lowers no price. */
 export function markUp(costOrCommission: Rupiah, markup: Markup): Rupiah {
-  const cost = Math.max(costOrCommission, 0);
-  const price =
-    cost + Math.ceil((cost * markup.basisPoints) / 10_000) + markup.amount;
-  return Math.ceil(price / markup.roundUpTo) * markup.roundUpTo;
+  return addMarkup(Math.max(costOrCommission, 0), markup);
 }

@@ -1,13 +1,15 @@
-import type { Category, ClosedHours, Product, Rupiah } from '@topup/contract';
+import type {
+  Category,
+  ClosedHours,
+  Product,
+  Markup,
+  Rupiah,
+} from '@topup/contract';
 import type { Generated } from 'kysely';
 
 export type SnKind = 'plain' | 'token' | 'redeemable';
 
-export interface Markup {
-  basisPoints: number;
-  amount: Rupiah;
-  roundUpTo: Rupiah;
-}
+export type { Markup };
 
 /** What staff typed beside a list. */
 export type ListChoices = Partial<

@@ -3,6 +3,7 @@ import type { AccountTables } from './accounts';
 import type { AlarmTables } from './alarms';
 import type { AlertTables } from './alerts';
 import type { CatalogueTables } from './catalogue';
+import type { CounterTables } from './counter';
 import type { OfficeTables } from './office';
 import type { PaymentTables } from './payments';
 import type { SaleTables } from './sales';
@@ -19,6 +20,7 @@ export interface Tables
     AccountTables,
     CatalogueTables,
     SaleTables,
+    CounterTables,
     PaymentTables,
     OfficeTables,
     AlertTables,

@@ -2,6 +2,7 @@ import type {
   Bill,
   CallPackage,
   FailReason,
+  ProblemReport,
   Rupiah,
   TransactionStatus,
 } from '@topup/contract';
@@ -53,7 +54,7 @@ export interface SaleTables {
     /** The receipt's number. */
     reference: Generated<number>;
     orderKey: string;
-    /** Within its batch; 0 for a single order. */
+    /** Within its order; 0 for a single order. */
     position: number;
     batchId: string | null;
     productCode: string;
@@ -84,6 +85,11 @@ export interface SaleTables {
     updatedAt: Date;
     settledAt: Date | null;
     correctedAt: Date | null;
+    isUnpaid: Generated<boolean>;
+    problems: ProblemReport[] | null;
+    /** Set while a problem waits for staff. */
+    reportedAt: Date | null;
+    answeredAt: Date | null;
   };
   /** One try at delivering a sale, at one supplier. */
   attempts: {

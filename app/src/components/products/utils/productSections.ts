@@ -1,7 +1,8 @@
 import {
   MOBILE_OPERATORS,
-  cleanPasted,
   operatorsServed,
+  productSearchText,
+  productSearchWords,
 } from '@topup/contract';
 import type { Product } from '@topup/contract';
 
@@ -13,17 +14,12 @@ export interface ProductSection {
   products: Product[];
 }
 
-/** "25.000" finds "25,000", and "5 gb" finds "5GB". */
-function searchable(text: string): string {
-  return text.toLowerCase().replace(/(\d)[.,](?=\d{3})/g, '$1');
-}
-
 export function searchProducts(products: Product[], typed: string): Product[] {
-  const words = searchable(cleanPasted(typed)).split(/\s+/).filter(Boolean);
+  const words = productSearchWords(typed);
   if (words.length === 0) return products;
   return products.filter(
     ({ name, description, group, operator, code, basePrice }) => {
-      const text = searchable(
+      const text = productSearchText(
         [name, description, group, operator, code, basePrice].join(' ')
       );
       return words.every((word) => text.includes(word));
