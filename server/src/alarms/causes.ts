@@ -46,6 +46,7 @@ export const TIMINGS: Record<Cause, Timing> = {
   office_alerts: CHORE,
   pin_resets: CHORE,
   payouts: CHORE,
+  problems_reported: CHORE,
 };
 
 /** Something that needs a person, as seen just now. Nothing in it is personal. */

@@ -75,6 +75,7 @@ async function inQueues(parts: Looking): Promise<Trouble[]> {
       'createdAt'
     ),
     tally('pin_resets', waiting.pinResets, 'pinResetRequestedAt'),
+    tally('problems_reported', waiting.problems, 'reportedAt'),
     tally('payouts', waiting.unpaidPayouts, 'createdAt'),
   ];
   const all = sql<Trouble>`${sql.join(tallies, sql` union all `)}`;

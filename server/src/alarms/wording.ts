@@ -119,6 +119,13 @@ const WORDS: Record<Cause, { trouble: Pair; over: Pair }> = {
     ],
     over: ['Tidak ada lagi reset PIN menunggu', 'No PIN reset is waiting'],
   },
+  problems_reported: {
+    trouble: [
+      '{count} laporan pengguna belum dijawab.',
+      'Users reported problems: {count}.',
+    ],
+    over: ['Semua laporan sudah dijawab', 'Every report is answered'],
+  },
   payouts: {
     trouble: [
       '{count} pengembalian saldo belum dibayar.',

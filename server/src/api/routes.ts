@@ -15,6 +15,7 @@ import { orderRoutes } from './orderRoutes';
 import { paymentHook } from './paymentHook';
 import { priceRoutes } from './priceRoutes';
 import { requireSession } from './signedIn';
+import { siteRoutes } from './siteRoutes';
 import { snapHook } from './snapHook';
 import { supplierHook } from './supplierHook';
 
@@ -30,6 +31,7 @@ export function addRoutes(app: Api, context: Context, workers: Workers): void {
     return { status: 'ok' as const, mode: context.settings.mode };
   });
   signInRoutes(app, context);
+  siteRoutes(app, context);
   app.register(async (hook: Api) => supplierHook(hook, context));
   app.register(async (hook: Api) => paymentHook(hook, context));
   app.register(async (hook: Api) => noticeHook(hook, context));

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { salesWithProblems } from '../counter/problems';
 import type { Database, DbAndClock } from '../db/database';
 import { flaggedSales } from '../fulfilment/flags';
 
@@ -34,6 +35,7 @@ export function queues({ db, now }: DbAndClock) {
       .orderBy('paidAt')
       .orderBy('id'),
     openAlerts: openAlerts(db),
+    problems: salesWithProblems(db),
     pinResets: db
       .selectFrom('users')
       .selectAll()

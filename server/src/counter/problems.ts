@@ -6,7 +6,7 @@ import { commit } from '../db/commit';
 import type { Database, DbAndClock, Trx } from '../db/database';
 import type { Row } from '../db/tables';
 import { touchedAt } from '../history/sales';
-import { notFound, Refusal } from '../util/errors';
+import { notFound, Refusal, StaffProblem } from '../util/errors';
 
 const REPORTS_PER_DAY = 30;
 
@@ -81,19 +81,24 @@ export function salesWithProblems(db: Database) {
     .orderBy('reportedAt');
 }
 
-/** One answer covers all that waits on a sale. Nothing when none does. */
+/** One answer covers all that waits on a sale, provided that staff have seen it all. */
 export async function answerProblem(
   trx: Trx,
-  reference: number,
+  seen: { reference: number; reports: number | null },
   answer: string,
   now: Date
-): Promise<Row<'sales'> | undefined> {
+): Promise<Row<'sales'>> {
   const sale = await salesWithProblems(trx)
-    .where('reference', '=', reference)
+    .where('reference', '=', seen.reference)
     .forNoKeyUpdate()
     .executeTakeFirst();
   const latest = sale?.problems?.at(-1);
-  if (!sale?.problems || !latest) return undefined;
+  if (!latest || sale?.problems?.length !== seen.reports) {
+    throw new StaffProblem({
+      en: 'That report has been answered, or the user has added to it. Read it again.',
+      id: 'Laporan itu sudah dijawab, atau pengguna menambahinya. Baca lagi.',
+    });
+  }
   const answered = { ...latest, answer, answeredAt: now.toISOString() };
   return save(
     trx,

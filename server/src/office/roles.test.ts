@@ -47,6 +47,7 @@ const SUPPORT = {
     'credit taken back',
   ],
   '/alerts': ['later report accepted', 'alert closed'],
+  '/problems': ['problem answered'],
   '/users': [],
   '/users/:id': [
     'balance adjusted',

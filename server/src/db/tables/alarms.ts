@@ -17,6 +17,7 @@ export type Cause =
   | 'sms_budget'
   | 'office_alerts'
   | 'pin_resets'
+  | 'problems_reported'
   | 'payouts';
 
 interface Named {

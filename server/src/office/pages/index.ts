@@ -13,9 +13,11 @@ import { paymentPage } from './payment';
 import { paymentsPage } from './payments';
 import { payoutsPage } from './payouts';
 import { PRICE_LIST_PAGES, priceListDownload } from './priceList';
+import { problemsPage } from './problems';
 import { newProductPage, productPage } from './product';
 import { productsPage } from './products';
 import { searchPage } from './search';
+import { sitePage } from './site';
 import { sourcesPage } from './sources';
 import { staffPage } from './staff';
 import { statementsPage } from './statements';
@@ -36,6 +38,7 @@ export const PAGES: Page[] = [
   statementsPage,
   sourcesPage,
   alertsPage,
+  problemsPage,
   usersPage,
   userPage,
   payoutsPage,
@@ -52,6 +55,7 @@ export const PAGES: Page[] = [
   ...PRICE_LIST_PAGES,
   booksPage,
   staffPage,
+  sitePage,
   auditPage,
 ];
 

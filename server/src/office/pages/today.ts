@@ -24,6 +24,7 @@ async function tiles(visit: Visit) {
     ${tile('/orders', words.flaggedOrders, waiting.flaggedOrders)}
     ${tile('/payments', words.unmatchedPayments, waiting.unmatchedPayments)}
     ${tile('/alerts', words.openAlerts, await countAlertsFor(visit.db, visit.staff.role))}
+    ${tile('/problems', words.problems, waiting.problems)}
     ${tile('/users', words.pinResets, waiting.pinResets)}
     ${tile('/payouts', words.unpaidPayouts, waiting.unpaidPayouts)}
   </div>`;

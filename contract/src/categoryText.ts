@@ -1,0 +1,9 @@
+import type { Category, CategoryText } from './api/catalogue';
+import type { Language } from './api/common';
+
+export function categoryText(
+  category: Category,
+  language: Language
+): CategoryText {
+  return category.translations[language] ?? category;
+}
