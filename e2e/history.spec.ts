@@ -129,7 +129,7 @@ test('search takes any spelling, % and _ are only text, and filters narrow the l
     expect(app.button(ANY_ROW)).toHaveText(
       destinations.map((one) => new RegExp(one))
     );
-  const search = app.field('Search number or SN');
+  const search = app.field(/^Number, name/);
   await app.tap('History');
 
   await search.fill('+62 812-3456-78');

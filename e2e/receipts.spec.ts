@@ -202,7 +202,7 @@ test('after a restart with no server, a recent sale is found and its receipt sha
 
   await restartWithoutServer(page);
   await app.tap('History');
-  await app.field('Search number or SN').fill(token.token.slice(-8));
+  await app.field(/^Number, name/).fill(token.token.slice(-8));
   await expect(
     app.text('Only the recent sales on this phone were searched.')
   ).toBeVisible();

@@ -84,7 +84,7 @@ test("a shop's day: prices, receipts, a search and the totals", async ({
   );
   await app.expectAccessible();
 
-  await app.field('Search number or SN').fill('7351');
+  await app.field(/^Number, name/).fill('7351');
   await expect(app.button(/081298760000/)).toHaveCount(0);
   await app.tap(/14000007351/);
   await expect(app.serial).toHaveText(token.token);
@@ -165,12 +165,12 @@ test("a biller keeps the shop's fee, until it is removed", async ({
 
   await app.goHome();
   await app.tap('Profile');
-  await app.tap(/Saved prices/);
-  await expect(app.text('Your fee on each bill')).toBeVisible();
+  await app.tap('Selling prices');
+  await expect(app.text('Your fee on each sale')).toBeVisible();
   await app.expectAccessible();
-  await app.tap(/^Remove the saved price/);
-  await app.tap('Remove');
-  await expect(app.text('No saved prices yet')).toBeVisible();
+  await app.tap(/^PLN Pascabayar/);
+  await app.tap('Remove this price');
+  await expect(app.text(/^Find a product to give it/)).toBeVisible();
   const last = await payBill('530000033333');
   expect(last.sellPrice).toBe(last.price);
 });

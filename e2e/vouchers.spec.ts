@@ -67,7 +67,7 @@ test('a range of 50 takes one PIN; three fail, are refunded, and are retried alo
   await sandbox.setSupplier('auto');
   await app.tap('Retry 3 failed');
   await app.enterPin();
-  await expect(app.text('3 of 3 activated')).toBeVisible();
+  await expect(app.text('50 of 50 activated')).toBeVisible();
   const retried = (await ordersOf(customer)).filter(
     ({ batchId }) => batchId !== placed[0].batchId
   );

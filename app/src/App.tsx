@@ -9,6 +9,7 @@ import { BillInquiryScreen } from './components/BillInquiryScreen';
 import { ChangePinScreen } from './components/ChangePinScreen';
 import { CodeScreen } from './components/CodeScreen';
 import { ConfirmScreen } from './components/ConfirmScreen';
+import { DayCloseScreen } from './components/DayCloseScreen';
 import { DeleteAccountScreen } from './components/DeleteAccountScreen';
 import { DepositScreen } from './components/DepositScreen';
 import { DepositsScreen } from './components/DepositsScreen';
@@ -16,15 +17,16 @@ import { ForgotPinScreen } from './components/ForgotPinScreen';
 import { HistoryScreen } from './components/HistoryScreen';
 import { HomeScreen } from './components/HomeScreen';
 import { NewProfileScreen } from './components/NewProfileScreen';
+import { PricesScreen } from './components/PricesScreen';
 import { ProductsScreen } from './components/ProductsScreen';
 import { ProfileScreen } from './components/ProfileScreen';
 import { ReceiptScreen } from './components/ReceiptScreen';
-import { SavedPricesScreen } from './components/SavedPricesScreen';
 import { ShopScreen } from './components/ShopScreen';
 import { SignInScreen } from './components/SignInScreen';
 import { StatementScreen } from './components/StatementScreen';
 import { StatusScreen } from './components/StatusScreen';
 import { TopUpScreen } from './components/TopUpScreen';
+import { UnpaidScreen } from './components/UnpaidScreen';
 import { ErrorBoundary } from './components/common';
 import { VoucherActivationScreen } from './components/VoucherActivationScreen';
 import { VoucherSerialsScreen } from './components/VoucherSerialsScreen';
@@ -90,7 +92,9 @@ function Screens() {
             <Stack.Screen name="Statement" component={StatementScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
-            <Stack.Screen name="SavedPrices" component={SavedPricesScreen} />
+            <Stack.Screen name="Prices" component={PricesScreen} />
+            <Stack.Screen name="Unpaid" component={UnpaidScreen} />
+            <Stack.Screen name="DayClose" component={DayCloseScreen} />
             <Stack.Screen name="Shop" component={ShopScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="ChangePin" component={ChangePinScreen} />

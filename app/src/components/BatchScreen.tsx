@@ -27,7 +27,7 @@ export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
       tells={({ id }) => id === batchId}
       footer={
         batch.refunded.length > 0 ? (
-          <RetryFailed batch={batch} />
+          <RetryFailed batchId={batchId} batch={batch} />
         ) : (
           <Button label={common.done} onPress={() => navigation.popToTop()} />
         )

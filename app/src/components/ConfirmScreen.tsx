@@ -7,8 +7,7 @@ import { Checkout, ChooseAnother } from './confirm';
 import { useCategoryProducts } from './products';
 
 export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
-  const { categoryCode, productCode, destinations, zoneId, amount, inquiryId } =
-    route.params;
+  const { categoryCode, productCode, inquiryId, ...chosen } = route.params;
   const strings = useStrings(orderStrings);
   const { loaded, error, refresh } = useCategoryProducts(categoryCode);
   const inquiry = useInquiry(inquiryId);
@@ -20,9 +19,7 @@ export function ConfirmScreen({ route }: ScreenProps<'Confirm'>) {
         purchase={{
           category: loaded.category,
           product,
-          destinations,
-          zoneId,
-          amount,
+          ...chosen,
           inquiry: inquiry.data,
         }}
       />

@@ -89,6 +89,7 @@ export function DeleteAccountScreen() {
       <DeletionEffects />
       <Dialog
         visible={hasOpenedPad && !refusal}
+        isBusy={isRunning}
         title={title}
         onClose={closePad}
         actions={

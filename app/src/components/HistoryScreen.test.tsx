@@ -59,7 +59,7 @@ test('an order that settles re-renders only its row', async () => {
 test('typing re-renders no row, and searches once it pauses', async () => {
   fetchTransactions.mockClear();
   for (const typed of ['7', '78', '789']) {
-    fireEvent.changeText(screen.getByLabelText('Search number or SN'), typed);
+    fireEvent.changeText(screen.getByLabelText(/^Number, name/), typed);
     await act(() => jest.advanceTimersByTimeAsync(100));
   }
   expect(takeRenderedRows()).toEqual([]);

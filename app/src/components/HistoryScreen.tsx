@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListRenderItem } from 'react-native';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { useIsShop } from '../hooks/useShop';
 import { useStrings } from '../hooks/useStrings';
+import type { ScreenProps } from '../navigation/routes';
+import { counterStrings } from '../strings/counter';
 import { historyStrings } from '../strings/history';
 import { spacing } from '../theme';
 import { dayStartMs, toDateRange } from '../utils/dates';
-import { Notice, PagedList, Screen, SearchField } from './common';
+import { IconButton, Notice, PagedList, Screen, SearchField } from './common';
 import {
   FilterBar,
   HistoryRow,
@@ -21,7 +24,9 @@ import {
   useToday,
 } from './history';
 
-export function HistoryScreen() {
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const { dayClose } = useStrings(counterStrings);
+  const isShop = useIsShop();
   const strings = useStrings(historyStrings);
   const isOffline = useIsOffline();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -42,7 +47,13 @@ export function HistoryScreen() {
     const newer = list.items?.[index - 1];
     const startsDay =
       !newer || dayStartMs(newer.createdAt) !== dayStartMs(item.createdAt);
-    return <HistoryRow transaction={item} startsDay={startsDay} />;
+    return (
+      <HistoryRow
+        transaction={item}
+        isGrouped={!search}
+        startsDay={startsDay}
+      />
+    );
   };
 
   async function refresh() {
@@ -56,7 +67,19 @@ export function HistoryScreen() {
   }
 
   return (
-    <Screen title={strings.title} scroll={false}>
+    <Screen
+      title={strings.title}
+      scroll={false}
+      headerActions={
+        isShop && (
+          <IconButton
+            icon="calendar"
+            label={dayClose}
+            onPress={() => navigation.navigate('DayClose')}
+          />
+        )
+      }
+    >
       <View style={styles.controls}>
         <SearchField
           key={timesCleared}

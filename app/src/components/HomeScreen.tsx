@@ -6,7 +6,13 @@ import type { ScreenProps } from '../navigation/routes';
 import { homeStrings } from '../strings/home';
 import { IconButton, NotLoaded, Notice, Screen } from './common';
 import { OwedNotice, WaitingDeposit } from './deposit';
-import { BalanceCard, CategoryGrid, RecentSales, useOverview } from './home';
+import {
+  BalanceCard,
+  CategoryGrid,
+  RecentSales,
+  SellerNotices,
+  useOverview,
+} from './home';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const strings = useStrings(homeStrings);
@@ -40,6 +46,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       )}
       <BalanceCard hasFailed={overview.error !== undefined} />
       <OwedNotice />
+      <SellerNotices catalogue={catalogue.data} />
       {overview.data?.waitingDeposits.map((deposit) => (
         <WaitingDeposit key={deposit.id} deposit={deposit} />
       ))}

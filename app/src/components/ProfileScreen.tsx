@@ -15,6 +15,7 @@ import {
 import {
   Identity,
   LanguagePicker,
+  SellerLinks,
   SignOut,
   SupportContact,
   useFreshUser,
@@ -25,7 +26,9 @@ const SECTIONS = [
     heading: 'shop',
     links: [
       { route: 'Shop', label: 'shopDetails', icon: 'store' },
-      { route: 'SavedPrices', label: 'savedPrices', icon: 'tag' },
+      { route: 'Prices', label: 'prices', icon: 'tag' },
+      { route: 'DayClose', label: 'dayClose', icon: 'calendar' },
+      { route: 'Unpaid', label: 'unpaid', icon: 'wallet' },
       { route: 'Deposits', label: 'deposits', icon: 'bank' },
       { route: 'Statement', label: 'statement', icon: 'list' },
     ],
@@ -69,6 +72,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       ))}
       <SectionTitle title={strings.language} />
       <LanguagePicker />
+      {catalogue && <SellerLinks catalogue={catalogue} />}
       <SupportContact contact={catalogue?.supportContact} />
       <SignOut />
       <Button

@@ -1,6 +1,8 @@
+import { useNewSale } from '../hooks/useNewSale';
 import { useStrings } from '../hooks/useStrings';
 import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
+import { orderStrings } from '../strings/orders';
 import { receiptStrings } from '../strings/receipt';
 import { shopStrings } from '../strings/shop';
 import { EmptyState, IconButton, NotLoaded, Screen } from './common';
@@ -10,6 +12,8 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const strings = useStrings(receiptStrings);
   const { shopDetails } = useStrings(shopStrings);
   const { data, error, refresh } = useTransaction(route.params.transactionId);
+  const { newSale } = useStrings(orderStrings);
+  const startNew = useNewSale(data?.categoryCode);
   const sale = data?.status === 'success' ? data : undefined;
 
   return (
@@ -17,11 +21,16 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
       facesCustomerOf={route.params.transactionId}
       title={strings.title}
       headerActions={
-        <IconButton
-          icon="store"
-          label={shopDetails}
-          onPress={() => navigation.navigate('Shop')}
-        />
+        <>
+          <IconButton
+            icon="store"
+            label={shopDetails}
+            onPress={() => navigation.navigate('Shop')}
+          />
+          {startNew && (
+            <IconButton icon="plus" label={newSale} onPress={startNew} />
+          )}
+        </>
       }
       footer={sale && <ShareButtons sale={sale} />}
     >

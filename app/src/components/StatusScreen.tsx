@@ -1,3 +1,4 @@
+import { categoryText } from '@topup/contract';
 import { useCategory, useCategoryOfSale } from '../hooks/useCatalogue';
 import { useLanguage } from '../hooks/useLanguage';
 import { useMarkSeen } from '../hooks/useMarkSeen';
@@ -5,9 +6,9 @@ import { useStrings } from '../hooks/useStrings';
 import { useTransaction } from '../hooks/useTransaction';
 import type { ScreenProps } from '../navigation/routes';
 import { orderStrings } from '../strings/orders';
-import { categoryText } from '../utils/categories';
 import { isFlagged, standingOf } from '../utils/saleChanges';
 import { Button, NotLoaded, Notice, Screen } from './common';
+import { CustomerNotes, Problems, ReportProblem } from './counter';
 import { SellingPriceControl } from './pricing';
 import {
   CorrectionNotice,
@@ -58,7 +59,9 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
           ) : null}
         </>
       )}
+      <Problems sale={transaction} />
       <SellingPriceControl transaction={transaction} />
+      <CustomerNotes sale={transaction} />
       <TransactionDetails transaction={transaction} />
       {batchId && (
         <Button
@@ -70,6 +73,7 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
           }
         />
       )}
+      <ReportProblem sale={transaction} />
     </Screen>
   );
 }

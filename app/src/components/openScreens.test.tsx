@@ -73,7 +73,7 @@ test('an open statement gains the refund', async () => {
 test('the Pending filter drops a sale that settles, without waiting for the list', async () => {
   const { id, destination } = await openWithPendingSale();
   await filterHistory('Pending');
-  const list = 'GET /transactions?status=pending';
+  const list = 'GET /transactions?status=pending&batches=grouped';
   await waitFor(() => expect(traffic).toContain(`${list} 200`));
   await see(destination);
   hang(list);

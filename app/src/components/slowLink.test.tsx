@@ -21,7 +21,7 @@ test('a sale shows on Home and in History before the server lists it', async () 
   await sandbox.setSupplier('hold');
   await openAs(await sandbox.signUp({ balance: 100_000 }));
   await visitEmpty('History', /will be listed here/);
-  hang('GET /overview', 'GET /transactions');
+  hang('GET /overview', 'GET /transactions?batches=grouped');
 
   await tap('Data');
   await type('Phone number', '081234567890');

@@ -12,6 +12,7 @@ import { overviewResource } from '../stores/overview';
 import { pendingSalesResource } from '../stores/pendingSales';
 import { loadResource } from '../stores/resources';
 import { useSession } from '../stores/session';
+import { holdShopOpen } from '../stores/shop';
 import { useTransactions } from '../stores/transactions';
 import { isFlagged } from '../utils/saleChanges';
 import { usePolling } from './usePolling';
@@ -45,4 +46,5 @@ export function useBackgroundSync(): void {
     () => (isSignedIn ? holdOpen(overviewResource) : undefined),
     [isSignedIn]
   );
+  useEffect(() => (isSignedIn ? holdShopOpen() : undefined), [isSignedIn]);
 }

@@ -13,6 +13,8 @@ function formatsIn(language: Language) {
   return {
     language,
     rupiah: (amount: Rupiah) => formatRupiah(amount, language),
+    decimal: (figure: number) =>
+      String(figure).replace('.', language === 'id' ? ',' : '.'),
     date: (at: Instant | Date) => formatDate(at, language),
     dateTime: (at: Instant | Date) => formatDateTime(at, language),
     shortDateTime: (at: Instant | Date) => formatShortDateTime(at, language),

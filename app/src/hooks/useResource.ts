@@ -47,3 +47,14 @@ export function useResource<Data>(
 export function useIsBehind({ key }: Pick<Resource<unknown>, 'key'>): boolean {
   return useResources((all) => all[key]?.isBehind ?? false);
 }
+
+/** What is known of it, narrowed so that a row renders only for its own part. Asks the server nothing. */
+export function useKnown<Data, Part>(
+  { key }: Resource<Data>,
+  pick: (data: Data) => Part
+): Part | undefined {
+  return useResources((all) => {
+    const data = all[key]?.data as Data | undefined;
+    return data === undefined ? undefined : pick(data);
+  });
+}

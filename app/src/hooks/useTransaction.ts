@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { SECOND_MS } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
-import { fetchTransaction } from '../services/api/transactions';
-import { rememberTransactions, useTransactions } from '../stores/transactions';
+import { transactionResource, useTransactions } from '../stores/transactions';
 import { usePolling } from './usePolling';
 import { useResource } from './useResource';
 import type { ResourceView } from './useResource';
@@ -11,10 +10,7 @@ const LATE_SN_POLL_GAP_MS = 4 * SECOND_MS;
 
 /** Stays live until it has its result and SN, and opens offline if it is recent. */
 export function useTransaction(id: string): ResourceView<Transaction> {
-  const { error, refresh } = useResource({
-    key: `transaction:${id}`,
-    load: async () => rememberTransactions([await fetchTransaction(id)]),
-  });
+  const { error, refresh } = useResource(transactionResource(id));
   const data = useTransactions((state) => state.byId.get(id));
   const awaitsSn = data?.status === 'success' && data.sn === null;
   const isFocused = useIsFocused();

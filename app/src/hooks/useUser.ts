@@ -9,3 +9,6 @@ export function useUser(): User | null {
 export function useUserName(): User['name'] | undefined {
   return useAccount((state) => state.user?.name);
 }
+
+export const useIsFrozen = () =>
+  useAccount(({ user }) => Boolean(user?.isFrozen));

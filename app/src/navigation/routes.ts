@@ -1,6 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Rupiah } from '@topup/contract';
 
+/** Refunded serials that go again as part of their batch. */
+export interface Retry {
+  batchId: string;
+  /** The batch's, where the shop has set one. */
+  sellPrice?: Rupiah;
+}
+
 export interface PurchaseParams {
   categoryCode: string;
   productCode: string;
@@ -9,6 +16,7 @@ export interface PurchaseParams {
   zoneId?: string;
   amount?: Rupiah;
   inquiryId?: string;
+  retry?: Retry;
 }
 
 export interface DestinationValues {
@@ -37,7 +45,9 @@ export type Routes = {
   Statement: undefined;
   History: undefined;
   Receipt: { transactionId: string };
-  SavedPrices: undefined;
+  Prices: undefined;
+  Unpaid: undefined;
+  DayClose: undefined;
   Shop: undefined;
   VoucherActivation: { categoryCode: string };
   VoucherSerials: { categoryCode: string; productCode: string };

@@ -78,8 +78,7 @@ function concludeWith(key: string, transactions: Transaction[]): void {
   // The key is dropped last, so that a kill part of the way loses nothing.
   markUnseen(transactions.map(({ id }) => [id, 'placed']));
   rememberTransactions(transactions);
-  rememberBatch(transactions);
-  rememberNewSale(transactions);
+  rememberNewSale(rememberBatch(transactions));
   noteBalanceChanged();
   dismissAttempt(key);
   attempt.onProgress?.({ state: 'placed', sale });

@@ -2,7 +2,7 @@ import { RECENT_SALES, SECOND_MS } from '@topup/contract';
 import type { Overview, Transaction } from '@topup/contract';
 import { fetchOverview } from '../services/api/account';
 import { toApiError } from '../services/api/toApiError';
-import { tallyBatch } from '../utils/batchTally';
+import { figuresOf, tallyBatch } from '../utils/batchTally';
 import { isPending } from '../utils/saleChanges';
 import { rememberUser } from './account';
 import { findPendingSales } from './pendingSales';
@@ -21,38 +21,37 @@ const knownPendingCount = () =>
   useTransactions.getState().open.filter(isPending).length;
 
 /** Open for the whole session: it brings what happens without this phone, such as a paid deposit or a correction. */
-export const overviewResource: Resource<Omit<Overview, 'user' | 'corrected'>> =
-  {
-    key: 'overview',
-    persist: true,
-    recheckAfterMs: (known) =>
-      known?.waitingDeposits.length === 0 &&
-      known.pendingCount <= knownPendingCount()
-        ? IDLE_RECHECK_MS
-        : WAITING_RECHECK_MS,
-    async load() {
-      const { user, corrected, ...activity } = await fetchOverview();
-      rememberUser(user);
-      rememberTransactions(activity.recent.map((sale) => sale.transaction));
-      rememberTransactions(corrected);
-      if (activity.pendingCount > knownPendingCount()) {
-        findPendingSales().catch(toApiError);
-      }
-      return activity;
-    },
-  };
+export const overviewResource: Resource<
+  Omit<Overview, 'user' | 'corrected' | 'answered'>
+> = {
+  key: 'overview',
+  persist: true,
+  recheckAfterMs: (known) =>
+    known?.waitingDeposits.length === 0 &&
+    known.pendingCount <= knownPendingCount()
+      ? IDLE_RECHECK_MS
+      : WAITING_RECHECK_MS,
+  async load() {
+    const { user, corrected, answered, ...activity } = await fetchOverview();
+    rememberUser(user);
+    rememberTransactions(activity.recent.map((sale) => sale.transaction));
+    rememberTransactions(corrected);
+    rememberTransactions(answered);
+    if (activity.pendingCount > knownPendingCount()) {
+      findPendingSales().catch(toApiError);
+    }
+    return activity;
+  },
+};
 
 /** Puts an order that was just placed, with all its serials, among Home's recent sales. */
 export function rememberNewSale(serials: Transaction[]): void {
   const tally = tallyBatch(serials);
   if (!tally) return;
   const transaction = tally.first;
-  const counts = {
-    pending: tally.pending.length,
-    success: tally.success.length,
-    refunded: tally.refunded.length,
-  };
-  const sale = { transaction, batch: transaction.batchId ? counts : null };
+  const sale = transaction.batchId
+    ? { transaction, ...figuresOf(tally) }
+    : { transaction, batch: null };
   void amendResource(overviewResource, (known) => ({
     ...known,
     recent: [

@@ -91,6 +91,17 @@ export async function amendResource<Data>(
   if (data !== undefined) setResource(resource, amend(data), turn);
 }
 
+/** Puts what we have just saved in a list, in place of the old. Null only removes. */
+export function replaceInResource<Item>(
+  resource: Resource<Item[]>,
+  isOld: (item: Item) => boolean,
+  saved: Item | null
+): void {
+  const others = peekResource(resource).data?.filter((item) => !isOld(item));
+  if (others) setResource(resource, saved ? [saved, ...others] : others);
+  else void loadResource(resource);
+}
+
 /** True from the start of a load until one succeeds. */
 export function isUnconfirmed({
   askedInTurn = 0,

@@ -1,5 +1,6 @@
 import { BATCH_MAX } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
+import { fetchTransaction } from '../services/api/transactions';
 import { serverNowMs } from '../services/serverClock';
 import { userStorage } from '../services/storage';
 import {
@@ -9,6 +10,7 @@ import {
   supersedes,
 } from '../utils/saleChanges';
 import { noteBalanceChanged } from './account';
+import type { Resource } from './resources';
 import { isUnseen, markUnseen, restoreUnseenSales } from './unseenSales';
 import { createUserStore } from './userStore';
 
@@ -85,6 +87,13 @@ export function rememberTransactions(incoming: readonly Transaction[]): void {
     userStorage.keep(STORAGE_KEY, kept);
   }
   if (hasNewStatus) noteBalanceChanged();
+}
+
+export function transactionResource(id: string): Resource<void> {
+  return {
+    key: `transaction:${id}`,
+    load: async () => rememberTransactions([await fetchTransaction(id)]),
+  };
 }
 
 export async function restoreTransactions(): Promise<void> {

@@ -30,6 +30,7 @@ export interface WatchedOrder extends OrderNames {
 
 /** A batch is told by the most urgent of its serials. */
 const URGENCY: Record<SaleKind, number> = {
+  answered: 10,
   reversed: 9,
   refunded: 8,
   chargedAgain: 7,

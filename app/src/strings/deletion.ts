@@ -7,7 +7,7 @@ export const deletionStrings = defineStrings({
     signedOut: 'You are signed out on every phone.',
     depositsCancelled: 'Waiting deposits are cancelled. Do not pay them.',
     erased:
-      'Your name, number and what you bought for whom are erased within 30 days. Amounts are kept for accounting, without your name.',
+      'Your name, number, prices, customers, reports and what you bought for whom are erased within 30 days. Amounts are kept for accounting, without your name.',
     balanceLeft: (balance: string) => `You still have ${balance}`,
     balanceLeftHelp: `Spend it first, or claim it from support with the reference that we show you next. We pay within ${PAYOUT_DAYS} days.`,
     acknowledge: (balance: string) =>
@@ -37,7 +37,7 @@ export const deletionStrings = defineStrings({
     signedOut: 'Anda dikeluarkan dari semua HP.',
     depositsCancelled: 'Deposit yang menunggu dibatalkan. Jangan dibayar.',
     erased:
-      'Nama, nomor, dan tujuan pembelian Anda dihapus dalam 30 hari. Nominalnya disimpan untuk pembukuan, tanpa nama Anda.',
+      'Nama, nomor, harga jual, data pelanggan, laporan, dan tujuan pembelian Anda dihapus dalam 30 hari. Nominalnya disimpan untuk pembukuan, tanpa nama Anda.',
     balanceLeft: (balance) => `Saldo Anda masih ${balance}`,
     balanceLeftHelp: `Habiskan dulu, atau klaim ke layanan pelanggan dengan nomor referensi yang akan kami tampilkan. Kami bayar dalam ${PAYOUT_DAYS} hari.`,
     acknowledge: (balance) =>

@@ -3,7 +3,7 @@ import { defineStrings } from './defineStrings';
 export const historyStrings = defineStrings({
   en: {
     title: 'History',
-    search: 'Search number or SN',
+    search: 'Number, name, SN or ref.',
     filters: 'Filters',
     dates: 'Dates',
     periods: {
@@ -42,7 +42,7 @@ export const historyStrings = defineStrings({
   },
   id: {
     title: 'Riwayat',
-    search: 'Cari nomor atau SN',
+    search: 'Nomor, nama, SN, referensi',
     filters: 'Filter',
     dates: 'Tanggal',
     periods: {

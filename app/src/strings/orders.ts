@@ -18,8 +18,11 @@ export const orderStrings = defineStrings({
     priceChanged: (before: string, now: string) =>
       `The price has changed from ${before} to ${now}.`,
     acceptPrice: 'Accept the new price',
-    belowCost: (saved: string) =>
-      `Your saved selling price, ${saved}, is now below what this costs you.`,
+    costMoved: (isUp: boolean, by: string) =>
+      `This has gone ${isUp ? 'up' : 'down'} by ${by}.`,
+    enterPinOnly: 'Enter your PIN to pay',
+    newSale: 'New order',
+    refundedInFull: 'It is refunded in full.',
     buyAgainTitle: 'Buy this again?',
     buyAgainHelp:
       'You have just bought this product for the same destination. Buying again charges you again.',
@@ -83,8 +86,10 @@ export const orderStrings = defineStrings({
     priceChanged: (before, now) =>
       `Harga berubah dari ${before} menjadi ${now}.`,
     acceptPrice: 'Setujui harga baru',
-    belowCost: (saved) =>
-      `Harga jual tersimpan Anda, ${saved}, kini di bawah modal.`,
+    costMoved: (isUp, by) => `Harganya ${isUp ? 'naik' : 'turun'} ${by}.`,
+    enterPinOnly: 'Masukkan PIN untuk membayar',
+    newSale: 'Transaksi baru',
+    refundedInFull: 'Saldo dikembalikan penuh.',
     buyAgainTitle: 'Beli lagi?',
     buyAgainHelp:
       'Anda baru saja membeli produk ini untuk tujuan yang sama. Jika beli lagi, saldo terpotong lagi.',

@@ -25,8 +25,6 @@ export const productStrings = defineStrings({
     typeNumber: 'Enter a number',
     typeNumberHelp:
       'Its operator’s products will appear. You can also pick the operator yourself.',
-    chooseProvider: 'Choose a provider',
-    chooseProviderHelp: 'Its products will appear here.',
     sharedPrefix: (operators: string[]) =>
       `This number may be ${operators.join(' or ')}. Check with its owner.`,
     otherOperator: (detected: string, chosen: string) =>
@@ -63,8 +61,6 @@ export const productStrings = defineStrings({
     typeNumber: 'Masukkan nomor',
     typeNumberHelp:
       'Produk operatornya akan muncul. Anda juga bisa memilih operator sendiri.',
-    chooseProvider: 'Pilih penyedia',
-    chooseProviderHelp: 'Produknya akan muncul di sini.',
     sharedPrefix: (operators) =>
       `Nomor ini bisa ${operators.join(' atau ')}. Pastikan ke pemiliknya.`,
     otherOperator: (detected, chosen) =>

@@ -19,6 +19,7 @@ export const watchlistStrings = defineStrings({
       chargedAgain: 'Delivered after all: charged again',
       newSn: 'Order has a new SN or code',
       corrected: 'Staff corrected this order',
+      answered: 'Staff answered your report',
     },
     checkingHelp:
       'No answer came back, so we are finding out whether it was placed. Please do not buy it again yet.',
@@ -50,6 +51,7 @@ export const watchlistStrings = defineStrings({
       chargedAgain: 'Ternyata berhasil, ditagih lagi',
       newSn: 'Ada SN atau kode baru',
       corrected: 'Pesanan dikoreksi petugas',
+      answered: 'Petugas menjawab laporan Anda',
     },
     checkingHelp:
       'Belum ada jawaban, jadi kami memastikan apakah pesanan masuk. Jangan beli lagi dulu.',

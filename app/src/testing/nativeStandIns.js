@@ -41,7 +41,7 @@ jest.mock('@react-native-clipboard/clipboard', () => ({
 }));
 
 jest.mock('react-native-share', () => ({
-  open: async ({ message }) => mockPhone.shared.push(message),
+  open: async ({ message, url }) => mockPhone.shared.push(message ?? url),
 }));
 
 jest.mock(

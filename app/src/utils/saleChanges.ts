@@ -9,6 +9,7 @@ export type Standing =
  * or a correction, the sale's own standing tells the rest.
  */
 export const NEWS = [
+  'answered',
   'changed',
   'placed',
   'corrected',
@@ -59,6 +60,9 @@ export const isNewlyCorrected = ({ correctedAt }: Transaction, nowMs: number) =>
 const hasCodeForCustomer = ({ sn, token, snIsRedeemable }: Transaction) =>
   token !== null || (snIsRedeemable && sn !== null);
 
+const answersTo = ({ problems = [] }: Transaction) =>
+  problems.filter(({ answer }) => answer).length;
+
 function correctionOf(before: Transaction, after: Transaction): News {
   if (after.status === 'refunded' || isPending(before)) return 'corrected';
   return before.status === 'refunded' ? 'chargedAgain' : 'newSn';
@@ -81,5 +85,6 @@ export function newsOf(
     after.updatedAt !== before.updatedAt &&
     hasCodeForCustomer(after) &&
     !hasCodeForCustomer(before);
-  return !isExpected || bringsCode ? 'changed' : undefined;
+  if (!isExpected || bringsCode) return 'changed';
+  return answersTo(after) > answersTo(before) ? 'answered' : undefined;
 }

@@ -11,9 +11,10 @@ interface ButtonRowProps {
 export function ButtonRow({ children }: ButtonRowProps) {
   return (
     <View style={styles.row}>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
-      ))}
+      {Children.map(
+        children,
+        (button) => button && <View style={styles.cell}>{button}</View>
+      )}
     </View>
   );
 }

@@ -18,6 +18,8 @@ interface DialogProps {
   /** Focus a field here: inside a dialog, `autoFocus` raises no keyboard on Android. */
   onShow?: () => void;
   visible?: boolean;
+  /** Its request is under way and can't be called back, so the back gesture waits. */
+  isBusy?: boolean;
   children?: ReactNode;
   /** Buttons, which stay in view while the rest scrolls. */
   actions?: ReactNode;
@@ -29,6 +31,7 @@ export function Dialog({
   onClose,
   onShow,
   visible = true,
+  isBusy = false,
   children,
   actions,
 }: DialogProps) {
@@ -45,7 +48,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => isBusy || onClose()}
       onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

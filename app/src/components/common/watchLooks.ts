@@ -15,5 +15,6 @@ export const WATCH_LOOKS: Record<WatchKind, { tone: Tone; icon: IconName }> = {
   reversed: STATUS_LOOKS.refunded,
   chargedAgain: { tone: 'pending', icon: 'edit' },
   newSn: { tone: 'pending', icon: 'edit' },
+  answered: { tone: 'accent', icon: 'message' },
   corrected: { tone: 'pending', icon: 'edit' },
 };

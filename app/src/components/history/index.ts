@@ -1,8 +1,10 @@
 export { FilterBar } from './components/FilterBar';
 export { HistoryRow } from './components/HistoryRow';
 export { NoHistory } from './components/NoHistory';
+export { PeriodChip } from './components/PeriodChip';
 export { Totals } from './components/Totals';
 export { useHistory } from './hooks/useHistory';
 export { useSalesReport } from './hooks/useSalesReport';
 export { useToday } from './hooks/useToday';
-export { NO_FILTER, daysOf, orToday } from './utils/historyFilter';
+export { NO_FILTER, PERIODS, daysOf, orToday } from './utils/historyFilter';
+export type { Period } from './utils/historyFilter';

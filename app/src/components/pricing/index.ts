@@ -1,5 +1,8 @@
-export { RemovePriceDialog } from './components/RemovePriceDialog';
-export { SavedPriceRow } from './components/SavedPriceRow';
+export { HideCosts } from './components/HideCosts';
+export { ProductPriceDialog } from './components/ProductPriceDialog';
+export { ProductPriceRow } from './components/ProductPriceRow';
+export { Rules } from './components/Rules';
 export { SellingPriceControl } from './components/SellingPriceControl';
 export { SellingPriceDialog } from './components/SellingPriceDialog';
-export { useSavedPrices } from './hooks/useSavedPrices';
+export { usePricedProducts } from './hooks/usePricedProducts';
+export type { PricedProduct } from './hooks/usePricedProducts';

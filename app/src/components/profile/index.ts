@@ -5,6 +5,7 @@ export { LanguagePicker } from './components/LanguagePicker';
 export { NewPinPage } from './components/NewPinPage';
 export { PinChanged } from './components/PinChanged';
 export { PinResetForm } from './components/PinResetForm';
+export { SellerLinks } from './components/SellerLinks';
 export { SignOut } from './components/SignOut';
 export { SupportContact } from './components/SupportContact';
 export { useDeleteAccount } from './hooks/useDeleteAccount';

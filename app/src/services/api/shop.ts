@@ -1,9 +1,11 @@
 import type {
   AccountChanges,
   DateRange,
+  ProductList,
   Rupiah,
   SalesReport,
   SavedPrice,
+  SellingRule,
   Transaction,
   TransactionList,
   User,
@@ -12,6 +14,9 @@ import { callApi } from './client';
 
 const savedPricePath = (productCode: string) =>
   `/selling-prices/${encodeURIComponent(productCode)}`;
+
+const rulePath = (scope: string) =>
+  `/selling-rules/${encodeURIComponent(scope)}`;
 
 export const setSalePrice = (id: string, sellPrice: Rupiah) =>
   callApi<Transaction>({
@@ -31,7 +36,7 @@ export const fetchSavedPrices = () =>
   callApi<{ items: SavedPrice[] }>({ path: '/selling-prices' });
 
 export const savePrice = (productCode: string, sellPrice: Rupiah) =>
-  callApi({
+  callApi<SavedPrice>({
     method: 'PUT',
     path: savedPricePath(productCode),
     body: { sellPrice },
@@ -39,6 +44,18 @@ export const savePrice = (productCode: string, sellPrice: Rupiah) =>
 
 export const removeSavedPrice = (productCode: string) =>
   callApi({ method: 'DELETE', path: savedPricePath(productCode) });
+
+export const fetchRules = () =>
+  callApi<{ items: SellingRule[] }>({ path: '/selling-rules' });
+
+export const saveRule = ({ scope, ...body }: SellingRule) =>
+  callApi<SellingRule>({ method: 'PUT', path: rulePath(scope), body });
+
+export const removeRule = (scope: string) =>
+  callApi({ method: 'DELETE', path: rulePath(scope) });
+
+export const findProducts = (q: string) =>
+  callApi<ProductList>({ path: '/products', query: { q } });
 
 export const fetchSalesReport = (query: DateRange) =>
   callApi<SalesReport>({ path: '/reports/sales', query });

@@ -1,4 +1,5 @@
 import type {
+  ListedSale,
   Page,
   Transaction,
   TransactionList,
@@ -10,7 +11,7 @@ export const fetchTransaction = (id: string) =>
   callApi<Transaction>({ path: `/transactions/${id}` });
 
 export const fetchTransactions = (query: TransactionQuery) =>
-  callApi<Page<Transaction>>({ path: '/transactions', query });
+  callApi<Page<ListedSale>>({ path: '/transactions', query });
 
 export const fetchBatch = (id: string) =>
   callApi<TransactionList>({ path: `/batches/${id}` });

@@ -1,4 +1,5 @@
 import {
+  categoryText,
   destinationRule,
   normaliseDestination,
   parseDestination,
@@ -10,12 +11,12 @@ import { Keyboard } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useHasPassed } from '../../../hooks/useServerTime';
+import { useQuote } from '../../../hooks/useShop';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { commonStrings } from '../../../strings/common';
 import { productStrings } from '../../../strings/products';
-import { categoryText } from '../../../utils/categories';
 import { Button, Dialog, FormField, Notice, Screen } from '../../common';
 import {
   INPUT_MODES,
@@ -59,6 +60,7 @@ export function BillCheck({
   // A bill is only ever shown under the number it belongs to.
   const inquiry =
     lastInquiry?.customerId === customerId ? lastInquiry : undefined;
+  const quote = useQuote(biller, inquiry?.total ?? 0, 'bill');
   const hasExpired = useHasPassed(inquiry?.expiresAt);
   const [isAskingAgain, setIsAskingAgain] = useState(false);
   const {
@@ -109,7 +111,7 @@ export function BillCheck({
         <Button
           label={
             inquiry
-              ? strings.pay(format.rupiah(inquiry.total))
+              ? strings.pay(quote.write(quote.sellPrice))
               : strings.checkBill
           }
           busy={isRunning}
@@ -146,7 +148,9 @@ export function BillCheck({
       )}
       <InquiryFailure error={error} />
       {isSlow && <StillAskingBiller />}
-      {inquiry && <InquiryCard inquiry={inquiry} hasExpired={hasExpired} />}
+      {inquiry && (
+        <InquiryCard inquiry={inquiry} quote={quote} hasExpired={hasExpired} />
+      )}
       <Dialog
         visible={isAskingAgain}
         title={strings.expired}

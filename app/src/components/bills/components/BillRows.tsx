@@ -1,4 +1,4 @@
-import type { Bill } from '@topup/contract';
+import type { Bill, Rupiah } from '@topup/contract';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
@@ -8,12 +8,15 @@ import { readablePeriods } from '../utils/periods';
 
 interface BillRowsProps {
   bill: Bill;
+  /** What is shown as paid, if not the bill's total. The shop's fee is then part of the admin fee, as on the receipt. */
+  total?: Rupiah;
 }
 
 /** The amount, penalty and admin fee add up to the bill's total. */
-export function BillRows({ bill }: BillRowsProps) {
+export function BillRows({ bill, total = bill.total }: BillRowsProps) {
   const strings = useStrings(billStrings);
   const { rupiah, language } = useFormat();
+  const adminFee = bill.adminFee + total - bill.total;
   return (
     <>
       <DetailRow
@@ -30,7 +33,9 @@ export function BillRows({ bill }: BillRowsProps) {
       {bill.penalty > 0 && (
         <DetailRow label={strings.penalty} value={rupiah(bill.penalty)} />
       )}
-      <DetailRow label={strings.adminFee} value={rupiah(bill.adminFee)} />
+      {adminFee >= 0 && (
+        <DetailRow label={strings.adminFee} value={rupiah(adminFee)} />
+      )}
     </>
   );
 }

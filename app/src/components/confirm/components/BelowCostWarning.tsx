@@ -1,27 +1,17 @@
-import type { Product } from '@topup/contract';
-import { useFormat } from '../../../hooks/useFormat';
+import type { Quote } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
-import { orderStrings } from '../../../strings/orders';
+import { pricingStrings } from '../../../strings/pricing';
 import { Notice } from '../../common';
-import { useSavedPrices } from '../../pricing';
 
 interface BelowCostWarningProps {
-  product: Product;
+  quote: Quote;
 }
 
-export function BelowCostWarning({ product }: BelowCostWarningProps) {
-  const strings = useStrings(orderStrings);
-  const { rupiah } = useFormat();
-  const saved = useSavedPrices().data?.find(
-    ({ productCode }) => productCode === product.code
-  );
-  if (!saved || saved.isFee || saved.sellPrice >= product.basePrice)
-    return null;
-  return (
-    <Notice
-      tone="pending"
-      icon="tag"
-      message={strings.belowCost(rupiah(saved.sellPrice))}
-    />
-  );
+export function BelowCostWarning({ quote }: BelowCostWarningProps) {
+  const strings = useStrings(pricingStrings);
+  if (!quote.isUnprofitable) return null;
+  const message = quote.areCostsHidden
+    ? strings.checkPrice
+    : strings.unprofitable(quote.write(quote.sellPrice));
+  return <Notice tone="pending" icon="tag" message={message} />;
 }

@@ -1,13 +1,17 @@
-import { destinationRule, detectOperators } from '@topup/contract';
+import {
+  categoryText,
+  destinationRule,
+  detectOperators,
+} from '@topup/contract';
 import { useBalance } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
 import { orderStrings } from '../../../strings/orders';
-import { categoryText } from '../../../utils/categories';
 import { Notice, Screen } from '../../common';
 import { OperatorWarning, OwnerNotice, useOwner } from '../../products';
 import { useFreshUser } from '../../profile';
 import { usePlaceOrder } from '../hooks/usePlaceOrder';
+import { usePurchaseQuote } from '../hooks/usePurchaseQuote';
 import { mayRepeat, soleDestination, totalOf } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
 import { BelowCostWarning } from './BelowCostWarning';
@@ -35,6 +39,7 @@ export function Checkout({ purchase }: CheckoutProps) {
   const { notice } = categoryText(category, useFormat().language);
   const owner = useOwner(category, product.operator, soleDestination(purchase));
   const ordering = usePlaceOrder(purchase);
+  const quote = usePurchaseQuote(purchase);
   const balance = useBalance();
   useFreshUser();
 
@@ -67,10 +72,11 @@ export function Checkout({ purchase }: CheckoutProps) {
       {owner.state !== 'found' && owner.state !== 'unknown' && (
         <OwnerNotice owner={owner} />
       )}
-      <BelowCostWarning product={product} />
+      <BelowCostWarning quote={quote} />
       <PurchaseSummary
         purchase={purchase}
         owner={owner}
+        quote={quote}
         balanceAfter={balanceAfter}
       />
       {notice !== '' && <Notice message={notice} />}

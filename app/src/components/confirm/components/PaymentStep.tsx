@@ -5,6 +5,7 @@ import { useIsBalanceStale } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useHasPassed } from '../../../hooks/useServerTime';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { useWatchlist } from '../../../hooks/useWatchlist';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -53,6 +54,7 @@ export function PaymentStep({
   const { titles } = useStrings(watchlistStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
+  const areCostsHidden = useAreCostsHidden();
   const isBalanceStale = useIsBalanceStale();
   const minutesLeft = usePinLockMinutes();
   const unavailability = useUnavailability(product);
@@ -122,10 +124,17 @@ export function PaymentStep({
         <Notice
           tone="pending"
           icon="tag"
-          message={strings.priceChanged(
-            format.rupiah(agreedPrice),
-            format.rupiah(price)
-          )}
+          message={
+            areCostsHidden
+              ? strings.costMoved(
+                  price > agreedPrice,
+                  format.rupiah(Math.abs(price - agreedPrice))
+                )
+              : strings.priceChanged(
+                  format.rupiah(agreedPrice),
+                  format.rupiah(price)
+                )
+          }
         />
         <Button
           label={strings.acceptPrice}
@@ -163,13 +172,12 @@ export function PaymentStep({
     refusal && !isOutdated && !EXPLAINED_ELSEWHERE.includes(refusal.code)
       ? format.error(refusal)
       : undefined;
+  const request = areCostsHidden
+    ? strings.enterPinOnly
+    : strings.enterPin(format.rupiah(totalOf(purchase)));
   return (
     <PinPad
-      label={
-        isOffline
-          ? strings.needsConnection
-          : strings.enterPin(format.rupiah(totalOf(purchase)))
-      }
+      label={isOffline ? strings.needsConnection : request}
       error={state === 'notCharged' ? titles.notCharged : refusalMessage}
       disabled={isOffline || owner.state === 'checking'}
       onComplete={ordering.place}

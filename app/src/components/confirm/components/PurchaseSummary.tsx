@@ -2,9 +2,11 @@ import type { Rupiah } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsScreenShort } from '../../../hooks/useIsScreenShort';
+import type { Quote } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { orderStrings } from '../../../strings/orders';
+import { pricingStrings } from '../../../strings/pricing';
 import { productStrings } from '../../../strings/products';
 import { spacing } from '../../../theme';
 import { destinationWithZone } from '../../../utils/destinations';
@@ -19,12 +21,13 @@ import {
 } from '../../common';
 import { packageSummary } from '../../packages';
 import type { Owner } from '../../products';
-import { priceEach, soleDestination, totalOf } from '../utils/purchase';
+import { soleDestination, totalOf } from '../utils/purchase';
 import type { Purchase } from '../utils/purchase';
 
 interface PurchaseSummaryProps {
   purchase: Purchase;
   owner: Owner;
+  quote: Quote;
   /** Negative for a shortfall; undefined when it cannot be told. */
   balanceAfter: Rupiah | undefined;
 }
@@ -32,11 +35,13 @@ interface PurchaseSummaryProps {
 export function PurchaseSummary({
   purchase,
   owner,
+  quote,
   balanceAfter,
 }: PurchaseSummaryProps) {
   const { category, product, destinations, zoneId, amount, inquiry } = purchase;
   const strings = useStrings(orderStrings);
   const products = useStrings(productStrings);
+  const pricing = useStrings(pricingStrings);
   const bill = useStrings(billStrings);
   const { rupiah, language } = useFormat();
   const isShort = useIsScreenShort();
@@ -73,14 +78,17 @@ export function PurchaseSummary({
           <DetailRow label={strings.vouchers} value={destinations.length} />
           <DetailRow
             label={strings.priceEach}
-            value={rupiah(priceEach(purchase))}
+            value={quote.write(quote.sellPrice)}
           />
         </>
       )}
       {amount !== undefined && (
         <>
           <DetailRow label={products.amount} value={rupiah(amount)} />
-          <DetailRow label={products.fee} value={rupiah(product.basePrice)} />
+          <DetailRow
+            label={products.fee}
+            value={quote.write(quote.sellPrice - amount)}
+          />
         </>
       )}
       <DetailRow
@@ -88,9 +96,12 @@ export function PurchaseSummary({
         label={
           destination && !inquiry && !amount ? strings.price : strings.total
         }
-        value={rupiah(totalOf(purchase))}
+        value={quote.write(quote.sellPrice * destinations.length)}
       />
-      {balanceAfter !== undefined && (
+      {quote.showsCostApart && (
+        <DetailRow label={pricing.yourCost} value={rupiah(totalOf(purchase))} />
+      )}
+      {balanceAfter !== undefined && !quote.areCostsHidden && (
         <DetailRow
           label={balanceAfter < 0 ? strings.shortBy : strings.balanceAfter}
           value={rupiah(Math.abs(balanceAfter))}

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { overHome } from '../../../navigation/overHome';
 import { placedOrderRoute } from '../../../navigation/placedOrderRoute';
 import type { ApiError } from '../../../services/api/ApiError';
 import { noteBalanceChanged, notePinLocked } from '../../../stores/account';
@@ -43,14 +44,7 @@ export function usePlaceOrder(purchase: Purchase) {
     if (hasFailed(progress)) dismissAttempt(key);
     if (progress?.state !== 'placed') return;
     // Going back from the result leads Home, never to a PIN pad for the same order.
-    const home = {
-      name: 'Home',
-      key: navigation.getState()?.routes[0]?.key,
-    } as const;
-    navigation.reset({
-      index: 1,
-      routes: [home, placedOrderRoute(progress.sale)],
-    });
+    navigation.reset(overHome(navigation, placedOrderRoute(progress.sale)));
   }, [isFocused, key, navigation, progress]);
 
   function follow(next: Progress) {

@@ -8,6 +8,7 @@ import type {
   Rupiah,
 } from '@topup/contract';
 import type { WatchedOrder } from '../../../hooks/useWatchlist';
+import type { Retry } from '../../../navigation/routes';
 import { mayBeSameOrder, nameOrder } from '../../../utils/orderNames';
 
 export interface Purchase {
@@ -17,6 +18,7 @@ export interface Purchase {
   zoneId?: string;
   amount?: Rupiah;
   inquiry?: BillInquiry;
+  retry?: Retry;
 }
 
 export function priceEach({ product, amount = 0, inquiry }: Purchase): Rupiah {
@@ -49,8 +51,11 @@ export function namesOf({ product, destinations, zoneId, amount }: Purchase) {
 
 /** Whether the user may have paid for this already without knowing it. */
 export function mayRepeat(purchase: Purchase, order: WatchedOrder): boolean {
-  const isRefunded = order.kind === 'refunded' || order.kind === 'reversed';
-  const isChargedUnseen = order.isNews && order.sales.length > 0 && !isRefunded;
+  const tellsOfCharge = !['refunded', 'reversed', 'answered'].includes(
+    order.kind
+  );
+  const isChargedUnseen =
+    order.isNews && order.sales.length > 0 && tellsOfCharge;
   return (
     (order.isInDoubt || isChargedUnseen) &&
     mayBeSameOrder(order, namesOf(purchase))
@@ -62,14 +67,14 @@ export function toOrder(
   pin: string,
   repeatOf?: string
 ): OrderRequest | BatchRequest {
-  const { product, destinations, zoneId, amount, inquiry } = purchase;
+  const { product, destinations, zoneId, amount, inquiry, retry } = purchase;
   const shared = {
     productCode: product.code,
     expectedPrice: priceEach(purchase),
     pin,
   };
   const destination = soleDestination(purchase);
-  return destination
+  return destination && !retry
     ? {
         ...shared,
         destination,
@@ -78,5 +83,5 @@ export function toOrder(
         inquiryId: inquiry?.id,
         repeatOf,
       }
-    : { ...shared, destinations };
+    : { ...shared, destinations, retryOf: retry?.batchId };
 }

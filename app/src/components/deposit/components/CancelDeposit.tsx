@@ -31,6 +31,7 @@ export function CancelDeposit({ deposit }: CancelDepositProps) {
       />
       <Dialog
         visible={isAsking}
+        isBusy={cancel.isRunning}
         title={strings.cancelTitle}
         message={strings.cancelHelp}
         onClose={close}

@@ -1,17 +1,15 @@
+import { categoryText } from '@topup/contract';
 import { useState } from 'react';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { historyStrings } from '../../../strings/history';
-import { categoryText } from '../../../utils/categories';
-import { Chip, ChipRow, RadioRow } from '../../common';
-import { usePeriodName } from '../hooks/usePeriodName';
+import { Chip, ChipRow, OptionsDialog } from '../../common';
+import type { Option } from '../../common';
 import { PERIODS } from '../utils/historyFilter';
-import type { HistoryFilter, Period } from '../utils/historyFilter';
-import { DaysDialog } from './DaysDialog';
-import { OptionsDialog } from './OptionsDialog';
-import type { Option } from './OptionsDialog';
+import type { HistoryFilter } from '../utils/historyFilter';
+import { PeriodChip } from './PeriodChip';
 
 interface FilterBarProps {
   filter: HistoryFilter;
@@ -22,9 +20,8 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
   const common = useStrings(commonStrings);
   const strings = useStrings(historyStrings);
   const language = useLanguage();
-  const periodName = usePeriodName(filter.period);
   const catalogue = useCatalogue().data;
-  const [open, setOpen] = useState<keyof HistoryFilter | 'days'>();
+  const [open, setOpen] = useState<'status' | 'category'>();
 
   const statuses: Option<HistoryFilter['status']>[] = [
     { value: undefined, label: strings.allStatuses },
@@ -51,11 +48,10 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
   return (
     <>
       <ChipRow label={strings.filters}>
-        <Chip
-          opensMenu
-          label={filter.period === 'all' ? strings.dates : periodName}
-          selected={filter.period !== 'all'}
-          onPress={() => setOpen('period')}
+        <PeriodChip
+          periods={PERIODS}
+          period={filter.period}
+          onChange={(period) => choose({ period })}
         />
         <Chip
           opensMenu
@@ -70,31 +66,6 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
           onPress={() => setOpen('category')}
         />
       </ChipRow>
-      {open === 'period' && (
-        <OptionsDialog<Period>
-          title={strings.dates}
-          options={PERIODS.map((value) => ({
-            value,
-            label: strings.periods[value],
-          }))}
-          value={filter.period}
-          onChoose={(period) => choose({ period })}
-          onClose={close}
-        >
-          <RadioRow
-            title={strings.chooseDates}
-            isChosen={typeof filter.period !== 'string'}
-            onPress={() => setOpen('days')}
-          />
-        </OptionsDialog>
-      )}
-      {open === 'days' && (
-        <DaysDialog
-          period={filter.period}
-          onChoose={(period) => choose({ period })}
-          onClose={close}
-        />
-      )}
       {open === 'status' && (
         <OptionsDialog
           title={strings.status}

@@ -1,21 +1,25 @@
-import type { Transaction } from '@topup/contract';
+import type { ListedSale } from '@topup/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
-import { Text, TransactionRow } from '../../common';
+import { BatchRow, Text, TransactionRow } from '../../common';
 
 interface HistoryRowProps {
-  transaction: Transaction;
+  transaction: ListedSale;
+  /** A serial then stands for its batch. */
+  isGrouped: boolean;
   startsDay: boolean;
 }
 
 export const HistoryRow = memo(function DatedRow({
   transaction,
+  isGrouped,
   startsDay,
 }: HistoryRowProps) {
   const language = useLanguage();
+  const { batchId, batch, batchSales } = transaction;
   return (
     <View>
       {startsDay && (
@@ -29,7 +33,11 @@ export const HistoryRow = memo(function DatedRow({
           {formatDay(transaction.createdAt, language)}
         </Text>
       )}
-      <TransactionRow transaction={transaction} />
+      {isGrouped && batchId ? (
+        <BatchRow {...{ batchId, transaction, batch, batchSales }} />
+      ) : (
+        <TransactionRow transaction={transaction} />
+      )}
     </View>
   );
 });

@@ -3,6 +3,7 @@ import type { SalesReport } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ResourceView } from '../../../hooks/useResource';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { historyStrings } from '../../../strings/history';
 import { spacing } from '../../../theme';
@@ -24,6 +25,7 @@ export function Totals({
 }: TotalsProps) {
   const strings = useStrings(historyStrings);
   const format = useFormat();
+  const areCostsHidden = useAreCostsHidden();
   const periodName = usePeriodName(filter.period);
 
   const note = (text: string) => (
@@ -59,14 +61,20 @@ export function Totals({
         </Text>
       </View>
       <View style={styles.row}>
-        {figures.map(([label, amount, color]) => (
-          <View key={label}>
-            {note(label)}
-            <Text size="small" font="bold" color={isUpdating ? 'muted' : color}>
-              {format.rupiah(amount)}
-            </Text>
-          </View>
-        ))}
+        {figures
+          .filter(([label]) => !areCostsHidden || label === strings.sales)
+          .map(([label, amount, color]) => (
+            <View key={label}>
+              {note(label)}
+              <Text
+                size="small"
+                font="bold"
+                color={isUpdating ? 'muted' : color}
+              >
+                {format.rupiah(amount)}
+              </Text>
+            </View>
+          ))}
       </View>
       {filter.category ? note(strings.totalsIgnoreFilters) : null}
       {error && note(strings.totalsOutdated)}

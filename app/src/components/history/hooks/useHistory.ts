@@ -1,14 +1,27 @@
-import type { Transaction, TransactionQuery } from '@topup/contract';
+import type {
+  ListedSale,
+  Transaction,
+  TransactionQuery,
+} from '@topup/contract';
 import { useShallow } from 'zustand/react/shallow';
 import { usePagedList } from '../../../hooks/usePagedList';
 import type { PagedListView } from '../../../hooks/usePagedList';
+import { useKnown } from '../../../hooks/useResource';
 import { fetchTransactions } from '../../../services/api/transactions';
+import { namesResource } from '../../../stores/shop';
 import {
   newestFirst,
   rememberTransactions,
   useTransactions,
 } from '../../../stores/transactions';
-import { keptSalesMatching } from '../utils/keptSales';
+import { keptSalesMatching, oncePerBatch } from '../utils/keptSales';
+
+function withoutFigures(listed: ListedSale): Transaction {
+  const sale = { ...listed };
+  delete sale.batch;
+  delete sale.batchSales;
+  return sale;
+}
 
 /**
  * The sales kept on the phone stand in when the server does not answer, and
@@ -19,8 +32,12 @@ export function useHistory(query: TransactionQuery) {
   const answered = usePagedList({
     key: `history:${JSON.stringify(query)}`,
     async loadPage(cursor) {
-      const page = await fetchTransactions({ ...query, cursor });
-      rememberTransactions(page.items);
+      const page = await fetchTransactions({
+        ...query,
+        cursor,
+        batches: 'grouped',
+      });
+      rememberTransactions(page.items.map(withoutFigures));
       return page;
     },
   });
@@ -29,20 +46,31 @@ export function useHistory(query: TransactionQuery) {
   const needsKept =
     answered.error !== undefined || (!isFiltered && !answered.items);
   const newestListed = needsKept ? undefined : answered.items?.[0];
+  const names = useKnown(namesResource, (all) => all);
   const kept = useTransactions(
     useShallow(({ byId }) => {
       const unlisted = [...byId.values()].filter((sale) =>
         newestListed ? newestFirst(sale, newestListed) < 0 : needsKept
       );
-      return keptSalesMatching(unlisted, query).sort(newestFirst);
+      const matching = keptSalesMatching(unlisted, query, names).sort(
+        newestFirst
+      );
+      return query.q
+        ? matching
+        : oncePerBatch(matching, needsKept ? [] : answered.items);
     })
   );
   // A listed sale leaves as soon as it no longer has the status that was asked for.
   const listed = useTransactions(
-    useShallow(({ byId }) => {
-      const latest = answered.items?.map((sale) => byId.get(sale.id) ?? sale);
-      return latest && keptSalesMatching(latest, { status: query.status });
-    })
+    useShallow(({ byId }) =>
+      answered.items?.flatMap((sale) =>
+        sale.batch
+          ? sale
+          : keptSalesMatching([byId.get(sale.id) ?? sale], {
+              status: query.status,
+            })
+      )
+    )
   );
   if (kept.length === 0) {
     return {
@@ -52,7 +80,7 @@ export function useHistory(query: TransactionQuery) {
     };
   }
 
-  const list: PagedListView<Transaction> = needsKept
+  const list: PagedListView<ListedSale> = needsKept
     ? { ...answered, items: kept, hasMore: false }
     : { ...answered, items: kept.concat(listed ?? []) };
   return { list, isFiltered, isPartial: isFiltered && needsKept };

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { categoryText } from '@topup/contract';
 import type { Category } from '@topup/contract';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { categoryRoute } from '../../../navigation/categoryRoute';
 import { sizes, spacing } from '../../../theme';
-import { categoryText } from '../../../utils/categories';
 import { IconTile, Text, Touchable, categoryIcon } from '../../common';
 
 interface CategoryGridProps {

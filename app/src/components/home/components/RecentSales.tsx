@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../hooks/useStrings';
 import { homeStrings } from '../../../strings/home';
 import { spacing } from '../../../theme';
-import { Button, SectionTitle, TransactionRow } from '../../common';
+import { BatchRow, Button, SectionTitle, TransactionRow } from '../../common';
 import { NoTransactions } from './NoTransactions';
 
 interface RecentSalesProps {
@@ -36,9 +36,14 @@ export function RecentSales({ sales }: RecentSalesProps) {
           />
         }
       />
-      {sales.map((sale) => (
-        <TransactionRow key={sale.transaction.id} {...sale} />
-      ))}
+      {sales.map((sale) => {
+        const { id, batchId } = sale.transaction;
+        return batchId ? (
+          <BatchRow key={id} batchId={batchId} {...sale} />
+        ) : (
+          <TransactionRow key={id} transaction={sale.transaction} />
+        );
+      })}
     </View>
   );
 }

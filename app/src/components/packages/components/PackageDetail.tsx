@@ -1,5 +1,5 @@
 import { groupThousands } from '@topup/contract';
-import type { Product } from '@topup/contract';
+import type { Product, Rupiah } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStrings } from '../../../hooks/useStrings';
@@ -11,10 +11,12 @@ import { packageSummary } from '../utils/packageSummary';
 
 interface PackageDetailProps {
   product: Product;
+  /** The one that the row shows. */
+  price: Rupiah;
 }
 
 /** The same four columns on every row, so that packages compare down the list. */
-export function PackageDetail({ product }: PackageDetailProps) {
+export function PackageDetail({ product, price }: PackageDetailProps) {
   const strings = useStrings(packageStrings);
   const { language, rupiah } = useFormat();
   const held = product.callPackage;
@@ -26,7 +28,7 @@ export function PackageDetail({ product }: PackageDetailProps) {
     [strings.sms, held.smsCount],
     [strings.dayUnit(held.validityDays), held.validityDays],
   ] as const;
-  const perMinute = pricePerMinute(product);
+  const perMinute = pricePerMinute({ ...product, basePrice: price });
 
   return (
     <View style={styles.detail}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { pricingStrings } from '../../../strings/pricing';
 import { spacing } from '../../../theme';
@@ -12,7 +13,7 @@ import { SellingPriceDialog } from './SellingPriceDialog';
 
 interface SellingPriceControlProps {
   transaction: Transaction;
-  /** Prices every successful serial of the transaction's batch. */
+  /** Prices every serial of the transaction's batch. */
   wholeBatch?: boolean;
 }
 
@@ -21,6 +22,7 @@ export function SellingPriceControl(sale: SellingPriceControlProps) {
   const strings = useStrings(pricingStrings);
   const format = useFormat();
   const isOffline = useIsOffline();
+  const areCostsHidden = useAreCostsHidden();
   const [isEditing, setIsEditing] = useState(false);
   const { status, price, sellPrice } = sale.transaction;
   if (status !== 'success') return null;
@@ -33,7 +35,7 @@ export function SellingPriceControl(sale: SellingPriceControlProps) {
         <Text size="heading" font="bold">
           {format.rupiah(sellPrice)}
         </Text>
-        <Margin cost={price} sellPrice={sellPrice} />
+        {!areCostsHidden && <Margin cost={price} sellPrice={sellPrice} />}
       </View>
       <Button
         compact

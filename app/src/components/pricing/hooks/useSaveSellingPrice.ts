@@ -1,37 +1,24 @@
 import type { Rupiah, Transaction } from '@topup/contract';
-import { useState } from 'react';
-import { useAction } from '../../../hooks/useAction';
+import { useSave } from '../../../hooks/useSave';
+import { setBatchPrice, setSalePrice } from '../../../services/api/shop';
+import { batchSizeResource } from '../../../stores/batches';
+import type { Resource } from '../../../stores/resources';
 import {
-  savePrice,
-  setBatchPrice,
-  setSalePrice,
-} from '../../../services/api/shop';
-import { loadResource } from '../../../stores/resources';
-import { savedPricesResource } from '../../../stores/savedPrices';
-import { rememberTransactions } from '../../../stores/transactions';
+  rememberTransactions,
+  transactionResource,
+} from '../../../stores/transactions';
 
-interface PricedSale {
-  transaction: Transaction;
-  wholeBatch?: boolean;
-}
-
-export function useSaveSellingPrice({ transaction, wholeBatch }: PricedSale) {
-  const { id, batchId, productCode } = transaction;
-  /** Lets a failure say which of the two saves went through. */
-  const [isSaleSaved, setIsSaleSaved] = useState(false);
-
-  const save = useAction(async (sellPrice: Rupiah, kept: Rupiah | null) => {
-    setIsSaleSaved(false);
+export function useSaveSellingPrice(
+  { id, batchId }: Transaction,
+  wholeBatch?: boolean
+) {
+  const batch = wholeBatch ? batchId : null;
+  const touched = batch ? batchSizeResource(batch) : transactionResource(id);
+  return useSave(touched as Resource<unknown>, async (sellPrice: Rupiah) =>
     rememberTransactions(
-      wholeBatch && batchId
-        ? (await setBatchPrice(batchId, sellPrice)).transactions
+      batch
+        ? (await setBatchPrice(batch, sellPrice)).transactions
         : [await setSalePrice(id, sellPrice)]
-    );
-    setIsSaleSaved(true);
-    if (kept === null) return;
-    await savePrice(productCode, kept);
-    void loadResource(savedPricesResource);
-  });
-
-  return { ...save, isSaleSaved };
+    )
+  );
 }

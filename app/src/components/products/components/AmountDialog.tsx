@@ -3,6 +3,7 @@ import type { Category, Product, Rupiah } from '@topup/contract';
 import { useForm } from 'react-hook-form';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import type { PurchaseParams } from '../../../navigation/routes';
 import { commonStrings } from '../../../strings/common';
@@ -26,6 +27,7 @@ export function AmountDialog({
   const strings = useStrings(productStrings);
   const common = useStrings(commonStrings);
   const { rupiah } = useFormat();
+  const areCostsHidden = useAreCostsHidden();
   const startPurchase = useStartPurchase();
   const [destination] = purchase.destinations;
   const owner = useOwner(category, product.operator, destination);
@@ -67,7 +69,9 @@ export function AmountDialog({
         control={control}
         name="amount"
         label={strings.amount}
-        hint={`${range}. ${strings.plusFee(rupiah(fee))}.`}
+        hint={
+          areCostsHidden ? range : `${range}. ${strings.plusFee(rupiah(fee))}.`
+        }
         validate={(amount) => {
           const fault = amountFault(amount, openAmount);
           return fault ? messages[fault] : true;

@@ -1,10 +1,10 @@
+import { categoryText } from '@topup/contract';
 import type { Category } from '@topup/contract';
 import { useWatch } from 'react-hook-form';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { productStrings } from '../../../strings/products';
-import { categoryText } from '../../../utils/categories';
 import { FormField, IconButton } from '../../common';
 import type { DestinationForm } from '../hooks/useDestinationForm';
 import { INPUT_MODES } from '../utils/destinationInput';
@@ -34,6 +34,7 @@ export function DestinationFields({ category, form }: DestinationFieldsProps) {
     <>
       <FormField
         mono
+        autoFocus={isEmpty}
         control={control}
         name="destination"
         label={destinationLabel}

@@ -50,9 +50,11 @@ export function ProductPicker({
   const [search, setSearch] = useState('');
   const [packageFilter, setPackageFilter] = useState(ALL_PACKAGES);
 
+  // Choosing a product chooses its wallet or game too, which saves a tap.
+  const offersAll = operator === null && !category.detectsOperator;
   const offered = useMemo(
-    () => productsFor(products, operator),
-    [products, operator]
+    () => (offersAll ? products : productsFor(products, operator)),
+    [products, operator, offersAll]
   );
   const hasPackages = offered.some(({ callPackage }) => callPackage);
   const searchFromCount = hasPackages
@@ -70,22 +72,29 @@ export function ProductPicker({
           heading: strings.lastBought,
           products: found.filter(({ code }) => code === lastBoughtCode),
         },
-        ...groupProducts(others, ({ group }) => (hasPackages ? null : group)),
+        ...groupProducts(others, (one) =>
+          hasPackages ? null : (offersAll && one.operator) || one.group
+        ),
       ],
       strings.otherProducts
     );
-  }, [offered, search, hasPackages, packageFilter, lastBoughtCode, strings]);
+  }, [
+    offered,
+    offersAll,
+    search,
+    hasPackages,
+    packageFilter,
+    lastBoughtCode,
+    strings,
+  ]);
 
   function emptyState() {
-    if (operator === null && form.operators.length > 0) {
-      const isMobile = category.detectsOperator;
+    if (operator === null && !offersAll && form.operators.length > 0) {
       return (
         <EmptyState
           icon={categoryIcon(category.code)}
-          title={isMobile ? strings.typeNumber : strings.chooseProvider}
-          message={
-            isMobile ? strings.typeNumberHelp : strings.chooseProviderHelp
-          }
+          title={strings.typeNumber}
+          message={strings.typeNumberHelp}
         />
       );
     }

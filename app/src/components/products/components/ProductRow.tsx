@@ -4,7 +4,9 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
+import { useQuote } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
+import { pricingStrings } from '../../../strings/pricing';
 import { productStrings } from '../../../strings/products';
 import { colors, radii, spacing } from '../../../theme';
 import { Badge, Text, Touchable } from '../../common';
@@ -25,8 +27,15 @@ export const ProductRow = memo(function ProductChoice({
 }: ProductRowProps) {
   const strings = useStrings(productStrings);
   const format = useFormat();
-  const { openAmount } = product;
-  const price = format.rupiah(product.basePrice);
+  const pricing = useStrings(pricingStrings);
+  const { openAmount, basePrice } = product;
+  const quote = useQuote(
+    product,
+    basePrice,
+    openAmount ? 'openAmount' : 'fixed'
+  );
+  const cost = format.rupiah(basePrice);
+  const fee = quote.areCostsHidden ? '' : strings.plusFee(cost);
   const isOffline = useIsOffline();
   const isTextLarge = useIsTextLarge();
   const unavailability = useUnavailability(product);
@@ -51,7 +60,7 @@ export const ProductRow = memo(function ProductChoice({
           font="bold"
           color={unavailability ? 'muted' : 'accent'}
         >
-          {openAmount ? strings.plusFee(price) : price}
+          {openAmount ? fee : quote.write(quote.sellPrice)}
         </Text>
       </View>
       {openAmount && (
@@ -62,12 +71,17 @@ export const ProductRow = memo(function ProductChoice({
           )}
         </Text>
       )}
-      <PackageDetail product={product} />
+      <PackageDetail product={product} price={quote.sellPrice} />
       {product.description && !product.callPackage ? (
         <Text size="small" color="muted">
           {product.description}
         </Text>
       ) : null}
+      {quote.showsCostApart && !openAmount && (
+        <Text size="caption" color={quote.isUnprofitable ? 'failure' : 'muted'}>
+          {pricing.cost(cost)}
+        </Text>
+      )}
       {unavailability && (
         <View style={styles.reason}>
           <Badge

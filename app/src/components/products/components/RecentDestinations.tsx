@@ -1,4 +1,5 @@
 import type { RecentDestination } from '@topup/contract';
+import { useCustomerName } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { productStrings } from '../../../strings/products';
 import { destinationWithZone } from '../../../utils/destinations';
@@ -7,6 +8,20 @@ import { Chip, ChipRow } from '../../common';
 interface RecentDestinationsProps {
   recents: RecentDestination[];
   onChoose: (recent: RecentDestination) => void;
+}
+
+function RecentChip({
+  recent,
+  onChoose,
+}: { recent: RecentDestination } & Pick<RecentDestinationsProps, 'onChoose'>) {
+  const name = useCustomerName(recent.destination) ?? recent.customerName;
+  return (
+    <Chip
+      icon="history"
+      label={[destinationWithZone(recent), name].filter(Boolean).join(' · ')}
+      onPress={() => onChoose(recent)}
+    />
+  );
 }
 
 export function RecentDestinations({
@@ -18,13 +33,10 @@ export function RecentDestinations({
   return (
     <ChipRow label={strings.recent}>
       {recents.map((recent) => (
-        <Chip
+        <RecentChip
           key={`${recent.productCode} ${destinationWithZone(recent)}`}
-          icon="history"
-          label={[destinationWithZone(recent), recent.customerName]
-            .filter(Boolean)
-            .join(' · ')}
-          onPress={() => onChoose(recent)}
+          recent={recent}
+          onChoose={onChoose}
         />
       ))}
     </ChipRow>

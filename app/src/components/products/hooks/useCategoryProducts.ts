@@ -1,7 +1,7 @@
+import { categoryText } from '@topup/contract';
 import { useCatalogue, useProducts } from '../../../hooks/useCatalogue';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { ApiError } from '../../../services/api/ApiError';
-import { categoryText } from '../../../utils/categories';
 
 const WITHDRAWN = new ApiError('not_found');
 

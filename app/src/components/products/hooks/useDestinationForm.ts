@@ -1,4 +1,5 @@
 import {
+  categoryText,
   destinationRule,
   detectOperators,
   normaliseDestination,
@@ -18,7 +19,6 @@ import type {
   PurchaseParams,
 } from '../../../navigation/routes';
 import { productStrings } from '../../../strings/products';
-import { categoryText } from '../../../utils/categories';
 import { operatorsOf } from '../utils/productSections';
 import { splitUserAndZone } from '../utils/destinationInput';
 import { useRecentDestinations } from './useRecentDestinations';
@@ -121,7 +121,12 @@ export function useDestinationForm(
       const zoneId = product.zonePattern
         ? parseZone(values.zoneId, product.zonePattern)
         : undefined;
-      if (zoneId === null) return refuse('zoneId', strings.zoneInvalid);
+      if (zoneId === null) {
+        // The zone's field shows only once its game is chosen.
+        if (!category.detectsOperator)
+          setOverride({ operator: product.operator });
+        return refuse('zoneId', strings.zoneInvalid);
+      }
       const purchase = {
         categoryCode: category.code,
         productCode: product.code,

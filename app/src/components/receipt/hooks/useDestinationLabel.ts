@@ -1,10 +1,9 @@
-import { destinationRule, parseMobile } from '@topup/contract';
+import { categoryText, destinationRule, parseMobile } from '@topup/contract';
 import type { Category, Transaction } from '@topup/contract';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useResource } from '../../../hooks/useResource';
 import { productsResource } from '../../../stores/catalogue';
 import { receiptStrings } from '../../../strings/receipt';
-import { categoryText } from '../../../utils/categories';
 
 /**
  * The category's label, unless the product takes a phone number in its place, as

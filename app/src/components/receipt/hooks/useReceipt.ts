@@ -1,3 +1,4 @@
+import { categoryText } from '@topup/contract';
 import type { Transaction } from '@topup/contract';
 import { useCategoryOfSale } from '../../../hooks/useCatalogue';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -5,7 +6,6 @@ import { usePreference } from '../../../hooks/usePreference';
 import { useStrings } from '../../../hooks/useStrings';
 import { useUser } from '../../../hooks/useUser';
 import { receiptStrings } from '../../../strings/receipt';
-import { categoryText } from '../../../utils/categories';
 import { packageSummary } from '../../packages';
 import { buildReceipt } from '../utils/receiptModel';
 import type { Receipt } from '../utils/receiptModel';

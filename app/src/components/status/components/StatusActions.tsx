@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Category, Transaction } from '@topup/contract';
-import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useNewSale } from '../../../hooks/useNewSale';
+import { useIsShop } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
-import { spacing } from '../../../theme';
-import { Button } from '../../common';
+import { Button, ButtonRow } from '../../common';
+import { PrintButton } from '../../receipt';
 import { useNextOrder } from '../hooks/useNextOrder';
 
 interface StatusActionsProps {
@@ -21,41 +22,57 @@ export function StatusActions({ transaction, category }: StatusActionsProps) {
   const strings = useStrings(orderStrings);
   const common = useStrings(commonStrings);
   const isOffline = useIsOffline();
+  const isShop = useIsShop();
   const nextOrder = useNextOrder(transaction, category);
+  const startNew = useNewSale(transaction.categoryCode);
+  const newSale = startNew && (
+    <Button compact icon="plus" label={strings.newSale} onPress={startNew} />
+  );
+  const again = nextOrder && (
+    <Button {...nextOrder} compact variant="secondary" disabled={isOffline} />
+  );
 
   if (status === 'pending') {
-    return <Button label={strings.backToHome} onPress={navigation.popToTop} />;
-  }
-
-  return (
-    <View style={styles.actions}>
-      {nextOrder && (
+    return (
+      <ButtonRow>
         <Button
-          {...nextOrder}
+          compact
           variant="secondary"
-          disabled={isOffline}
-          style={styles.action}
+          label={strings.backToHome}
+          onPress={navigation.popToTop}
         />
-      )}
-      {status === 'success' ? (
+        {newSale}
+      </ButtonRow>
+    );
+  }
+  if (status === 'refunded') {
+    return (
+      <ButtonRow>
+        {again}
+        <Button compact label={common.done} onPress={navigation.goBack} />
+      </ButtonRow>
+    );
+  }
+  return (
+    <>
+      <ButtonRow>
+        {isShop ? (
+          <PrintButton compact variant="secondary" sale={transaction} />
+        ) : (
+          again
+        )}
         <Button
+          compact
+          variant="secondary"
           icon="receipt"
           label={strings.receipt}
-          style={styles.action}
           onPress={() => navigation.navigate('Receipt', { transactionId: id })}
         />
-      ) : (
-        <Button
-          label={common.done}
-          style={styles.action}
-          onPress={navigation.goBack}
-        />
-      )}
-    </View>
+      </ButtonRow>
+      <ButtonRow>
+        {isShop && again}
+        {newSale}
+      </ButtonRow>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

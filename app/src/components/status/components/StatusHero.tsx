@@ -2,6 +2,7 @@ import type { Transaction } from '@topup/contract';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useArePendingSalesBehind } from '../../../hooks/useArePendingSalesBehind';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
@@ -21,6 +22,7 @@ export function StatusHero({ transaction }: StatusHeroProps) {
   const common = useStrings(commonStrings);
   const strings = useStrings(orderStrings);
   const format = useFormat();
+  const areCostsHidden = useAreCostsHidden();
   const { tone, icon } = STATUS_LOOKS[isCodeLate ? 'pending' : status];
   const isBehind = useArePendingSalesBehind() && status === 'pending';
   const isMoving = standing === 'pending' && !isBehind;
@@ -54,7 +56,10 @@ export function StatusHero({ transaction }: StatusHeroProps) {
         <Text size="small" color="secondary" align="center">
           {strings.reasons[failReason ?? 'rejected']}{' '}
           {/* A reversed sale may have been paid only in part. */}
-          {standing === 'refunded' && strings.refunded(format.rupiah(price))}
+          {standing === 'refunded' &&
+            (areCostsHidden
+              ? strings.refundedInFull
+              : strings.refunded(format.rupiah(price)))}
         </Text>
       )}
     </View>

@@ -1,8 +1,10 @@
 import type { Transaction } from '@topup/contract';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { billStrings } from '../../../strings/bills';
 import { orderStrings } from '../../../strings/orders';
+import { pricingStrings } from '../../../strings/pricing';
 import { tariffAndPower } from '../../../utils/destinations';
 import { BillRows } from '../../bills';
 import { Card, DetailRow } from '../../common';
@@ -12,13 +14,13 @@ interface TransactionDetailsProps {
 }
 
 export function TransactionDetails({ transaction }: TransactionDetailsProps) {
-  const { meter, bill, price, createdAt, reference } = transaction;
+  const { meter, bill, price, sellPrice, createdAt, reference } = transaction;
   const strings = useStrings(orderStrings);
   const billWords = useStrings(billStrings);
   const format = useFormat();
-  const kwh = meter?.kwh
-    ?.toString()
-    .replace('.', format.language === 'id' ? ',' : '.');
+  const { yourCost } = useStrings(pricingStrings);
+  const areCostsHidden = useAreCostsHidden();
+  const kwh = meter?.kwh ? format.decimal(meter.kwh) : null;
   return (
     <Card>
       <DetailRow
@@ -29,11 +31,14 @@ export function TransactionDetails({ transaction }: TransactionDetailsProps) {
         <DetailRow label={billWords.tariff} value={tariffAndPower(meter)} />
       )}
       <DetailRow label={strings.kwh} value={kwh} />
-      {bill && <BillRows bill={bill} />}
+      {bill && <BillRows bill={bill} total={sellPrice} />}
       <DetailRow
         label={bill ? strings.total : strings.price}
-        value={format.rupiah(price)}
+        value={format.rupiah(sellPrice)}
       />
+      {price !== sellPrice && !areCostsHidden && (
+        <DetailRow label={yourCost} value={format.rupiah(price)} />
+      )}
       <DetailRow label={strings.date} value={format.dateTime(createdAt)} />
       <DetailRow mono label={strings.reference} value={reference} />
     </Card>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAreCostsHidden } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { batchStrings } from '../../../strings/batch';
 import { colors, radii, spacing } from '../../../theme';
@@ -11,7 +12,7 @@ import {
   StatusBadge,
   Text,
 } from '../../common';
-import { BATCH_STATES } from '../../../utils/batchTally';
+import { BATCH_STATES, sumOf } from '../../../utils/batchTally';
 import type { Batch } from '../../../utils/batchTally';
 
 interface BatchProgressProps {
@@ -28,6 +29,7 @@ const BAR_FILLS = [
 export function BatchProgress({ batch }: BatchProgressProps) {
   const strings = useStrings(batchStrings);
   const format = useFormat();
+  const areCostsHidden = useAreCostsHidden();
   const { first, all, success, pending, refunded } = batch;
   const isPresent = (state: (typeof BATCH_STATES)[number]) =>
     batch[state].length > 0;
@@ -74,14 +76,19 @@ export function BatchProgress({ batch }: BatchProgressProps) {
       </View>
       <Divider />
       <DetailRow
-        label={strings.charged}
-        value={format.rupiah(first.price * (all.length - refunded.length))}
+        label={areCostsHidden ? strings.sales : strings.charged}
+        value={format.rupiah(
+          sumOf(
+            [...success, ...pending],
+            areCostsHidden ? 'sellPrice' : 'price'
+          )
+        )}
       />
-      {refunded.length > 0 && (
+      {refunded.length > 0 && !areCostsHidden && (
         <DetailRow
           label={strings.refunded}
           color="success"
-          value={format.rupiah(first.price * refunded.length)}
+          value={format.rupiah(sumOf(refunded, 'price'))}
         />
       )}
     </Card>

@@ -7,18 +7,26 @@ import type { Batch } from '../../../utils/batchTally';
 import { SerialProblems } from './SerialProblems';
 
 interface RetryFailedProps {
+  batchId: string;
   batch: Batch;
 }
 
-/** A new order with its own PIN. Serials that an earlier retry took care of are named, not ordered. */
-export function RetryFailed({ batch: { first, refunded } }: RetryFailedProps) {
+/** A new order with its own PIN, which joins the batch. Serials that were activated meanwhile are named, not ordered. */
+export function RetryFailed({
+  batchId,
+  batch: { first, refunded },
+}: RetryFailedProps) {
   const strings = useStrings(batchStrings);
   const isOffline = useIsOffline();
-  const serialOrder = useSerialOrder({
-    code: first.productCode,
-    categoryCode: first.categoryCode,
-    basePrice: first.price,
-  });
+  const { price, sellPrice } = refunded[0] ?? first;
+  const serialOrder = useSerialOrder(
+    {
+      code: first.productCode,
+      categoryCode: first.categoryCode,
+      basePrice: price,
+    },
+    { batchId, sellPrice: sellPrice === price ? undefined : sellPrice }
+  );
   const { run, isRunning, error } = serialOrder.check;
   return (
     <>

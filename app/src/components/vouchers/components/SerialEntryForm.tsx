@@ -3,8 +3,8 @@ import type { DestinationRule, Product } from '@topup/contract';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useFormat } from '../../../hooks/useFormat';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useQuote } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { commonStrings } from '../../../strings/common';
 import { voucherStrings } from '../../../strings/vouchers';
@@ -36,7 +36,7 @@ const FINAL_FAULTS: EntryFault[] = ['reversed', 'tooMany'];
 export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
   const strings = useStrings(voucherStrings);
   const common = useStrings(commonStrings);
-  const { rupiah } = useFormat();
+  const quote = useQuote(product, product.basePrice);
   const isOffline = useIsOffline();
   const serialOrder = useSerialOrder(product);
   const [hasTried, setHasTried] = useState(false);
@@ -66,10 +66,7 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
         <>
           <ErrorNotice error={serialOrder.check.error} />
           {serials.valid.length > 0 && (
-            <SerialTotal
-              count={serials.valid.length}
-              priceEach={product.basePrice}
-            />
+            <SerialTotal count={serials.valid.length} product={product} />
           )}
           <Button
             label={common.continue}
@@ -82,7 +79,7 @@ export function SerialEntryForm({ product, rule }: SerialEntryFormProps) {
     >
       <DetailRow
         label={product.name}
-        value={strings.each(rupiah(product.basePrice))}
+        value={strings.each(quote.write(quote.sellPrice))}
       />
       <Segmented
         label={strings.mode}

@@ -3,12 +3,16 @@ import type { Product, SerialProblem, SortedSerials } from '@topup/contract';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useStartPurchase } from '../../../hooks/useStartPurchase';
+import type { Retry } from '../../../navigation/routes';
 import { checkSerials } from '../../../services/api/vouchers';
 
 type Voucher = Pick<Product, 'code' | 'categoryCode' | 'basePrice'>;
 
 /** Asks which serials are already used, and opens Confirm only when none is left to explain. */
-export function useSerialOrder({ code, categoryCode, basePrice }: Voucher) {
+export function useSerialOrder(
+  { code, categoryCode, basePrice }: Voucher,
+  retry?: Retry
+) {
   const navigation = useNavigation();
   const startPurchase = useStartPurchase();
   const [findings, setFindings] = useState<SortedSerials | null>(null);
@@ -18,7 +22,7 @@ export function useSerialOrder({ code, categoryCode, basePrice }: Voucher) {
     setHasContinued(true);
     setFindings(null);
     startPurchase(
-      { categoryCode, productCode: code, destinations },
+      { categoryCode, productCode: code, destinations, retry },
       basePrice * destinations.length
     );
   }

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '../../../hooks/useStrings';
-import { commonStrings } from '../../../strings/common';
-import { spacing } from '../../../theme';
-import { Button, Chip, Dialog, RadioRow } from '../../common';
+import { useStrings } from '../../hooks/useStrings';
+import { commonStrings } from '../../strings/common';
+import { spacing } from '../../theme';
+import { Button } from './Button';
+import { Chip } from './Chip';
+import { Dialog } from './Dialog';
+import { RadioRow } from './RadioRow';
 
 export interface Option<Value> {
   value: Value;

@@ -1,0 +1,11 @@
+import { useQuote } from '../../../hooks/useShop';
+import type { Quote } from '../../../hooks/useShop';
+import { priceEach } from '../utils/purchase';
+import type { Purchase } from '../utils/purchase';
+
+/** Of each destination. */
+export function usePurchaseQuote(purchase: Purchase): Quote {
+  const { product, inquiry, amount, retry } = purchase;
+  const kind = inquiry ? 'bill' : amount ? 'openAmount' : 'fixed';
+  return useQuote(product, priceEach(purchase), kind, retry?.sellPrice);
+}

@@ -1,0 +1,11 @@
+export { CustomerNotes } from './components/CustomerNotes';
+export { DayFigures } from './components/DayFigures';
+export { PaidDialog } from './components/PaidDialog';
+export { Problems } from './components/Problems';
+export { ReportProblem } from './components/ReportProblem';
+export { UnpaidHeading } from './components/UnpaidHeading';
+export { UnpaidRow } from './components/UnpaidRow';
+export { useDayClose, useExport } from './hooks/useDayClose';
+export { useUnpaid } from './hooks/useSaleNotes';
+export { byCustomer } from './utils/debtors';
+export type { Debtor } from './utils/debtors';

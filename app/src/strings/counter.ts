@@ -1,0 +1,91 @@
+import { defineStrings } from './defineStrings';
+
+export const counterStrings = defineStrings({
+  en: {
+    forCustomer: 'Sold to a customer?',
+    customerName: 'Customer’s name',
+    addName: 'Add the customer’s name',
+    nameHint:
+      'Shown on every sale to this number, never on a receipt. Empty removes it.',
+    tooLong: (most: number) => `Use at most ${most} characters.`,
+    notPaidYet: 'The customer has not paid yet',
+
+    unpaid: 'Unpaid sales',
+    owedInAll: 'Owed to you',
+    noUnpaid: 'Nobody owes you',
+    noUnpaidHelp: 'Open a sale and tick “The customer has not paid yet”.',
+    markPaid: 'All paid',
+    markPaidBy: (customer: string) => `All paid: ${customer}`,
+    paidQuestion: (customer: string, total: string) =>
+      `Has ${customer} paid ${total}?`,
+    notRefreshed: 'Could not refresh. These figures may be out of date.',
+
+    dayClose: 'Day close',
+    sales: 'Sales',
+    cost: 'Cost',
+    profit: 'Profit',
+    stillUnpaid: 'Unpaid',
+    collected: 'Paid by customers',
+    openingBalance: 'Opening balance',
+    deposits: 'Deposits',
+    adjustments: 'Adjustments by staff',
+    pendingCost: 'Orders still pending',
+    carried: 'Refunds and corrections across days',
+    closingBalance: 'Closing balance',
+    export: 'Export sales (CSV)',
+    fileName: 'sales',
+
+    report: 'Report a problem',
+    whatHappened: 'What went wrong?',
+    reportHint: 'Staff see this sale’s details with it. Never write your PIN.',
+    reportMissing: 'Say what went wrong.',
+    send: 'Send',
+    reported: (date: string) => `You reported, ${date}`,
+    awaitingAnswer: 'Staff have it. Their answer will show here.',
+    answered: (date: string) => `Staff answered, ${date}`,
+  },
+  id: {
+    forCustomer: 'Dijual ke pelanggan?',
+    customerName: 'Nama pelanggan',
+    addName: 'Tambah nama pelanggan',
+    nameHint:
+      'Tampil di setiap transaksi ke nomor ini, tidak di struk. Kosongkan untuk menghapus.',
+    tooLong: (most) => `Paling banyak ${most} karakter.`,
+    notPaidYet: 'Pelanggan belum membayar',
+
+    unpaid: 'Utang pelanggan',
+    owedInAll: 'Total piutang',
+    noUnpaid: 'Tidak ada yang berutang',
+    noUnpaidHelp:
+      'Buka sebuah transaksi, lalu centang “Pelanggan belum membayar”.',
+    markPaid: 'Lunas',
+    markPaidBy: (customer) => `Lunas: ${customer}`,
+    paidQuestion: (customer, total) => `${customer} sudah membayar ${total}?`,
+    notRefreshed: 'Gagal memperbarui. Angka ini mungkin sudah berubah.',
+
+    dayClose: 'Tutup buku',
+    sales: 'Penjualan',
+    cost: 'Modal',
+    profit: 'Untung',
+    stillUnpaid: 'Belum dibayar',
+    collected: 'Sudah dibayar pelanggan',
+    openingBalance: 'Saldo awal',
+    deposits: 'Deposit',
+    adjustments: 'Penyesuaian petugas',
+    pendingCost: 'Masih diproses',
+    carried: 'Pengembalian dan koreksi beda hari',
+    closingBalance: 'Saldo akhir',
+    export: 'Ekspor penjualan (CSV)',
+    fileName: 'penjualan',
+
+    report: 'Laporkan masalah',
+    whatHappened: 'Apa masalahnya?',
+    reportHint:
+      'Petugas juga melihat rincian transaksi ini. Jangan tulis PIN Anda.',
+    reportMissing: 'Tuliskan masalahnya.',
+    send: 'Kirim',
+    reported: (date) => `Laporan Anda, ${date}`,
+    awaitingAnswer: 'Sudah diterima petugas. Jawabannya akan tampil di sini.',
+    answered: (date) => `Jawaban petugas, ${date}`,
+  },
+});

@@ -1,8 +1,0 @@
-import type { Category, CategoryText, Language } from '@topup/contract';
-
-export function categoryText(
-  category: Category,
-  language: Language
-): CategoryText {
-  return category.translations[language] ?? category;
-}
