@@ -20,6 +20,8 @@ export function portSetting(fallback: number): number {
 
 export function databaseLocation(): DatabaseLocation {
   const url = setting('DATABASE_URL');
+  if (url && !/^(postgres(ql)?|socket):|^\//.test(url))
+    throw new SetupError('DATABASE_URL must be a postgres:// address.');
   return url ? { url } : { folder: resolve(setting('DATA_DIR') ?? '.data') };
 }
 

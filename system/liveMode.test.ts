@@ -6,7 +6,9 @@ import {
   launchServer,
   spawnTopup,
 } from '../sandbox/src/testing/launch';
+import { openDatabase } from '../server/src/db/open';
 import { soundVariables } from '../server/src/live/testing/soundVariables';
+import { SetupError } from '../server/src/util/errors';
 import { query, startPostgres } from './testing/postgres';
 
 const THROUGH_PROXY = { 'x-forwarded-proto': 'https' };
@@ -47,6 +49,48 @@ it('names what is missing, or unreachable, and does not start', async () => {
     'DATABASE_URL cannot be used'
   );
 });
+
+it('gives a sentence for a wrong host, folder or database address', async () => {
+  const env = await newSettings();
+  const [host, folder, address, tls] = await Promise.all([
+    refusal('serve', { ...env, HOST: '192.0.2.1' }),
+    refusal('sandbox', { DATA_DIR: 'package.json' }),
+    refusal('audit', { DATABASE_URL: 'topup' }),
+    refusal('serve', {
+      ...env,
+      DATABASE_URL: `${env.DATABASE_URL}?sslmode=require`,
+    }),
+  ]);
+  expect(host).toContain('HOST is not an address of this machine');
+  expect(folder).toContain('package.json');
+  expect(address).toBe('DATABASE_URL must be a postgres:// address.\n');
+  expect(tls).toBe(
+    'DATABASE_URL cannot be used: The server does not support SSL connections.\n'
+  );
+});
+
+it.each([
+  ['create table users (id int)', '', 'already exists'],
+  ['create role guest login', '?user=guest', 'permission denied'],
+  ['select', '?options=-c%20default_transaction_read_only%3Don', 'read-only'],
+  ['select', '?sslmode=verify-full&sslrootcert=missing.pem', 'missing.pem'],
+  [
+    "create table kysely_migration as select '999-later' as name",
+    '',
+    'newer release',
+  ],
+])(
+  'says why it cannot use a database after %s, with %s',
+  async (statement, options, cause) => {
+    const url = await postgres.createDatabase();
+    await query(url, statement);
+    const error = await openDatabase({ url: url + options }, {}).catch(
+      (it) => it
+    );
+    expect(error).toBeInstanceOf(SetupError);
+    expect(error.message).toContain(cause);
+  }
+);
 
 it('starts and migrates from four processes at once', async () => {
   const env = await newSettings();

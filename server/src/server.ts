@@ -43,16 +43,25 @@ export interface Server {
   stop(): Promise<void>;
 }
 
+export function explainListenFault(error: NodeJS.ErrnoException, port: number) {
+  if (error.code === 'EADDRINUSE')
+    return new SetupError(`Port ${port} is in use. Set PORT to another.`);
+  if (error.code === 'EACCES')
+    return new SetupError(
+      `Port ${port} is kept for root. Set PORT to 1024 or more, and put a proxy in front.`
+    );
+  return error.syscall === 'listen' || error.syscall === 'getaddrinfo'
+    ? new SetupError(`HOST is not an address of this machine (${error.code}).`)
+    : error;
+}
+
 async function listen(
   app: Api,
   { host, port, tls }: Settings
 ): Promise<string> {
-  try {
-    await app.listen({ host, port });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new SetupError(`Port ${port} is in use. Set PORT to another.`);
-  }
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw explainListenFault(error, port);
+  });
   const bound = app.server.address() as AddressInfo;
   const name = host.includes(':') ? `[${host}]` : host;
   return `${tls ? 'https' : 'http'}://${name}:${bound.port}`;

@@ -47,13 +47,20 @@ const REQUEST_LIMITS: pg.PoolConfig = {
   idle_in_transaction_session_timeout: 15_000,
 };
 
+/** The driver verifies in full under these modes too, but prints a warning that it does. */
+export function withPlainSslMode(url: string): string {
+  return url.includes('uselibpqcompat=true')
+    ? url
+    : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)/, 'verify-full');
+}
+
 /** A patient connection has no time limits, for migrations, imports and audits. */
 export function connectPostgres(
   url: string,
   { patient = false } = {}
 ): OpenDatabase {
   const db = databaseOn({
-    connectionString: url,
+    connectionString: withPlainSslMode(url),
     max: 16,
     // A plan cached while a table was small must not outlive the table's growth.
     maxUses: 2000,

@@ -62,17 +62,33 @@ async function addStandardCategories(db: Database): Promise<void> {
     .execute();
 }
 
+export async function refuseNewerFormat(db: Database): Promise<void> {
+  const { rows } = await sql<{ isMade: boolean }>`
+    select to_regclass('kysely_migration') is not null as is_made
+  `.execute(db);
+  if (!rows[0]?.isMade) return;
+  const unknown = await sql`
+    select 1 from kysely_migration where name <> all(${Object.keys(MIGRATIONS)}::text[])
+  `.execute(db);
+  if (unknown.rows.length === 0) return;
+  throw new SetupError(
+    'This database was written by a newer release of topup, or by another program.'
+  );
+}
+
+export function refuseOtherMode(marked: Mode, mode: Mode): void {
+  if (marked === mode) return;
+  throw new SetupError(
+    `This database belongs to ${marked} mode, and cannot be used in ${mode} mode.`
+  );
+}
+
 /** Safe to run from several processes at once. Without a mode, it accepts either. */
 export async function migrate(db: Database, mode?: Mode): Promise<void> {
+  await refuseNewerFormat(db);
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;
   await addStandardCategories(db);
-  if (!mode) return;
-  const marked = await claimFor(db, mode);
-  if (marked !== mode) {
-    throw new SetupError(
-      `This database belongs to ${marked} mode, and cannot be used in ${mode} mode.`
-    );
-  }
+  if (mode) refuseOtherMode(await claimFor(db, mode), mode);
 }

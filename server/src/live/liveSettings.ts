@@ -1,12 +1,11 @@
-import { createSecureContext } from 'node:tls';
 import type { Settings } from '../settings';
 import type { SmsSettings } from '../sms/sendSms';
 import { readAlarms } from './alarmSettings';
+import { readCertificate } from './certificate';
 import { readDeposits } from './depositSettings';
 import {
   addressList,
   Environment,
-  fileContents,
   logLevel,
   onOrOff,
   outsideUrl,
@@ -23,6 +22,8 @@ export interface LiveSettings {
   logLevel: string;
   /** Without one, there is no /metrics. */
   metricsToken?: string;
+  /** Reads the certificate's files again. Throws a SetupError unless they are a sound pair. */
+  rereadCertificate(): Settings['tls'];
 }
 
 function readSms(env: Environment): SmsSettings {
@@ -37,28 +38,6 @@ function readSms(env: Environment): SmsSettings {
   };
 }
 
-function readCertificate(env: Environment): Settings['tls'] {
-  if (!env.has('TLS_CERT_FILE', 'TLS_KEY_FILE')) {
-    if (!env.has('TRUSTED_PROXIES')) {
-      env.problems.push(
-        'TLS is missing: set TLS_CERT_FILE and TLS_KEY_FILE, or name the proxy that ends TLS in TRUSTED_PROXIES'
-      );
-    }
-    return undefined;
-  }
-  const cert = env.required('TLS_CERT_FILE', fileContents);
-  const key = env.required('TLS_KEY_FILE', fileContents);
-  if (!cert || !key) return undefined;
-  try {
-    createSecureContext({ cert, key });
-  } catch {
-    env.problems.push(
-      'TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its key'
-    );
-  }
-  return { cert, key };
-}
-
 /** Throws a SetupError that names every missing or wrong setting. */
 export function readLiveSettings(variables: NodeJS.ProcessEnv): LiveSettings {
   const env = new Environment(variables);
@@ -68,6 +47,12 @@ export function readLiveSettings(variables: NodeJS.ProcessEnv): LiveSettings {
     databaseUrl,
     logLevel: env.optional('LOG_LEVEL', logLevel) ?? 'info',
     metricsToken: env.optional('METRICS_TOKEN', secret),
+    rereadCertificate() {
+      const later = new Environment(variables);
+      const renewed = readCertificate(later);
+      later.refuseIfFaulty('The certificate in use stays:');
+      return renewed;
+    },
     settings: {
       mode: 'live',
       // Without its own certificate, it stays out of everyone's reach but the proxy's.

@@ -1,3 +1,4 @@
+import { answerError } from '../api/answerErrors';
 import type { Api } from '../api/api';
 import { Refusal } from '../util/errors';
 
@@ -6,7 +7,8 @@ const DIRECT_ROUTES = ['/health', '/metrics'];
 
 /** Behind a proxy, refuses whatever the proxy does not vouch for as https. */
 export function requireTls(app: Api): void {
-  app.addHook('onRequest', ({ protocol, routeOptions }, _reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    const { protocol, routeOptions } = request;
     if (
       protocol === 'https' ||
       DIRECT_ROUTES.includes(routeOptions.url ?? '')
@@ -15,6 +17,11 @@ export function requireTls(app: Api): void {
     }
     const message =
       'Use https. A proxy must be in TRUSTED_PROXIES and send X-Forwarded-Proto.';
-    done(new Refusal('invalid_request', {}, { message }));
+    // Not the route's own error handler, whose hooks have not run.
+    answerError(
+      new Refusal('invalid_request', {}, { message }),
+      request,
+      reply
+    );
   });
 }
