@@ -2,8 +2,10 @@
 import { Command } from 'commander';
 import { SetupError } from '../server/src/util/errors';
 import { auditCommand } from './auditCommand';
+import { backupCommand, restoreCommand } from './backupCommands';
 import { booksCommand } from './booksCommand';
 import { catalogueCommand } from './catalogueCommand';
+import { doctorCommand } from './doctorCommand';
 import { paymentsCommand } from './paymentsCommand';
 import { sandboxCommand } from './sandboxCommand';
 import { serveCommand } from './serveCommand';
@@ -15,14 +17,19 @@ try {
     .description('A prepaid wallet for top-ups and bills')
     .addCommand(sandboxCommand)
     .addCommand(serveCommand)
+    .addCommand(doctorCommand)
     .addCommand(catalogueCommand.addCommand(syncCommand))
     .addCommand(paymentsCommand)
     .addCommand(staffCommand)
     .addCommand(booksCommand)
     .addCommand(auditCommand)
+    .addCommand(backupCommand)
+    .addCommand(restoreCommand)
     .parseAsync();
 } catch (error) {
-  if (!(error instanceof SetupError)) throw error;
+  // The system's own refusals, such as of a folder, name their cause and no fault of ours.
+  const isSystems = error instanceof Error && 'syscall' in error;
+  if (!(error instanceof SetupError || isSystems)) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -108,11 +108,16 @@ export class Supplier {
     if (health.isSound) {
       await this.#sound();
     } else if (health.fault !== 'deposit_empty') {
-      const { fault } = await this.#probe('probe');
+      const { fault } = await this.probe('probe');
       health.noteProbe(fault !== undefined);
     } else if (dialect.hasBalance) {
       await this.#lookForRefill();
     }
+  }
+
+  /** Asks for the balance, or knocks at the orders' route. Buys nothing. */
+  probe(kind: 'balance' | 'probe'): Promise<Report> {
+    return this.#call({ kind }, this.#probeTimeoutMs);
   }
 
   close(): Promise<void> {
@@ -134,7 +139,7 @@ export class Supplier {
   async #sound(): Promise<void> {
     for (let tries = 0; tries < FAULTS_TO_OPEN; tries += 1) {
       const report = await (this.dialect.hasBalance
-        ? this.#probe('balance')
+        ? this.probe('balance')
         : this.#knock());
       if (report.fault !== 'no_connection') return;
       await this.health.guard(async () => report);
@@ -144,7 +149,7 @@ export class Supplier {
 
   async #lookForRefill(): Promise<void> {
     const earlier = this.balance ?? Infinity;
-    const { balance } = await this.#probe('balance');
+    const { balance } = await this.probe('balance');
     if (balance === undefined) return;
     if (balance > earlier) this.health.close();
     else this.health.noteProbe(balance < EMPTY_BELOW);
@@ -152,10 +157,6 @@ export class Supplier {
 
   get #probeTimeoutMs(): number {
     return Math.min(PROBE_TIMEOUT_MS, this.settings.timeoutMs);
-  }
-
-  #probe(kind: 'balance' | 'probe'): Promise<Report> {
-    return this.#call({ kind }, this.#probeTimeoutMs);
   }
 
   /** Sends no login, and learns only whether anything listens. */
