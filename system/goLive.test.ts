@@ -1,6 +1,14 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { delimiter, dirname, join, resolve } from 'node:path';
+import { X509Certificate } from 'node:crypto';
+import { once } from 'node:events';
+import {
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { connect } from 'node:tls';
 import { parseEnv } from 'node:util';
 import { Agent, setGlobalDispatcher } from 'undici';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -12,7 +20,7 @@ import {
   httpClient,
   PIN,
 } from '../sandbox/src/testing/client';
-import { runProgram, startProgram } from '../sandbox/src/testing/programs';
+import { startProgram } from '../sandbox/src/testing/programs';
 import {
   postSignIn,
   signInToOffice,
@@ -21,34 +29,73 @@ import { appScriptAt } from './testing/appScript';
 import { goLiveBlock } from './testing/goLivePage';
 import { startKannel } from './testing/kannel';
 import { waitOutMidnight } from './testing/liveShop';
-import { freePort, postgresProgram, startPostgres } from './testing/postgres';
+import { startNginx } from './testing/nginx';
+import { freePort } from './testing/postgres';
+import { readUnit } from './testing/readUnit';
+import { prepareSellersMachine } from './testing/sellersMachine';
 import { startSeparateSupplier } from './testing/separateSupplier';
 
 const PHONE = '081273645501';
+const OWNER = '081200000001';
 const PRICES = `DAFTAR HARGA
 Kode;Kategori;Operator;Nama Produk;Harga;Status
 S10;Pulsa;TELKOMSEL;Telkomsel 10.000;Rp 10.250;Tersedia
 `;
 const PRICE = 10_800;
 
-const cwd = mkdtempSync(join(tmpdir(), 'topup-live-'));
 const servers = [];
-let postgres, kannel, supplier, env, url, settings, staffPassword, user, code;
+let machine, cwd, kannel, nginx, supplier, url, settings;
+let staffPassword, user, code;
 
-const shell = (script) => runProgram('sh', ['-ec', script], { cwd, env });
-const topup = (args) => shell(`set -a; . ./topup.env; topup ${args}`);
+const shell = (script) => machine.run(script, cwd);
+const topup = (args, changes = '') =>
+  shell(`set -a; . ./topup.env; ${changes} topup ${args}`);
+const refusal = (...call) =>
+  topup(...call).then(
+    (output) => expect.unreachable(output),
+    ({ message }) => message.split('failed:\n')[1]
+  );
 const buy = async () =>
   user.settled((await user.buy({ productCode: 'S10' })).id);
+const read = (name) => readFileSync(join(cwd, name), 'utf8');
 
-async function serve(script = goLiveBlock('start')) {
-  const server = startProgram('sh', ['-ec', script], { cwd, env });
+async function awaitLive(server) {
   servers.push(server);
-  await server.printed(/live at (https:\S+)/);
+  await server.printed(/live at (http\S+)/);
+}
+
+/** As systemd would: the unit's command, with only its file's settings. */
+function serveAsUnit(more = {}) {
+  const unit = readUnit(join(machine.units, 'topup.service'), {
+    h: machine.home,
+  });
+  const { PATH, PGPORT } = machine.env;
+  const variables = parseEnv(readFileSync(unit.EnvironmentFile, 'utf8'));
+  return awaitLive(
+    startProgram(unit.command, unit.args, {
+      ...machine.account,
+      cwd: unit.WorkingDirectory,
+      env: { PATH, PGPORT, ...variables, ...more },
+    })
+  );
+}
+
+async function servedFingerprint() {
+  const { port } = new URL(url);
+  const socket = connect({
+    port,
+    host: '127.0.0.1',
+    rejectUnauthorized: false,
+  });
+  await once(socket, 'secureConnect');
+  const { fingerprint } = socket.getPeerCertificate();
+  socket.destroy();
+  return fingerprint;
 }
 
 beforeAll(async () => {
-  postgres = await startPostgres();
-  kannel = await startKannel(cwd);
+  machine = await prepareSellersMachine();
+  cwd = join(machine.home, 'topup');
   supplier = await startSeparateSupplier({
     dialect: 'h2h',
     credentials: {
@@ -59,55 +106,59 @@ beforeAll(async () => {
     callbackUrl: () =>
       `${url}/hooks/supplier/${settings.SUPPLIER_CALLBACK_SECRET}`,
   });
-  env = {
-    PATH: [cwd, dirname(postgresProgram('psql')), process.env.PATH].join(
-      delimiter
-    ),
-    PGHOST: '127.0.0.1',
-    PGPORT: new URL(postgres.url).port,
-    PGUSER: 'postgres',
-  };
-  writeFileSync(join(cwd, 'prices.csv'), PRICES);
-  writeFileSync(
-    join(cwd, 'topup'),
-    `#!/bin/sh\nexec "${process.execPath}" "${resolve('dist/topup.js')}" "$@"`,
-    { mode: 0o755 }
-  );
-  await shell(
-    'openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1 -keyout privkey.pem -out fullchain.pem'
-  );
-  const ca = readFileSync(join(cwd, 'fullchain.pem'));
-  setGlobalDispatcher(new Agent({ connect: { ca } }));
 });
 
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.stop('SIGKILL')));
   await supplier?.stop();
   await kannel?.stop();
-  postgres?.stop();
-  rmSync(cwd, { recursive: true });
+  await nginx?.stop();
+  machine?.stop();
 });
 
 // Each step goes on from the one before, as the page does.
 describe('following the go-live page', () => {
+  it('installs as a user who is not root, with sound units', async () => {
+    expect(await machine.install(goLiveBlock('install'))).not.toMatch(
+      /EBADENGINE|deprecated/
+    );
+    expect(statSync(join(machine.units, 'topup.service')).uid).not.toBe(0);
+    expect(
+      await shell(
+        'XDG_RUNTIME_DIR="$HOME" systemd-analyze --user verify topup.service kannel@bearerbox.service kannel@smsbox.service'
+      )
+    ).not.toMatch(/topup|kannel/);
+    kannel = await startKannel(cwd, machine.account);
+  }, 300_000);
+
   it('starts over TLS with an imported price list', async () => {
     const port = await freePort();
     url = `https://127.0.0.1:${port}`;
-    await shell(goLiveBlock('database'));
+    writeFileSync(join(cwd, 'prices.csv'), PRICES);
+    for (const prefix of ['', 'renewed-']) {
+      await shell(
+        `openssl req -x509 -newkey rsa:2048 -nodes -days 30 -subj /CN=${prefix}localhost -addext subjectAltName=IP:127.0.0.1 -keyout ${prefix}privkey.pem -out ${prefix}fullchain.pem`
+      );
+    }
+    const ca = [read('fullchain.pem'), read('renewed-fullchain.pem')];
+    setGlobalDispatcher(new Agent({ connect: { ca } }));
     await shell(
       goLiveBlock('settings', {
         'PORT=8443': `HOST=127.0.0.1\nPORT=${port}`,
-        '/etc/topup': cwd,
+        '/var/run/postgresql': machine.env.PGHOST,
         'https://h2h.supplier.example': supplier.url,
         '203.0.113.7': '127.0.0.1',
         '13013': kannel.sendsmsPort,
       })
     );
-    settings = parseEnv(readFileSync(join(cwd, 'topup.env'), 'utf8'));
-    staffPassword = /shown only now: (\w+)/.exec(
-      await shell(goLiveBlock('load'))
-    )[1];
-    await serve();
+    settings = parseEnv(read('topup.env'));
+    const loaded = await shell(goLiveBlock('load'));
+    expect(loaded).toMatch(
+      /^ok +Database.*^ok +Supplier main.*^ok +SMS gateway/ms
+    );
+    staffPassword = /shown only now: (\w+)/.exec(loaded)[1];
+    const start = goLiveBlock('start', { 'topup serve': 'exec topup serve' });
+    await awaitLive(machine.start(start, cwd));
 
     const health = await httpClient(url).send('GET', '/health');
     expect(health.body).toEqual({ status: 'ok', mode: 'live' });
@@ -116,6 +167,23 @@ describe('following the go-live page', () => {
     );
     expect(await (await fetch(url)).text()).toContain('<script');
     await expect(fetch(url.replace('https', 'http'))).rejects.toThrow();
+  });
+
+  it('has a doctor that tries each setting, and buys nothing', async () => {
+    expect(await eventually(() => kannel.textsTo(OWNER)[0])).toBe(
+      'Toko Contoh: Uji dari topup doctor. Tidak ada masalah.'
+    );
+    const wrong = `SUPPLIER_PIN=0000 SMS_PASSWORD=wrong APP_SECRET=${settings.METRICS_TOKEN}`;
+    const failures = (await refusal('doctor', wrong)).match(
+      /(?<=^FAILED +)\w.*/gm
+    );
+    expect(failures).toEqual([
+      expect.stringContaining('Database: APP_SECRET is not the one'),
+      expect.stringContaining('Supplier main: It refused the login'),
+      'SMS gateway: The gateway refused SMS_USERNAME and SMS_PASSWORD.',
+      expect.stringContaining('Alerts to +6281200000001: The gateway refused'),
+    ]);
+    expect(await supplier.purchases()).toEqual([]);
   });
 
   it('signs a user in through Kannel, takes a deposit and sells', async () => {
@@ -199,6 +267,18 @@ describe('following the go-live page', () => {
     expect(metrics).not.toContain(settings.SUPPLIER_CALLBACK_SECRET);
   });
 
+  it('takes a renewed certificate once its key has come too', async () => {
+    const [old, renewed] = ['', 'renewed-'].map(
+      (prefix) =>
+        new X509Certificate(read(`${prefix}fullchain.pem`)).fingerprint
+    );
+    await shell('cp renewed-fullchain.pem fullchain.pem');
+    await servers.at(-1).printed(/(The certificate in use stays)/);
+    expect(await servedFingerprint()).toBe(old);
+    await shell('cp renewed-privkey.pem privkey.pem');
+    await eventually(async () => (await servedFingerprint()) === renewed);
+  });
+
   it(
     'restores a backup without reusing a reference or buying again',
     { timeout: 300_000 },
@@ -214,11 +294,14 @@ describe('following the go-live page', () => {
       const lost = await buy();
       expect(await servers.at(-1).stop()).toBe(0);
 
-      await shell('dropdb topup');
+      expect(statSync(join(cwd, 'topup.dump')).mode & 0o077).toBe(0);
+      expect(await refusal('restore topup.dump')).toMatch(
+        /^The database .* is not empty/
+      );
       expect(await shell(goLiveBlock('restore'))).toMatch(
         /^ok .*sum of its ledger/m
       );
-      await serve();
+      await serveAsUnit();
       expect(await user.balance()).toBe(balanceInDump);
       expect((await user.send('GET', `/transactions/${lost.id}`)).status).toBe(
         404
@@ -237,13 +320,54 @@ describe('following the go-live page', () => {
     }
   );
 
-  it('has logged no secret, code, PIN or phone number, and nor has Kannel', () => {
+  it('loses nothing to a wrong file name or a backup that is cut short', async () => {
+    const files = readdirSync(cwd);
+    expect(await refusal('backup topup.env')).toContain('is no backup');
+    expect(await refusal('restore prices.csv')).toContain('is not a backup');
+    await shell('createdb spare; head -c -2000 topup.dump > cut.dump');
+    const spare = `DATABASE_URL='${settings.DATABASE_URL.replace('/topup?', '/spare?')}'`;
+    expect(await refusal('restore cut.dump', spare)).toMatch(
+      /^pg_restore: error/
+    );
+    expect(await refusal('backup topup.dump', spare)).toContain(
+      'holds no shop'
+    );
+    rmSync(join(cwd, 'cut.dump'));
+    expect(readdirSync(cwd)).toEqual(files);
+  });
+
+  it('sells and takes uploads behind nginx', async () => {
+    await servers.at(-1).stop();
+    await shell(goLiveBlock('proxy'));
+    const upstreamPort = await freePort();
+    nginx = await startNginx(machine, cwd, new URL(url).port, upstreamPort);
+    const callBack = () =>
+      fetch(`${url}/hooks/supplier/${settings.SUPPLIER_CALLBACK_SECRET}`, {
+        headers: { 'x-forwarded-for': '203.0.113.9' },
+      });
+    expect((await callBack()).status).toBe(502);
+    await serveAsUnit({ PORT: upstreamPort });
+
+    // The caller's own claim of an address is not believed.
+    expect((await callBack()).status).toBe(200);
+    expect((await buy()).status).toBe('success');
+    expect((await user.send('GET', '/me')).headers.has('x-server-time')).toBe(
+      true
+    );
+    const password = /now: (\w+)/.exec(await topup('staff add second'))[1];
+    const office = await signInToOffice(url, { username: 'second', password });
+    const long = PRICES + ' '.repeat(2 ** 21);
+    expect((await office.upload(long)).status).toBe(200);
+  });
+
+  it('has logged no secret, code, PIN, phone number or Node warning, and nor have Kannel and nginx', () => {
     const logs = servers
       .map((server) =>
         server.output().replace(/"(time|pid|userId)":[^,}]*/g, '')
       )
       .join('');
     expect(logs).toContain('/hooks/supplier/:secret');
+    expect(logs).not.toMatch(/^\(node:\d+\)/m);
     const chosen = Object.entries(settings).filter(([name]) =>
       /SECRET|TOKEN|PASSWORD|_PIN/.test(name)
     );
@@ -256,7 +380,9 @@ describe('following the go-live page', () => {
       PHONE.slice(1),
     ];
     expect(
-      secrets.filter((secret) => (logs + kannel.logs()).includes(secret))
+      secrets.filter((secret) =>
+        (logs + kannel.logs() + nginx.logs()).includes(secret)
+      )
     ).toEqual([]);
   });
 });

@@ -1,27 +1,19 @@
-import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { connect } from 'node:net';
 import { join } from 'node:path';
 import { toE164 } from '@topup/contract';
-import { eventually } from '../../sandbox/src/testing/client';
 import { startProgram } from '../../sandbox/src/testing/programs';
 import { goLiveBlock } from './goLivePage';
+import { listening } from './listening';
 import { freePort } from './postgres';
+import { readUnit } from './readUnit';
 
 const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
 
-function listening(port: number) {
-  return eventually(() => {
-    const socket = connect(port, '127.0.0.1');
-    return once(socket, 'connect').then(
-      () => socket.end(),
-      () => null
-    );
-  });
-}
-
 /** Debian's Kannel on loopback, set up as the go-live page says, delivering to fakesmsc. */
-export async function startKannel(cwd: string) {
+export async function startKannel(
+  cwd: string,
+  account?: { uid: number; gid: number }
+) {
   if (!existsSync(FAKE_SMSC)) {
     throw new Error('This needs the Debian packages kannel and kannel-extras');
   }
@@ -33,8 +25,10 @@ export async function startKannel(cwd: string) {
   ];
   const ports = { 13000: admin, 13001: box, 10000: smsc, 13013: sendsms };
   writeFileSync(join(cwd, 'kannel.conf'), goLiveBlock('kannel.conf', ports));
-  const start = (name: string) =>
-    startProgram(`/usr/sbin/${name}`, ['-v', '2', 'kannel.conf'], { cwd });
+  const start = (name: string) => {
+    const { command, args } = readUnit('deploy/kannel@.service', { i: name });
+    return startProgram(command, args, { ...account, cwd });
+  };
 
   const bearerbox = start('bearerbox');
   await listening(box);

@@ -14,6 +14,7 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import pg from 'pg';
+import { ordinaryAccount } from './ordinaryAccount';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -37,13 +38,6 @@ export async function freePort(): Promise<number> {
   const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;
-}
-
-/** PostgreSQL refuses to run as root. */
-function serverAccount() {
-  if (process.getuid?.() !== 0) return undefined;
-  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
-  return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
 export async function query(url: string, text: string, values?: unknown[]) {
@@ -74,7 +68,8 @@ export async function startPostgres(
   primaryUrl?: string
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'topup-postgres-'));
-  const account = serverAccount();
+  // PostgreSQL refuses to run as root.
+  const account = ordinaryAccount();
   if (account) chownSync(folder, account.uid, account.gid);
   const run = (program: string, ...args: string[]) =>
     execFileSync(
