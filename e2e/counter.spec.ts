@@ -98,6 +98,7 @@ test('a shop sets its prices, makes 20 sales in few taps, and closes the day', a
   await expect(paperOf(app)).toContainText('TotalRp28,000');
   for (let n = 2; n <= 7; n += 1) await next(`08123456000${n}`, DATA);
   await next('081234599901', DATA, 'Failed, balance refunded');
+  await expect(app.button('New order')).toBeVisible();
 
   const TOKEN = /^Token PLN 20.000/;
   expect(await fromHome('Electricity Token', '14000007351', TOKEN)).toBe(2);

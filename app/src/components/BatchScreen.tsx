@@ -1,9 +1,11 @@
 import { useMarkSeen } from '../hooks/useMarkSeen';
+import { useNewSale } from '../hooks/useNewSale';
 import { useStrings } from '../hooks/useStrings';
 import type { ScreenProps } from '../navigation/routes';
 import { batchStrings } from '../strings/batch';
 import { commonStrings } from '../strings/common';
-import { Button, NotLoaded, Screen } from './common';
+import { orderStrings } from '../strings/orders';
+import { Button, ButtonRow, NotLoaded, Screen } from './common';
 import { BatchSerials, RetryFailed, useBatch } from './vouchers';
 
 export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
@@ -11,6 +13,8 @@ export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
   const common = useStrings(commonStrings);
   const { batchId } = route.params;
   const { data: batch, error, refresh } = useBatch(batchId);
+  const { newSale } = useStrings(orderStrings);
+  const startNew = useNewSale(batch?.first.categoryCode);
   useMarkSeen(batch?.all);
 
   if (!batch) {
@@ -29,7 +33,17 @@ export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
         batch.refunded.length > 0 ? (
           <RetryFailed batchId={batchId} batch={batch} />
         ) : (
-          <Button label={common.done} onPress={() => navigation.popToTop()} />
+          <ButtonRow>
+            <Button
+              compact
+              variant="secondary"
+              label={common.done}
+              onPress={navigation.popToTop}
+            />
+            {startNew && (
+              <Button compact icon="plus" label={newSale} onPress={startNew} />
+            )}
+          </ButtonRow>
         )
       }
     >

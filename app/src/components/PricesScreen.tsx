@@ -91,8 +91,8 @@ export function PricesScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  content: { padding: spacing.lg },
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { padding: spacing.lg, paddingTop: 0 },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   note: { paddingVertical: spacing.xs },
 });

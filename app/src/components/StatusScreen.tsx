@@ -1,5 +1,5 @@
 import { categoryText } from '@topup/contract';
-import { useCategory, useCategoryOfSale } from '../hooks/useCatalogue';
+import { useCategoryOfSale } from '../hooks/useCatalogue';
 import { useLanguage } from '../hooks/useLanguage';
 import { useMarkSeen } from '../hooks/useMarkSeen';
 import { useStrings } from '../hooks/useStrings';
@@ -13,6 +13,7 @@ import { SellingPriceControl } from './pricing';
 import {
   CorrectionNotice,
   FlaggedNotice,
+  OrderAgain,
   SerialCard,
   StatusActions,
   StatusHero,
@@ -28,7 +29,6 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
     refresh,
   } = useTransaction(route.params.transactionId);
   const category = useCategoryOfSale(transaction?.categoryCode);
-  const onSale = useCategory(transaction?.categoryCode);
   useMarkSeen(transaction && [transaction]);
 
   if (!transaction) {
@@ -46,11 +46,12 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
       title={strings.statusTitle}
       onRefresh={refresh}
       tells={({ id }) => id === transaction.id}
-      footer={<StatusActions transaction={transaction} category={onSale} />}
+      footer={<StatusActions transaction={transaction} />}
     >
       <StatusHero transaction={transaction} />
       <CorrectionNotice transaction={transaction} />
       {isFlagged(transaction) && <FlaggedNotice transaction={transaction} />}
+      <Problems sale={transaction} />
       {standingOf(transaction) === 'success' && (
         <>
           <SerialCard transaction={transaction} />
@@ -59,10 +60,12 @@ export function StatusScreen({ route, navigation }: ScreenProps<'Status'>) {
           ) : null}
         </>
       )}
-      <Problems sale={transaction} />
       <SellingPriceControl transaction={transaction} />
       <CustomerNotes sale={transaction} />
       <TransactionDetails transaction={transaction} />
+      {transaction.status === 'success' && (
+        <OrderAgain transaction={transaction} />
+      )}
       {batchId && (
         <Button
           variant="text"

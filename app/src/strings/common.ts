@@ -105,7 +105,7 @@ export const commonStrings = defineStrings({
     },
     refunded: 'Dikembalikan',
     unpaid: 'Belum dibayar',
-    batch: 'Voucher massal',
+    batch: 'Aktivasi massal',
     batchOf: (count) => `${count} voucher`,
     batchPending: (count) => `${count} diproses`,
     batchRefunded: (count) => `${count} dikembalikan`,

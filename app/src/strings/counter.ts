@@ -64,7 +64,7 @@ export const counterStrings = defineStrings({
     notRefreshed: 'Gagal memperbarui. Angka ini mungkin sudah berubah.',
 
     dayClose: 'Tutup buku',
-    sales: 'Penjualan',
+    sales: 'Omzet',
     cost: 'Modal',
     profit: 'Untung',
     stillUnpaid: 'Belum dibayar',

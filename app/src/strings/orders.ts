@@ -22,6 +22,7 @@ export const orderStrings = defineStrings({
       `This has gone ${isUp ? 'up' : 'down'} by ${by}.`,
     enterPinOnly: 'Enter your PIN to pay',
     newSale: 'New order',
+    newShort: 'New',
     refundedInFull: 'It is refunded in full.',
     buyAgainTitle: 'Buy this again?',
     buyAgainHelp:
@@ -89,6 +90,7 @@ export const orderStrings = defineStrings({
     costMoved: (isUp, by) => `Harganya ${isUp ? 'naik' : 'turun'} ${by}.`,
     enterPinOnly: 'Masukkan PIN untuk membayar',
     newSale: 'Transaksi baru',
+    newShort: 'Baru',
     refundedInFull: 'Saldo dikembalikan penuh.',
     buyAgainTitle: 'Beli lagi?',
     buyAgainHelp:

@@ -1,66 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Category, Transaction } from '@topup/contract';
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import type { Transaction } from '@topup/contract';
 import { useNewSale } from '../../../hooks/useNewSale';
 import { useIsShop } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import type { ScreenProps } from '../../../navigation/routes';
-import { commonStrings } from '../../../strings/common';
 import { orderStrings } from '../../../strings/orders';
 import { Button, ButtonRow } from '../../common';
 import { PrintButton } from '../../receipt';
-import { useNextOrder } from '../hooks/useNextOrder';
+import { OrderAgain } from './OrderAgain';
 
 interface StatusActionsProps {
   transaction: Transaction;
-  category: Category | undefined;
 }
 
-export function StatusActions({ transaction, category }: StatusActionsProps) {
-  const { id, status } = transaction;
+/** One row, so that a small phone still shows the whole token. */
+export function StatusActions({ transaction }: StatusActionsProps) {
+  const { id, status, categoryCode } = transaction;
   const navigation = useNavigation<ScreenProps<'Status'>['navigation']>();
   const strings = useStrings(orderStrings);
-  const common = useStrings(commonStrings);
-  const isOffline = useIsOffline();
-  const isShop = useIsShop();
-  const nextOrder = useNextOrder(transaction, category);
-  const startNew = useNewSale(transaction.categoryCode);
-  const newSale = startNew && (
-    <Button compact icon="plus" label={strings.newSale} onPress={startNew} />
-  );
-  const again = nextOrder && (
-    <Button {...nextOrder} compact variant="secondary" disabled={isOffline} />
-  );
-
-  if (status === 'pending') {
-    return (
-      <ButtonRow>
-        <Button
-          compact
-          variant="secondary"
-          label={strings.backToHome}
-          onPress={navigation.popToTop}
-        />
-        {newSale}
-      </ButtonRow>
-    );
-  }
-  if (status === 'refunded') {
-    return (
-      <ButtonRow>
-        {again}
-        <Button compact label={common.done} onPress={navigation.goBack} />
-      </ButtonRow>
-    );
-  }
+  const hasPrint = useIsShop() && status === 'success';
+  const startNew = useNewSale(categoryCode);
   return (
-    <>
-      <ButtonRow>
-        {isShop ? (
-          <PrintButton compact variant="secondary" sale={transaction} />
-        ) : (
-          again
-        )}
+    <ButtonRow>
+      {hasPrint && (
+        <PrintButton compact variant="secondary" sale={transaction} />
+      )}
+      {status === 'success' && (
         <Button
           compact
           variant="secondary"
@@ -68,11 +33,25 @@ export function StatusActions({ transaction, category }: StatusActionsProps) {
           label={strings.receipt}
           onPress={() => navigation.navigate('Receipt', { transactionId: id })}
         />
-      </ButtonRow>
-      <ButtonRow>
-        {isShop && again}
-        {newSale}
-      </ButtonRow>
-    </>
+      )}
+      {status === 'pending' && (
+        <Button
+          compact
+          variant="secondary"
+          label={strings.backToHome}
+          onPress={navigation.popToTop}
+        />
+      )}
+      {status === 'refunded' && <OrderAgain transaction={transaction} />}
+      {startNew && (
+        <Button
+          compact
+          icon="plus"
+          label={hasPrint ? strings.newShort : strings.newSale}
+          accessibleName={strings.newSale}
+          onPress={startNew}
+        />
+      )}
+    </ButtonRow>
   );
 }
