@@ -38,6 +38,24 @@ test('packages are filtered, sorted and bought, and the receipt says what they h
   expect(await customer.balance()).toBe(40_000);
 });
 
+test('packages are sorted by the shop’s own prices', async ({
+  app,
+  page,
+  customer,
+}) => {
+  await customer.call('PUT', '/selling-rules/all', { amount: 20_000 });
+  await page.reload();
+  await openPackages(app);
+  await app.option('Calls').click();
+  await page.getByRole('checkbox', { name: /per minute/ }).click();
+  await expect(app.button(/^Telkomsel .*Rp/)).toHaveText([
+    /1100 Menit.*Rp73 a minute/,
+    /330 Menit.*Rp106 a minute/,
+    /110 Menit.*Rp218 a minute/,
+    /200 Menit.*Rp325 a minute/,
+  ]);
+});
+
 test('filters that match nothing can be cleared, and a package with only a description sells', async ({
   app,
   customer,

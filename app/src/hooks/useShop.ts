@@ -7,6 +7,7 @@ import type {
   SavedPrice,
   SellingRule,
 } from '@topup/contract';
+import { useCallback } from 'react';
 import { useAccount } from '../stores/account';
 import {
   namesResource,
@@ -21,6 +22,8 @@ import { useKnown } from './useResource';
 const savedPriceOf = lookUpBy<SavedPrice>(({ productCode }) => productCode);
 const ruleOf = lookUpBy<SellingRule>(({ scope }) => scope);
 const nameOf = lookUpBy<CustomerName>(({ destination }) => destination);
+const ruleFor = (rules: SellingRule[], categoryCode: string) =>
+  ruleOf(rules, categoryCode) ?? ruleOf(rules, ALL_PRODUCTS);
 
 export const useAreCostsHidden = () => usePreference('areCostsHidden')[0];
 
@@ -35,10 +38,7 @@ export function useQuote(
   const { rupiah } = useFormat();
   const areCostsHidden = useAreCostsHidden();
   const saved = useKnown(savedPricesResource, (all) => savedPriceOf(all, code));
-  const rule = useKnown(
-    rulesResource,
-    (all) => ruleOf(all, categoryCode) ?? ruleOf(all, ALL_PRODUCTS)
-  );
+  const rule = useKnown(rulesResource, (all) => ruleFor(all, categoryCode));
   const savedPrice = agreed ?? saved?.sellPrice ?? null;
   const sellPrice = sellingPriceOf(cost, kind, {
     savedPrice,
@@ -59,6 +59,20 @@ export function useQuote(
 }
 
 export type Quote = ReturnType<typeof useQuote>;
+
+/** For putting a list in the order of the prices that its rows show. */
+export function useSellingPriceOf(): (product: Product) => Rupiah {
+  const saved = useKnown(savedPricesResource, (all) => all);
+  const rules = useKnown(rulesResource, (all) => all);
+  return useCallback(
+    ({ code, categoryCode, basePrice }) =>
+      sellingPriceOf(basePrice, 'fixed', {
+        savedPrice: (saved && savedPriceOf(saved, code)?.sellPrice) ?? null,
+        rule: (rules && ruleFor(rules, categoryCode)) ?? null,
+      }),
+    [saved, rules]
+  );
+}
 
 export function useCustomerName(destination: string): string | undefined {
   return useKnown(namesResource, (all) => nameOf(all, destination)?.name);

@@ -28,7 +28,7 @@ export function PackageDetail({ product, price }: PackageDetailProps) {
     [strings.sms, held.smsCount],
     [strings.dayUnit(held.validityDays), held.validityDays],
   ] as const;
-  const perMinute = pricePerMinute({ ...product, basePrice: price });
+  const perMinute = pricePerMinute(product, price);
 
   return (
     <View style={styles.detail}>

@@ -34,6 +34,10 @@ test.each([
   [{ validity: 'longer' }, ['eight', 'month']],
   [{ contents: 'calls', validity: 'week' }, []],
 ])('%j lists %j', (choice, codes) => {
-  const listed = arrangePackages(PRODUCTS, { ...ALL_PACKAGES, ...choice });
+  const listed = arrangePackages(
+    PRODUCTS,
+    { ...ALL_PACKAGES, ...choice },
+    ({ basePrice }) => basePrice
+  );
   expect(listed.map(({ code }) => code)).toEqual(codes);
 });

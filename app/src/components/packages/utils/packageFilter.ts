@@ -1,4 +1,4 @@
-import type { CallPackage, Product } from '@topup/contract';
+import type { CallPackage, Product, Rupiah } from '@topup/contract';
 
 export const CONTENTS = ['calls', 'sms', 'both'] as const;
 export const VALIDITIES = ['day', 'week', 'longer'] as const;
@@ -20,9 +20,9 @@ function totalMinutes(held: CallPackage): number {
 }
 
 /** Over both kinds of minute. Null for a package without any. */
-export function pricePerMinute(product: Product): number | null {
+export function pricePerMinute(product: Product, price: Rupiah): number | null {
   const minutes = product.callPackage ? totalMinutes(product.callPackage) : 0;
-  return minutes > 0 ? product.basePrice / minutes : null;
+  return minutes > 0 ? price / minutes : null;
 }
 
 function contentsOf(held: CallPackage): PackageFilter['contents'] {
@@ -47,13 +47,14 @@ function matches({ callPackage: held }: Product, filter: PackageFilter) {
 
 export function arrangePackages(
   products: readonly Product[],
-  filter: PackageFilter
+  filter: PackageFilter,
+  priceOf: (product: Product) => Rupiah
 ): Product[] {
   const rank = (product: Product) =>
     filter.order === 'price'
       ? 0
-      : (pricePerMinute(product) ?? Number.MAX_VALUE);
+      : (pricePerMinute(product, priceOf(product)) ?? Number.MAX_VALUE);
   return products
     .filter((product) => matches(product, filter))
-    .sort((a, b) => rank(a) - rank(b) || a.basePrice - b.basePrice);
+    .sort((a, b) => rank(a) - rank(b) || priceOf(a) - priceOf(b));
 }

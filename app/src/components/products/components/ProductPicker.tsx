@@ -1,10 +1,11 @@
 import type { Category, Product } from '@topup/contract';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
+import { useSellingPriceOf } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import type { DestinationValues } from '../../../navigation/routes';
 import { productStrings } from '../../../strings/products';
-import { EmptyState, TextField, categoryIcon } from '../../common';
+import { EmptyState, SearchBox, categoryIcon } from '../../common';
 import {
   ALL_PACKAGES,
   NoMatchingPackage,
@@ -49,6 +50,7 @@ export function ProductPicker({
   const { operator, lastBoughtCode } = form;
   const [search, setSearch] = useState('');
   const [packageFilter, setPackageFilter] = useState(ALL_PACKAGES);
+  const sellingPriceOf = useSellingPriceOf();
 
   // Choosing a product chooses its wallet or game too, which saves a tap.
   const offersAll = operator === null && !category.detectsOperator;
@@ -63,7 +65,7 @@ export function ProductPicker({
   const entries = useMemo(() => {
     const matching = searchProducts(offered, search);
     const found = hasPackages
-      ? arrangePackages(matching, packageFilter)
+      ? arrangePackages(matching, packageFilter, sellingPriceOf)
       : matching;
     const others = found.filter(({ code }) => code !== lastBoughtCode);
     return toListEntries(
@@ -84,6 +86,7 @@ export function ProductPicker({
     search,
     hasPackages,
     packageFilter,
+    sellingPriceOf,
     lastBoughtCode,
     strings,
   ]);
@@ -128,9 +131,7 @@ export function ProductPicker({
             />
           )}
           {(offered.length >= searchFromCount || search !== '') && (
-            <TextField
-              hideLabel
-              icon="search"
+            <SearchBox
               label={strings.search}
               value={search}
               onChangeText={setSearch}
