@@ -23,7 +23,7 @@ async function sold(sn, fields) {
 it('finds a user by phone or by the starts of their names, even once deleted', async () => {
   await user.call('PATCH', '/me', {
     name: 'H.Ahmad Ma’ruf',
-    shopName: 'Berkah Cell 99',
+    shopName: '🌟Berkah Cell 99',
   });
   const page = `/users/${(await user.me()).id}`;
   await expectFound([

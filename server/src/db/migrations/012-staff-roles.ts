@@ -12,9 +12,11 @@ alter table staff_sessions
 alter table audit_log add column moved bigint not null default 0 check (moved >= 0);
 create index on audit_log (actor, created_at) where moved > 0;
 
--- For staff's search.
+-- For staff's search. The ranges are curly quotes, dashes and emoji, which some locales take for letters.
 create function name_words(name text, shop_name text) returns tsvector language sql immutable as $$
-  select to_tsvector('simple', regexp_replace(name || ' ' || shop_name, '[[:punct:]]', ' ', 'g'))
+  select to_tsvector('simple', regexp_replace(
+    name || ' ' || shop_name, '[[:punct:]\\u2000-\\u2bff\\ufe0f\\U0001f000-\\U0001ffff]', ' ', 'g'
+  ))
 $$;
 create index users_by_name on users using gin (name_words(name, shop_name));
 create function sn_fields(sn text) returns text[] language sql immutable as $$
