@@ -1,7 +1,8 @@
 import { groupThousands } from '@topup/contract';
-import type { Product, Rupiah } from '@topup/contract';
+import type { Product } from '@topup/contract';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import type { Quote } from '../../../hooks/useShop';
 import { useStrings } from '../../../hooks/useStrings';
 import { packageStrings } from '../../../strings/packages';
 import { colors, radii, spacing } from '../../../theme';
@@ -11,14 +12,13 @@ import { packageSummary } from '../utils/packageSummary';
 
 interface PackageDetailProps {
   product: Product;
-  /** The one that the row shows. */
-  price: Rupiah;
+  quote: Quote;
 }
 
 /** The same four columns on every row, so that packages compare down the list. */
-export function PackageDetail({ product, price }: PackageDetailProps) {
+export function PackageDetail({ product, quote }: PackageDetailProps) {
   const strings = useStrings(packageStrings);
-  const { language, rupiah } = useFormat();
+  const { language } = useFormat();
   const held = product.callPackage;
   if (!held) return null;
 
@@ -28,7 +28,7 @@ export function PackageDetail({ product, price }: PackageDetailProps) {
     [strings.sms, held.smsCount],
     [strings.dayUnit(held.validityDays), held.validityDays],
   ] as const;
-  const perMinute = pricePerMinute(product, price);
+  const perMinute = pricePerMinute(product, quote.sellPrice);
 
   return (
     <View style={styles.detail}>
@@ -58,7 +58,7 @@ export function PackageDetail({ product, price }: PackageDetailProps) {
       </View>
       {perMinute !== null && (
         <Text size="caption" color="secondary">
-          {strings.perMinute(rupiah(Math.max(1, Math.round(perMinute))))}
+          {strings.perMinute(quote.write(Math.max(1, Math.round(perMinute))))}
         </Text>
       )}
     </View>

@@ -60,7 +60,7 @@ export function PriceDialog({
   }
 
   async function save(figure: Rupiah) {
-    fill(figure);
+    if (doubt) fill(figure);
     if (await onSave(figure)) dialog.onClose();
   }
 

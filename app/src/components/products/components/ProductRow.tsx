@@ -71,7 +71,7 @@ export const ProductRow = memo(function ProductChoice({
           )}
         </Text>
       )}
-      <PackageDetail product={product} price={quote.sellPrice} />
+      <PackageDetail product={product} quote={quote} />
       {product.description && !product.callPackage ? (
         <Text size="small" color="muted">
           {product.description}
