@@ -1,6 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { eventually } from '../sandbox/src/testing/client';
 import { spawnTopup } from '../sandbox/src/testing/launch';
+import { openDatabase } from '../server/src/db/open';
+import { followLineage } from '../server/src/fulfilment/lineage';
 import { startLiveShop, waitOutMidnight } from './testing/liveShop';
 import { query, startPostgres } from './testing/postgres';
 import { usePostgres } from './testing/usePostgres';
@@ -53,3 +55,47 @@ test(
     expect(await spawnTopup(['audit'], shop.env).exited).toBe(0);
   }
 );
+
+test('a database that starts after a long silence is taken for a copy, and one that restarts is not', async () => {
+  const url = await primary.createDatabase();
+  async function follow() {
+    const { db, close } = await openDatabase({ url }, { mode: 'live' });
+    await followLineage(db).finally(close);
+  }
+  const state = async () =>
+    (
+      await query(
+        url,
+        "select database_lineage() as lineage, nextval('receipt_numbers')::integer as receipt"
+      )
+    )[0];
+  async function restartAfter(silence) {
+    await query(
+      url,
+      'update installation set heard_at = now() - $1::interval',
+      [silence]
+    );
+    await query(url, 'checkpoint');
+    primary.crash();
+    primary.start();
+  }
+  await follow();
+  const first = await state();
+
+  await restartAfter('4 minutes');
+  await follow();
+  expect(await state()).toEqual({
+    ...first,
+    receipt: expect.closeTo(first.receipt, -3),
+  });
+
+  await restartAfter('6 minutes');
+  const { lineage } = await state();
+  expect(lineage).not.toBe(first.lineage);
+  await follow();
+  await follow();
+  expect(await state()).toEqual({
+    lineage,
+    receipt: expect.closeTo(first.receipt + 1_000_000, -3),
+  });
+});

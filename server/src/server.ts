@@ -13,7 +13,7 @@ import type { OpenDatabase } from './db/database';
 import { expectSources } from './deposits/expectSources';
 import { checkMethods } from './deposits/methods';
 import { Admission } from './fulfilment/admission';
-import { skipLostReceiptNumbers } from './fulfilment/receiptNumbers';
+import { followLineage } from './fulfilment/lineage';
 import { registerSuppliers } from './fulfilment/registerSuppliers';
 import { settler } from './fulfilment/settler';
 import { addOffice } from './office/routes';
@@ -77,7 +77,7 @@ export async function startServer({
   checkMethods(settings.deposits);
   const { db } = database;
   await expectSources(db, settings.deposits);
-  await skipLostReceiptNumbers(db);
+  await followLineage(db);
   const suppliers = await registerSuppliers({ db, now }, settings.suppliers);
   const workerId = settings.runsWorkers ? randomUUID() : null;
   const context: Context = {

@@ -54,11 +54,19 @@ export function matchingProducts(
   return category ? products.where('categoryCode', '=', category) : products;
 }
 
-export async function setStock(trx: Trx, codes: string[], inStock: boolean) {
+/** By hand, at one supplier or at all. */
+export async function setStock(
+  trx: Trx,
+  codes: string[],
+  inStock: boolean,
+  supplierId?: number | null
+) {
   await lockName(trx, 'catalogue');
-  await trx
+  const offers = trx
     .updateTable('offers')
-    .set({ inStock })
-    .where('productCode', 'in', codes)
-    .execute();
+    .set({ inStock, isHeldOut: !inStock })
+    .where('productCode', 'in', codes);
+  await (
+    supplierId ? offers.where('supplierId', '=', supplierId) : offers
+  ).execute();
 }

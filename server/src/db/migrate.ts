@@ -16,6 +16,7 @@ import { sightings } from './migrations/010-sightings';
 import { counter } from './migrations/011-counter';
 import { staffRoles } from './migrations/012-staff-roles';
 import { alarms } from './migrations/013-alarms';
+import { safeguards } from './migrations/014-safeguards';
 import { STANDARD_CATEGORIES } from './standardCategories';
 
 function script(text: string): Migration {
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-counter': script(counter),
   '012-staff-roles': script(staffRoles),
   '013-alarms': script(alarms),
+  '014-safeguards': script(safeguards),
 };
 
 async function claimFor(db: Database, mode: Mode): Promise<Mode> {

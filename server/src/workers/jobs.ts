@@ -4,7 +4,7 @@ import { forgetOldEvents } from '../alarms/deliver';
 import { syncIfDue } from '../catalogue/syncFeeds';
 import type { Context } from '../context';
 import { eraseAccounts } from '../deletion/eraseAccounts';
-import { skipLostReceiptNumbers } from '../fulfilment/receiptNumbers';
+import { followLineage } from '../fulfilment/lineage';
 import { PAYMENT_JOBS } from './paymentJobs';
 import { sweepExpired } from './sweepExpired';
 
@@ -17,9 +17,9 @@ export interface Job {
 export const JOBS: Job[] = [
   ...PAYMENT_JOBS,
   {
-    name: 'skip-lost-receipts',
+    name: 'follow-lineage',
     everyMs: 5 * SECOND_MS,
-    run: ({ db }) => skipLostReceiptNumbers(db),
+    run: ({ db }) => followLineage(db),
   },
   {
     name: 'sync-feeds',

@@ -280,3 +280,24 @@ describe('several suppliers', () => {
     ]);
   });
 });
+
+it('leaves out of stock what staff marked so, until they restock it', async () => {
+  const { sync } = await newSupplier('steady');
+  await load(
+    'code,name,category,operator,cost\nHOLD5,Tri HOLD5,credit,Tri,5100',
+    { supplier: 'steady', markup: '500' }
+  );
+  const stockAfter = async (status) => {
+    await sync([row('HOLD5', 5100, { status })]);
+    return (await offersOf('HOLD5'))[0].inStock;
+  };
+  const mark = (stock) =>
+    office.act('/products?q=HOLD5', 'stock changed', {
+      stock,
+      'ticked:HOLD5': 'on',
+    });
+  await mark('out');
+  expect(await stockAfter('1')).toBe(false);
+  await load('code,in_stock\nHOLD5,yes', { supplier: 'steady' });
+  expect([await stockAfter('0'), await stockAfter('1')]).toEqual([false, true]);
+});

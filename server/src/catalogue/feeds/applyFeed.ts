@@ -10,6 +10,7 @@ import {
 import type { ListSupplier } from '../priceList/currentCatalogue';
 import { FILE_MAX_BYTES } from '../priceList/limits';
 import { supplierById } from '../priceList/listSupplier';
+import { keyOf } from '../priceList/matchRow';
 import type { PriceList } from '../priceList/readPriceList';
 import { loadCatalogue } from '../priceList/storedCatalogue';
 import { planFeed, readFeed } from './planFeed';
@@ -22,6 +23,26 @@ export interface FeedResult {
   lines: string[];
 }
 
+/** What staff have marked out of stock stays so, whatever the feed says. */
+async function keepingHeldOut(
+  db: Database,
+  supplierId: number,
+  list: PriceList
+): Promise<PriceList> {
+  const held = await db
+    .selectFrom('offers')
+    .select('supplierCode')
+    .where((eb) => eb.and({ supplierId, isHeldOut: true }))
+    .execute();
+  const keys = new Set(held.map(({ supplierCode }) => keyOf(supplierCode)));
+  const rows = list.rows.map((row) =>
+    keys.has(keyOf(row.values.code))
+      ? { ...row, values: { ...row.values, inStock: false } }
+      : row
+  );
+  return { ...list, rows };
+}
+
 export async function planFeedNow(
   db: Database,
   supplier: ListSupplier & { id: number },
@@ -29,7 +50,7 @@ export async function planFeedNow(
 ): Promise<FeedPlan> {
   const earlier = await findFeed(db, supplier.id);
   return planFeed(
-    list,
+    await keepingHeldOut(db, supplier.id, list),
     await loadCatalogue(db, supplier),
     earlier?.codes ?? []
   );

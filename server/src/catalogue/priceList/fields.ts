@@ -4,7 +4,7 @@ import type { Row } from '../../db/tables';
 export type Product = Row<'products'>;
 export type Terms = Omit<
   Row<'offers'>,
-  'productCode' | 'supplierId' | 'isPaused'
+  'productCode' | 'supplierId' | 'isPaused' | 'isHeldOut'
 >;
 
 /** A product with one supplier's offer, if that supplier has one. */

@@ -6,7 +6,7 @@ import type { Row } from '../../db/tables';
 // Few enough that making one statement keeps no buyer waiting.
 const ROWS_PER_STATEMENT = 500;
 
-export type SavedOffer = Omit<Row<'offers'>, 'isPaused'>;
+export type SavedOffer = Omit<Row<'offers'>, 'isPaused' | 'isHeldOut'>;
 
 const PRODUCT = recordColumns<Row<'products'>>()({
   code: 'text',

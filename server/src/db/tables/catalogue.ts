@@ -44,6 +44,8 @@ export interface CatalogueTables {
     rpIncludesFee: boolean | null;
     /** Only staff end a pause. No list does. */
     isPaused: Generated<boolean>;
+    /** Staff marked it out of stock, which no feed undoes. Anything else that restocks it clears this. */
+    isHeldOut: Generated<boolean>;
   };
   /** A supplier's product that tells whose a destination is. */
   lookups: {

@@ -6,7 +6,7 @@ import type { Entry, Field, Fields } from '../../catalogue/priceList/fields';
 import { planChanges } from '../../catalogue/priceList/planChanges';
 import { rowReader } from '../../catalogue/priceList/readRow';
 import { lockCatalogue } from '../../catalogue/priceList/storedCatalogue';
-import { findProduct } from '../../catalogue/products';
+import { findProduct, setStock } from '../../catalogue/products';
 import { StaffProblem } from '../../util/errors';
 import type { Page, Visit } from '../page';
 import { perform } from '../perform';
@@ -85,7 +85,8 @@ async function saveProduct(visit: Visit) {
     throw new StaffProblem({ en: 'Give a cost.', id: 'Isi modalnya.' });
   await perform(visit, async (trx) => {
     const list = { rows: [row], notes: [], isPublished: false };
-    const plan = await planChanges(list, await lockCatalogue(trx));
+    const current = await lockCatalogue(trx);
+    const plan = await planChanges(list, current);
     const [change] = plan.listed;
     if (!change)
       throw new StaffProblem({
@@ -105,6 +106,9 @@ async function saveProduct(visit: Visit) {
         id: 'produk',
       });
     await applyPlan(trx, plan);
+    if (change.before?.offer?.inStock && !change.entry.offer?.inStock) {
+      await setStock(trx, [code], false, current.supplier.id);
+    }
     return { subject: code, detail: { change: describeChange(change) } };
   });
   return `/products/${row.values.code}`;

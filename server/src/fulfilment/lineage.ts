@@ -3,8 +3,14 @@ import type { Database } from '../db/database';
 
 const GAP = 1_000_000;
 
-/** After a restore, customers hold receipts that the database has forgotten. */
-export async function skipLostReceiptNumbers(db: Database): Promise<void> {
+/**
+ * Notes that the database is in use, so that a later silence can be told. After a
+ * restore, customers hold receipts that it has forgotten, so their numbers are skipped.
+ */
+export async function followLineage(db: Database): Promise<void> {
+  await sql`update installation set era = current_era(installation), heard_at = now()`.execute(
+    db
+  );
   await sql`
     with changed as (
       update installation set lineage = database_lineage()
