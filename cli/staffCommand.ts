@@ -54,9 +54,13 @@ staffCommand
 
 staffCommand
   .command('reset-factor <username>')
-  .description('sign a member out, and forget their authenticator')
+  .description(
+    'forget a member’s authenticator, sign them out, and print a new password'
+  )
   .action(async (username: string) => {
-    await withDatabase((db) => resetFactor(db, username, new Date()));
+    const password = newPassword();
+    await withDatabase((db) => resetFactor(db, username, password, new Date()));
+    showPassword(username, password);
     console.log(`${username} sets up an authenticator at their next sign-in.`);
   });
 

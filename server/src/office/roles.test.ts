@@ -98,10 +98,9 @@ beforeAll(async () => {
   await sandbox.sendResult(bill.id, 'failed');
   await sandbox.sendResult(bill.id, 'success', { sn: BILL_SN });
   await raiseAlert(db, { kind: 'feed_held' }, now());
-  await db
-    .updateTable('suppliers')
-    .set({ balance: SUPPLIER_BALANCE })
-    .execute();
+  await sandbox.setSupplier('hold', { balance: SUPPLIER_BALANCE });
+  // The server reads it every 10 s.
+  await sandbox.advance(11);
   const payment = await db
     .selectFrom('payments')
     .select('id')

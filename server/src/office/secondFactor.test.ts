@@ -111,10 +111,13 @@ it('keeps the factor through a new password, and forgets it on a reset', async (
   const kept = await givePassword(member);
   expect((await kept.give(app.generate())).path).toBe('');
 
-  await resetFactor(db, member.username, new Date());
+  await resetFactor(db, member.username, 'another', new Date());
   nextStep();
   expect((await kept.open('')).path).toBe('/sign-in');
-  const anew = await givePassword(member);
+  expect(
+    (await postSignIn(live.url, member)).headers.get('set-cookie')
+  ).toBeNull();
+  const anew = await givePassword({ ...member, password: 'another' });
   expect((await anew.give(app.generate())).status).toBe(403);
   expect((await anew.give(anew.shown.generate())).path).toBe('');
 });

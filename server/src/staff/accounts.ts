@@ -99,9 +99,18 @@ export function disableStaff(db: Database, username: string, now: Date) {
   return changeAndSignOut(db, username, 'staff disabled', changes, now);
 }
 
-/** They enrol again at their next sign-in. */
-export function resetFactor(db: Database, username: string, now: Date) {
-  const changes = { factorSeed: null, factorStep: 0 };
+/** Whoever signs in next enrols, so the old password goes too. */
+export async function resetFactor(
+  db: Database,
+  username: string,
+  password: string,
+  now: Date
+) {
+  const changes = {
+    factorSeed: null,
+    factorStep: 0,
+    passwordHash: await hashPassword(password),
+  };
   return changeAndSignOut(db, username, 'staff factor reset', changes, now);
 }
 
