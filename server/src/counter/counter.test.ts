@@ -10,7 +10,7 @@ import { eraseAccounts } from '../deletion/eraseAccounts';
 import { later } from '../util/time';
 import { useCounterShop } from './testing/useCounterShop';
 
-const { sandbox, shop, sell, inquiryFor, list } = useCounterShop();
+const { sandbox, shop, sell, activate, inquiryFor, list } = useCounterShop();
 const db = () => sandbox.context.db;
 const name = ({ id }, text) =>
   shop.send('PUT', `/transactions/${id}/customer`, { name: text });
@@ -172,6 +172,21 @@ test('an export keeps text as text, and leaves voucher codes out', async () => {
     { Status: 'Dikembalikan', Modal: '', Untung: '' },
     { Status: 'Berhasil', SN: '' },
   ]);
+});
+
+test('a long export has each sale once, in order', async () => {
+  await shop.fund(2_000_000);
+  const serials = Array.from({ length: 300 }, (_, at) =>
+    String(530_000_000_000 + at * 100)
+  );
+  await activate(serials.slice(0, 200));
+  await activate(serials.slice(200));
+  const rows = parse(await shop.call('GET', '/reports/sales.csv'), {
+    columns: true,
+  });
+  expect(rows.map((row) => row.Destination)).toEqual(
+    serials.map((serial) => `'${serial}`)
+  );
 });
 
 test('a report is kept once however often it is sent, and a sale takes only a few', async () => {

@@ -1,11 +1,13 @@
 import { EXPORT_ROWS_MAX, MINUTE_MS } from '@topup/contract';
 import type { ExportQuery } from '@topup/contract';
-import { stringify } from 'csv-stringify/sync';
-import { guardText } from '../catalogue/priceList/spreadsheetSafety';
+import { sql } from 'kysely';
+import type { SqlBool } from 'kysely';
 import type { Database } from '../db/database';
+import type { Row } from '../db/tables';
 import { shownSn } from '../fulfilment/sn';
 import { salesOf } from '../history/salesQuery';
 import type { Days } from '../history/salesQuery';
+import { writeCsv } from '../sheets/writeCsv';
 import { Refusal } from '../util/errors';
 import { later } from '../util/time';
 import { CUSTOMER_NAME } from './customerNames';
@@ -54,66 +56,66 @@ const WORDS = {
 type Request = Days &
   Required<Pick<ExportQuery, 'language' | 'utcOffsetMinutes'>>;
 
-/** Only successes have figures, so each column adds up to the day close. Voucher codes are left out. */
+/** Few enough that writing them keeps no buyer waiting. */
+const ROWS_PER_STEP = 250;
+
+type Sale = Row<'sales'> & { customerName: string | null };
+
+/** Only a success has figures, so each column adds up to the day close. Voucher codes are left out. */
+function cellsOf(sale: Sale, { language, utcOffsetMinutes }: Request) {
+  const { price, sellPrice, status } = sale;
+  const time = later(sale.createdAt, utcOffsetMinutes * MINUTE_MS);
+  const figures = [
+    price,
+    sellPrice,
+    sellPrice - price,
+    sale.isUnpaid ? sellPrice : 0,
+  ];
+  return [
+    time.toISOString().slice(0, 19).replace('T', ' '),
+    sale.reference,
+    sale.productName,
+    sale.destination,
+    sale.zoneId,
+    sale.customerName ?? sale.bill?.customerName,
+    WORDS[language][status],
+    sale.snKind === 'redeemable' ? null : shownSn(sale),
+    ...figures.map((figure) => (status === 'success' ? figure : null)),
+  ];
+}
+
 export async function exportSales(
   db: Database,
   userId: string,
-  { language, utcOffsetMinutes, ...days }: Request
+  request: Request
 ): Promise<string> {
-  const sales = salesOf(db, userId, days);
+  const sales = salesOf(db, userId, request);
   if (
     await sales.select('id').offset(EXPORT_ROWS_MAX).limit(1).executeTakeFirst()
   ) {
     throw new Refusal('export_too_large');
   }
-  const rows = await sales
-    .select([
-      'createdAt',
-      'reference',
-      'productName',
-      'destination',
-      'zoneId',
-      'status',
-      'sn',
-      'snKind',
-      'supplierRef',
-      'bill',
-      'price',
-      'sellPrice',
-      'isUnpaid',
-      CUSTOMER_NAME,
-    ])
+  const step = sales
+    .selectAll()
+    .select(CUSTOMER_NAME)
     .orderBy('createdAt')
     .orderBy('reference')
-    .execute();
-
-  const words = WORDS[language];
-  const lines = rows.map((row) => {
-    const { price, sellPrice } = row;
-    const time = later(row.createdAt, utcOffsetMinutes * MINUTE_MS);
-    const texts = [
-      row.productName,
-      row.destination,
-      row.zoneId,
-      row.customerName ?? row.bill?.customerName,
-      words[row.status],
-      row.snKind === 'redeemable' ? null : shownSn(row),
-    ];
-    const figures = [
-      price,
-      sellPrice,
-      sellPrice - price,
-      row.isUnpaid ? sellPrice : 0,
-    ];
-    return [
-      time.toISOString().slice(0, 19).replace('T', ' '),
-      row.reference,
-      ...texts.map((text) => guardText(text ?? '')),
-      ...figures.map((figure) => (row.status === 'success' ? figure : '')),
-    ];
-  });
-  return stringify([words.headings, ...lines], {
-    bom: true,
-    record_delimiter: 'windows',
-  });
+    .limit(ROWS_PER_STEP);
+  let csv = writeCsv([WORDS[request.language].headings]);
+  for (
+    let rows = await step.execute(), last = rows.at(-1);
+    last;
+    last = rows.at(-1)
+  ) {
+    csv += writeCsv(
+      rows.map((sale) => cellsOf(sale, request)),
+      { isStart: false }
+    );
+    rows = await step
+      .where(
+        sql<SqlBool>`(created_at, reference) > (${last.createdAt}, ${last.reference})`
+      )
+      .execute();
+  }
+  return csv;
 }

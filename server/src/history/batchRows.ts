@@ -11,12 +11,14 @@ export function oncePerBatch(
   query: Query,
   { from, status }: Pick<Filters, 'from' | 'status'> = {}
 ): Query {
-  return query.where(sql<SqlBool>`(batch_id is null or not exists (
-    select from sales earlier
-    where earlier.batch_id = sales.batch_id and earlier.reference < sales.reference
-      ${from ? sql`and earlier.created_at >= ${from}` : sql``}
-      ${status ? sql`and earlier.status = ${storedStatus(status)}` : sql``}
-    offset 0
+  // Without a status, it is the first of its order, which spares the rest a look.
+  const candidates = status ? query : query.where('position', '=', 0);
+  // Given a plain equality, the planner may walk every reference to find the first.
+  return candidates.where(sql<SqlBool>`(batch_id is null or reference = (
+    select reference from sales serial where serial.batch_id = any(array[sales.batch_id])
+      ${from ? sql`and serial.created_at >= ${from}` : sql``}
+      ${status ? sql`and serial.status = ${storedStatus(status)}` : sql``}
+    order by serial.batch_id, serial.reference limit 1
   ))`);
 }
 

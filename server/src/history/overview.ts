@@ -25,7 +25,7 @@ export async function countPending(
 
 async function recentSales({ db, now }: DbAndClock, userId: string) {
   const rows = await newestFirst(
-    oncePerBatch(salesOf(db, userId, {}).where('position', '=', 0)),
+    oncePerBatch(salesOf(db, userId, {})),
     RECENT_SALES
   ).execute();
   const figuresOf = await figuresOfBatches(db, rows);

@@ -1,8 +1,10 @@
 import { html } from '@remix-run/html-template';
+import type { SafeHtml } from '@remix-run/html-template';
 import { categoryText, formatRupiah } from '@topup/contract';
 import type { Catalogue, Category, Language, Product } from '@topup/contract';
 import { readProducts } from '../../catalogue/readProducts';
 import type { Database } from '../../db/database';
+import { inSlices } from '../../sheets/inSlices';
 
 const WORDS = {
   en: {
@@ -38,18 +40,21 @@ export async function pricesPage(
 ) {
   const filled = [];
   for (const category of categories) {
-    const products = await readProducts(db, category.code);
+    const rows: SafeHtml[] = [];
+    await inSlices(await readProducts(db, category.code), (product) =>
+      rows.push(row(product, category, language))
+    );
     const { name } = categoryText(category, language);
-    if (products.length > 0) filled.push({ category, name, products });
+    if (rows.length > 0) filled.push({ category, name, rows });
   }
   return html`<nav>
       ${filled.map(({ category, name }) => html`<a href="#${category.code}">${name}</a>`)}
     </nav>
     ${filled.map(
-      ({ category, name, products }) =>
+      ({ category, name, rows }) =>
         html`<h2 id="${category.code}">${name}</h2>
           <table>
-            ${products.map((product) => row(product, category, language))}
+            ${rows}
           </table>`
     )}`;
 }

@@ -7,9 +7,9 @@ import {
 } from '@topup/contract';
 import type { ClosedHours, DestinationKind } from '@topup/contract';
 import { digitsPattern } from '../digitCounts';
+import { unguardText } from '../../sheets/spreadsheetSafety';
 import type { Column, ColumnValues } from './fields';
 import { Fault, quote } from './problems';
-import { unguardText } from './spreadsheetSafety';
 import type { Cell } from '../../sheets/table';
 import { yesOrNo } from './vocabulary';
 

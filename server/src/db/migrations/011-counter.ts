@@ -24,6 +24,8 @@ alter table sales
 create index sales_unpaid on sales (user_id, created_at) where is_unpaid;
 create index sales_reported on sales (reported_at) where reported_at is not null;
 create index sales_answered on sales (user_id, answered_at) where answered_at is not null;
+drop index transactions_by_batch;
+create index sales_by_batch on sales (batch_id, reference) where batch_id is not null;
 create index bills_by_user on sales (user_id) where inquiry_id is not null;
 
 create table site (

@@ -1,7 +1,6 @@
 import { html } from '@remix-run/html-template';
 import { groupThousands } from '@topup/contract';
-import { stringify } from 'csv-stringify/sync';
-import { guardText } from '../../catalogue/priceList/spreadsheetSafety';
+import { writeCsv } from '../../sheets/writeCsv';
 import { StaffProblem } from '../../util/errors';
 import type { Download, Page, Visit } from '../page';
 import { BOOK_STRINGS } from '../strings/books';
@@ -126,11 +125,7 @@ export const booksDownload: Download = {
     ];
     return {
       fileName: `books-${days.from}-${days.to}.csv`,
-      csv: stringify(rows, {
-        bom: true,
-        record_delimiter: 'windows',
-        cast: { string: guardText },
-      }),
+      csv: writeCsv(rows),
     };
   },
 };
