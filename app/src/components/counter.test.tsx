@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import { signInToOffice } from '../../../server/src/office/testing/staffClient';
 import {
   activate,
@@ -46,7 +46,8 @@ test('on a slow link, Cancel and Back wait for the price to be saved', async () 
   let arrive;
   const arrival = new Promise((resolve) => (arrive = resolve));
   intercept(await typePrice(), (send) => arrival.then(send));
-  await tap('Save');
+  // Not `tap`, which would wait for the save.
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled()
   );
@@ -155,4 +156,22 @@ test('a reported problem is answered in the office, and the answer is news', asy
   await seeStrip('Staff answered your report', sale.productName);
   await tap('See the order');
   await see(/It came at 10.02/);
+});
+
+test('Home tells of a freeze and of the seller’s announcement, and Profile has their links', async () => {
+  const { shop } = await newShop();
+  const office = await signInToOffice(sandbox.url);
+  await office.act('/site', 'site saved', {
+    announcementId: 'Libur Senin',
+    label1: 'WhatsApp',
+    url1: 'wa.me/62812',
+  });
+  await office.act(`/users/${(await shop.me()).id}`, 'account frozen');
+  await openAs(shop);
+  await see(/^Your account is frozen/);
+  await see('Libur Senin');
+  await tap('Profile');
+  Linking.openURL.mockResolvedValueOnce();
+  await tap('WhatsApp');
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://wa.me/62812');
 });

@@ -2,8 +2,6 @@ import { Linking } from 'react-native';
 import { toEscPos } from '../utils/escPos';
 import type { Slip } from '../utils/slip';
 
-declare function btoa(bytes: string): string;
-
 /** RawBT holds the link to the printer. Resolving means that it opened, not that paper came out. */
 export async function printSlip(slip: Slip): Promise<void> {
   await Linking.openURL(`rawbt:base64,${btoa(toEscPos(slip))}`);

@@ -1,8 +1,5 @@
 import Share from 'react-native-share';
 
-/** Hermes has it, and React Native's types do not. */
-declare const btoa: (bytes: string) => string;
-
 /** Android 9 and older give a file its ending only for this name of the type. */
 const CSV_TYPE = 'text/comma-separated-values';
 

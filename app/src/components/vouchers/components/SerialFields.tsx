@@ -47,6 +47,7 @@ export function SerialFields({
         key="list"
         mono
         multiline
+        autoFocus
         control={control}
         name="list"
         label={strings.list}
@@ -64,6 +65,7 @@ export function SerialFields({
     <>
       <FormField
         mono
+        autoFocus
         control={control}
         name="first"
         inputMode="numeric"
