@@ -1,4 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
+import type { Socket } from 'node:net';
 import compress from '@fastify/compress';
 import serveFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -78,6 +79,21 @@ function addHeadersAndLog(app: Api, { now, settings }: Context): void {
   });
 }
 
+/** Clients open spare connections. Node counts one that has sent nothing as busy, and a stop would wait over a minute for it. */
+function closeUnusedConnections(app: Api, { settings }: Context): void {
+  const open = new Set<Socket>();
+  app.server.on(
+    settings.tls ? 'secureConnection' : 'connection',
+    (socket: Socket) => {
+      open.add(socket.once('close', () => open.delete(socket)));
+    }
+  );
+  app.addHook('preClose', (done) => {
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+    done();
+  });
+}
+
 /** Too slow for live mode. Every test runs in a sandbox, so each checks the schemas that it meets. */
 function strictJson(schema: ZodType) {
   return (answer: unknown) => {
@@ -103,6 +119,7 @@ export async function buildApp(context: Context): Promise<Api> {
   app.setNotFoundHandler(() => Promise.reject(notFound()));
   allowEmptyJson(app);
   addHeadersAndLog(app, context);
+  closeUnusedConnections(app, context);
 
   await app.register(compress, {
     encodings: ['gzip'],
