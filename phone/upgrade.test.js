@@ -45,8 +45,9 @@ test('offline, all that release 0.1.0 stored opens', async () => {
   await visit(/081200099903/, /flagged for a manual check/);
   await visit(/081200099901/, /Rp25,000 is back in your balance/);
   await visit(/530000000012.*Success/, 'SITI CONTOH', 'Receipt');
-  await phone.tap(/001234500002.*Success/);
-  await visit('See the whole batch', '3 of 3 activated');
+  await phone.tap(/Rp27,000.*3 vouchers.*Success/);
+  await phone.see('3 of 3 activated');
+  await visit(/001234500002/, 'Success', 'See the whole batch');
   await phone.goHome();
   await phone.tap('History');
   await phone.tap(/14012345678.*Success/);

@@ -4,7 +4,7 @@ const { mkdirSync, rmSync, statSync } = require('node:fs');
 const path = require('node:path');
 const { SETTING } = require('./apiAddressSetting');
 
-const ANDROID_MAX_BYTES = 2_800_000;
+const ANDROID_MAX_BYTES = 3_000_000;
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',

@@ -37,7 +37,7 @@ export function BatchRow({ batchId, transaction, ...listed }: BatchRowProps) {
   const format = useFormat();
   const kept = useKeptBatch(batchId);
   const { batch, batchSales } =
-    !listed.batch && kept ? figuresOf(kept) : listed;
+    listed.batchSales === undefined && kept ? figuresOf(kept) : listed;
   const standing = batch ? batch.pending + batch.success : undefined;
   const amount =
     standing === 0
