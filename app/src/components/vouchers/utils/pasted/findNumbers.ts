@@ -1,3 +1,5 @@
+import { LEADING_UNIT } from './vocabulary';
+
 export type IsSerial = (text: string) => boolean;
 
 export interface FoundNumber {
@@ -77,7 +79,14 @@ export function findNumbers(line: string, isSerial: IsSerial) {
   const numbers: FoundNumber[] = [];
   for (let at = 1; at < parts.length; at += 2) {
     let gap = parts[at - 1] ?? '';
-    for (const text of splitRun(parts[at] ?? '', isSerial)) {
+    const run = parts[at] ?? '';
+    const lessLastGroup = run
+      .split(/[ .-]+/)
+      .slice(0, -1)
+      .join('');
+    if (LEADING_UNIT.test(parts[at + 1] ?? '') && isSerial(lessLastGroup))
+      return null;
+    for (const text of splitRun(run, isSerial)) {
       if (text === null) return null;
       numbers.push({ text, gap });
       gap = ' ';

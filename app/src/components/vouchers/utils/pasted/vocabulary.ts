@@ -27,6 +27,9 @@ export const EXCEPTION = words(
   'kecuali|selain|tanpa|bukan|jangan(?! lupa| lama)|batal|rusak|salah|ralat|ganti|diganti|skip|except|cancel|(?:tidak|ti?dk|ga|gak|nggak) (?:jadi|usah)|(?:sudah|udah|sdh) (?:aktif|dipakai|terpakai)|(?<![\\d~] ?)~\\d[\\d .-]{0,30}~'
 );
 
+/** These take figures as long as a serial's group, as in "1500 MB". */
+export const LEADING_UNIT = /^ ?(?:mb|kb|menit|mnt|min|sms|rupiah|idr)\b/i;
+
 export const AND_SO_ON = words('dst|seterusnya|berurutan|berikutnya|etc');
 
 /** A small number that stands by itself, and is no group of a longer one. */
