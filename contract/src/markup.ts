@@ -26,6 +26,14 @@ export const toBasisPoints = (percent: number) => Math.round(percent * 100);
 /** A bill or an open amount differs each time, so its saved price is a fee. */
 export type PriceKind = 'fixed' | 'openAmount' | 'bill';
 
+export function priceKindOf(order: {
+  inquiry?: object;
+  amount?: Rupiah | null;
+}): PriceKind {
+  if (order.inquiry) return 'bill';
+  return order.amount ? 'openAmount' : 'fixed';
+}
+
 /** What a shop has set for one product. The rule is its category's, or else the one for all. */
 export interface ShopTerms {
   savedPrice: Rupiah | null;

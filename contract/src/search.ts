@@ -19,6 +19,11 @@ export function searchTerms(typed: string): string[] {
   return terms.filter(Boolean);
 }
 
+/** The typed text as a receipt's reference, which people may write after a #. */
+export function searchedReference(typed: string): string {
+  return compact(typed).replace(/^#/, '');
+}
+
 /** "25.000" finds "25,000". The server's product search does the same in SQL. */
 export function productSearchText(text: string): string {
   return text.toLowerCase().replace(/(\d)[.,](?=\d{3})/g, '$1');

@@ -1,4 +1,4 @@
-import { searchTerms } from '@topup/contract';
+import { searchedReference, searchTerms } from '@topup/contract';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import type { Database } from '../db/database';
@@ -22,7 +22,7 @@ function otherMatches(userId: string, term: string) {
       where user_id = ${userId} and strpos(search_text, ${term}) > 0
     ))`,
   ];
-  const reference = parseSerial(term.replace(/^#/, ''));
+  const reference = parseSerial(searchedReference(term));
   if (reference) matches.push(sql`reference = ${reference}`);
   if (/\p{L}/u.test(term)) {
     matches.push(sql`(inquiry_id is not null and

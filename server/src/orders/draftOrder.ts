@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   amountFault,
   nameWithAmount,
+  priceKindOf,
   searchText,
   sellingPriceOf,
 } from '@topup/contract';
@@ -124,7 +125,7 @@ export async function draftOrder(
   if (shortfall > 0)
     throw new Refusal('balance_too_low', { balance, shortfall });
 
-  const kind = inquiry ? 'bill' : amount ? 'openAmount' : 'fixed';
+  const kind = priceKindOf({ inquiry, amount });
   const sellPrice = sellingPriceOf(price, kind, situation.facts);
   const batchPrices = await pricesOfRetried(db, order, destinations);
   const batchId = order.isBatch ? (order.retryOf ?? randomUUID()) : null;

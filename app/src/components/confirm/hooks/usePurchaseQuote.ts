@@ -1,3 +1,4 @@
+import { priceKindOf } from '@topup/contract';
 import { useQuote } from '../../../hooks/useShop';
 import type { Quote } from '../../../hooks/useShop';
 import { priceEach } from '../utils/purchase';
@@ -5,7 +6,7 @@ import type { Purchase } from '../utils/purchase';
 
 /** Of each destination. */
 export function usePurchaseQuote(purchase: Purchase): Quote {
-  const { product, inquiry, amount, retry } = purchase;
-  const kind = inquiry ? 'bill' : amount ? 'openAmount' : 'fixed';
+  const { product, retry } = purchase;
+  const kind = priceKindOf(purchase);
   return useQuote(product, priceEach(purchase), kind, retry?.sellPrice);
 }

@@ -1,4 +1,4 @@
-import { searchTerms, searchText } from '@topup/contract';
+import { searchedReference, searchTerms, searchText } from '@topup/contract';
 import type {
   CustomerName,
   Transaction,
@@ -7,6 +7,7 @@ import type {
 
 function searchFor(typed: string, names: CustomerName[]) {
   const terms = searchTerms(typed);
+  const reference = searchedReference(typed);
   const holds = (text: string, more: string | null = null) =>
     terms.some((term) => searchText(text, more).includes(term));
   const named = new Set(
@@ -18,7 +19,7 @@ function searchFor(typed: string, names: CustomerName[]) {
     holds(sale.destination, sale.sn) ||
     holds(sale.bill?.customerName ?? '') ||
     named.has(sale.destination) ||
-    terms[0]?.replace(/^#/, '') === sale.reference;
+    sale.reference === reference;
 }
 
 /** Answers a History query from the sales on the phone, for when the server can't. */

@@ -2,7 +2,7 @@ import { formatRupiah } from '@topup/contract';
 import type { Language, User } from '@topup/contract';
 import { batchStrings } from '../../../strings/batch';
 import { formatDateTime } from '../../../utils/dates';
-import { BATCH_STATES } from '../../../utils/batchTally';
+import { BATCH_STATES, sumOf } from '../../../utils/batchTally';
 import type { Batch } from '../../../utils/batchTally';
 import type { SlipContent } from '../../receipt';
 
@@ -12,7 +12,7 @@ type Shop = Pick<User, 'shopName' | 'receiptFooter'>;
 function summarise(batch: Batch, language: Language) {
   const strings = batchStrings[language];
   const { first, success, all } = batch;
-  const sales = success.reduce((sum, { sellPrice }) => sum + sellPrice, 0);
+  const sales = sumOf(success, 'sellPrice');
   return {
     heading: [
       first.productName,
